@@ -1,0 +1,5 @@
+import { Command } from "commander";
+
+const program = new Command("fairlead");
+
+await program.parseAsync();

@@ -1,0 +1,3 @@
+export const THEME_NAMES = ["day", "dusk", "night"] as const;
+
+export type ThemeName = (typeof THEME_NAMES)[number];

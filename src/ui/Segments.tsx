@@ -1,0 +1,60 @@
+import { Pressable, StyleSheet, View } from "react-native";
+import { Text } from "@/ui/Text";
+import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
+import { useTheme } from "@/ui/useTheme";
+
+export interface Choice<T> {
+  value: T;
+  label: string;
+}
+
+export interface ChoiceProps<T> {
+  title: string;
+  options: readonly Choice<T>[];
+  value: T;
+  onChange: (value: T) => void;
+}
+
+/** A few options side by side. The title is only read by screen readers. */
+export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>) {
+  const { colors } = useTheme();
+  const raised = { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` };
+  return (
+    <View
+      role="radiogroup"
+      aria-label={title}
+      style={[styles.track, { backgroundColor: colors.fill }]}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [styles.target, { opacity: pressed ? 0.6 : 1 }]}
+          >
+            <View style={[styles.segment, chosen && raised]}>
+              <Text variant="caption" tone={chosen ? "text" : "secondary"} bold={chosen}>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radii.md },
+  target: { flexGrow: 1, minWidth: 56, minHeight: TOUCH_SIZE, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.md - 3,
+  },
+});

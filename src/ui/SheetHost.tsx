@@ -1,0 +1,128 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { closeSheets } from "@/ui/closeSheets";
+import {
+  type Detent,
+  detentHeights,
+  PANEL_FROM_WIDTH,
+  PANEL_WIDTH,
+  restingDetent,
+} from "@/ui/detents";
+import { SheetControlsContext } from "@/ui/sheetControls";
+import { sheetCover } from "@/ui/sheetCover";
+import { SheetDragArea } from "@/ui/SheetDragArea";
+import { radii, spacing } from "@/ui/theme";
+import { useKeyboardHeight } from "@/ui/useKeyboardHeight";
+import { useSunClock } from "@/ui/useSunClock";
+import { useTheme } from "@/ui/useTheme";
+
+const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
+
+/**
+ * Holds the router's stack over the chart: a bottom sheet, or a side panel in a wide window.
+ * Both are the same tree, so turning a tablet loses nothing that was typed.
+ */
+export function SheetHost({ open, children }: { open: boolean; children: ReactNode }) {
+  useSunClock();
+  const { dark, colors } = useTheme();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  const [detent, setDetent] = useState<Detent>("half");
+
+  const wide = window.width >= PANEL_FROM_WIDTH;
+  const heights = detentHeights(window.height, insets);
+  const smallHeight = heights.small;
+  const panelRight = insets.left + spacing.md + PANEL_WIDTH;
+  const bottomCover = open && !wide ? heights[keyboard > 0 ? "full" : detent] : 0;
+  const leftCover = open && wide ? panelRight : 0;
+
+  const height = useSharedValue(0);
+  const reach = useSharedValue(0);
+  useEffect(() => {
+    height.set(withTiming(bottomCover, GLIDE));
+    reach.set(withTiming(leftCover, GLIDE));
+    Object.assign(sheetCover, { bottom: bottomCover, left: leftCover });
+  }, [bottomCover, leftCover, height, reach]);
+
+  const release = (at: number, upwardSpeed: number) => {
+    const rest = restingDetent(heights, at, upwardSpeed);
+    if (rest === "closed") return closeSheets();
+    setDetent(rest);
+    height.set(withTiming(heights[keyboard > 0 ? "full" : rest], GLIDE));
+  };
+
+  const panelBottom = Math.max(keyboard, insets.bottom) + spacing.md;
+  const panelHeight = window.height - insets.top - spacing.md - panelBottom;
+  // The sheet is resized, not slid, so its body scrolls to the end at every detent.
+  const motion = useAnimatedStyle(() => ({
+    height: wide ? panelHeight : Math.max(height.get(), smallHeight),
+    opacity: (wide ? reach.get() : height.get()) > 0 ? 1 : 0,
+    transform: [
+      { translateX: wide ? reach.get() - panelRight : 0 },
+      { translateY: wide ? 0 : Math.max(0, smallHeight - height.get()) },
+    ],
+  }));
+
+  const place = wide
+    ? [styles.panel, { left: insets.left + spacing.md, bottom: panelBottom }]
+    : [styles.sheet, { left: insets.left, right: insets.right, paddingBottom: keyboard }];
+  const paint = {
+    backgroundColor: colors.surface,
+    borderColor: colors.separator,
+    boxShadow: `0 0 24px ${colors.shadow}`,
+  };
+  const stock = dark ? DarkTheme : DefaultTheme;
+  const controls = {
+    bottomInset: wide || keyboard > 0 ? 0 : insets.bottom,
+    setDetent,
+    drag: wide ? undefined : { height, maxHeight: heights.full, release },
+  };
+
+  return (
+    <View style={styles.window}>
+      <Animated.View
+        testID="sheet"
+        aria-hidden={!open}
+        style={[styles.frame, place, paint, { pointerEvents: open ? "auto" : "none" }, motion]}
+      >
+        <SheetControlsContext value={controls}>
+          {open && !wide && (
+            <SheetDragArea>
+              <Pressable
+                role="button"
+                aria-label={detent === "full" ? "Lower the sheet" : "Raise the sheet"}
+                onPress={() => setDetent(detent === "half" ? "full" : "half")}
+                style={styles.grip}
+              >
+                <View style={[styles.grabber, { backgroundColor: colors.secondary }]} />
+              </Pressable>
+            </SheetDragArea>
+          )}
+          <ThemeProvider
+            value={{ ...stock, colors: { ...stock.colors, background: colors.surface } }}
+          >
+            {children}
+          </ThemeProvider>
+        </SheetControlsContext>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "box-none" },
+  frame: { position: "absolute", overflow: "hidden", borderWidth: StyleSheet.hairlineWidth },
+  sheet: { bottom: 0, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  panel: { width: PANEL_WIDTH, borderRadius: radii.sheet, paddingTop: spacing.md },
+  grip: { alignItems: "center", paddingTop: 7, paddingBottom: spacing.xs },
+  grabber: { width: 38, height: 5, borderRadius: radii.round, opacity: 0.45 },
+});

@@ -1,6 +1,53 @@
-import { readFile } from "node:fs/promises";
-import { type ByteSource, memorySource } from "@/bytes/source";
+import { readdir, stat } from "node:fs/promises";
+import { basename, join, relative, resolve, sep } from "node:path";
 
+import { InputError, messageOf } from "@/bytes/errors";
+import type { ByteSource } from "@/bytes/source";
+import { type Delivery, isClutter, noteFault, unwrap } from "@/files/unwrap";
+import { Workspace } from "@/files/workspace";
+import { runJob } from "@/jobs/runner";
+import { newId } from "@/platform/ids";
+import { diskSource } from "@/platform/nodeStorage";
+
+/**
+ * The plain files of a file, folder or archive, unwrapped as the app does it. What could not be
+ * recovered is reported on stderr. Unpacked files are temporary and go when the process ends.
+ */
 export async function openInputs(path: string): Promise<{ name: string; source: ByteSource }[]> {
-  return [{ name: path, source: memorySource(await readFile(path)) }];
+  const workspace = new Workspace(`inputs/${newId()}`);
+  const inputs: { name: string; source: ByteSource }[] = [];
+  const problems: string[] = [];
+  for (const file of await filesAt(path)) {
+    const name = relative(resolve(path, ".."), file).split(sep).join("/");
+    const source = diskSource(file);
+    const delivery: Delivery = { name, size: source.size, notes: new Set() };
+    try {
+      for (const found of await runJob(unwrap(delivery, { source }, workspace))) {
+        await runJob(found.extract()).then(
+          (stored) => inputs.push({ name: found.name, source: stored.source }),
+          (error) => noteFault(found, error),
+        );
+      }
+    } catch (error) {
+      if (!(error instanceof InputError)) throw error;
+      delivery.notes.add(error.message);
+    }
+    for (const note of delivery.notes) problems.push(`${name}: ${note}`);
+  }
+  if (inputs.length === 0) throw new InputError(problems[0] ?? `${basename(path)} holds no files.`);
+  for (const problem of problems) process.stderr.write(`warning: ${problem}\n`);
+  return inputs;
+}
+
+async function filesAt(path: string): Promise<string[]> {
+  const found = await stat(path).catch((error: NodeJS.ErrnoException) => {
+    const cause = error.code === "ENOENT" ? "no such file or folder" : messageOf(error);
+    throw new InputError(`Cannot read ${path}: ${cause}.`);
+  });
+  if (!found.isDirectory()) return [path];
+  const files: string[] = [];
+  for (const name of (await readdir(path)).sort()) {
+    if (!isClutter(name) && name !== "__MACOSX") files.push(...(await filesAt(join(path, name))));
+  }
+  return files;
 }

@@ -1,0 +1,74 @@
+import CRC32 from "crc-32";
+import { FlateErrorCode, Gunzip, Inflate } from "fflate";
+
+import { type ByteSource, joinBytes, viewOf } from "@/bytes/source";
+import { type ByteStream, CutOff, damaged, findBytes, streamOf } from "@/files/archive/stream";
+
+const PIECE_BYTES = 16 * 1024;
+const NOTHING = new Uint8Array(0);
+
+const ranOut = (error: unknown) =>
+  (error as { code?: number }).code === FlateErrorCode.UnexpectedEOF;
+
+/** Raw deflate, as in a zip entry, whose caller checks the length and the CRC. */
+export function inflateStream(source: ByteSource): ByteStream {
+  const input = streamOf(source, PIECE_BYTES);
+  const output: Uint8Array[] = [];
+  const inflater = new Inflate((bytes) => output.push(bytes));
+  let ended = false;
+  return function* () {
+    while (output.length === 0 && !ended) {
+      const piece = yield* input();
+      ended = !piece;
+      try {
+        inflater.push(piece ?? NOTHING, ended);
+      } catch (error) {
+        throw ended && ranOut(error) ? new CutOff() : damaged();
+      }
+    }
+    return output.shift() ?? null;
+  };
+}
+
+/** Any number of gzip members, each checked against its CRC. Padding after the last is ignored. */
+export function gunzipStream(source: ByteSource): ByteStream {
+  const input = streamOf(source, PIECE_BYTES);
+  const output: Uint8Array[] = [];
+  let recent: Uint8Array[] = [];
+  let [crc, length, ended] = [0, 0, false];
+
+  // fflate neither checks a member's trailer nor says where it is, so look for the right one.
+  function memberIsWhole(): boolean {
+    const trailer = new Uint8Array(8);
+    viewOf(trailer).setInt32(0, crc, true);
+    viewOf(trailer).setUint32(4, length, true);
+    return length > 0 ? findBytes(joinBytes(recent), trailer) >= 0 : !ended || source.size >= 20;
+  }
+
+  const inflater = new Gunzip((bytes) => {
+    crc = CRC32.buf(bytes, crc);
+    length += bytes.length;
+    output.push(bytes);
+  });
+  inflater.onmember = () => {
+    if (!memberIsWhole()) throw damaged();
+    [crc, length] = [0, 0];
+  };
+
+  function push(piece: Uint8Array | null): void {
+    if (piece) recent = [...recent.slice(-1), piece];
+    ended = !piece;
+    try {
+      inflater.push(piece ?? NOTHING, ended);
+    } catch (error) {
+      if (length === 0 || !memberIsWhole()) throw ended && ranOut(error) ? new CutOff() : damaged();
+      ended = true;
+    }
+    if (ended && !memberIsWhole()) throw damaged();
+  }
+
+  return function* () {
+    while (output.length === 0 && !ended) push(yield* input());
+    return output.shift() ?? null;
+  };
+}

@@ -1,0 +1,77 @@
+import { connectSql } from "@/platform/sql";
+import type { SqlConnection } from "@/platform/types";
+
+export type Transaction = Pick<SqlConnection, "query">;
+
+export interface Tables extends Transaction {
+  /** Brings the tables up to date. Await it before using them in another feature's transaction. */
+  ready(): Promise<void>;
+  /** All or nothing. Inside, use only `tx`: any other call waits for this one to end. */
+  transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+}
+
+let connection: SqlConnection | undefined;
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** There is one connection, so callers take turns, or their statements would join a transaction. */
+function inTurn<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
+  const result = lastInLine.then(async () => work((connection ??= await connect())));
+  lastInLine = result.catch(() => {});
+  return result;
+}
+
+async function connect(): Promise<SqlConnection> {
+  const sql = await connectSql();
+  await sql.exec(`
+    PRAGMA foreign_keys = ON;
+    CREATE TABLE IF NOT EXISTS table_versions (feature TEXT PRIMARY KEY, version INTEGER NOT NULL)`);
+  return sql;
+}
+
+async function atomically<T>(sql: SqlConnection, work: () => Promise<T>): Promise<T> {
+  await sql.exec("BEGIN IMMEDIATE");
+  try {
+    const result = await work();
+    await sql.exec("COMMIT");
+    return result;
+  } catch (error) {
+    // After some faults, such as a full disk, SQLite has rolled back already.
+    await sql.exec("ROLLBACK").catch(() => {});
+    throw error;
+  }
+}
+
+async function migrate(sql: SqlConnection, feature: string, migrations: readonly string[]) {
+  const [stored] = await sql.query<{ version: number }>(
+    "SELECT version FROM table_versions WHERE feature = ?",
+    [feature],
+  );
+  const version = stored?.version ?? 0;
+  if (version > migrations.length) {
+    throw new Error(
+      `Your ${feature} data was saved by a newer Fairlead and is untouched. Update the app to use it.`,
+    );
+  }
+  for (let step = version; step < migrations.length; step++) {
+    await atomically(sql, async () => {
+      await sql.exec(migrations[step]);
+      await sql.query("REPLACE INTO table_versions VALUES (?, ?)", [feature, step + 1]);
+    });
+  }
+}
+
+/** A feature's tables. A migration's number is its place in the list, so only ever append. */
+export function featureTables(feature: string, migrations: readonly string[]): Tables {
+  let migrated = false;
+  const whenMigrated = <T>(work: (sql: SqlConnection) => Promise<T>) =>
+    inTurn(async (sql) => {
+      if (!migrated) await migrate(sql, feature, migrations);
+      migrated = true;
+      return work(sql);
+    });
+  return {
+    ready: () => whenMigrated(async () => {}),
+    query: (statement, values) => whenMigrated((sql) => sql.query(statement, values)),
+    transaction: (work) => whenMigrated((sql) => atomically(sql, () => work(sql))),
+  };
+}

@@ -1,0 +1,138 @@
+import { InputError, messageOf } from "@/bytes/errors";
+import { type ByteStream, streamOf } from "@/files/archive/stream";
+import type { FileReader, NewEntry, Outcome } from "@/files/reader";
+import { describeStranger } from "@/files/strangers";
+import { type Delivery, type FoundFile, unwrap } from "@/files/unwrap";
+import type { StoredFile, Workspace } from "@/files/workspace";
+import { type Job, JobCancelled, stage } from "@/jobs/job";
+import { newId } from "@/platform/ids";
+import { log } from "@/platform/log";
+
+export interface Problem {
+  name: string;
+  message: string;
+}
+
+/** Hands the files of one import to their readers, and collects what is to be saved. */
+export class Dispatch {
+  readonly entries: { reader: FileReader; id: string; paths: Set<string>; outcome: Outcome }[] = [];
+  /** Every failure, whether or not a reader has an entry for it. */
+  readonly problems: Problem[] = [];
+
+  constructor(
+    private readonly readers: readonly FileReader[],
+    private readonly kind: string | null,
+    private readonly workspace: Workspace,
+  ) {}
+
+  *run(files: readonly { name: string; stored: StoredFile }[]): Job<void> {
+    const contents = new Map<Delivery, FoundFile[]>();
+    for (const [i, { name, stored }] of files.entries()) {
+      const delivery: Delivery = { name, size: stored.source.size, notes: new Set() };
+      const unwrapping = unwrap(delivery, stored, this.workspace);
+      try {
+        if (delivery.size === 0) throw new InputError("The file is empty.");
+        contents.set(
+          delivery,
+          yield* stage(i / files.length / 2, (i + 1) / files.length / 2, unwrapping),
+        );
+      } catch (error) {
+        this.refuse(delivery, causeOf(error));
+      }
+    }
+
+    let left = [...contents.values()].flat();
+    const sets: { reader: FileReader; set: FoundFile[] }[] = [];
+    for (const reader of this.readers) {
+      const claimed = yield* stage(0.5, 0.5, reader.claim(left));
+      const taken = new Set(claimed.flat());
+      left = left.filter((file) => !taken.has(file));
+      for (const set of claimed) sets.push({ reader, set });
+      for (const { delivery } of taken) contents.delete(delivery);
+    }
+
+    // The rest of an archive that a reader took from is its small print. Others have to be told.
+    for (const [delivery, set] of contents) {
+      const reader = this.meantFor(delivery.name, set);
+      if (reader && set.length > 0) sets.push({ reader, set });
+      else this.refuse(delivery, whyUnclaimed(delivery, set));
+    }
+
+    for (const [i, { reader, set }] of sets.entries()) {
+      const [from, to] = [i, i + 1].map((done) => 0.5 + done / sets.length / 2);
+      try {
+        yield* stage(from, to, this.read(reader, set));
+      } catch (error) {
+        const cause = causeOf(error);
+        const stranger = set.length === 1 ? describeStranger(set[0].head) : undefined;
+        this.refuse(set[0].delivery, stranger ?? cause, reader);
+      }
+    }
+  }
+
+  refuse(
+    { name, size }: Pick<Delivery, "name" | "size">,
+    message: string,
+    reader = this.meantFor(name),
+  ): void {
+    this.problems.push({ name, message });
+    if (!reader) return;
+    const id = newId();
+    const outcome = reader.refuse({ id, name, sizeBytes: size, message });
+    this.entries.push({ reader, id, paths: new Set(), outcome });
+  }
+
+  private meantFor(name: string, inside: readonly FoundFile[] = []): FileReader | undefined {
+    const names = [name, ...inside.map((file) => file.name)];
+    return (
+      this.readers.find((reader) => names.some((each) => reader.isNamedLike(each))) ??
+      this.readers.find((reader) => reader.kind === this.kind)
+    );
+  }
+
+  private *read(reader: FileReader, set: readonly FoundFile[]): Job<void> {
+    const paths = new Set<string>();
+    const entry: NewEntry = {
+      id: newId(),
+      keep({ path }) {
+        if (!path) throw new Error("Only a file in the app's storage can be kept.");
+        paths.add(path);
+        return path;
+      },
+      join: (files) =>
+        this.workspace.store(
+          endToEnd(files),
+          files.reduce((sum, { source }) => sum + source.size, 0),
+        ),
+    };
+    const outcome = yield* reader.read(set, entry);
+    this.entries.push({ reader, id: entry.id, paths, outcome });
+  }
+}
+
+function endToEnd(files: readonly StoredFile[]): ByteStream {
+  const streams = files.map(({ source }) => streamOf(source));
+  let at = 0;
+  return function* () {
+    for (; at < streams.length; at++) {
+      const piece = yield* stage(at / streams.length, (at + 1) / streams.length, streams[at]());
+      if (piece) return piece;
+    }
+    return null;
+  };
+}
+
+function whyUnclaimed(delivery: Delivery, files: readonly FoundFile[]): string {
+  const [note] = delivery.notes;
+  if (note) return note;
+  if (files.length === 0) return "The archive is empty.";
+  if (files.length > 1) return "The archive holds no file of a kind that Fairlead reads.";
+  return describeStranger(files[0].head) ?? "This is not a kind of file that Fairlead reads.";
+}
+
+/** The message for a file that failed. A cancellation is no failure, and is thrown on. */
+export function causeOf(error: unknown): string {
+  if (error instanceof JobCancelled) throw error;
+  if (!(error instanceof InputError)) log.error("An import failed", error);
+  return messageOf(error);
+}

@@ -1,0 +1,124 @@
+import { proxy } from "valtio/vanilla";
+
+import { messageOf } from "@/bytes/errors";
+import type { Problem } from "@/files/dispatch";
+import {
+  closeImport,
+  type ImportRecord,
+  removeDiscarded,
+  unfinishedImports,
+} from "@/files/library";
+import { commitImport, type ImportResult, readImport } from "@/files/pipeline";
+import type { FileReader } from "@/files/reader";
+import { JobCancelled } from "@/jobs/job";
+import { runJob } from "@/jobs/runner";
+import { newId } from "@/platform/ids";
+import { incomingFiles } from "@/platform/incoming";
+import { log } from "@/platform/log";
+import { pickFiles } from "@/platform/picker";
+import type { OutsideFile } from "@/platform/types";
+
+export interface RunningImport {
+  id: string;
+  name: string;
+  progress: number;
+}
+
+/** Imports under way, and failures that the sailor has not yet dismissed. */
+export const importQueue = proxy({
+  running: [] as RunningImport[],
+  problems: [] as (Problem & { id: string })[],
+});
+
+let registered: readonly FileReader[] = [];
+let recovery: Promise<unknown> = Promise.resolve();
+const cancellers = new Map<string, AbortController>();
+
+/**
+ * Call once at start, with the readers in the order in which they may claim files. Takes in files
+ * from other apps, and settles once whatever the last run left unfinished is dealt with.
+ */
+export async function startImports(readers: readonly FileReader[]): Promise<void> {
+  registered = readers;
+  const unfinished = unfinishedImports().catch((error) => {
+    reportProblem("Storage", messageOf(error));
+    return undefined;
+  });
+  recovery = unfinished;
+  incomingFiles.listen((files) => void importFiles(files));
+  const records = await unfinished;
+  if (!records) return;
+  for (const record of records) {
+    await (record.state === "done" ? tidy(record.id) : runImport(record));
+  }
+  await removeDiscarded();
+}
+
+/** Never rejects: failures go to `importQueue.problems`. `kind` names the reader they are for. */
+export async function importFiles(
+  files: readonly OutsideFile[],
+  kind?: string,
+): Promise<ImportResult> {
+  if (files.length === 0) return { entries: [], problems: [] };
+  // Otherwise this import could be taken for one that the last run left.
+  await recovery;
+  const names = files.map(({ name }) => name);
+  return runImport({ id: newId(), kind: kind ?? null, names, state: "copying" }, files);
+}
+
+export async function pickAndImport(kind?: string): Promise<ImportResult> {
+  const files = await pickFiles().catch((error) => {
+    reportProblem("File picker", messageOf(error));
+    return [];
+  });
+  return importFiles(files, kind);
+}
+
+export function cancelImport(id: string): void {
+  cancellers.get(id)?.abort();
+}
+
+export function reportProblem(name: string, message: string): void {
+  const isShown = importQueue.problems.some((old) => old.name === name && old.message === message);
+  if (!isShown) importQueue.problems.push({ id: newId(), name, message });
+}
+
+export function dismissProblem(id: string): void {
+  importQueue.problems = importQueue.problems.filter((problem) => problem.id !== id);
+}
+
+async function runImport(
+  record: ImportRecord,
+  files?: readonly OutsideFile[],
+): Promise<ImportResult> {
+  const { id, names } = record;
+  const name = names.length === 1 ? names[0] : `${names.length} files`;
+  const running = proxy({ id, name, progress: 0 });
+  const canceller = new AbortController();
+  cancellers.set(id, canceller);
+  importQueue.running.push(running);
+
+  let result: ImportResult = { entries: [], problems: [] };
+  try {
+    const dispatch = await runJob(readImport(record, registered, files), {
+      signal: canceller.signal,
+      // In whole percent, so that the screen is redrawn only when it would change.
+      onProgress: (fraction) => {
+        running.progress = Math.max(running.progress, Math.floor(fraction * 100) / 100);
+      },
+    });
+    result = await commitImport(record, dispatch);
+  } catch (error) {
+    if (!(error instanceof JobCancelled)) result.problems.push({ name, message: messageOf(error) });
+  }
+  for (const problem of result.problems) reportProblem(problem.name, problem.message);
+  importQueue.running = importQueue.running.filter((other) => other.id !== id);
+  cancellers.delete(id);
+  await tidy(id);
+  return result;
+}
+
+/** If this fails the record stays, and the next start tries again. */
+function tidy(importId: string): Promise<void> {
+  return closeImport(importId).catch((error) => log.warn("Could not tidy after an import", error));
+}

@@ -1,0 +1,83 @@
+import { streamOf } from "@/files/archive/stream";
+import { causeOf, Dispatch, type Problem } from "@/files/dispatch";
+import {
+  importFolder,
+  type ImportRecord,
+  keepFile,
+  libraryTables,
+  saveImport,
+} from "@/files/library";
+import type { FileReader } from "@/files/reader";
+import { checkRoomFor, type StoredFile, Workspace, writeStream } from "@/files/workspace";
+import { awaited, type Job, stage } from "@/jobs/job";
+import { fileStore } from "@/platform/files";
+import type { OutsideFile } from "@/platform/types";
+
+const COPY_SHARE = 0.3;
+
+export interface ImportResult {
+  /** The new entries, whether ready or in error. */
+  entries: { kind: string; id: string }[];
+  problems: Problem[];
+}
+
+/**
+ * Takes an import up to the point of saving. Without `files` it carries on with one that a kill
+ * interrupted: once, so that a file which kills the app cannot do so at every start.
+ */
+export function* readImport(
+  record: ImportRecord,
+  readers: readonly FileReader[],
+  files?: readonly OutsideFile[],
+): Job<Dispatch> {
+  const folder = importFolder(record.id);
+  const dispatch = new Dispatch(readers, record.kind, new Workspace(folder));
+  if (!files && record.state !== "reading") {
+    const message = "The import was interrupted. Import the file again.";
+    for (const name of record.names) dispatch.refuse({ name, size: 0 }, message);
+    return dispatch;
+  }
+
+  yield* awaited(saveImport(libraryTables, { ...record, state: files ? "copying" : "resumed" }));
+  const copies: { name: string; stored: StoredFile }[] = [];
+  for (const [i, name] of record.names.entries()) {
+    const path = `${folder}/given-${i}`;
+    const [from, to] = [i, i + 1].map((done) => (COPY_SHARE * done) / record.names.length);
+    try {
+      if (files) yield* stage(from, to, copyIn(files[i], path));
+      copies.push({ name, stored: { path, source: yield* awaited(fileStore.open(path)) } });
+    } catch (error) {
+      const message = `The file could not be copied. ${causeOf(error)}`;
+      yield* awaited(fileStore.remove(path));
+      dispatch.refuse({ name, size: 0 }, message);
+    }
+  }
+  if (files) yield* awaited(saveImport(libraryTables, { ...record, state: "reading" }));
+  yield* stage(COPY_SHARE, 1, dispatch.run(copies));
+  return dispatch;
+}
+
+function* copyIn(file: OutsideFile, path: string): Job<void> {
+  if ("placeAt" in file) return yield* awaited(file.placeAt(path));
+  yield* awaited(checkRoomFor(file.source.size));
+  const isWhole = yield* writeStream(path, streamOf(file.source));
+  if (!isWhole) throw new Error("It changed while it was being read.");
+}
+
+/** Saves every entry of an import in one transaction. This part cannot be cancelled. */
+export async function commitImport(
+  record: ImportRecord,
+  dispatch: Dispatch,
+): Promise<ImportResult> {
+  const { entries, problems } = dispatch;
+  for (const { reader } of entries) await reader.tables.ready();
+  await libraryTables.transaction(async (tx) => {
+    for (const { id, paths, outcome } of entries) {
+      await outcome.save(tx);
+      for (const path of paths) await keepFile(tx, record.id, id, path);
+    }
+    await saveImport(tx, { ...record, state: "done" });
+  });
+  for (const { outcome } of entries) outcome.publish();
+  return { entries: entries.map(({ reader, id }) => ({ kind: reader.kind, id })), problems };
+}

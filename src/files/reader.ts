@@ -1,0 +1,44 @@
+import type { Tables, Transaction } from "@/files/database";
+import type { FoundFile } from "@/files/unwrap";
+import type { StoredFile } from "@/files/workspace";
+import type { Job } from "@/jobs/job";
+
+/** What a feature hands to the import pipeline to have its files read. */
+export interface FileReader {
+  /** Names the reader to a screen that imports on its behalf, such as "weather". */
+  kind: string;
+  tables: Tables;
+  /**
+   * Sees every file of an import that no earlier reader took, and returns its own, in sets that
+   * each become one entry. Files picked together arrive together, loose or from archives.
+   */
+  claim(files: readonly FoundFile[]): Job<FoundFile[][]>;
+  /** Whether an unclaimed file of this name was meant for this reader, which then has a try. */
+  isNamedLike(name: string): boolean;
+  /** Reads one set, extracting only the files it needs. Throws `InputError` for a bad one. */
+  read(set: readonly FoundFile[], entry: NewEntry): Job<Outcome>;
+  /** The entry in status error, for a set that could not be read. */
+  refuse(refusal: Refusal): Outcome;
+}
+
+export interface NewEntry {
+  id: string;
+  /** Keeps an extracted file until `deleteEntry(id)`, and gives its path. The rest go. */
+  keep(file: StoredFile): string;
+  /** Stores several files end to end as one. */
+  join(files: readonly StoredFile[]): Job<StoredFile>;
+}
+
+export interface Refusal {
+  id: string;
+  name: string;
+  sizeBytes: number;
+  message: string;
+}
+
+export interface Outcome {
+  /** Writes the entry, inside the transaction that ends the import. */
+  save(tx: Transaction): Promise<unknown>;
+  /** Called once that is committed. */
+  publish(): void;
+}

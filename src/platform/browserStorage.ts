@@ -1,0 +1,52 @@
+import type { ByteSource } from "@/bytes/source";
+import type { OutsideFile } from "@/platform/types";
+
+export function blobSource(blob: Blob): ByteSource {
+  return {
+    size: blob.size,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+  };
+}
+
+export function outsideFile(file: File): OutsideFile {
+  return { name: file.name, source: blobSource(file) };
+}
+
+export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of path.split("/").filter(Boolean)) {
+    folder = await folder.getDirectoryHandle(name, { create });
+  }
+  return folder;
+}
+
+export function splitPath(path: string): [folder: string, name: string] {
+  const nameAt = path.lastIndexOf("/") + 1;
+  return [path.slice(0, nameAt), path.slice(nameAt)];
+}
+
+export async function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
+  const [folder, name] = splitPath(path);
+  return (await folderAt(folder, create)).getFileHandle(name, { create });
+}
+
+export async function blobAt(path: string): Promise<Blob> {
+  return (await handleAt(path)).getFile();
+}
+
+export async function namesIn(path: string): Promise<string[]> {
+  const names: string[] = [];
+  const folder = (await folderAt(path)) as unknown as { keys(): AsyncIterable<string> };
+  for await (const name of folder.keys()) names.push(name);
+  return names;
+}
+
+export async function unlessMissing<T>(work: Promise<T>, otherwise: T): Promise<T> {
+  try {
+    return await work;
+  } catch (error) {
+    if (error instanceof DOMException && error.name === "NotFoundError") return otherwise;
+    throw error;
+  }
+}

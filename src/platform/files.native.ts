@@ -1,0 +1,44 @@
+import { Directory, FileMode, Paths } from "expo-file-system";
+
+import { storedFile, targetFile } from "@/platform/phoneStorage";
+import type { FileStore } from "@/platform/types";
+
+export const fileStore: FileStore = {
+  async open(path) {
+    const file = storedFile(path);
+    if (!file.exists) throw new Error(`No such file: ${path}`);
+    const { size } = file;
+    return {
+      size,
+      async read(offset, length) {
+        const count = Math.min(length, size - offset);
+        if (count <= 0) return new Uint8Array(0);
+        // A handle has one position, so reads that overlap in time each need their own.
+        const handle = file.open(FileMode.ReadOnly);
+        try {
+          handle.offset = offset;
+          return await handle.readBytes(count);
+        } finally {
+          handle.close();
+        }
+      },
+    };
+  },
+  async create(path) {
+    const file = targetFile(path);
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return { write: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+  move: async (from, to) => storedFile(from).move(targetFile(to), { overwrite: true }),
+  async remove(path) {
+    const file = storedFile(path);
+    const found = file.exists ? file : new Directory(Paths.document, path);
+    if (found.exists) found.delete();
+  },
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  freeBytes: async () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,36 @@
+import { closeSync, mkdirSync, mkdtempSync, openSync, readSync, rmSync, statSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import type { ByteSource } from "@/bytes/source";
+
+let root: string | undefined;
+
+/** Node's stand-in for a device's storage. It ends with the process unless a folder is named. */
+export function storagePath(relative: string): string {
+  root ??= process.env.FAIRLEAD_DEVICE_DIR ?? temporaryFolder();
+  mkdirSync(root, { recursive: true });
+  return path.join(root, relative);
+}
+
+function temporaryFolder(): string {
+  const folder = mkdtempSync(path.join(tmpdir(), "fairlead-"));
+  process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+export function diskSource(file: string): ByteSource {
+  const { size } = statSync(file);
+  return {
+    size,
+    async read(offset, length) {
+      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+      const handle = openSync(file, "r");
+      try {
+        return bytes.subarray(0, readSync(handle, bytes, 0, bytes.length, offset));
+      } finally {
+        closeSync(handle);
+      }
+    },
+  };
+}

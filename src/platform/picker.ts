@@ -1,0 +1,5 @@
+import type { PickFiles } from "@/platform/types";
+
+export const pickFiles: PickFiles = async () => {
+  throw new Error("There is no file picker on Node.");
+};

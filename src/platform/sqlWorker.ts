@@ -1,0 +1,72 @@
+/** The browser's SQL worker. scripts/webStatic.ts bundles it; the app imports only its types. */
+import loadSqlite from "@sqlite.org/sqlite-wasm";
+
+import { messageOf } from "@/bytes/errors";
+import { handleAt, namesIn, unlessMissing } from "@/platform/browserStorage";
+import type { SqlValue } from "@/platform/types";
+
+export interface SqlRequest {
+  sql: string;
+  values?: SqlValue[];
+}
+export type SqlAnswer = { rows: unknown[] } | { error: string };
+
+const POOL_FOLDER = "sql";
+/** After a reload, the page before this one takes a moment to let go. */
+const HANDOVER_MS = 3000;
+const OTHER_TAB = "Fairlead is open in another tab. Close that tab, then reload this one.";
+
+function holdLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const signal = AbortSignal.timeout(HANDOVER_MS);
+    const holdForever = () => new Promise(() => resolve());
+    navigator.locks
+      .request("fairlead-storage", { signal }, holdForever)
+      .catch(() => reject(new Error(OTHER_TAB)));
+  });
+}
+
+/** The pool tries to delete its folder if it fails to start, so first see that it will not. */
+async function awaitPoolFiles(): Promise<void> {
+  const folder = `${POOL_FOLDER}/.opaque`;
+  const deadline = Date.now() + HANDOVER_MS;
+  for (const name of await unlessMissing(namesIn(folder), [])) {
+    const handle = (await handleAt(`${folder}/${name}`)) as unknown as {
+      createSyncAccessHandle(): Promise<{ close(): void }>;
+    };
+    for (;;) {
+      const access = await handle.createSyncAccessHandle().catch(() => undefined);
+      access?.close();
+      if (access) break;
+      if (Date.now() > deadline) throw new Error(OTHER_TAB);
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+  }
+}
+
+async function openPool() {
+  if (!navigator.storage || !navigator.locks) {
+    throw new Error("This browser stores files only for pages on localhost or HTTPS.");
+  }
+  // The other OPFS drivers need cross-origin isolation, and warn without it.
+  const sqlite3ApiConfig = { disable: { vfs: { opfs: true, "opfs-wl": true } } };
+  Object.assign(globalThis, { sqlite3ApiConfig });
+  const [sqlite] = await Promise.all([loadSqlite(), holdLock().then(awaitPoolFiles)]);
+  const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_FOLDER });
+  return new pool.OpfsSAHPoolDb("/fairlead.db");
+}
+
+const opened = openPool();
+
+async function answer({ sql, values }: SqlRequest): Promise<SqlAnswer> {
+  try {
+    const bind = values?.length ? values : undefined;
+    return {
+      rows: (await opened).exec(sql, { bind, rowMode: "object", returnValue: "resultRows" }),
+    };
+  } catch (error) {
+    return { error: messageOf(error) };
+  }
+}
+
+self.onmessage = async ({ data }: MessageEvent<SqlRequest>) => self.postMessage(await answer(data));

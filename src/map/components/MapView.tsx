@@ -1,0 +1,46 @@
+import { type ReactNode, useRef, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import type { Size } from "@/map/camera";
+import { MapCanvas } from "@/map/components/MapCanvas";
+import type { Graphics } from "@/map/graphics";
+import { LiveCameraContext, useLiveCamera } from "@/map/hooks/useLiveCamera";
+import { type MapPresses, useMapGestures } from "@/map/hooks/useMapGestures";
+import { useMouse } from "@/map/hooks/useMouse";
+import type { MapLayer } from "@/map/layer";
+import { mapView } from "@/map/store";
+
+interface Props extends MapPresses {
+  graphics: Graphics;
+  /** From the bottom up. Keep the array the same between renders. */
+  layers: readonly MapLayer[];
+  /** `MapPin`s. */
+  children?: ReactNode;
+}
+
+export function MapView({ graphics, layers, onTap, onLongPress, children }: Props) {
+  const view = useRef<View>(null);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const live = useLiveCamera(size);
+  const gestures = useMapGestures(live, { onTap, onLongPress });
+  useMouse(view, live, onLongPress);
+
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    mapView.size = { width: layout.width, height: layout.height };
+    setSize({ width: layout.width, height: layout.height });
+  };
+
+  return (
+    <View ref={view} style={[StyleSheet.absoluteFill, styles.clipped]} onLayout={measure}>
+      <GestureDetector gesture={gestures}>
+        <View style={StyleSheet.absoluteFill} collapsable={false} role="img" aria-label="Chart">
+          {size.width > 0 && <MapCanvas graphics={graphics} layers={layers} live={live} />}
+        </View>
+      </GestureDetector>
+      <LiveCameraContext value={live}>{children}</LiveCameraContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ clipped: { overflow: "hidden" } });

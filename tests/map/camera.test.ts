@@ -1,0 +1,44 @@
+import { cameraAt, cameraFitting, Projection } from "@/map/camera";
+import { between, dragged, offsetInView, zoomedAbout } from "@/map/motion";
+import { trackOnScreen } from "@/map/polyline";
+
+const size = { width: 400, height: 800 };
+const berth = { lat: 50.7638, lon: -1.2977 };
+
+test.each([0, 37, 250])("a tap finds its place again at berth scale with %i° up", (upDeg) => {
+  const projection = new Projection(cameraAt(berth, 21, upDeg), size);
+  const { x, y } = projection.toScreen(projection.toLatLon(31, 702));
+  expect([x, y]).toEqual([expect.closeTo(31, 3), expect.closeTo(702, 3)]);
+});
+
+test("with east up, a place to the east is above the centre", () => {
+  const projection = new Projection(cameraAt(berth, 10, 90), size);
+  const { x, y } = projection.toScreen({ ...berth, lon: berth.lon + 0.1 });
+  expect(x).toBeCloseTo(200);
+  expect(y).toBeLessThan(400);
+});
+
+test.each([0, 120])("the chart follows the finger with %i° up", (upDeg) => {
+  const camera = cameraAt(berth, 12, upDeg);
+  const moved = dragged(camera, 30, -50);
+  const expected = { x: expect.closeTo(30), y: expect.closeTo(-50) };
+  expect(offsetInView(moved, camera.x, camera.y)).toEqual(expected);
+  expect(new Projection(moved, size).toScreen(berth).x).toBeCloseTo(230);
+});
+
+test("a zoom keeps the place under the finger still all the way", () => {
+  const from = cameraAt(berth, 8, 20);
+  const place = new Projection(from, size).toLatLon(60, 100);
+  const to = zoomedAbout(from, size, 2, 60, 100);
+  for (const fraction of [0.3, 1]) {
+    const { x, y } = new Projection(between(from, to, fraction), size).toScreen(place);
+    expect([x, y]).toEqual([expect.closeTo(60), expect.closeTo(100)]);
+  }
+});
+
+test("an area across 180° is fitted, and a track over it makes no jump", () => {
+  const projection = new Projection(cameraFitting([-20, 176, -15, -176], size), size);
+  const track = [176, 180, -176].map((lon) => ({ lat: -17, lon }));
+  const xs = trackOnScreen(projection, track).map(({ x }) => x);
+  expect(xs).toEqual([expect.closeTo(0), expect.closeTo(200), expect.closeTo(400)]);
+});

@@ -1,0 +1,48 @@
+import { BaseChartFile, type OpenSource } from "@/charts/base/file";
+import { FULL_DETAIL, type Polygon } from "@/charts/base/format";
+import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
+import type { LandShape, LandSource } from "@/geo/land";
+import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
+import type { Job } from "@/jobs/job";
+
+const SIDE = 2 ** FULL_DETAIL.zoom;
+const UNITS = SIDE * FULL_DETAIL.extent;
+
+/** The base chart's land at full detail, in pieces that overlap a little at the tiles' edges. */
+export function baseLand(openSource: OpenSource): LandSource {
+  const file = new BaseChartFile(openSource);
+  return {
+    name: "the base chart's coastline",
+    *shapesIn(box: Bbox): Job<LandShape[]> {
+      const left = Math.floor(worldX(box[1]) * SIDE);
+      const right = Math.floor((worldX(box[1]) + bboxWidthDeg(box) / 360) * SIDE);
+      const [top, bottom] = [rowAt(box[2]), rowAt(box[0])];
+      const shapes: LandShape[] = [];
+      for (let y = top; y <= bottom; y++) {
+        for (let column = left; column <= Math.min(right, left + SIDE - 1); column++) {
+          const x = ((column % SIDE) + SIDE) % SIDE;
+          const { polygons } = yield* file.read(FULL_DETAIL, x, y);
+          for (const polygon of polygons) shapes.push(shapeOf(polygon, x, y));
+          yield (y - top) / (bottom - top + 1);
+        }
+      }
+      return shapes;
+    },
+  };
+}
+
+function rowAt(lat: number): number {
+  return Math.max(0, Math.min(SIDE - 1, Math.floor(worldY(lat) * SIDE)));
+}
+
+function shapeOf(polygon: Polygon, tileX: number, tileY: number): LandShape {
+  const rings = polygon.map((ring) => {
+    const degrees = new Float64Array(ring.length);
+    for (let i = 0; i < ring.length; i += 2) {
+      degrees[i] = lonAtX(tileX / SIDE + ring[i] / UNITS);
+      degrees[i + 1] = latAtY(tileY / SIDE + ring[i + 1] / UNITS);
+    }
+    return degrees;
+  });
+  return { kind: "area", rings };
+}

@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { addLaunchCommands } from "@/cli/commands/launch";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
 
@@ -10,5 +11,8 @@ const program = new Command("fairlead")
   .configureOutput({ outputError: (text) => failWith(text.replace(/^error: /, "")) });
 
 // Each command loads what it needs with `await import()` in its action, so start-up stays quick.
+
+// Last, or the other commands would inherit its settings.
+addLaunchCommands(program);
 
 program.parseAsync().catch(failWith);

@@ -1,0 +1,89 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+
+const APP_ID = "org.fairlead.app";
+const ICON_GROUND = "#0b2a45";
+
+/** What "Open in Fairlead" is offered for. The app then recognises a file by its content. */
+const OWN_FILE_TYPES = [
+  {
+    id: "grib",
+    name: "GRIB weather file",
+    extensions: ["grb", "grb1", "grb2", "grib", "grib1", "grib2"],
+  },
+  { id: "polar", name: "Boat polar", extensions: ["pol"] },
+];
+const SYSTEM_FILE_TYPES = [
+  "org.gnu.gnu-zip-archive",
+  "public.bzip2-archive",
+  "public.zip-archive",
+  "public.comma-separated-values-text",
+];
+/** Android knows no type for a GRIB file, so mail and file apps call it an octet stream. */
+const MIME_TYPES = [
+  "application/octet-stream",
+  "application/x-grib",
+  "application/x-grib2",
+  "application/gzip",
+  "application/x-gzip",
+  "application/x-bzip2",
+  "application/zip",
+  "text/csv",
+  "text/comma-separated-values",
+];
+
+const config: ExpoConfig = {
+  name: "Fairlead",
+  slug: "fairlead",
+  scheme: "fairlead",
+  version,
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // iOS then hands over a copy, which needs no security-scoped access.
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: "Weather files, polars and archives",
+          LSHandlerRank: "Alternate",
+          LSItemContentTypes: [
+            ...OWN_FILE_TYPES.map(({ id }) => `${APP_ID}.${id}`),
+            ...SYSTEM_FILE_TYPES,
+          ],
+        },
+      ],
+      UTImportedTypeDeclarations: OWN_FILE_TYPES.map(({ id, name, extensions }) => ({
+        UTTypeIdentifier: `${APP_ID}.${id}`,
+        UTTypeDescription: name,
+        UTTypeConformsTo: ["public.data"],
+        UTTypeTagSpecification: { "public.filename-extension": extensions },
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ICON_GROUND },
+    intentFilters: [
+      {
+        action: "VIEW",
+        category: ["DEFAULT"],
+        data: MIME_TYPES.map((mimeType) => ({ scheme: "content", mimeType })),
+      },
+    ],
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    "expo-router",
+    "expo-dev-client",
+    "expo-asset",
+    "expo-font",
+    "expo-localization",
+    "expo-sqlite",
+  ],
+};
+
+export default config;

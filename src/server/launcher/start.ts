@@ -1,0 +1,26 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import type { AddressInfo } from "node:net";
+import path from "node:path";
+import { serve } from "@hono/node-server";
+import { InputError } from "@/bytes/errors";
+import { launcherApp } from "@/server/launcher/app";
+import { webFolder } from "@/server/launcher/folders";
+
+/** Serves the app on loopback and gives its address. Port 0 takes any free port. */
+export async function startLauncher(port: number): Promise<string> {
+  const webRoot = webFolder();
+  if (!existsSync(path.join(webRoot, "index.html"))) {
+    throw new InputError(`${webRoot}: the web app is not built. Run "npm run build".`);
+  }
+  const server = serve({ fetch: launcherApp(webRoot).fetch, hostname: "127.0.0.1", port });
+  await once(server, "listening").catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== "EADDRINUSE") throw error;
+    // Moving to another port by itself would look as if the sailor's files had vanished.
+    throw new InputError(
+      `Port ${port} is in use, perhaps by Fairlead itself: try http://localhost:${port}. ` +
+        "Another --port works too, but the browser keeps separate files for each port.",
+    );
+  });
+  return `http://localhost:${(server.address() as AddressInfo).port}`;
+}

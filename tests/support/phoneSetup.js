@@ -1,0 +1,6 @@
+// The stand-ins that the native libraries publish for Jest.
+require("react-native-gesture-handler/jestSetup");
+require("@shopify/react-native-skia/jestSetup");
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);

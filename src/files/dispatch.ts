@@ -9,8 +9,11 @@ import { newId } from "@/platform/ids";
 import { log } from "@/platform/log";
 
 export interface Problem {
+  id: string;
   name: string;
   message: string;
+  /** The reader that lists it as an entry in status error, under the same id, if one does. */
+  kind?: string;
 }
 
 /** Hands the files of one import to their readers, and collects what is to be saved. */
@@ -75,9 +78,9 @@ export class Dispatch {
     message: string,
     reader = this.meantFor(name),
   ): void {
-    this.problems.push({ name, message });
-    if (!reader) return;
     const id = newId();
+    this.problems.push({ id, kind: reader?.kind, name, message });
+    if (!reader) return;
     const outcome = reader.refuse({ id, name, sizeBytes: size, message });
     this.entries.push({ reader, id, paths: new Set(), outcome });
   }

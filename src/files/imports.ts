@@ -27,7 +27,7 @@ export interface RunningImport {
 /** Imports under way, and failures that the sailor has not yet dismissed. */
 export const importQueue = proxy({
   running: [] as RunningImport[],
-  problems: [] as (Problem & { id: string })[],
+  problems: [] as Problem[],
 });
 
 let registered: readonly FileReader[] = [];
@@ -78,6 +78,7 @@ export function cancelImport(id: string): void {
   cancellers.get(id)?.abort();
 }
 
+/** Shows a failure in the import banner, once however often it happens. */
 export function reportProblem(name: string, message: string): void {
   const isShown = importQueue.problems.some((old) => old.name === name && old.message === message);
   if (!isShown) importQueue.problems.push({ id: newId(), name, message });
@@ -109,9 +110,10 @@ async function runImport(
     });
     result = await commitImport(record, dispatch);
   } catch (error) {
-    if (!(error instanceof JobCancelled)) result.problems.push({ name, message: messageOf(error) });
+    if (!(error instanceof JobCancelled))
+      result.problems.push({ id, name, message: messageOf(error) });
   }
-  for (const problem of result.problems) reportProblem(problem.name, problem.message);
+  importQueue.problems.push(...result.problems);
   importQueue.running = importQueue.running.filter((other) => other.id !== id);
   cancellers.delete(id);
   await tidy(id);

@@ -42,7 +42,7 @@ export function gunzipStream(source: ByteSource): ByteStream {
     const trailer = new Uint8Array(8);
     viewOf(trailer).setInt32(0, crc, true);
     viewOf(trailer).setUint32(4, length, true);
-    return length > 0 ? findBytes(joinBytes(recent), trailer) >= 0 : !ended || source.size >= 20;
+    return findBytes(joinBytes(recent), trailer) >= 0;
   }
 
   const inflater = new Gunzip((bytes) => {

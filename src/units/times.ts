@@ -1,0 +1,60 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/units/measures";
+import { DASH, isKnown, type Reading } from "@/units/missing";
+import type { UnitPreferences } from "@/units/preferences";
+
+const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+
+export type TimePart = "weekday" | "date" | "year" | "time";
+
+/** The chosen parts of a moment, always followed by "UTC" or "local". */
+export function formatMoment(
+  timeMs: Reading,
+  parts: readonly TimePart[],
+  units: UnitPreferences,
+): string {
+  if (!isKnown(timeMs)) return DASH;
+  const local = units.timeZone === "local";
+  // Shifted so that its UTC fields read as the chosen zone's clock.
+  const at = new Date(timeMs - (local ? new Date(timeMs).getTimezoneOffset() * MINUTE_MS : 0));
+  if (!isKnown(at.getTime())) return DASH;
+  const [day, month, hour] = [at.getUTCDate(), MONTHS[at.getUTCMonth()], at.getUTCHours()];
+  const minute = String(at.getUTCMinutes()).padStart(2, "0");
+  const words: Record<TimePart, string> = {
+    weekday: WEEKDAYS[at.getUTCDay()],
+    date: units.dateOrder === "dayFirst" ? `${day} ${month}` : `${month} ${day}`,
+    year: String(at.getUTCFullYear()),
+    time:
+      local && units.clock === "12h"
+        ? `${hour % 12 || 12}:${minute} ${hour < 12 ? "am" : "pm"}`
+        : `${String(hour).padStart(2, "0")}:${minute}`,
+  };
+  return `${parts.map((part) => words[part]).join(" ")} ${local ? "local" : "UTC"}`;
+}
+
+function formatPair(count: number, perLarge: number, large: string, small: string): string {
+  const rest = count % perLarge;
+  return `${Math.floor(count / perLarge)} ${large}${rest ? ` ${rest} ${small}` : ""}`;
+}
+
+/** "45 s", "12 min", "3 h 20 min" or "2 d 4 h". */
+export function formatDuration(ms: Reading): string {
+  if (!isKnown(ms)) return DASH;
+  if (ms < -SECOND_MS / 2) return `-${formatDuration(-ms)}`;
+  const seconds = Math.round(ms / SECOND_MS);
+  if (seconds < 60) return `${seconds} s`;
+  const minutes = Math.round(ms / MINUTE_MS);
+  if (minutes < 60) return `${minutes} min`;
+  if (minutes < 24 * 60) return formatPair(minutes, 60, "h", "min");
+  return formatPair(Math.round(ms / HOUR_MS), 24, "d", "h");
+}
+
+/** How long ago a moment was: "just now", "5 h ago", or "in 3 h" for one still to come. */
+export function formatAge(timeMs: Reading, nowMs: number): string {
+  if (!isKnown(timeMs)) return DASH;
+  const ms = Math.abs(nowMs - timeMs);
+  if (ms < MINUTE_MS) return "just now";
+  const grainMs = ms < HOUR_MS ? MINUTE_MS : ms < 3 * DAY_MS ? HOUR_MS : DAY_MS;
+  const span = formatDuration(Math.round(ms / grainMs) * grainMs);
+  return timeMs < nowMs ? `${span} ago` : `in ${span}`;
+}

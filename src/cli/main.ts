@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import { addChartCommands } from "@/cli/commands/chart";
 import { addLaunchCommands } from "@/cli/commands/launch";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
@@ -11,6 +12,8 @@ const program = new Command("fairlead")
   .configureOutput({ outputError: (text) => failWith(text.replace(/^error: /, "")) });
 
 // Each command loads what it needs with `await import()` in its action, so start-up stays quick.
+
+addChartCommands(program);
 
 // Last, or the other commands would inherit its settings.
 addLaunchCommands(program);

@@ -139,7 +139,9 @@ function piecesOf(content: Pick<TileContent, "key">, tile: TileAddress): Piece[]
     const [dx, dy] = [quarter & 1, quarter >> 1];
     const [x, y] = [tile.x * 2 + dx, tile.y * 2 + dy];
     for (let up = 0; up <= Math.min(STAND_IN_LEVELS, tile.zoom) + 1; up++) {
-      const painted = cache.get(keyOf(content, { zoom: tile.zoom + 1 - up, x: x >> up, y: y >> up }));
+      const painted = cache.get(
+        keyOf(content, { zoom: tile.zoom + 1 - up, x: x >> up, y: y >> up }),
+      );
       if (!painted) continue;
       const span = 2 ** up;
       const from = square((x % span) / span, (y % span) / span, 1 / span);

@@ -1,28 +1,13 @@
 import { Directory, FileMode, Paths } from "expo-file-system";
 
-import { storedFile, targetFile } from "@/platform/phoneStorage";
+import { phoneSource, storedFile, targetFile } from "@/platform/phoneStorage";
 import type { FileStore } from "@/platform/types";
 
 export const fileStore: FileStore = {
   async open(path) {
     const file = storedFile(path);
     if (!file.exists) throw new Error(`No such file: ${path}`);
-    const { size } = file;
-    return {
-      size,
-      async read(offset, length) {
-        const count = Math.min(length, size - offset);
-        if (count <= 0) return new Uint8Array(0);
-        // A handle has one position, so reads that overlap in time each need their own.
-        const handle = file.open(FileMode.ReadOnly);
-        try {
-          handle.offset = offset;
-          return await handle.readBytes(count);
-        } finally {
-          handle.close();
-        }
-      },
-    };
+    return phoneSource(file);
   },
   async create(path) {
     const file = targetFile(path);

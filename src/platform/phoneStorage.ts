@@ -1,4 +1,6 @@
-import { File, Paths } from "expo-file-system";
+import { File, FileMode, Paths } from "expo-file-system";
+
+import type { ByteSource } from "@/bytes/source";
 
 export function storedFile(path: string): File {
   return new File(Paths.document, path);
@@ -9,4 +11,23 @@ export function targetFile(path: string): File {
   const file = storedFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+export function phoneSource(file: File): ByteSource {
+  const { size } = file;
+  return {
+    size,
+    async read(offset, length) {
+      const count = Math.min(length, size - offset);
+      if (count <= 0) return new Uint8Array(0);
+      // A handle has one position, so reads that overlap in time each need their own.
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return await handle.readBytes(count);
+      } finally {
+        handle.close();
+      }
+    },
+  };
 }

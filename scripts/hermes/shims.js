@@ -1,4 +1,3 @@
-/* global print */
 // What a phone has today and the older Hermes on npm lacks. Add nothing that a phone lacks too.
 
 const say = (...parts) => print(parts.join(" "));

@@ -4,3 +4,6 @@ require("@shopify/react-native-skia/jestSetup");
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+// Gesture Handler asks for the UI thread's runtime as it loads, and under Jest there is none.
+jest.mock("react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings");

@@ -1,0 +1,39 @@
+import type { Bbox } from "@/geo/bbox";
+
+/** Where a field's values lie: a lattice of rows and columns, and the way to it from a position. */
+export interface Grid {
+  /** Points in the file, missing ones included. */
+  readonly pointCount: number;
+  readonly columns: number;
+  readonly rows: number;
+  /** Whether the first column follows the last, round the world. */
+  readonly wraps: boolean;
+  readonly bbox: Bbox;
+  /** The usual distance between points, in degrees of arc. */
+  readonly spacingDeg: number;
+  /** Whether vectors are given along the grid's axes and not east and north. */
+  readonly isGridRelative: boolean;
+  /** Turns values in file order into whole rows that all run one way. May reuse the array. */
+  arrange(values: Float32Array): Float32Array;
+  /**
+   * Writes the fractional column and row to `out`, or returns false off the grid. The column passes
+   * `columns - 1` only if the grid wraps. Takes any longitude and allocates nothing.
+   */
+  locate(lat: number, lon: number, out: Float64Array): boolean;
+  /** Radians clockwise from true north to the grid's y axis. Absent where they always agree. */
+  yAxisBearing?(lat: number, lon: number): number;
+  /** The part that covers an area, for grids that can be cut. */
+  crop?(area: Bbox): GridPart;
+}
+
+export interface GridPart {
+  grid: Grid;
+  /** Copies the part's values out of the whole grid's arranged values. */
+  cut(values: Float32Array): Float32Array;
+}
+
+/**
+ * Reads a whole grid section of one kind. Throws `InputError` if it makes no sense, and calls
+ * `checkPointCount` before allocating. Gives nothing for a variant that it does not cover.
+ */
+export type GridKind = (section: Uint8Array) => Grid | undefined;

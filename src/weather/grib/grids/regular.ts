@@ -1,0 +1,155 @@
+import { InputError } from "@/bytes/errors";
+import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
+import { wrap360 } from "@/geo/position";
+import type { Grid, GridKind, GridPart } from "@/weather/grib/grids/grid";
+import { intoRows, SCANS_WESTWARD } from "@/weather/grib/grids/scanning";
+import { checkPointCount } from "@/weather/grib/limits";
+import { requireLength, signed, unsigned } from "@/weather/grib/octets";
+
+/** GRIB 1 rounds corners to a thousandth of a degree, so 79.999 must still cover 80. */
+const EDGE_DEG = 0.0011;
+
+const GRID_RELATIVE = 0x08;
+
+/** Increments are often absent, rounded or wrongly signed, so the corners place the grid. */
+export interface Corners {
+  columns: number;
+  rows: number;
+  firstLat: number;
+  firstLon: number;
+  lastLat: number;
+  lastLon: number;
+  scanningMode: number;
+  isGridRelative: boolean;
+}
+
+export const regular1: GridKind = (section) => {
+  requireLength(section, 28, "grid definition");
+  const columns = unsigned(section, 6, 2);
+  const rows = unsigned(section, 8, 2);
+  if (columns === 0xffff || rows === 0xffff) return undefined;
+  return regularGrid({
+    columns,
+    rows,
+    firstLat: signed(section, 10, 3) / 1000,
+    firstLon: signed(section, 13, 3) / 1000,
+    lastLat: signed(section, 17, 3) / 1000,
+    lastLon: signed(section, 20, 3) / 1000,
+    scanningMode: section[27] & 0xe0,
+    isGridRelative: (section[16] & GRID_RELATIVE) !== 0,
+  });
+};
+
+export const regular2: GridKind = (section) => {
+  requireLength(section, 72, "grid definition");
+  const columns = unsigned(section, 30, 4);
+  const rows = unsigned(section, 34, 4);
+  const isStaggered = (section[71] & 0x0e) !== 0;
+  if (columns === 0xffffffff || rows === 0xffffffff || isStaggered) return undefined;
+  if (columns * rows !== unsigned(section, 6, 4)) {
+    throw new InputError("The grid's rows and columns do not match its number of points.");
+  }
+  const stated = (at: number) => unsigned(section, at, 4) % 0xffffffff;
+  const [angle, parts] = stated(38) && stated(42) ? [stated(38), stated(42)] : [1, 1e6];
+  const degrees = (at: number) => (signed(section, at, 4) * angle) / parts;
+  return regularGrid({
+    columns,
+    rows,
+    firstLat: degrees(46),
+    firstLon: degrees(50),
+    lastLat: degrees(55),
+    lastLon: degrees(59),
+    scanningMode: section[71],
+    isGridRelative: (section[54] & GRID_RELATIVE) !== 0,
+  });
+};
+
+export function regularGrid(corners: Corners): Grid {
+  const { columns, rows, firstLat, firstLon, lastLat, lastLon, scanningMode } = corners;
+  checkPointCount(columns * rows);
+  const heightDeg = Math.abs(lastLat - firstLat);
+  const isOnEarth = Math.max(Math.abs(firstLat), Math.abs(lastLat)) <= 90 + EDGE_DEG;
+  if (columns * rows === 0 || !isOnEarth || (rows > 1 && heightDeg === 0)) {
+    throw new InputError("The grid's corners or size make no sense.");
+  }
+  const eastward = scanningMode & SCANS_WESTWARD ? -1 : 1;
+  const northward = lastLat < firstLat ? -1 : 1;
+  const widthDeg = columns > 1 ? wrap360(eastward * (lastLon - firstLon)) || 360 : 0;
+  const lonStep = columns > 1 ? widthDeg / (columns - 1) : 0;
+  const latStep = rows > 1 ? heightDeg / (rows - 1) : 0;
+  const wraps = columns > 2 && Math.abs(widthDeg + lonStep - 360) < lonStep / 4;
+  const columnsPerDeg = lonStep && 1 / lonStep;
+  const rowsPerDeg = latStep && 1 / latStep;
+  const lastColumn = columns - 1;
+  const lastRow = rows - 1;
+
+  function locate(lat: number, lon: number, out: Float64Array): boolean {
+    const y = (lat - firstLat) * northward;
+    if (!(y >= -EDGE_DEG && y <= heightDeg + EDGE_DEG)) return false;
+    let x = (lon - firstLon) * eastward;
+    if (x < 0) x += 360;
+    if (x < 0 || x >= 360) x = wrap360(x);
+    if (x <= widthDeg) out[0] = x * columnsPerDeg;
+    else if (wraps && x < 360) out[0] = lastColumn + (x - widthDeg) / (360 - widthDeg);
+    else if (x <= widthDeg + EDGE_DEG) out[0] = lastColumn;
+    else if (x >= 360 - EDGE_DEG) out[0] = 0;
+    else return false;
+    out[1] = y <= 0 ? 0 : y >= heightDeg ? lastRow : y * rowsPerDeg;
+    return true;
+  }
+
+  function crop(area: Bbox): GridPart {
+    const rowOf = (lat: number) =>
+      Math.min(lastRow, Math.max(0, (lat - firstLat) * northward * rowsPerDeg));
+    const top = Math.floor(Math.min(rowOf(area[0]), rowOf(area[2])));
+    const bottom = Math.ceil(Math.max(rowOf(area[0]), rowOf(area[2])));
+    const fromDeg = wrap360((area[eastward > 0 ? 1 : 3] - firstLon) * eastward);
+    const toDeg = fromDeg + bboxWidthDeg(area);
+    let left = Math.min(lastColumn, Math.floor(fromDeg * columnsPerDeg));
+    let right = Math.ceil(toDeg * columnsPerDeg);
+    if (!wraps && toDeg >= 360) {
+      // The area comes in over the first column, and may also hold the last.
+      left = 0;
+      if (fromDeg > widthDeg + EDGE_DEG) right = Math.ceil((toDeg - 360) * columnsPerDeg);
+    }
+    if (!wraps) right = Math.min(right, lastColumn);
+    if (right - left >= lastColumn) [left, right] = [0, lastColumn];
+
+    const width = right - left + 1;
+    const grid = regularGrid({
+      ...corners,
+      columns: width,
+      rows: bottom - top + 1,
+      firstLat: firstLat + northward * top * latStep,
+      lastLat: firstLat + northward * bottom * latStep,
+      firstLon: width === columns ? firstLon : firstLon + eastward * left * lonStep,
+      lastLon: width === columns ? lastLon : firstLon + eastward * right * lonStep,
+    });
+    const cut = (values: Float32Array) => {
+      const part = new Float32Array(grid.pointCount);
+      for (let row = top, to = 0; row <= bottom; row++) {
+        for (let i = left; i <= right; i++) part[to++] = values[row * columns + (i % columns)];
+      }
+      return part;
+    };
+    return { grid, cut };
+  }
+
+  return {
+    pointCount: columns * rows,
+    columns,
+    rows,
+    wraps,
+    bbox: bboxFromSpan(
+      Math.min(firstLat, lastLat),
+      eastward > 0 ? firstLon : lastLon,
+      Math.max(firstLat, lastLat),
+      wraps ? 360 : widthDeg,
+    ),
+    spacingDeg: Math.sqrt((latStep || lonStep) * (lonStep || latStep)),
+    isGridRelative: corners.isGridRelative,
+    arrange: (values) => intoRows(values, columns, rows, scanningMode),
+    locate,
+    crop,
+  };
+}

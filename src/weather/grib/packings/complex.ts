@@ -1,0 +1,178 @@
+import type { Job } from "@/jobs/job";
+import { requireLength, signed, unsigned } from "@/weather/grib/octets";
+import { readBits, readScaled, WORD_BITS } from "@/weather/grib/packings/bits";
+import {
+  damagedValues,
+  type PackingHeader,
+  requireBits,
+  scaling,
+  SPARE_BYTES,
+  VALUES_PER_SLICE,
+} from "@/weather/grib/packings/packing";
+
+/** Runs of values, each with its own reference and width. */
+interface Groups {
+  references: Int32Array;
+  widths: Int32Array;
+  lengths: Int32Array;
+  /** The bit at which the first group's values start. */
+  position: number;
+}
+
+/** A field part way through unpacking. */
+interface Unpacking extends Groups {
+  data: Uint8Array;
+  values: Float32Array;
+  base: number;
+  step: number;
+  referenceBits: number;
+  /** How many of a width's highest integers mean "missing": 0, 1 or 2. */
+  missingCodes: number;
+  /** The first values, given outright: as many as the order of differencing. */
+  seeds: number[];
+  /** Added to every difference. */
+  bias: number;
+  group: number;
+  done: number;
+  seeded: number;
+  last: number;
+  slope: number;
+}
+
+/** GRIB 2 templates 5.2 and 5.3: groups, and groups of first or second differences. */
+export function* complex(
+  header: PackingHeader,
+  data: Uint8Array,
+  count: number,
+): Job<Float32Array> {
+  const { section } = header;
+  const isDifferenced = header.kind === "2.3";
+  requireLength(section, isDifferenced ? 49 : 47, "packing definition");
+  const { base, step } = scaling(header);
+  const order = isDifferenced ? section[47] : 0;
+  const seedBytes = order > 0 ? section[48] : 0;
+  const missingCodes = section[22];
+  if (order > 2 || seedBytes > 4 || missingCodes > 2) throw damagedValues();
+  const hasNoValues = header.bits === 0 && data.length === SPARE_BYTES && missingCodes === 0;
+  if (hasNoValues || unsigned(section, 31, 4) === 0) return new Float32Array(count).fill(base);
+
+  const groups = readGroups(header, data, (order + 1) * seedBytes * 8, count);
+  const seed = (index: number) => (seedBytes ? signed(data, index * seedBytes, seedBytes) : 0);
+  const field: Unpacking = {
+    references: groups.references,
+    widths: groups.widths,
+    lengths: groups.lengths,
+    position: groups.position,
+    data,
+    values: new Float32Array(count),
+    base,
+    step,
+    referenceBits: header.bits,
+    missingCodes,
+    seeds: [seed(0), seed(1)].slice(0, order),
+    bias: seed(order),
+    group: 0,
+    done: 0,
+    seeded: 0,
+    last: 0,
+    slope: 0,
+  };
+  while (field.done < count) {
+    if (field.done > 0) yield;
+    unpackGroups(field, Math.min(count, field.done + VALUES_PER_SLICE));
+  }
+  return field.values;
+}
+
+function readGroups(header: PackingHeader, data: Uint8Array, start: number, count: number): Groups {
+  const { section } = header;
+  const groupCount = unsigned(section, 31, 4);
+  if (groupCount > count + 1) throw damagedValues();
+  requireBits(data, start + groupCount * (header.bits + section[36] + section[46]));
+  let position = start;
+  const readList = (bits: number, base: number, step: number) => {
+    const end = position + Math.ceil((groupCount * bits) / 8) * 8;
+    if (bits > 32) throw damagedValues();
+    requireBits(data, end);
+    const list = new Int32Array(groupCount);
+    readScaled(data, position, bits, base, step, list, 0, groupCount);
+    position = end;
+    return list;
+  };
+  const references = readList(header.bits, 0, 1);
+  const widths = readList(section[36], section[35], 1);
+  const lengths = readList(section[46], unsigned(section, 37, 4), section[41]);
+  lengths[groupCount - 1] = unsigned(section, 42, 4);
+  requireBits(data, position + packedBits(widths, lengths, count));
+  return { references, widths, lengths, position };
+}
+
+/** The bits that the groups take, once it is sure that they hold `count` values. */
+function packedBits(widths: Int32Array, lengths: Int32Array, count: number): number {
+  let values = 0;
+  let bits = 0;
+  for (let group = 0, groups = widths.length; group < groups; group++) {
+    const width = widths[group];
+    const length = lengths[group];
+    if (width < 0 || width > 32 || length < 0) throw damagedValues();
+    values += length;
+    bits += width * length;
+  }
+  if (values !== count) throw damagedValues();
+  return bits;
+}
+
+/** Unpacks whole groups until `until` values are done, summing the differences as it goes. */
+function unpackGroups(field: Unpacking, until: number): void {
+  const { data, values, references, widths, lengths, base, step, seeds, missingCodes, bias } =
+    field;
+  let { position, group, done, seeded, last, slope } = field;
+  const order = seeds.length;
+  // Masks let one loop serve every order: each keeps a running sum or clears it.
+  const keepLast = order > 0 ? -1 : 0;
+  const keepSlope = order > 1 ? -1 : 0;
+
+  for (; done < until; group++) {
+    const width = widths[group];
+    const end = done + lengths[group];
+    const offset = (references[group] + bias) | 0;
+    const isPlain = missingCodes === 0 && seeded === order && width <= WORD_BITS;
+    let firstMissing = Infinity;
+    if (missingCodes > 0) {
+      // A group of no width is missing as a whole when its reference is a missing code.
+      const codes = width > 0 ? 2 ** width : 2 ** field.referenceBits - references[group];
+      firstMissing = codes - missingCodes;
+    }
+    const mask = (1 << width) - 1;
+    const shift = 32 - width;
+    for (; done < end; done++) {
+      const at = position >>> 3;
+      const word = (data[at] << 24) | (data[at + 1] << 16) | (data[at + 2] << 8) | data[at + 3];
+      let packed = (word >> (shift - (position & 7))) & mask;
+      position += width;
+      if (!isPlain) {
+        const whole = width > WORD_BITS ? readBits(data, position - width, width) : packed;
+        if (whole >= firstMissing) {
+          values[done] = NaN;
+          continue;
+        }
+        if (seeded < order) {
+          slope = (seeds[seeded] - last) | 0;
+          last = seeds[seeded++] | 0;
+          values[done] = base + last * step;
+          continue;
+        }
+        packed = whole | 0;
+      }
+      slope = ((slope & keepSlope) + packed + offset) | 0;
+      last = ((last & keepLast) + slope) | 0;
+      values[done] = base + last * step;
+    }
+  }
+  field.position = position;
+  field.group = group;
+  field.done = done;
+  field.seeded = seeded;
+  field.last = last;
+  field.slope = slope;
+}

@@ -1,0 +1,49 @@
+import { type Bbox, bboxUnion } from "@/geo/bbox";
+import { type GribIndex, isUsable } from "@/weather/grib/field";
+import { hasMark } from "@/weather/grib/marks";
+import { modelName } from "@/weather/grib/models";
+import { seriesOf } from "@/weather/grib/series";
+import { QUANTITIES, type Quantity } from "@/weather/quantities";
+
+export interface GribSummary {
+  fields: number;
+  model: string;
+  /** The newest, if the file holds several runs. */
+  runTimeMs: number;
+  validTimesMs: number[];
+  bbox: Bbox;
+  layers: Quantity[];
+  isGreatCircle: boolean;
+  isSample: boolean;
+  warnings: string[];
+}
+
+export function summariseGrib(index: GribIndex): GribSummary {
+  const usable = index.fields.filter(isUsable);
+  const isSample = isSampleGrib(index);
+  return {
+    fields: index.fields.length,
+    model: isSample ? "Sample" : modelName(usable),
+    runTimeMs: usable.reduce((newest, field) => Math.max(newest, field.runTimeMs), -Infinity),
+    validTimesMs: sortedTimes(usable.map((field) => field.product.validTimeMs)),
+    bbox: gribBbox(index),
+    layers: QUANTITIES.filter((quantity) => seriesOf(index, quantity).length > 0),
+    isGreatCircle: usable.some((field) => hasMark(field, "greatCircle")),
+    isSample,
+    warnings: [...index.warnings],
+  };
+}
+
+export function isSampleGrib(index: GribIndex): boolean {
+  return index.fields.some((field) => hasMark(field, "sample"));
+}
+
+export function gribBbox(index: GribIndex): Bbox {
+  const grids = new Set(index.fields.filter(isUsable).map((field) => field.grid));
+  return Array.from(grids, (grid) => grid.bbox).reduce((a, b) => bboxUnion(a, b));
+}
+
+/** In order, each once. */
+export function sortedTimes(timesMs: readonly number[]): number[] {
+  return Array.from(new Set(timesMs)).sort((a, b) => a - b);
+}

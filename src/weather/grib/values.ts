@@ -1,0 +1,84 @@
+import { boundedCache } from "@/bytes/cache";
+import { InputError } from "@/bytes/errors";
+import { awaited, type Job } from "@/jobs/job";
+import { type GribField, type GribIndex, isUsable } from "@/weather/grib/field";
+import { damagedValues, SPARE_BYTES } from "@/weather/grib/packings/packing";
+import { packingOf } from "@/weather/grib/packings/table";
+import { BLOCK_BYTES, CutOffError, plainBytes } from "@/weather/grib/scanner";
+
+/** What an entry costs beyond its bytes, so that many tiny fields stay bounded too. */
+const ENTRY_BYTES = 256;
+
+/** Unpacked fields, and the blocks of file that small fields share. */
+const cache = boundedCache<Float32Array | Uint8Array>(
+  "weather",
+  (entry) => entry.byteLength + ENTRY_BYTES,
+);
+
+/**
+ * A field's values in the file's own units, row by row as its grid locates them, with NaN where
+ * one is missing. The array is shared, so the caller must not change it.
+ */
+export function* fieldValues(index: GribIndex, field: GribField): Job<Float32Array> {
+  const key = `${index.serial}:${field.data.offset}`;
+  const cached = cache.get(key);
+  if (cached) return cached as Float32Array;
+  const { grid, values } = yield* unpackField(index, field);
+  const arranged = grid.arrange(values);
+  cache.set(key, arranged);
+  return arranged;
+}
+
+/** A field's values in file order, unpacked afresh. */
+export function* unpackField(index: GribIndex, field: GribField) {
+  const unpack = packingOf(field.packing);
+  if (!isUsable(field) || !unpack) throw new InputError(field.problem);
+  const { grid, packing, data } = field;
+  const bitmap =
+    field.bitmap && (yield* readRange(index, field.bitmap.offset, field.bitmap.length));
+  const count = bitmap ? countPresent(bitmap, grid.pointCount) : grid.pointCount;
+  if ((packing.count ?? count) !== count) throw damagedValues();
+  const bytes = yield* readRange(index, data.offset, data.length + SPARE_BYTES);
+  const packed = count > 0 ? yield* unpack(packing, bytes, count) : new Float32Array(0);
+  const values =
+    bitmap && count < grid.pointCount ? spread(packed, bitmap, grid.pointCount) : packed;
+  return { grid, values };
+}
+
+function* readRange(index: GribIndex, offset: number, length: number): Job<Uint8Array> {
+  const start = offset - (offset % BLOCK_BYTES);
+  if (offset + length > start + BLOCK_BYTES) return yield* readExactly(index, offset, length);
+  const key = `${index.serial}@${start}`;
+  let block = cache.get(key) as Uint8Array | undefined;
+  if (!block) {
+    block = yield* readExactly(index, start, Math.min(BLOCK_BYTES, index.source.size - start));
+    cache.set(key, block);
+  }
+  return block.subarray(offset - start, offset - start + length);
+}
+
+function* readExactly(index: GribIndex, offset: number, length: number): Job<Uint8Array> {
+  const bytes = yield* awaited(index.source.read(offset, length));
+  if (bytes.length < length) throw new CutOffError();
+  return plainBytes(bytes);
+}
+
+const BITS_SET = new Uint8Array(256);
+for (let byte = 1; byte < 256; byte++) BITS_SET[byte] = BITS_SET[byte >> 1] + (byte & 1);
+
+function countPresent(bitmap: Uint8Array, points: number): number {
+  if (bitmap.length * 8 < points)
+    throw new InputError("A field's bitmap is shorter than its grid.");
+  const whole = points >> 3;
+  let count = points & 7 ? BITS_SET[bitmap[whole] >> (8 - (points & 7))] : 0;
+  for (let at = 0; at < whole; at++) count += BITS_SET[bitmap[at]];
+  return count;
+}
+
+function spread(packed: Float32Array, bitmap: Uint8Array, points: number): Float32Array {
+  const values = new Float32Array(points);
+  for (let at = 0, from = 0; at < points; at++) {
+    values[at] = bitmap[at >> 3] & (0x80 >> (at & 7)) ? packed[from++] : NaN;
+  }
+  return values;
+}

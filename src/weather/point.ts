@@ -1,0 +1,46 @@
+import { directionOf, type LatLon } from "@/geo/position";
+import type { Job } from "@/jobs/job";
+import type { Forecast, Origin } from "@/weather/forecast";
+import { QUANTITIES, type Quantity } from "@/weather/quantities";
+
+/** The weather at one place and time. Null means no data. */
+export interface PointReading {
+  /** The direction is where the wind comes from. */
+  wind: { speedKn: number; directionDeg: number } | null;
+  /** The set is where the water goes. */
+  current: { speedKn: number; setDeg: number } | null;
+  gustKn: number | null;
+  pressureHpa: number | null;
+  waveHeightM: number | null;
+  rainMmH: number | null;
+  cloudPercent: number | null;
+  /** The file that answered, for each quantity that has a value. */
+  origins: Partial<Record<Quantity, Origin>>;
+}
+
+export function* readPoint(forecast: Forecast, at: LatLon, timeMs: number): Job<PointReading> {
+  const values: Partial<Record<Quantity, Float64Array>> = {};
+  const origins: PointReading["origins"] = {};
+  for (const quantity of QUANTITIES) {
+    const sampler = yield* forecast.sampler(quantity, timeMs, timeMs);
+    const out = new Float64Array(2);
+    const origin = sampler.trace(at.lat, at.lon, timeMs, out);
+    if (!origin) continue;
+    values[quantity] = out;
+    origins[quantity] = origin;
+  }
+  const { wind, current } = values;
+  const speedOf = (vector: Float64Array) => Math.hypot(vector[0], vector[1]);
+  return {
+    wind: wind ? { speedKn: speedOf(wind), directionDeg: directionOf(-wind[0], -wind[1]) } : null,
+    current: current
+      ? { speedKn: speedOf(current), setDeg: directionOf(current[0], current[1]) }
+      : null,
+    gustKn: values.gust?.[0] ?? null,
+    pressureHpa: values.pressure?.[0] ?? null,
+    waveHeightM: values.waves?.[0] ?? null,
+    rainMmH: values.precipitation?.[0] ?? null,
+    cloudPercent: values.cloud?.[0] ?? null,
+    origins,
+  };
+}

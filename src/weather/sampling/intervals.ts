@@ -1,0 +1,72 @@
+import type { Job } from "@/jobs/job";
+import { HOUR_MS } from "@/units/measures";
+import { scaling } from "@/weather/grib/packings/packing";
+import { intervalStartMs, type Series, type Step } from "@/weather/grib/series";
+import { fieldValues } from "@/weather/grib/values";
+import type { Reader } from "@/weather/sampling/interpolate";
+import type { Span } from "@/weather/sampling/spans";
+
+/** How many pairs of steps are looked at to tell a running total from separate ones. */
+const PAIRS_CHECKED = 8;
+
+const runningTotals = new WeakMap<Series, boolean>();
+
+/**
+ * Gives the mean over a span, from a reader of its two steps in the quantity's unit. It takes off
+ * the part that the earlier step has already accounted for.
+ */
+export function meanReader(series: Series, span: Span, steps: Reader): Reader {
+  const { before, after } = span;
+  const [least, most] = series.recipe.meanWithin ?? [-Infinity, Infinity];
+  const hoursOf = (step: Step) => (step.timeMs - intervalStartMs(step.x)) / HOUR_MS;
+  const toTotal = (step: Step) => {
+    if (series.recipe.isAmount) return 1;
+    // A rate that is summed over time is in the unit times seconds.
+    return step.x.product.interval?.statistic === "accumulation" && step.x.edition === 2
+      ? 1 / 3600
+      : hoursOf(step);
+  };
+  const hours = before === after ? hoursOf(after) : (after.timeMs - before.timeMs) / HOUR_MS;
+  const afterWeight = toTotal(after) / hours;
+  const beforeWeight = before === after ? 0 : toTotal(before) / hours;
+  return (lat, lon, _along, out) => {
+    if (!steps(lat, lon, 1, out)) return false;
+    let mean = out[0] * afterWeight;
+    if (beforeWeight > 0) {
+      if (!steps(lat, lon, 0, out)) return false;
+      mean -= out[0] * beforeWeight;
+    }
+    out[0] = mean < least ? least : mean > most ? most : mean;
+    return true;
+  };
+}
+
+/**
+ * Some download services label each total with its own step and no statistic, while the values run
+ * on from the start of the forecast. Only the values tell: such a total never falls anywhere.
+ */
+export function* isRunningTotal(series: Series): Job<boolean> {
+  const { steps, recipe } = series;
+  if (!recipe.isAmount || steps[0].x.product.interval?.statistic !== "unstated") return false;
+  const known = runningTotals.get(series);
+  if (known !== undefined) return known;
+
+  const pairs = Math.min(PAIRS_CHECKED, steps.length - 1);
+  let isRunning = pairs > 0;
+  for (let pair = 1; pair <= pairs && isRunning; pair++) {
+    const earlier = steps[Math.floor(((pair - 1) * (steps.length - 1)) / pairs)].x;
+    const later = steps[Math.floor((pair * (steps.length - 1)) / pairs)].x;
+    if (earlier.grid !== later.grid) continue;
+    // The totals were rounded to about a tenth of a millimetre before they were packed again.
+    const slack = 0.13 / recipe.scale + scaling(later.packing).step * Math.sign(later.packing.bits);
+    const from = yield* fieldValues(series.index, earlier);
+    isRunning = neverFalls(from, yield* fieldValues(series.index, later), slack);
+  }
+  runningTotals.set(series, isRunning);
+  return isRunning;
+}
+
+function neverFalls(earlier: Float32Array, later: Float32Array, slack: number): boolean {
+  for (let at = 0; at < earlier.length; at++) if (later[at] < earlier[at] - slack) return false;
+  return true;
+}

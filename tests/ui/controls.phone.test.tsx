@@ -1,0 +1,75 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { useState } from "react";
+import { ChoiceRow } from "@/ui/ChoiceRow";
+import { ConfirmButton } from "@/ui/ConfirmButton";
+import { ErrorBoundary } from "@/ui/ErrorBoundary";
+import { NumberField } from "@/ui/NumberField";
+import { SwitchRow } from "@/ui/SwitchRow";
+import { Text } from "@/ui/Text";
+
+afterEach(() => jest.restoreAllMocks());
+
+test("a number field reads a decimal comma, and hands on nothing while it is wrong", async () => {
+  function Draught() {
+    const [value, setValue] = useState(2);
+    return (
+      <>
+        <NumberField label="Draught" value={value} onChange={setValue} min={0} max={10} />
+        <Text>{`Holds ${value}`}</Text>
+      </>
+    );
+  }
+  await render(<Draught />);
+  await fireEvent.changeText(screen.getByLabelText("Draught"), "1,80");
+  expect(screen.getByText("Holds 1.8")).toBeTruthy();
+  expect(screen.getByDisplayValue("1,80")).toBeTruthy();
+  await fireEvent.changeText(screen.getByLabelText("Draught"), "18");
+  expect(screen.getByText("Enter 10 or less.")).toBeTruthy();
+  expect(screen.getByText("Holds undefined")).toBeTruthy();
+  expect(screen.getByDisplayValue("18")).toBeTruthy();
+});
+
+test("a double tap confirms nothing, and a later tap does", async () => {
+  const now = jest.spyOn(Date, "now").mockReturnValue(1000);
+  const onConfirm = jest.fn();
+  await render(<ConfirmButton title="Delete" confirmTitle="Delete file" onConfirm={onConfirm} />);
+  await fireEvent.press(screen.getByText("Delete"));
+  await fireEvent.press(screen.getByText("Delete file"));
+  expect(onConfirm).not.toHaveBeenCalled();
+  now.mockReturnValue(2000);
+  await fireEvent.press(screen.getByText("Delete file"));
+  expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
+test("many choices unfold as a list, and a switch's whole row is its target", async () => {
+  const onChange = jest.fn();
+  const options = [1, 3, 6, 12, 24].map((value) => ({ value, label: `${value} h` }));
+  await render(
+    <>
+      <ChoiceRow title="Step" options={options} value={3} onChange={onChange} />
+      <SwitchRow title="Barbs" value={false} onChange={onChange} />
+    </>,
+  );
+  await fireEvent.press(screen.getByRole("button", { name: "Step, 3 h" }));
+  await fireEvent.press(screen.getByRole("radio", { name: "12 h" }));
+  await fireEvent.press(screen.getByRole("switch", { name: "Barbs" }));
+  expect(onChange.mock.calls).toEqual([[12], [true]]);
+});
+
+test("a fault is shown in place, and can be tried again", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  let broken = true;
+  function Plot() {
+    if (broken) throw new Error("No grid");
+    return <Text>Plot</Text>;
+  }
+  await render(
+    <ErrorBoundary>
+      <Plot />
+    </ErrorBoundary>,
+  );
+  expect(screen.getByText("No grid")).toBeTruthy();
+  broken = false;
+  await fireEvent.press(screen.getByText("Try again"));
+  expect(screen.getByText("Plot")).toBeTruthy();
+});

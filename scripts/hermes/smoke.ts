@@ -1,0 +1,19 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { messageOf } from "@/bytes/errors";
+import { runOnHermes } from "./run";
+
+/** Runs the default export of each file in checks/ on Hermes. A check fails by throwing. */
+async function smokeTest(): Promise<void> {
+  for (const name of readdirSync(path.join(__dirname, "checks"))) {
+    try {
+      await runOnHermes(`export { default } from "./scripts/hermes/checks/${name}";`);
+      console.log(`${name}: passed`);
+    } catch (error) {
+      console.error(`${name}: ${messageOf(error)}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+void smokeTest();

@@ -77,7 +77,8 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   plugins: [
-    "expo-router",
+    // One bundle, so that no screen needs a server that has stopped or been rebuilt since.
+    ["expo-router", { asyncRoutes: false }],
     "expo-dev-client",
     "expo-asset",
     "expo-font",

@@ -28,7 +28,7 @@ export function fingerprint(inputs: string[]): string {
 
 /** Runs Node in the project's root, and shows its output only if it fails. */
 export function runNode(args: string[]): Promise<void> {
-  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", FORCE_COLOR: "0" };
   const child = spawn(process.execPath, args, {
     cwd: root,
     env,

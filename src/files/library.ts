@@ -62,15 +62,20 @@ async function keptPaths(importId: string): Promise<Set<string>> {
   return new Set(rows.map(({ path }) => path));
 }
 
-/** Deletes an entry's rows and gives up its files in one transaction, then removes the files. */
+/**
+ * Deletes an entry's rows and gives up its files in one transaction. `publish` then takes it off
+ * the screen, before the files go.
+ */
 export async function deleteEntry(
   entryId: string,
   deleteRows: (tx: Transaction) => Promise<unknown>,
+  publish: () => void,
 ): Promise<void> {
   await libraryTables.transaction(async (tx) => {
     await deleteRows(tx);
     await tx.query("UPDATE kept_files SET entryId = NULL WHERE entryId = ?", [entryId]);
   });
+  publish();
   await removeDiscarded();
 }
 

@@ -73,10 +73,16 @@ export function* unwrap(
     for (const [i, entry] of entries.entries()) {
       if (isClutter(entry.name)) continue;
       const [from, to] = [i / entries.length, (i + 1) / entries.length];
-      const head = yield* stage(from, from, headOf(zipEntryStream(source, entry), HEAD_BYTES));
+      const name = `${zipName}/${entry.name}`;
+      const onFault = (error: unknown) => noteFault({ name, delivery }, error);
+      const head = yield* stage(
+        from,
+        from,
+        headOf(zipEntryStream(source, entry), HEAD_BYTES, onFault),
+      );
       let extracted: StoredFile | undefined;
       const member: FoundFile = {
-        name: `${zipName}/${entry.name}`,
+        name,
         delivery,
         head,
         size: entry.size,
@@ -104,7 +110,10 @@ export function* unwrap(
 }
 
 /** Lets one bad file of an archive fail alone. Any other kind of fault is thrown on. */
-export function noteFault({ name, delivery }: FoundFile, error: unknown): void {
+export function noteFault(
+  { name, delivery }: Pick<FoundFile, "name" | "delivery">,
+  error: unknown,
+): void {
   if (!(error instanceof InputError) || error instanceof OverLimit) throw error;
   delivery.notes.add(`${name.slice(name.lastIndexOf("/") + 1)}: ${error.message}`);
 }

@@ -47,8 +47,12 @@ export function streamOf(source: ByteSource, pieceBytes = BLOCK_BYTES): ByteStre
   };
 }
 
-/** The start of a stream, or as much of it as can be read. */
-export function* headOf(stream: ByteStream, length: number): Job<Uint8Array> {
+/** The start of a stream, or as much of it as can be read before a fault. */
+export function* headOf(
+  stream: ByteStream,
+  length: number,
+  onFault: (error: unknown) => void,
+): Job<Uint8Array> {
   const parts: Uint8Array[] = [];
   try {
     for (let wanted = length; wanted > 0;) {
@@ -58,7 +62,7 @@ export function* headOf(stream: ByteStream, length: number): Job<Uint8Array> {
       wanted -= piece.length;
     }
   } catch (error) {
-    if (!(error instanceof InputError)) throw error;
+    if (!(error instanceof CutOff)) onFault(error);
   }
   return joinBytes(parts);
 }

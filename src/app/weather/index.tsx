@@ -1,0 +1,1 @@
+export { WeatherFilesSheet as default } from "@/weather/components/WeatherFilesSheet";

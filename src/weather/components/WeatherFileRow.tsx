@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { messageOf } from "@/bytes/errors";
+import { reportProblem } from "@/files/imports";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Button } from "@/ui/Button";
+import { IconButton } from "@/ui/IconButton";
+import { Text } from "@/ui/Text";
+import { spacing } from "@/ui/theme";
+import { useTheme } from "@/ui/useTheme";
+import type { GribFile } from "@/weather/gribFiles";
+import { deleteWeatherFile } from "@/weather/store";
+
+export function WeatherFileRow({ file }: { file: GribFile }) {
+  const { colors } = useTheme();
+  const [asking, setAsking] = useState(false);
+  const isReady = file.status === "ready";
+  const remove = () =>
+    deleteWeatherFile(file.id).catch((error) =>
+      reportProblem(file.name, `It could not be deleted. ${messageOf(error)}`),
+    );
+
+  return (
+    <View>
+      <View style={styles.line}>
+        {isReady ? (
+          <Pressable
+            role="button"
+            onPress={() => router.push(`/weather/${file.id}`)}
+            style={({ pressed }) => [styles.words, pressed && { backgroundColor: colors.fill }]}
+          >
+            <ReadyFile file={file} />
+          </Pressable>
+        ) : (
+          <View role="alert" style={styles.words}>
+            <Text bold numberOfLines={2}>
+              {file.name}
+            </Text>
+            <Text variant="caption" tone="danger">
+              Error: {file.message}
+            </Text>
+          </View>
+        )}
+        <IconButton
+          icon="delete"
+          label={`Delete ${file.name}`}
+          onPress={isReady ? () => setAsking(!asking) : remove}
+        />
+      </View>
+      {asking && (
+        <View aria-live="polite" style={styles.question}>
+          <Button title="Keep" variant="secondary" onPress={() => setAsking(false)} />
+          <Button title="Delete file" variant="destructive" onPress={remove} style={styles.fill} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function ReadyFile({ file }: { file: GribFile }) {
+  const format = useFormat();
+  const facts = [
+    `${file.model} · ${format.fileSize(file.sizeBytes)}`,
+    format.area(file.bbox),
+    `Run ${format.fullTime(file.runTime)}`,
+  ];
+  const caution = file.isSample ? "Sample: made-up weather, not for navigation." : file.message;
+  return (
+    <>
+      <Text bold numberOfLines={2}>
+        {file.name}
+      </Text>
+      {facts.map((fact) => (
+        <Text key={fact} variant="caption" tone="secondary" tabular>
+          {fact}
+        </Text>
+      ))}
+      {!!caution && (
+        <Text variant="caption" tone="warning">
+          {caution}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm },
+  words: { flex: 1, gap: 2, paddingVertical: spacing.md, paddingLeft: spacing.lg },
+  question: { flexDirection: "row", gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
+  fill: { flex: 1 },
+});

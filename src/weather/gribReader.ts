@@ -1,0 +1,111 @@
+import { InputError } from "@/bytes/errors";
+import type { FileReader, NewEntry, Outcome } from "@/files/reader";
+import { type Delivery, type FoundFile, noteFault } from "@/files/unwrap";
+import type { StoredFile } from "@/files/workspace";
+import { type Job, stage } from "@/jobs/job";
+import { type GribIndex, indexGrib, looksLikeGrib } from "@/weather/grib/gribIndex";
+import { summariseGrib } from "@/weather/grib/summary";
+import { type GribFile, insertGribFile, weatherTables } from "@/weather/gribFiles";
+
+const MOST_NOTES = 3;
+
+const isNamedLike = (name: string) => /\.(grib|grb|gb)[12]?(\.(gz|bz2|zip))*$/i.test(name);
+
+/** `onEntry` hears of each saved entry, with its index if it is ready. */
+export function createGribReader(onEntry: (file: GribFile, index?: GribIndex) => void): FileReader {
+  const outcome = (file: GribFile, index?: GribIndex): Outcome => ({
+    save: (tx) => insertGribFile(tx, file),
+    publish: () => onEntry(file, index),
+  });
+
+  return {
+    kind: "weather",
+    tables: weatherTables,
+    isNamedLike,
+
+    *claim(files) {
+      const sets = new Map<Delivery, FoundFile[]>();
+      for (const file of files) {
+        yield;
+        if (!isNamedLike(file.name) && !looksLikeGrib(file.head)) continue;
+        const set = sets.get(file.delivery) ?? [];
+        set.push(file);
+        sets.set(file.delivery, set);
+      }
+      return [...sets.values()];
+    },
+
+    *read(set, entry) {
+      const { stored, index } = yield* readAsOne(set, entry);
+      const { name, notes } = set[0].delivery;
+      const summary = summariseGrib(index);
+      const file: GribFile = {
+        ...blankFile(entry.id, name),
+        model: summary.model,
+        runTime: summary.runTimeMs,
+        steps: summary.validTimesMs.length,
+        bbox: summary.bbox,
+        params: summary.layers,
+        isGreatCircle: summary.isGreatCircle,
+        isSample: summary.isSample,
+        path: entry.keep(stored),
+        sizeBytes: stored.source.size,
+        status: "ready",
+        message: joinNotes([...notes, ...summary.warnings]),
+      };
+      return outcome(file, index);
+    },
+
+    refuse: ({ id, name, sizeBytes, message }) =>
+      outcome({ ...blankFile(id, name), sizeBytes, message }),
+  };
+}
+
+/** GRIB files end to end are one GRIB file. Each is checked first, so that a bad one fails alone. */
+function* readAsOne(
+  set: readonly FoundFile[],
+  entry: NewEntry,
+): Job<{ stored: StoredFile; index: GribIndex }> {
+  if (set.length === 1) return yield* extractAndIndex(set[0]);
+  const good: StoredFile[] = [];
+  for (const [i, file] of set.entries()) {
+    const [from, to] = [i, i + 1].map((done) => (0.7 * done) / set.length);
+    try {
+      good.push((yield* stage(from, to, extractAndIndex(file))).stored);
+    } catch (error) {
+      noteFault(file, error);
+    }
+  }
+  if (good.length === 0) throw new InputError(joinNotes([...set[0].delivery.notes]) ?? "");
+  const stored = yield* stage(0.7, 0.85, entry.join(good));
+  return { stored, index: yield* stage(0.85, 1, indexGrib(stored.source)) };
+}
+
+function* extractAndIndex(file: FoundFile): Job<{ stored: StoredFile; index: GribIndex }> {
+  const stored = yield* stage(0, 0.6, file.extract());
+  return { stored, index: yield* stage(0.6, 1, indexGrib(stored.source)) };
+}
+
+function joinNotes(notes: readonly string[]): string | null {
+  const more = notes.length > MOST_NOTES ? [`And ${notes.length - MOST_NOTES} more.`] : [];
+  return [...notes.slice(0, MOST_NOTES), ...more].join(" ") || null;
+}
+
+function blankFile(id: string, name: string): GribFile {
+  return {
+    id,
+    name,
+    model: "",
+    source: "import",
+    runTime: null,
+    steps: 0,
+    bbox: null,
+    params: [],
+    isGreatCircle: false,
+    path: null,
+    sizeBytes: 0,
+    status: "error",
+    isSample: false,
+    message: null,
+  };
+}

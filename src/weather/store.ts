@@ -1,0 +1,106 @@
+import { proxy } from "valtio/vanilla";
+
+import { InputError, messageOf } from "@/bytes/errors";
+import { memorySource } from "@/bytes/source";
+import { dismissProblem, importFiles, reportProblem } from "@/files/imports";
+import { deleteEntry } from "@/files/library";
+import { awaited, type Job, JobCancelled, stage } from "@/jobs/job";
+import { runJob } from "@/jobs/runner";
+import { fileStore } from "@/platform/files";
+import { Forecast, type ForecastFile } from "@/weather/forecast";
+import { type GribIndex, indexGrib } from "@/weather/grib/gribIndex";
+import { deleteGribRow, type GribFile, selectGribFiles, updateGribName } from "@/weather/gribFiles";
+import { createGribReader } from "@/weather/gribReader";
+import { writeSample } from "@/weather/sample";
+
+export type { GribFile };
+
+/** The last added comes first. `loaded` tells an empty library from one not yet read. */
+export const weatherLibrary = proxy({ files: [] as GribFile[], loaded: false });
+
+/** Built on import or on first use. Too large for the proxy. */
+const indexes = new Map<string, GribIndex>();
+
+export const gribReader = createGribReader((file, index) => {
+  if (index) indexes.set(file.id, index);
+  weatherLibrary.files = [file, ...weatherLibrary.files.filter(({ id }) => id !== file.id)];
+});
+
+/** Never rejects: a failure shows in the import banner. */
+export async function loadWeatherLibrary(): Promise<void> {
+  try {
+    weatherLibrary.files = await selectGribFiles();
+    weatherLibrary.loaded = true;
+  } catch (error) {
+    reportProblem("Storage", messageOf(error));
+  }
+}
+
+/** Makes a sample that starts now, in place of any earlier one. Gives nothing if that fails. */
+export async function addSampleForecast(nowMs = Date.now()): Promise<GribFile | undefined> {
+  const earlier = weatherLibrary.files.filter(({ isSample }) => isSample);
+  const source = memorySource(await runJob(writeSample(nowMs)));
+  const { entries } = await importFiles([{ name: "Sample forecast", source }], gribReader.kind);
+  const sample = weatherLibrary.files.find(({ id }) => id === entries[0]?.id);
+  if (sample?.status !== "ready") return undefined;
+  for (const { id } of earlier) await deleteWeatherFile(id);
+  return sample;
+}
+
+export async function renameWeatherFile(id: string, newName: string): Promise<void> {
+  const name = newName.trim();
+  if (!name) throw new InputError("Give the file a name.");
+  await updateGribName(id, name);
+  change(id, { name });
+}
+
+export async function deleteWeatherFile(id: string): Promise<void> {
+  await deleteEntry(
+    id,
+    (tx) => deleteGribRow(tx, id),
+    () => {
+      weatherLibrary.files = weatherLibrary.files.filter((file) => file.id !== id);
+      indexes.delete(id);
+      dismissProblem(id);
+    },
+  );
+}
+
+/**
+ * The forecast of the given files, or of all that are ready. A file that can no longer be read
+ * shows as an error until the next start; it is left out, unless it was asked for by id.
+ */
+export function* openForecast(ids?: readonly string[]): Job<Forecast> {
+  const files = weatherLibrary.files.filter(
+    ({ id, status }) => status === "ready" && (!ids || ids.includes(id)),
+  );
+  if (ids?.some((id) => !files.some((file) => file.id === id))) {
+    throw new InputError("A chosen weather file has been deleted or cannot be read.");
+  }
+  const opened: ForecastFile[] = [];
+  for (const [i, file] of files.entries()) {
+    try {
+      const index = yield* stage(i / files.length, (i + 1) / files.length, indexOf(file));
+      opened.push({ id: file.id, name: file.name, index });
+    } catch (error) {
+      if (error instanceof JobCancelled) throw error;
+      const message = `The stored file cannot be read. Import it again. ${messageOf(error)}`;
+      if (change(file.id, { status: "error", message })) reportProblem(file.name, message);
+      if (ids) throw new InputError(`${file.name}: ${message}`);
+    }
+  }
+  return new Forecast(opened);
+}
+
+function* indexOf({ id, path }: GribFile): Job<GribIndex> {
+  const index = indexes.get(id) ?? (yield* indexGrib(yield* awaited(fileStore.open(path ?? ""))));
+  indexes.set(id, index);
+  return index;
+}
+
+/** False if the file has been deleted meanwhile. */
+function change(id: string, fields: Partial<GribFile>): boolean {
+  const file = weatherLibrary.files.find((each) => each.id === id);
+  if (file) Object.assign(file, fields);
+  return file !== undefined;
+}

@@ -17,7 +17,7 @@ const EXTENT = FULL_DETAIL.extent;
 /** Units to a point in the closest view of a coarse level, which is two zooms past its own. */
 const POINT = EXTENT / 1024;
 const TOLERANCE = 0.45 * POINT;
-const BUFFER = 6 * POINT;
+const BUFFER = 8 * POINT;
 const SPECK_SPACING = 3 * POINT;
 
 /** Every tile of every level, in the order of the file. Places come in world units. */

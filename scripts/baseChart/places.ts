@@ -47,7 +47,7 @@ export function rankedPlaces(land: Ring[][]): Place[] {
 }
 
 function leastPopulation(zoom: number): number {
-  return zoom <= 2 ? 300_000 : zoom === 3 ? 20_000 : 0;
+  return zoom <= 2 ? 2_000_000 : zoom === 3 ? 200_000 : 0;
 }
 
 function cellOf(lon: number, lat: number): number {

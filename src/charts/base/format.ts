@@ -1,3 +1,4 @@
+import { strToU8 } from "fflate";
 import Pbf from "pbf";
 
 // The file is a signature, one table of offsets for all the levels' tiles, then the tiles.
@@ -17,7 +18,6 @@ export const LEVELS: readonly Level[] = [
   { zoom: 0, extent: 4096, lastViewZoom: 2 },
   { zoom: 2, extent: 4096, lastViewZoom: 4 },
   { zoom: 4, extent: 4096, lastViewZoom: 6 },
-  { zoom: 6, extent: 4096, lastViewZoom: 8 },
   { zoom: 7, extent: 32768, lastViewZoom: Infinity },
 ];
 
@@ -72,7 +72,8 @@ export function encodeTile({ polygons, places }: BaseTile): Uint8Array {
     }
   }
   for (const { name, x, y, population, firstZoom } of places) {
-    pbf.writeString(name);
+    // Not `writeString`, which spoils characters past U+1FFFF.
+    pbf.writeBytes(strToU8(name));
     for (const value of [x, y, population, firstZoom]) pbf.writeVarint(value);
   }
   return pbf.finish();

@@ -1,10 +1,11 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
 import { LRUCache } from "lru-cache";
 
 import { paintCoast } from "@/charts/base/coast";
 import { BaseChartFile, type OpenSource } from "@/charts/base/file";
 import { type BaseTile, type Level, levelFor, type Place, slotOf } from "@/charts/base/format";
 import { drawGraticule } from "@/charts/base/graticule";
-import { drawNames, NAME_MARGIN_POINTS } from "@/charts/base/names";
+import { drawNames, isNamedAt, NAME_MARGIN_POINTS } from "@/charts/base/names";
 import { BASE_PALETTES } from "@/charts/base/palette";
 import type { Job } from "@/jobs/job";
 import { Projection } from "@/map/camera";
@@ -18,19 +19,22 @@ import {
   wrapTile,
 } from "@/map/tiles";
 
-/** Enough for the largest view, at about 20 KB each on a coast. */
-const STORED_TILES_KEPT = 48;
+/** Enough for a desktop's view of the most broken coast. */
+const STORED_BYTES_KEPT = 8 * 1024 * 1024;
 
 /** The world's sea, land, graticule and coastal towns. It is opaque, so it goes first. */
 export function baseChartLayer(openSource: OpenSource): MapLayer {
   const file = new BaseChartFile(openSource);
-  const stored = new LRUCache<number, BaseTile>({ max: STORED_TILES_KEPT });
+  const stored = new LRUCache<number, BaseTile>({
+    maxSize: STORED_BYTES_KEPT,
+    sizeCalculation: bytesOf,
+  });
   let places: Place[] = [];
 
   function* storedTile(level: Level, x: number, y: number): Job<BaseTile> {
     const slot = slotOf(level, x, y);
-    const tile = stored.get(slot) ?? (yield* file.read(level, x, y));
-    stored.set(slot, tile);
+    let tile = stored.get(slot);
+    if (!tile) stored.set(slot, (tile = yield* file.read(level, x, y)));
     return tile;
   }
 
@@ -47,6 +51,7 @@ export function baseChartLayer(openSource: OpenSource): MapLayer {
       if (seen.has(y * side + x)) continue;
       seen.add(y * side + x);
       for (const place of (yield* storedTile(level, x, y)).places) {
+        if (!isNamedAt(place, camera.zoom)) continue;
         const [inX, inY] = [place.x / level.extent, place.y / level.extent];
         found.push({ ...place, x: (x + inX) / side, y: (y + inY) / side });
       }
@@ -74,9 +79,28 @@ export function baseChartLayer(openSource: OpenSource): MapLayer {
     draw(canvas, scene) {
       const palette = BASE_PALETTES[scene.theme];
       canvas.drawPaint(scene.graphics.fill(palette.sea));
+      drawSouthPole(canvas, scene, palette.land);
       drawTiles(canvas, landOf(scene), scene);
       drawGraticule(canvas, scene, palette.graticule);
       drawNames(canvas, scene, places, palette);
     },
   };
+}
+
+/** Carries Antarctica on past the projection's edge, which the widest views show. */
+function drawSouthPole(canvas: SkCanvas, { graphics, projection }: Scene, color: string): void {
+  if (projection.worldRect.bottom < 1) return;
+  const edge = projection.worldToScreen(projection.camera.x, 1);
+  const far = 2 * (projection.size.width + projection.size.height);
+  canvas.save();
+  canvas.translate(edge.x, edge.y);
+  canvas.rotate(-projection.camera.upDeg, 0, 0);
+  canvas.drawRect({ x: -far, y: -1, width: 2 * far, height: far }, graphics.fill(color));
+  canvas.restore();
+}
+
+function bytesOf({ polygons, places }: BaseTile): number {
+  const objectBytes = 128;
+  const ringBytes = polygons.flat().reduce((sum, ring) => sum + objectBytes + 4 * ring.length, 0);
+  return ringBytes + objectBytes * (places.length + 1);
 }

@@ -8,6 +8,10 @@ import type { Scene } from "@/map/layer";
 /** Names this far outside the view are placed too, so that those inside keep their sides. */
 export const NAME_MARGIN_POINTS = 120;
 
+export function isNamedAt({ firstZoom }: Place, zoom: number): boolean {
+  return firstZoom <= zoom + 0.25;
+}
+
 const DOT_RADIUS = 2;
 const SIDES = ["right", "left", "above", "below"] as const;
 
@@ -22,7 +26,7 @@ export function drawNames(
   const { left, right } = projection.worldRect;
   const margin = NAME_MARGIN_POINTS / projection.worldPoints;
   for (const place of places) {
-    if (place.firstZoom > projection.camera.zoom + 0.25) continue;
+    if (!isNamedAt(place, projection.camera.zoom)) continue;
     for (let x = place.x + Math.ceil(left - margin - place.x); x <= right + margin; x++) {
       const at = projection.worldToScreen(x, place.y);
       if (!projection.holds(at, NAME_MARGIN_POINTS)) continue;

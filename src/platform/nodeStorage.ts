@@ -8,12 +8,15 @@ let root: string | undefined;
 
 /** Node's stand-in for a device's storage. It ends with the process unless a folder is named. */
 export function storagePath(relative: string): string {
-  root ??= process.env.FAIRLEAD_DEVICE_DIR ?? temporaryFolder();
-  mkdirSync(root, { recursive: true });
+  root ??= makeRoot(process.env.FAIRLEAD_DEVICE_DIR);
   return path.join(root, relative);
 }
 
-function temporaryFolder(): string {
+function makeRoot(named: string | undefined): string {
+  if (named) {
+    mkdirSync(named, { recursive: true });
+    return named;
+  }
   const folder = mkdtempSync(path.join(tmpdir(), "fairlead-"));
   process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
   return folder;

@@ -16,7 +16,7 @@ export const BASE_PALETTES: Record<ThemeName, BasePalette> = {
   day: {
     sea: "#E2F0F7",
     land: "#F5EBD0",
-    coast: "#55626A",
+    coast: "#4A565E",
     graticule: "#2A56701F",
     city: "#262E33",
     town: "#4A5358",
@@ -25,7 +25,7 @@ export const BASE_PALETTES: Record<ThemeName, BasePalette> = {
   dusk: {
     sea: "#101D29",
     land: "#31332F",
-    coast: "#8794A0",
+    coast: "#A3B0BB",
     graticule: "#9DB8CC1C",
     city: "#D5D9D9",
     town: "#AAB2B5",
@@ -34,7 +34,7 @@ export const BASE_PALETTES: Record<ThemeName, BasePalette> = {
   night: {
     sea: "#040100",
     land: "#1E0C00",
-    coast: "#8F3000",
+    coast: "#B84400",
     graticule: "#C8400026",
     city: "#D98200",
     town: "#BC6A00",

@@ -96,7 +96,8 @@ export class Graphics {
 
   /** Stretches part of an image smoothly over a rectangle. */
   blit(canvas: SkCanvas, image: SkImage, from: Box, to: Box, paint?: SkPaint): void {
-    canvas.drawImageRectOptions(image, from, to, LINEAR_FILTER, NO_MIPMAPS, paint);
+    // The phone's Skia takes null for no paint, but throws on undefined.
+    canvas.drawImageRectOptions(image, from, to, LINEAR_FILTER, NO_MIPMAPS, paint ?? null);
   }
 }
 

@@ -1,4 +1,4 @@
-import type { SkCanvas } from "@shopify/react-native-skia";
+import type { SkCanvas, SkFont } from "@shopify/react-native-skia";
 import { LRUCache } from "lru-cache";
 
 import type { ScreenPoint } from "@/map/camera";
@@ -80,7 +80,7 @@ export class Labels {
     const font = graphics.font(size, weight);
     const key = `${weight} ${size} ${text}`;
     let width = widths.get(key);
-    if (width === undefined) widths.set(key, (width = font.getTextWidth(text)));
+    if (width === undefined) widths.set(key, (width = widthOf(text, font)));
     for (const side of sides) {
       const [dx, dy] = DIRECTIONS[side];
       const x = at.x + dx * (gap + width / 2);
@@ -97,6 +97,11 @@ export class Labels {
 
 export function boxAround({ x, y }: ScreenPoint, width: number, height = width): Box {
   return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+/** Not `getTextWidth`, which on the phone rounds down at every letter. */
+function widthOf(text: string, font: SkFont): number {
+  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
 }
 
 function cellsOf({ x, y, width, height }: Box): number[] {

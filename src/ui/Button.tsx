@@ -11,7 +11,7 @@ const LOOKS = {
   destructive: { ground: "dangerFill", tone: "danger" },
 } as const;
 
-export interface ButtonProps {
+export interface ButtonOptions {
   title: string;
   onPress: () => void;
   variant?: keyof typeof LOOKS;
@@ -21,7 +21,7 @@ export interface ButtonProps {
   style?: ViewProps["style"];
 }
 
-export function Button(props: ButtonProps) {
+export function Button(props: ButtonOptions) {
   const { title, onPress, variant = "primary", icon, busy, disabled, style } = props;
   const { colors } = useTheme();
   const { ground, tone } = disabled

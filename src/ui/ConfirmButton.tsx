@@ -1,12 +1,12 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, type ButtonProps } from "@/ui/Button";
+import { Button, type ButtonOptions } from "@/ui/Button";
 import { spacing } from "@/ui/theme";
 
 /** A second tap sooner than this is a bounce or a wet finger, not a decision. */
 const DOUBLE_TAP_MS = 400;
 
-interface ConfirmButtonProps extends Omit<ButtonProps, "onPress"> {
+interface ConfirmButtonProps extends Omit<ButtonOptions, "onPress"> {
   /** Says what will happen, such as "Delete file". */
   confirmTitle?: string;
   onConfirm: () => void;

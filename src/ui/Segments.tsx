@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
-import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
+import { radii, TOUCH_SIZE } from "@/ui/theme";
 import { useTheme } from "@/ui/useTheme";
 
 export interface Choice<T> {
@@ -17,7 +17,9 @@ export interface ChoiceProps<T> {
 
 /** A few options side by side. The title is only read by screen readers. */
 export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>) {
-  const { colors } = useTheme();
+  const { name, colors } = useTheme();
+  // At night the raised ground is too dim to mark the choice by itself.
+  const chosenTone = name === "night" ? "accent" : "text";
   const raised = { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` };
   return (
     <View
@@ -36,7 +38,7 @@ export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>)
             style={({ pressed }) => [styles.target, { opacity: pressed ? 0.6 : 1 }]}
           >
             <View style={[styles.segment, chosen && raised]}>
-              <Text variant="caption" tone={chosen ? "text" : "secondary"} bold={chosen}>
+              <Text variant="caption" tone={chosen ? chosenTone : "secondary"} bold={chosen}>
                 {option.label}
               </Text>
             </View>
@@ -49,12 +51,12 @@ export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>)
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radii.md },
-  target: { flexGrow: 1, minWidth: 56, minHeight: TOUCH_SIZE, padding: 3 },
+  target: { flexGrow: 1, minWidth: 48, minHeight: TOUCH_SIZE, padding: 3 },
   segment: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.md - 3,
   },
 });

@@ -21,6 +21,7 @@ import { sheetCover } from "@/ui/sheetCover";
 import { SheetDragArea } from "@/ui/SheetDragArea";
 import { radii, spacing } from "@/ui/theme";
 import { useKeyboardHeight } from "@/ui/useKeyboardHeight";
+import { usePageColors } from "@/ui/usePageColors";
 import { useSunClock } from "@/ui/useSunClock";
 import { useTheme } from "@/ui/useTheme";
 
@@ -32,6 +33,7 @@ const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
  */
 export function SheetHost({ open, children }: { open: boolean; children: ReactNode }) {
   useSunClock();
+  usePageColors();
   const { dark, colors } = useTheme();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();

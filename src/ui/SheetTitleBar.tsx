@@ -1,4 +1,5 @@
-import { type Href, router, useNavigation, useRoute } from "expo-router";
+import { type Href, router, useRoute } from "expo-router";
+import { useNavigationState } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { closeSheets } from "@/ui/closeSheets";
@@ -17,7 +18,7 @@ export interface SheetTitleBarProps {
 
 export function SheetTitleBar({ title, action, parent }: SheetTitleBarProps) {
   const { key } = useRoute();
-  const routes = useNavigation().getState()?.routes ?? [];
+  const routes = useNavigationState((state) => state.routes);
   const below = routes[routes.findIndex((route) => route.key === key) - 1];
   const nested = below !== undefined && below.name !== "index";
   const back = nested ? () => router.back() : parent && (() => router.replace(parent));

@@ -3,13 +3,13 @@ import { formatArea, formatLatitude, formatLongitude, formatPosition } from "@/u
 import type { Reading } from "@/units/missing";
 import { chosenUnits, NAUTICAL_UNITS, type Unit, type UnitPreferences } from "@/units/preferences";
 import {
-  formatBearing,
+  formatDirection,
   formatDistance,
   formatFileSize,
   formatNumber,
   formatQuantity,
 } from "@/units/quantities";
-import { formatAge, formatDuration, formatMoment, type TimePart } from "@/units/times";
+import { formatAge, formatTimeSpan, formatMoment, type TimePart } from "@/units/times";
 
 /** Every formatter, bound to one set of preferences. */
 export function createFormatters(preferences: UnitPreferences = NAUTICAL_UNITS) {
@@ -36,14 +36,14 @@ export function createFormatters(preferences: UnitPreferences = NAUTICAL_UNITS) 
     /** From hectopascals. */
     pressure: quantity(units.pressure),
     distance: (metres: Reading) => formatDistance(metres, preferences),
-    bearing: formatBearing,
+    bearing: formatDirection,
     number: formatNumber,
     position: (at: LatLon | null | undefined) => formatPosition(at, preferences.position),
     latitude: (lat: Reading) => formatLatitude(lat, preferences.position),
     longitude: (lon: Reading) => formatLongitude(lon, preferences.position),
     area: formatArea,
     fileSize: formatFileSize,
-    duration: formatDuration,
+    duration: formatTimeSpan,
     age: (timeMs: Reading, nowMs = Date.now()) => formatAge(timeMs, nowMs),
     /** "14:00 UTC" */
     time: moment("time"),

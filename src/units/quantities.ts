@@ -22,7 +22,7 @@ export function formatDistance(metres: Reading, units: UnitPreferences): string 
 }
 
 /** Three digits, from 000° to 359°. */
-export function formatBearing(deg: Reading): string {
+export function formatDirection(deg: Reading): string {
   return isKnown(deg) ? `${String(wrap360(Math.round(deg))).padStart(3, "0")}°` : DASH;
 }
 

@@ -38,9 +38,9 @@ function formatPair(count: number, perLarge: number, large: string, small: strin
 }
 
 /** "45 s", "12 min", "3 h 20 min" or "2 d 4 h". */
-export function formatDuration(ms: Reading): string {
+export function formatTimeSpan(ms: Reading): string {
   if (!isKnown(ms)) return DASH;
-  if (ms < -SECOND_MS / 2) return `-${formatDuration(-ms)}`;
+  if (ms < -SECOND_MS / 2) return `-${formatTimeSpan(-ms)}`;
   const seconds = Math.round(ms / SECOND_MS);
   if (seconds < 60) return `${seconds} s`;
   const minutes = Math.round(ms / MINUTE_MS);
@@ -55,6 +55,6 @@ export function formatAge(timeMs: Reading, nowMs: number): string {
   const ms = Math.abs(nowMs - timeMs);
   if (ms < MINUTE_MS) return "just now";
   const grainMs = ms < HOUR_MS ? MINUTE_MS : ms < 3 * DAY_MS ? HOUR_MS : DAY_MS;
-  const span = formatDuration(Math.round(ms / grainMs) * grainMs);
+  const span = formatTimeSpan(Math.round(ms / grainMs) * grainMs);
   return timeMs < nowMs ? `${span} ago` : `in ${span}`;
 }

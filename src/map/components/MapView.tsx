@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View, type ViewInstance } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import type { Size } from "@/map/camera";
@@ -20,7 +20,7 @@ interface Props extends MapPresses {
 }
 
 export function MapView({ graphics, layers, onTap, onLongPress, children }: Props) {
-  const view = useRef<View>(null);
+  const view = useRef<ViewInstance>(null);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const live = useLiveCamera(size);
   const gestures = useMapGestures(live, { onTap, onLongPress });

@@ -1,5 +1,5 @@
 import { type RefObject, useEffect } from "react";
-import { Platform, type View } from "react-native";
+import { Platform, type ViewInstance } from "react-native";
 
 import { Projection } from "@/map/camera";
 import type { LiveCamera } from "@/map/hooks/useLiveCamera";
@@ -14,7 +14,7 @@ const WHEEL_REST_MS = 100;
 
 /** In a browser, the wheel zooms about the pointer and a right click is a long press. */
 export function useMouse(
-  view: RefObject<View | null>,
+  view: RefObject<ViewInstance | null>,
   live: LiveCamera,
   onLongPress: MapPresses["onLongPress"],
 ): void {

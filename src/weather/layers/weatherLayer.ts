@@ -18,7 +18,7 @@ export interface WeatherChoice {
 }
 
 export interface WeatherFeed {
-  forecast(): Job<Forecast>;
+  forecast(): Forecast;
   choice(): WeatherChoice;
   watch?: MapLayer["watch"];
 }
@@ -57,7 +57,7 @@ export function weatherLayer(feed: WeatherFeed): MapLayer {
 function* prepareWind(feed: WeatherFeed, scene: Scene): Job<Prepared> {
   const { projection, timeMs, theme } = scene;
   const choice = feed.choice();
-  const forecast = yield* feed.forecast();
+  const forecast = feed.forecast();
   if (!forecast.timeRange("wind") || !(choice.colours || choice.barbs)) return {};
   const sampler = yield* forecast.sampler("wind", timeMs, timeMs);
   const sample = (cellPoints: number) =>

@@ -1,0 +1,27 @@
+import "@expo/metro-runtime";
+
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+
+function explain(message: string): void {
+  const note = document.createElement("p");
+  note.setAttribute("role", "alert");
+  note.style.cssText = "font: 17px system-ui; margin: 20vh auto; max-width: 26em; padding: 1em";
+  note.textContent = message;
+  document.body.replaceChildren(note);
+}
+
+function hasWebGl(): boolean {
+  const context = document.createElement("canvas").getContext("webgl2");
+  context?.getExtension("WEBGL_lose_context")?.loseContext();
+  return context !== null;
+}
+
+// Skia reads its engine from a global as it is imported, so the app loads only after it.
+if (hasWebGl()) {
+  LoadSkiaWeb({ locateFile: (file) => `/${file}` })
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    .then(() => require("expo-router/entry"))
+    .catch((error: Error) => explain(`Fairlead could not start: ${error.message}. Try reloading.`));
+} else {
+  explain("Fairlead draws its chart with WebGL. Turn on graphics acceleration in this browser.");
+}

@@ -1,0 +1,1 @@
+export { CreateSheet as default } from "@/home/components/CreateSheet";

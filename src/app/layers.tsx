@@ -1,0 +1,1 @@
+export { LayersSheet as default } from "@/home/components/LayersSheet";

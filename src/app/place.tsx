@@ -1,0 +1,1 @@
+export { PlaceSheet as default } from "@/home/components/PlaceSheet";

@@ -1,0 +1,1 @@
+export { RoutingSheet as default } from "@/routing/components/RoutingSheet";

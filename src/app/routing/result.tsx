@@ -1,0 +1,1 @@
+export { RoutingResultSheet as default } from "@/routing/components/RoutingResultSheet";

@@ -1,0 +1,1 @@
+export { WeatherDetailSheet as default } from "@/weather/components/WeatherDetailSheet";

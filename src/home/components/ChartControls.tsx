@@ -1,0 +1,85 @@
+import { type Href, router } from "expo-router";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { Easing, useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSnapshot } from "valtio";
+
+import { ChartNotices } from "@/home/components/ChartNotices";
+import { DataBar } from "@/home/components/DataBar";
+import { ScaleBar } from "@/map/components/ScaleBar";
+import { zoomBy } from "@/map/store";
+import { RoundButton } from "@/ui/RoundButton";
+import { sheetCover } from "@/ui/sheetCover";
+import { spacing } from "@/ui/theme";
+import { WeatherBar } from "@/weather/components/WeatherBar";
+
+const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
+/** With less chart than this above a sheet, only the slider stays; with less again, nothing. */
+const ROOM_FOR_BUTTONS = 560;
+const ROOM_FOR_SLIDER = 280;
+
+function openSheet(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.push(href);
+}
+
+/** Everything that floats over the chart. It keeps to the part that no sheet covers. */
+export function ChartControls() {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { bottom, left } = useSnapshot(sheetCover);
+  const room = bottom > 0 ? height - bottom : Infinity;
+  const [marginBottom, marginLeft] = [Math.max(bottom, insets.bottom), Math.max(left, insets.left)];
+  const clear = useAnimatedStyle(() => ({
+    bottom: withTiming(marginBottom, GLIDE),
+    left: withTiming(marginLeft, GLIDE),
+  }));
+
+  return (
+    <Animated.View style={[styles.frame, { top: insets.top, right: insets.right }, clear]}>
+      <View style={styles.column}>
+        <DataBar />
+        <ChartNotices />
+      </View>
+      <View style={styles.foot}>
+        {room >= ROOM_FOR_BUTTONS && (
+          <View style={styles.buttons}>
+            <View style={styles.stack}>
+              <RoundButton icon="layers" label="Layers" onPress={() => openSheet("/layers")} />
+              <ScaleBar />
+            </View>
+            <View style={styles.stack}>
+              <RoundButton icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
+              <RoundButton icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
+              <RoundButton icon="menu" label="Menu" onPress={() => openSheet("/menu")} />
+            </View>
+          </View>
+        )}
+        {room >= ROOM_FOR_SLIDER && (
+          <View style={styles.column}>
+            <WeatherBar compact={room < ROOM_FOR_BUTTONS} />
+          </View>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: "absolute",
+    justifyContent: "space-between",
+    padding: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  column: { alignSelf: "center", width: "100%", maxWidth: 520, gap: 6, pointerEvents: "box-none" },
+  foot: { gap: spacing.sm, pointerEvents: "box-none" },
+  buttons: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.xs,
+    pointerEvents: "box-none",
+  },
+  stack: { alignItems: "flex-start", gap: 10, pointerEvents: "box-none" },
+});

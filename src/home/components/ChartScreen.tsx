@@ -1,0 +1,52 @@
+import { router, useGlobalSearchParams } from "expo-router";
+import { useEffect, useState } from "react";
+
+import { fromLinkParam, toLinkParam } from "@/geo/link";
+import type { LatLon } from "@/geo/position";
+import { ChartControls } from "@/home/components/ChartControls";
+import { CHART_LAYERS } from "@/home/layers";
+import { cameraAt } from "@/map/camera";
+import { MapView } from "@/map/components/MapView";
+import { PlaceMark } from "@/map/components/PlaceMark";
+import type { Graphics } from "@/map/graphics";
+import { loadGraphics } from "@/map/hooks/loadGraphics";
+import { offerTap } from "@/map/selection";
+import { moveCamera } from "@/map/store";
+import { RoutingPins } from "@/routing/components/RoutingPins";
+
+/** A sheet about a place takes the stack's place, so that taps do not pile up behind Back. */
+function openAbout(pathname: "/place" | "/create", at: LatLon): void {
+  const href = { pathname, params: { at: toLinkParam(at) } };
+  if (router.canDismiss()) router.dismissAll();
+  router.push(href);
+}
+
+const tap = (at: LatLon) => void (offerTap(at) || openAbout("/place", at));
+const longPress = (at: LatLon) => openAbout("/create", at);
+
+/** A link with `at` and `zoom` sets the view. */
+function useLinkedView(): void {
+  const { at, zoom } = useGlobalSearchParams();
+  useEffect(() => {
+    const centre = fromLinkParam(at);
+    if (centre && Number(zoom) > 0) moveCamera(cameraAt(centre, Number(zoom)), false);
+  }, [at, zoom]);
+}
+
+export function ChartScreen() {
+  const [graphics, setGraphics] = useState<Graphics | Error>();
+  useEffect(() => void loadGraphics().then(setGraphics, setGraphics), []);
+  useLinkedView();
+  if (graphics instanceof Error) throw graphics;
+  return (
+    <>
+      {graphics && (
+        <MapView graphics={graphics} layers={CHART_LAYERS} onTap={tap} onLongPress={longPress}>
+          <RoutingPins />
+          <PlaceMark />
+        </MapView>
+      )}
+      <ChartControls />
+    </>
+  );
+}

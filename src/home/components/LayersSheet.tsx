@@ -1,0 +1,23 @@
+import { useSnapshot } from "valtio";
+
+import { changeRoutingChoice, routingChoice } from "@/routing/store";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+import { SwitchRow } from "@/ui/SwitchRow";
+import { WeatherLayerChoices } from "@/weather/components/WeatherLayerChoices";
+
+export function LayersSheet() {
+  const { showIsochrones } = useSnapshot(routingChoice);
+  return (
+    <Sheet title="Layers">
+      <WeatherLayerChoices />
+      <Section title="Routing">
+        <SwitchRow
+          title="Isochrones"
+          value={showIsochrones}
+          onChange={(on) => changeRoutingChoice({ showIsochrones: on })}
+        />
+      </Section>
+    </Sheet>
+  );
+}

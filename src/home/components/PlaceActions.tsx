@@ -1,0 +1,19 @@
+import { router } from "expo-router";
+
+import type { LatLon } from "@/geo/position";
+import { placeEnd, type RouteEnd } from "@/routing/store";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+
+export function PlaceActions({ at }: { at: LatLon }) {
+  const route = (end: RouteEnd) => {
+    placeEnd(end, at);
+    router.replace("/routing");
+  };
+  return (
+    <Section>
+      <Row icon="route" title="Route from here" onPress={() => route("from")} />
+      <Row icon="flag" title="Route to here" onPress={() => route("to")} />
+    </Section>
+  );
+}

@@ -1,0 +1,14 @@
+import { baseChartLayer } from "@/charts/base/layer";
+import type { MapLayer } from "@/map/layer";
+import { openAsset } from "@/platform/assets";
+import { routingLayer } from "@/routing/layer";
+import { routingFeed } from "@/routing/store";
+import { activeWeatherFeed } from "@/weather/active";
+import { weatherLayer } from "@/weather/layers/weatherLayer";
+
+/** From the bottom up. */
+export const CHART_LAYERS: readonly MapLayer[] = [
+  baseChartLayer(() => openAsset("baseChart")),
+  weatherLayer(activeWeatherFeed),
+  routingLayer(routingFeed),
+];

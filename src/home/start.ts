@@ -1,0 +1,34 @@
+import { startImports } from "@/files/imports";
+import { lastView } from "@/map/store";
+import { advanceChartClock } from "@/map/time";
+import { routingChoice } from "@/routing/store";
+import { persisted } from "@/settings/persisted";
+import { loadSettings } from "@/settings/store";
+import { MINUTE_MS } from "@/units/measures";
+import { followWeatherLibrary, weatherChoice } from "@/weather/active";
+import { gribReader, loadWeatherLibrary } from "@/weather/store";
+
+let starting: Promise<void> | undefined;
+
+/** Wires the features together, once. It settles when the first screen can be drawn. */
+export function startApp(): Promise<void> {
+  return (starting ??= start());
+}
+
+async function start(): Promise<void> {
+  await Promise.all([
+    loadSettings(),
+    persisted("view", lastView),
+    persisted("weather", weatherChoice),
+    persisted("routing", routingChoice),
+  ]);
+  setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
+  // The libraries load behind the chart, so that a slow disk does not hold it up.
+  void loadLibraries();
+}
+
+async function loadLibraries(): Promise<void> {
+  await loadWeatherLibrary();
+  followWeatherLibrary();
+  await startImports([gribReader]);
+}

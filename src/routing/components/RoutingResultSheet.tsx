@@ -1,0 +1,69 @@
+import { Redirect } from "expo-router";
+import { useEffect, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
+
+import { bboxOfTrack } from "@/geo/bbox";
+import { useMarkedPlace } from "@/map/hooks/useChartFocus";
+import { showArea } from "@/map/store";
+import { showTime } from "@/map/time";
+import { distancesToGoM, etaTable } from "@/routing/etaTable";
+import { clearRouting, type RoutingAnswer, routingRun } from "@/routing/store";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+import { Stat } from "@/ui/Stat";
+import { Table } from "@/ui/Table";
+
+export function RoutingResultSheet() {
+  const answer = useSnapshot(routingRun).answer as RoutingAnswer | null;
+  return answer ? <Result answer={answer} /> : <Redirect href="/routing" />;
+}
+
+function Result({ answer }: { answer: RoutingAnswer }) {
+  const format = useFormat();
+  const { points, etaMs, reason } = answer;
+  const table = useMemo(() => etaTable(points, format), [points, format]);
+  const [row, setRow] = useState<number>();
+  useMarkedPlace(row === undefined ? null : table.points[row]);
+  useEffect(() => showArea(bboxOfTrack(points)), [points]);
+
+  const sailedMs = points[points.length - 1].timeMs - points[0].timeMs;
+  const basis =
+    `${answer.polarName}, in ${answer.fileNames.join(", ")}. ` +
+    `Kept off ${answer.avoided.join(" and ")}. Not checked for depths or rocks.`;
+  return (
+    <Sheet title={etaMs === null ? "Route stops short" : "Route"} parent="/routing">
+      {reason && <Banner tone="warning" message={reason} />}
+      <Section padded footer={basis}>
+        {etaMs !== null && (
+          <Stat label={answer.isSample ? "ETA (Sample)" : "ETA"} value={format.dateTime(etaMs)} />
+        )}
+        <View style={styles.figures}>
+          <Stat label="Time" value={format.duration(sailedMs)} />
+          <Stat label="Sailed" value={format.distance(distancesToGoM(points)[0])} />
+          <Stat
+            label="Most wind"
+            value={format.windSpeed(Math.max(...points.map(({ leg }) => leg?.twsKn ?? 0)), 0)}
+          />
+        </View>
+      </Section>
+      <Table
+        header={table.header}
+        rows={table.rows}
+        selectedRow={row}
+        onPressRow={(index) => {
+          setRow(index);
+          showTime(table.points[index].timeMs);
+        }}
+      />
+      <Button title="Clear routing" variant="secondary" onPress={clearRouting} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: 8 },
+});

@@ -1,0 +1,123 @@
+import { router } from "expo-router";
+import { useSnapshot } from "valtio";
+
+import { GENERIC_POLARS } from "@/boat/polar/generic";
+import { chartTime, showTime } from "@/map/time";
+import { RoutingEnds } from "@/routing/components/RoutingEnds";
+import {
+  cancelRouting,
+  changeRoutingChoice,
+  routingChoice,
+  routingRun,
+  startRouting,
+} from "@/routing/store";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { ChoiceRow } from "@/ui/ChoiceRow";
+import { EmptyState } from "@/ui/EmptyState";
+import { IconButton } from "@/ui/IconButton";
+import { ProgressBar } from "@/ui/ProgressBar";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+import { SwitchRow } from "@/ui/SwitchRow";
+import { HOUR_MS } from "@/units/measures";
+import { weatherLibrary } from "@/weather/store";
+
+const POLARS = GENERIC_POLARS.map(({ id, name }) => ({ value: id, label: name }));
+const STEPS = [15, 30, 60, 180].map((value) => ({
+  value,
+  label: value < 60 ? `${value} min` : `${value / 60} h`,
+}));
+
+export function RoutingSheet() {
+  const format = useFormat();
+  const { from, to, polarId, stepMin, skippedGribIds } = useSnapshot(routingChoice);
+  const { running, progress, failure, answer } = useSnapshot(routingRun);
+  const { timeMs } = useSnapshot(chartTime);
+  const files = useSnapshot(weatherLibrary).files.filter(({ status }) => status === "ready");
+
+  if (files.length === 0) {
+    return (
+      <Sheet title="Routing">
+        <EmptyState
+          icon="route"
+          title="Routing needs a weather file"
+          message="Import one that covers your departure, or load the sample forecast."
+          action={{ title: "Weather files", onPress: () => router.push("/weather") }}
+        />
+      </Sheet>
+    );
+  }
+
+  const run = async () => {
+    const used = files.map(({ id }) => id).filter((id) => !skippedGribIds.includes(id));
+    if (await startRouting(used, timeMs)) router.navigate("/routing/result");
+  };
+  const include = (id: string, on: boolean) => {
+    const others = skippedGribIds.filter((skipped) => skipped !== id);
+    changeRoutingChoice({ skippedGribIds: on ? others : [...others, id] });
+  };
+  const footer = running ? (
+    <>
+      <ProgressBar value={progress} label="Finding the route" />
+      <Button title="Cancel" variant="secondary" onPress={cancelRouting} />
+    </>
+  ) : (
+    <>
+      {failure && <Banner tone="danger" message={failure} />}
+      <Button title="Run routing" disabled={!from || !to} onPress={run} />
+    </>
+  );
+
+  return (
+    <Sheet title="Routing" footer={footer}>
+      <RoutingEnds />
+      <Section footer="The departure is the time slider's time.">
+        <Row title="Departure" subtitle={format.dateTime(timeMs)}>
+          <IconButton
+            icon="minus"
+            label="Leave an hour earlier"
+            onPress={() => showTime((Math.ceil(timeMs / HOUR_MS) - 1) * HOUR_MS)}
+          />
+          <IconButton
+            icon="plus"
+            label="Leave an hour later"
+            onPress={() => showTime((Math.floor(timeMs / HOUR_MS) + 1) * HOUR_MS)}
+          />
+        </Row>
+      </Section>
+      <Section>
+        <ChoiceRow
+          title="Polar"
+          options={POLARS}
+          value={polarId}
+          onChange={(id) => changeRoutingChoice({ polarId: id })}
+        />
+        <ChoiceRow
+          title="Time step"
+          options={STEPS}
+          value={stepMin}
+          onChange={(minutes) => changeRoutingChoice({ stepMin: minutes })}
+        />
+      </Section>
+      <Section title="Weather files">
+        {files.map(({ id, name, model }) => (
+          <SwitchRow
+            key={id}
+            title={name}
+            subtitle={model}
+            value={!skippedGribIds.includes(id)}
+            onChange={(on) => include(id, on)}
+          />
+        ))}
+      </Section>
+      {answer && (
+        <Section>
+          <Row title="Last result" chevron onPress={() => router.push("/routing/result")} />
+        </Section>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,125 @@
+import { proxy, ref, subscribe } from "valtio/vanilla";
+
+import { GENERIC_POLARS } from "@/boat/polar/generic";
+import { messageOf } from "@/bytes/errors";
+import { baseLand } from "@/charts/base/land";
+import type { LatLon } from "@/geo/position";
+import { type Job, JobCancelled, stage } from "@/jobs/job";
+import { runJob } from "@/jobs/runner";
+import { openAsset } from "@/platform/assets";
+import { findRoute } from "@/routing/engine/findRoute";
+import { forecastWind } from "@/routing/engine/forecastWind";
+import type { RoutingResult } from "@/routing/engine/types";
+import type { RoutingFeed } from "@/routing/layer";
+import { openForecast } from "@/weather/store";
+
+export type RouteEnd = "from" | "to";
+
+/** The routing form. It is kept across restarts. */
+export const routingChoice = proxy({
+  from: null as LatLon | null,
+  to: null as LatLon | null,
+  polarId: GENERIC_POLARS[0].id,
+  /** Files left out, so that a new forecast is used without being asked for. */
+  skippedGribIds: [] as string[],
+  stepMin: 60,
+  showIsochrones: true,
+});
+
+/** A result, with what it was worked out from. */
+export interface RoutingAnswer extends RoutingResult {
+  polarName: string;
+  fileNames: string[];
+  isSample: boolean;
+}
+
+export const routingRun = proxy({
+  running: false,
+  progress: 0,
+  answer: null as RoutingAnswer | null,
+  /** Why there is no route at all. */
+  failure: null as string | null,
+});
+
+let canceller: AbortController | undefined;
+
+export function changeRoutingChoice(change: Partial<typeof routingChoice>): void {
+  Object.assign(routingChoice, change);
+  routingRun.failure = null;
+}
+
+/** Moving an end drops the result, which would otherwise pass for a route to the new place. */
+export function placeEnd(end: RouteEnd, at: LatLon): void {
+  discardResult();
+  routingChoice[end] = at;
+}
+
+export function clearRouting(): void {
+  discardResult();
+  changeRoutingChoice({ from: null, to: null });
+}
+
+export function cancelRouting(): void {
+  canceller?.abort();
+  routingRun.running = false;
+}
+
+function discardResult(): void {
+  cancelRouting();
+  Object.assign(routingRun, { answer: null, failure: null });
+}
+
+/** Gives the answer if there is a route to show, whole or in part. */
+export async function startRouting(
+  gribIds: readonly string[],
+  departureMs: number,
+): Promise<RoutingAnswer | null> {
+  discardResult();
+  const { signal } = (canceller = new AbortController());
+  Object.assign(routingRun, { running: true, progress: 0 });
+  const onProgress = (fraction: number) => {
+    if (!signal.aborted) routingRun.progress = Math.floor(fraction * 50) / 50;
+  };
+  try {
+    const answer = await runJob(route(gribIds, departureMs), { signal, onProgress });
+    if (answer.points.length > 1) routingRun.answer = ref(answer);
+    else routingRun.failure = answer.reason;
+  } catch (error) {
+    if (error instanceof JobCancelled) return null;
+    routingRun.failure = messageOf(error);
+  }
+  routingRun.running = false;
+  return routingRun.answer;
+}
+
+function* route(gribIds: readonly string[], departureMs: number): Job<RoutingAnswer> {
+  const { from, to, stepMin, polarId } = routingChoice;
+  const polar = GENERIC_POLARS.find(({ id }) => id === polarId);
+  if (!from || !to) throw new Error("Place the start and the destination first.");
+  if (!polar) throw new Error("Choose a boat polar first.");
+  const forecast = yield* stage(0, 0.05, openForecast(gribIds));
+  const search = findRoute({
+    from: { ...from },
+    to: { ...to },
+    departureMs,
+    stepMin,
+    polar,
+    wind: forecastWind(forecast),
+    land: [baseLand(() => openAsset("baseChart"))],
+  });
+  return {
+    ...(yield* stage(0.05, 1, search)),
+    polarName: polar.name,
+    fileNames: forecast.files.map(({ name }) => name),
+    isSample: forecast.isSample,
+  };
+}
+
+export const routingFeed: RoutingFeed = {
+  result: () => routingRun.answer,
+  showsIsochrones: () => routingChoice.showIsochrones,
+  watch(changed) {
+    const stops = [subscribe(routingRun, changed), subscribe(routingChoice, changed)];
+    return () => stops.forEach((stop) => stop());
+  },
+};

@@ -1,0 +1,23 @@
+import { useSnapshot } from "valtio";
+
+import { Section } from "@/ui/Section";
+import { SwitchRow } from "@/ui/SwitchRow";
+import { changeWeatherChoice, weatherChoice } from "@/weather/active";
+
+export function WeatherLayerChoices() {
+  const { colours, barbs } = useSnapshot(weatherChoice);
+  return (
+    <Section title="Weather">
+      <SwitchRow
+        title="Wind colours"
+        value={colours}
+        onChange={(on) => changeWeatherChoice({ colours: on })}
+      />
+      <SwitchRow
+        title="Wind barbs"
+        value={barbs}
+        onChange={(on) => changeWeatherChoice({ barbs: on })}
+      />
+    </Section>
+  );
+}

@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { addChartCommands } from "@/cli/commands/chart";
+import { addGribCommands } from "@/cli/commands/grib";
 import { addLaunchCommands } from "@/cli/commands/launch";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
@@ -13,6 +14,7 @@ const program = new Command("fairlead")
 
 // Each command loads what it needs with `await import()` in its action, so start-up stays quick.
 
+addGribCommands(program);
 addChartCommands(program);
 
 // Last, or the other commands would inherit its settings.

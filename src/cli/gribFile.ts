@@ -1,0 +1,33 @@
+import { basename } from "node:path";
+
+import { type ByteSource, joinBytes } from "@/bytes/source";
+import { openInputs } from "@/cli/inputs";
+import { aboutFile, runWithProgress } from "@/cli/output";
+import type { ForecastFile } from "@/weather/forecast";
+import { indexGrib } from "@/weather/grib/gribIndex";
+
+/** Indexes a GRIB file. The members of an archive or folder count as one file, end to end. */
+export async function openGrib(path: string): Promise<ForecastFile> {
+  const source = endToEnd((await openInputs(path)).map((input) => input.source));
+  const index = await aboutFile(path, () => runWithProgress("Reading", indexGrib(source)));
+  for (const warning of index.warnings) process.stderr.write(`warning: ${path}: ${warning}\n`);
+  return { id: path, name: basename(path), index };
+}
+
+function endToEnd(sources: ByteSource[]): ByteSource {
+  if (sources.length === 1) return sources[0];
+  return {
+    size: sources.reduce((sum, source) => sum + source.size, 0),
+    async read(offset, length) {
+      const parts: Uint8Array[] = [];
+      let start = 0;
+      for (const source of sources) {
+        const from = Math.max(offset - start, 0);
+        const to = Math.min(offset + length - start, source.size);
+        if (to > from) parts.push(await source.read(from, to - from));
+        start += source.size;
+      }
+      return joinBytes(parts);
+    },
+  };
+}

@@ -1,0 +1,154 @@
+import { joinBytes, viewOf } from "@/bytes/source";
+import { wrap360 } from "@/geo/position";
+import { HOUR_MS, MINUTE_MS } from "@/units/measures";
+import type { Corners } from "@/weather/grib/grids/regular";
+import { type Mark, MARKS } from "@/weather/grib/marks";
+
+const MAX_BITS = 24;
+const MISSING = 255;
+
+/** A field at one moment on a regular grid. */
+export interface FieldToWrite {
+  /** Discipline, category and number. */
+  code: readonly [number, number, number];
+  levelType: number;
+  level: number;
+  runTimeMs: number;
+  validTimeMs: number;
+  grid: Omit<Corners, "isGridRelative">;
+  /** In the grid's scanning order and GRIB's units, with NaN where one is missing. */
+  values: Float32Array;
+  /** Values are kept to steps of this size or finer, as far as 24 bits allow. */
+  precision: number;
+  centre?: number;
+  process?: number;
+  mark?: Mark;
+}
+
+/** Writes one GRIB 2 message in simple packing. A file is its messages joined. */
+export function writeGrib2(field: FieldToWrite): Uint8Array {
+  if (field.values.length !== field.grid.columns * field.grid.rows) {
+    throw new RangeError("The values do not fill the grid.");
+  }
+  const body = [
+    identification(field),
+    ...(field.mark ? [section(2, [], MARKS[field.mark])] : []),
+    gridDefinition(field.grid),
+    productDefinition(field),
+    ...packedSections(field.values, field.precision),
+    Uint8Array.of(55, 55, 55, 55),
+  ];
+  const length = body.reduce((sum, part) => sum + part.length, 16);
+  const indicator = [71, 82, 73, 66, 0, 0, field.code[0], 2, ...octets(0, 4), ...octets(length, 4)];
+  return joinBytes([new Uint8Array(indicator), ...body]);
+}
+
+function identification({ centre = MISSING, runTimeMs }: FieldToWrite): Uint8Array {
+  const run = new Date(runTimeMs);
+  return section(1, [
+    ...octets(centre, 2),
+    ...[0, 0, 2, 0, 1], // No sub-centre, master tables 2, no local tables, start of forecast.
+    ...octets(run.getUTCFullYear(), 2),
+    ...[run.getUTCMonth() + 1, run.getUTCDate(), run.getUTCHours(), run.getUTCMinutes(), 0],
+    ...[0, 1], // An operational forecast.
+  ]);
+}
+
+function gridDefinition(grid: FieldToWrite["grid"]): Uint8Array {
+  const { columns, rows, firstLat, firstLon, lastLat, lastLon, scanningMode } = grid;
+  const angle = (deg: number) => octets(Math.round(deg * 1e6), 4);
+  const widthDeg = wrap360(scanningMode & 0x80 ? firstLon - lastLon : lastLon - firstLon) || 360;
+  return section(3, [
+    0,
+    ...octets(columns * rows, 4),
+    ...[0, 0, 0, 0, 6], // Template 3.0 on a sphere of 6,371,229 m.
+    ...new Array<number>(15).fill(MISSING),
+    ...octets(columns, 4),
+    ...octets(rows, 4),
+    ...[0, 0, 0, 0, MISSING, MISSING, MISSING, MISSING], // Angles are in millionths of a degree.
+    ...angle(firstLat),
+    ...angle(wrap360(firstLon)),
+    0x30, // Both increments are given.
+    ...angle(lastLat),
+    ...angle(wrap360(lastLon)),
+    ...angle(widthDeg / Math.max(1, columns - 1)),
+    ...angle(Math.abs(lastLat - firstLat) / Math.max(1, rows - 1)),
+    scanningMode,
+  ]);
+}
+
+function productDefinition(field: FieldToWrite): Uint8Array {
+  const stepMs = field.validTimeMs - field.runTimeMs;
+  const isWholeHours = stepMs % HOUR_MS === 0;
+  return section(4, [
+    ...[0, 0, 0, 0], // Template 4.0.
+    ...[field.code[1], field.code[2], 2, 0, field.process ?? MISSING, 0, 0, 0],
+    isWholeHours ? 1 : 0,
+    ...octets(Math.round(stepMs / (isWholeHours ? HOUR_MS : MINUTE_MS)), 4),
+    ...[field.levelType, 0, ...octets(field.level, 4)],
+    ...new Array<number>(6).fill(MISSING),
+  ]);
+}
+
+/** Sections 5, 6 and 7. */
+function packedSections(values: Float32Array, precision: number): Uint8Array[] {
+  const { count, least, range } = extentOf(values);
+  const finest = Math.ceil(Math.log2(range / (2 ** MAX_BITS - 1)));
+  const binaryScale = Math.max(Math.floor(Math.log2(precision)), finest);
+  const step = 2 ** binaryScale;
+  const bits = 32 - Math.clz32(Math.round(range / step));
+  const reference = new Uint8Array(4);
+  viewOf(reference).setFloat32(0, least);
+  return [
+    section(5, [...octets(count, 4), 0, 0, ...reference, ...octets(binaryScale, 2), 0, 0, bits, 0]),
+    count === values.length ? section(6, [MISSING]) : section(6, [0], bitmapOf(values)),
+    section(7, [], pack(values, count, least, step, bits)),
+  ];
+}
+
+function extentOf(values: Float32Array): { count: number; least: number; range: number } {
+  let [count, least, most] = [0, Infinity, -Infinity];
+  for (let at = 0, length = values.length; at < length; at++) {
+    const value = values[at];
+    if (value < least) least = value;
+    if (value > most) most = value;
+    if (value === value) count++;
+  }
+  return count > 0 ? { count, least, range: most - least } : { count, least: 0, range: 0 };
+}
+
+function bitmapOf(values: Float32Array): Uint8Array {
+  const bitmap = new Uint8Array(Math.ceil(values.length / 8));
+  for (let at = 0; at < values.length; at++) {
+    if (!Number.isNaN(values[at])) bitmap[at >> 3] |= 0x80 >> (at & 7);
+  }
+  return bitmap;
+}
+
+function pack(values: Float32Array, count: number, least: number, step: number, bits: number) {
+  const data = new Uint8Array(Math.ceil((count * bits) / 8));
+  let [word, held, to] = [0, 0, 0];
+  for (let at = 0, length = values.length; at < length; at++) {
+    const value = values[at];
+    if (value !== value) continue;
+    word = (word << bits) | ((value - least) / step + 0.5);
+    for (held += bits; held >= 8; held -= 8) data[to++] = word >>> (held - 8);
+  }
+  if (held > 0) data[to] = word << (8 - held);
+  return data;
+}
+
+function section(number: number, head: number[], tail: Uint8Array = new Uint8Array(0)): Uint8Array {
+  const lead = [...octets(5 + head.length + tail.length, 4), number, ...head];
+  return joinBytes([new Uint8Array(lead), tail]);
+}
+
+/** Big-endian, with a sign bit for a negative number. */
+function octets(value: number, length: number): number[] {
+  const bytes: number[] = [];
+  for (let shift = 8 * (length - 1); shift >= 0; shift -= 8) {
+    bytes.push((Math.abs(value) >>> shift) & 0xff);
+  }
+  if (value < 0) bytes[0] |= 0x80;
+  return bytes;
+}

@@ -31,7 +31,8 @@ export const importQueue = proxy({
 });
 
 let registered: readonly FileReader[] = [];
-let recovery: Promise<unknown> = Promise.resolve();
+let markStarted: () => void;
+const started = new Promise<void>((resolve) => (markStarted = resolve));
 const cancellers = new Map<string, AbortController>();
 
 /**
@@ -44,9 +45,9 @@ export async function startImports(readers: readonly FileReader[]): Promise<void
     reportProblem("Storage", messageOf(error));
     return undefined;
   });
-  recovery = unfinished;
   incomingFiles.listen((files) => void importFiles(files));
   const records = await unfinished;
+  markStarted();
   if (!records) return;
   for (const record of records) {
     await (record.state === "done" ? tidy(record.id) : runImport(record));
@@ -60,8 +61,8 @@ export async function importFiles(
   kind?: string,
 ): Promise<ImportResult> {
   if (files.length === 0) return { entries: [], problems: [] };
-  // Otherwise this import could be taken for one that the last run left.
-  await recovery;
+  // Sooner, it would find no readers, and be taken for an import that the last run left.
+  await started;
   const names = files.map(({ name }) => name);
   return runImport({ id: newId(), kind: kind ?? null, names, state: "copying" }, files);
 }

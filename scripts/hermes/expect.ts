@@ -1,3 +1,8 @@
+/** What each check is handed. Files are in base64. */
+export interface SmokeInput {
+  baseChart: string;
+}
+
 export function expectSame(what: string, actual: unknown, expected: unknown): void {
   const [got, wanted] = [JSON.stringify(actual), JSON.stringify(expected)];
   if (got !== wanted) throw new Error(`${what}: got ${got}, expected ${wanted}`);

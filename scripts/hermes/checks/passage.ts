@@ -8,7 +8,7 @@ import { forecastWind } from "@/routing/engine/forecastWind";
 import { Forecast } from "@/weather/forecast";
 import { indexGrib } from "@/weather/grib/gribIndex";
 import { readPoint } from "@/weather/point";
-import { writeSample } from "@/weather/sample";
+import { sampleForecast } from "@/weather/sample";
 import { expectBetween, expectSame, type SmokeInput } from "../expect";
 
 const NOW_MS = Date.UTC(2026, 4, 1, 12);
@@ -18,7 +18,7 @@ const TO = { lat: 47.85, lon: -4.55 };
 
 /** Writes the sample forecast, decodes it, and routes on it round the base chart's land. */
 export default async function checkPassage({ baseChart }: SmokeInput): Promise<void> {
-  const index = await runJob(indexGrib(memorySource(await runJob(writeSample(NOW_MS)))));
+  const index = await runJob(indexGrib(memorySource(await runJob(sampleForecast(NOW_MS)))));
   const forecast = new Forecast([{ id: "sample", name: "Sample", index }]);
   const { wind } = await runJob(readPoint(forecast, FROM, NOW_MS));
   expectBetween("wind in knots", wind?.speedKn ?? NaN, 1, 45);

@@ -86,6 +86,9 @@ module.exports = defineConfig([
   {
     files: ["src/**/*.{ts,tsx}"],
     ignores: [...nodeOnly, "src/{app,ui,platform}/**", "**/{hooks,components}/**"],
-    rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns: notPlain }] },
+    rules: {
+      "@typescript-eslint/no-restricted-imports": ["error", { patterns: notPlain }],
+      "no-restricted-globals": ["error", ...hermesGlobals, { name: "process", message: PLAIN }],
+    },
   },
 ]);

@@ -3,6 +3,7 @@
 const say = (...parts) => print(parts.join(" "));
 globalThis.console = { log: say, info: say, warn: say, error: say, debug: say };
 globalThis.performance = { now: Date.now };
+globalThis.process = { env: {} };
 globalThis.queueMicrotask ??= (callback) => void Promise.resolve().then(callback);
 
 const TypedArray = Object.getPrototypeOf(Uint8Array);

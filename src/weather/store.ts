@@ -11,7 +11,7 @@ import { Forecast, type ForecastFile } from "@/weather/forecast";
 import { type GribIndex, indexGrib } from "@/weather/grib/gribIndex";
 import { deleteGribRow, type GribFile, selectGribFiles, updateGribName } from "@/weather/gribFiles";
 import { createGribReader } from "@/weather/gribReader";
-import { writeSample } from "@/weather/sample";
+import { sampleForecast } from "@/weather/sample";
 
 export type { GribFile };
 
@@ -39,7 +39,7 @@ export async function loadWeatherLibrary(): Promise<void> {
 /** Makes a sample that starts now, in place of any earlier one. Gives nothing if that fails. */
 export async function addSampleForecast(nowMs = Date.now()): Promise<GribFile | undefined> {
   const earlier = weatherLibrary.files.filter(({ isSample }) => isSample);
-  const source = memorySource(await runJob(writeSample(nowMs)));
+  const source = memorySource(await runJob(sampleForecast(nowMs)));
   const { entries } = await importFiles([{ name: "Sample forecast", source }], gribReader.kind);
   const sample = weatherLibrary.files.find(({ id }) => id === entries[0]?.id);
   if (sample?.status !== "ready") return undefined;

@@ -1,7 +1,7 @@
 import { gzipSync } from "node:zlib";
 
 import { runJob } from "@/jobs/runner";
-import { writeSample } from "@/weather/sample";
+import { sampleForecast } from "@/weather/sample";
 import { describeBrowser, openApp } from "@tests/support/browser";
 
 const EMPTY = "Import or download a weather file";
@@ -24,7 +24,7 @@ describeBrowser("files in a browser", () => {
     await page.getByText(EMPTY).waitFor();
     await app.screenshot("weather-files-empty");
 
-    const grib = gzipSync(await runJob(writeSample(Date.now())));
+    const grib = gzipSync(await runJob(sampleForecast(Date.now())));
     await app.importFile([picked("biscay.grb2.gz", grib), picked("login.grb2", "<html>Sign in")]);
     await app.button(/^biscay\.grb2\.gz/).waitFor();
 

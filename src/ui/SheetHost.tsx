@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   Easing,
@@ -25,6 +25,8 @@ import { usePageColors } from "@/ui/usePageColors";
 import { useSunClock } from "@/ui/useSunClock";
 import { useTheme } from "@/ui/useTheme";
 
+/** A browser ends a mouse drag with a click, which is no tap on the grabber. */
+const CLICK_AFTER_DRAG_MS = 250;
 const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 /**
@@ -55,7 +57,13 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
     Object.assign(sheetCover, { bottom: bottomCover, left: leftCover });
   }, [bottomCover, leftCover, height, reach]);
 
+  const releasedAtMs = useRef(0);
+  const toggle = () => {
+    if (Date.now() - releasedAtMs.current < CLICK_AFTER_DRAG_MS) return;
+    setDetent(detent === "half" ? "full" : "half");
+  };
   const release = (at: number, upwardSpeed: number) => {
+    releasedAtMs.current = Date.now();
     const rest = restingDetent(heights, at, upwardSpeed);
     if (rest === "closed") return closeSheets();
     setDetent(rest);
@@ -102,7 +110,7 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
               <Pressable
                 role="button"
                 aria-label={detent === "full" ? "Lower the sheet" : "Raise the sheet"}
-                onPress={() => setDetent(detent === "half" ? "full" : "half")}
+                onPress={toggle}
                 style={styles.grip}
               >
                 <View style={[styles.grabber, { backgroundColor: colors.secondary }]} />

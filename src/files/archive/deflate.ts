@@ -64,7 +64,7 @@ export function gunzipStream(source: ByteSource): ByteStream {
       if (length === 0 || !memberIsWhole()) throw ended && ranOut(error) ? new CutOff() : damaged();
       ended = true;
     }
-    if (ended && !memberIsWhole()) throw damaged();
+    if (ended && !memberIsWhole()) throw length === 0 ? new CutOff() : damaged();
   }
 
   return function* () {

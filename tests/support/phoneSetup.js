@@ -6,4 +6,4 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 
 // Gesture Handler asks for the UI thread's runtime as it loads, and under Jest there is none.
-jest.mock("react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings");
+jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings");

@@ -4,7 +4,7 @@ import { messageOf } from "@/bytes/errors";
 import type { Problem } from "@/files/dispatch";
 import {
   closeImport,
-  type ImportRecord,
+  type ImportTicket,
   removeDiscarded,
   unfinishedImports,
 } from "@/files/library";
@@ -75,7 +75,7 @@ export async function pickAndImport(kind?: string): Promise<ImportResult> {
   return importFiles(files, kind);
 }
 
-export function cancelImport(id: string): void {
+export function abandonImport(id: string): void {
   cancellers.get(id)?.abort();
 }
 
@@ -90,7 +90,7 @@ export function dismissProblem(id: string): void {
 }
 
 async function runImport(
-  record: ImportRecord,
+  record: ImportTicket,
   files?: readonly OutsideFile[],
 ): Promise<ImportResult> {
   const { id, names } = record;

@@ -14,7 +14,7 @@ export const libraryTables = featureTables("files", [
    CREATE INDEX kept_by_import ON kept_files (importId)`,
 ]);
 
-export interface ImportRecord {
+export interface ImportTicket {
   id: string;
   /** The reader that the user imported for, if any. */
   kind: string | null;
@@ -24,7 +24,7 @@ export interface ImportRecord {
 
 export const importFolder = (importId: string) => `library/${importId}`;
 
-export async function saveImport(tx: Transaction, record: ImportRecord): Promise<void> {
+export async function saveImport(tx: Transaction, record: ImportTicket): Promise<void> {
   const { id, kind, names, state } = record;
   await tx.query("REPLACE INTO imports VALUES (?, ?, ?, ?)", [
     id,
@@ -34,8 +34,8 @@ export async function saveImport(tx: Transaction, record: ImportRecord): Promise
   ]);
 }
 
-export async function unfinishedImports(): Promise<ImportRecord[]> {
-  const rows = await libraryTables.query<ImportRecord & { names: string }>("SELECT * FROM imports");
+export async function unfinishedImports(): Promise<ImportTicket[]> {
+  const rows = await libraryTables.query<ImportTicket & { names: string }>("SELECT * FROM imports");
   return rows.map((row) => ({ ...row, names: JSON.parse(row.names) }));
 }
 

@@ -2,7 +2,7 @@ import { streamOf } from "@/files/archive/stream";
 import { causeOf, Dispatch, type Problem } from "@/files/dispatch";
 import {
   importFolder,
-  type ImportRecord,
+  type ImportTicket,
   keepFile,
   libraryTables,
   saveImport,
@@ -26,7 +26,7 @@ export interface ImportResult {
  * interrupted: once, so that a file which kills the app cannot do so at every start.
  */
 export function* readImport(
-  record: ImportRecord,
+  record: ImportTicket,
   readers: readonly FileReader[],
   files?: readonly OutsideFile[],
 ): Job<Dispatch> {
@@ -66,7 +66,7 @@ function* copyIn(file: OutsideFile, path: string): Job<void> {
 
 /** Saves every entry of an import in one transaction. This part cannot be cancelled. */
 export async function commitImport(
-  record: ImportRecord,
+  record: ImportTicket,
   dispatch: Dispatch,
 ): Promise<ImportResult> {
   const { entries, problems } = dispatch;

@@ -21,13 +21,13 @@ export async function folderAt(path: string, create = false): Promise<FileSystem
   return folder;
 }
 
-export function splitPath(path: string): [folder: string, name: string] {
+export function folderAndName(path: string): [folder: string, name: string] {
   const nameAt = path.lastIndexOf("/") + 1;
   return [path.slice(0, nameAt), path.slice(nameAt)];
 }
 
 export async function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
-  const [folder, name] = splitPath(path);
+  const [folder, name] = folderAndName(path);
   return (await folderAt(folder, create)).getFileHandle(name, { create });
 }
 

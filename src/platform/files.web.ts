@@ -4,7 +4,7 @@ import {
   folderAt,
   handleAt,
   namesIn,
-  splitPath,
+  folderAndName,
   unlessMissing,
 } from "@/platform/browserStorage";
 import type { FileStore } from "@/platform/types";
@@ -31,7 +31,7 @@ export const fileStore: FileStore = {
     await fileStore.remove(from);
   },
   remove(path) {
-    const [folder, name] = splitPath(path);
+    const [folder, name] = folderAndName(path);
     const removal = folderAt(folder).then((found) => found.removeEntry(name, { recursive: true }));
     return unlessMissing(removal, undefined);
   },

@@ -156,7 +156,7 @@ describe("half way through an import", () => {
   test("cancelling leaves nothing", async () => {
     const app = await start(
       undefined,
-      afterReading(() => app.cancelImport(app.importQueue.running[0].id)),
+      afterReading(() => app.abandonImport(app.importQueue.running[0].id)),
     );
     await app.importFiles(zipped());
     expect([app.files(), app.stored(), app.importQueue]).toEqual([

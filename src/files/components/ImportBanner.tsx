@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
-import { cancelImport, dismissProblem, importQueue } from "@/files/imports";
+import { abandonImport, dismissProblem, importQueue } from "@/files/imports";
 import { Banner } from "@/ui/Banner";
 import { spacing } from "@/ui/theme";
 
@@ -25,7 +25,7 @@ export function ImportBanner({ listedKind }: ImportBannerProps) {
           key={id}
           title={`Importing ${name}`}
           message={`${Math.round(progress * 100)}% done`}
-          action={{ title: "Cancel", onPress: () => cancelImport(id) }}
+          action={{ title: "Cancel", onPress: () => abandonImport(id) }}
         />
       ))}
       {shown.map(({ id, name, message }) => (

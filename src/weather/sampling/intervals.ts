@@ -6,8 +6,9 @@ import { fieldValues } from "@/weather/grib/values";
 import type { Reader } from "@/weather/sampling/interpolate";
 import type { Span } from "@/weather/sampling/spans";
 
-/** How many pairs of steps are looked at to tell a running total from separate ones. */
-const PAIRS_CHECKED = 8;
+/** To tell a running total, every step is looked at, or in a large file a spread of them. */
+const POINTS_CHECKED = 1_000_000;
+const FEWEST_PAIRS = 8;
 
 const runningTotals = new WeakMap<Series, boolean>();
 
@@ -51,7 +52,8 @@ export function* isRunningTotal(series: Series): Job<boolean> {
   const known = runningTotals.get(series);
   if (known !== undefined) return known;
 
-  const pairs = Math.min(PAIRS_CHECKED, steps.length - 1);
+  const affordable = Math.floor(POINTS_CHECKED / steps[0].x.grid.pointCount);
+  const pairs = Math.min(Math.max(FEWEST_PAIRS, affordable), steps.length - 1);
   let isRunning = pairs > 0;
   for (let pair = 1; pair <= pairs && isRunning; pair++) {
     const earlier = steps[Math.floor(((pair - 1) * (steps.length - 1)) / pairs)].x;
@@ -61,6 +63,7 @@ export function* isRunningTotal(series: Series): Job<boolean> {
     const slack = 0.13 / recipe.scale + scaling(later.packing).step * Math.sign(later.packing.bits);
     const from = yield* fieldValues(series.index, earlier);
     isRunning = neverFalls(from, yield* fieldValues(series.index, later), slack);
+    yield;
   }
   runningTotals.set(series, isRunning);
   return isRunning;

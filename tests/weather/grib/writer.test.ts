@@ -82,7 +82,7 @@ const hasEcCodes = spawnSync("grib_set", ["-V"]).status === 0;
   });
 
   test.each([
-    ...[1, 7, 8, 13, 16, 24, 25, 26, 31].map((bits) => `bitsPerValue=${bits}`),
+    ...[1, 7, 8, 12, 13, 16, 24, 25, 26, 31].map((bits) => `bitsPerValue=${bits}`),
     "packingType=grid_complex",
     "packingType=grid_complex_spatial_differencing",
     "edition=1",

@@ -1,45 +1,63 @@
 /** The widest integer that one 32-bit load holds at any bit position. */
 export const WORD_BITS = 25;
 
-/** Reads one unsigned integer of any width. For headers and rare cases: it is slow. */
+/** Reads one unsigned integer of any width. The data must have `SPARE_BYTES` after it. */
 export function readBits(data: Uint8Array, position: number, bits: number): number {
-  let value = 0;
-  for (let bit = position; bit < position + bits; bit++) {
-    value = value * 2 + ((data[bit >>> 3] >> (7 - (bit & 7))) & 1);
+  if (bits > WORD_BITS) {
+    return readBits(data, position, bits - 16) * 65536 + readBits(data, position + bits - 16, 16);
   }
-  return value;
+  const at = position >>> 3;
+  const word = (data[at] << 24) | (data[at + 1] << 16) | (data[at + 2] << 8) | data[at + 3];
+  return (word >> (32 - bits - (position & 7))) & ~(-1 << bits);
 }
 
-/** Fills `out` from `from` to `to` with `base + integer * step`, reading from a bit position. */
-export function readScaled(
+/** A list of `base + integer * step`, read from a bit position. */
+export function readIntegers(
   data: Uint8Array,
   position: number,
   bits: number,
   base: number,
   step: number,
-  out: Float32Array | Int32Array,
+  count: number,
+): Int32Array {
+  const list = new Int32Array(count);
+  for (let i = 0; i < count; i++) list[i] = base + readBits(data, position + i * bits, bits) * step;
+  return list;
+}
+
+/** Sets `out[i]` to `base + integer * step` for the integers numbered `from` up to `to`. */
+export function readScaled(
+  data: Uint8Array,
+  bits: number,
+  base: number,
+  step: number,
+  out: Float32Array,
   from: number,
   to: number,
 ): void {
-  let at = position >>> 3;
-  if (bits === 0) out.fill(base, from, to);
-  else if (bits === 8 && position % 8 === 0) {
-    for (let i = from; i < to; i++) out[i] = base + data[at++] * step;
-  } else if (bits === 16 && position % 8 === 0) {
-    for (let i = from; i < to; i++, at += 2)
-      out[i] = base + ((data[at] << 8) | data[at + 1]) * step;
-  } else if (bits <= WORD_BITS) {
-    const mask = (1 << bits) - 1;
-    let held = 8 - (position & 7);
+  let i = from | 0;
+  let at = Math.floor((from * bits) / 8) | 0;
+  if (bits === 8) {
+    for (; i < to; i++) out[i] = base + data[at++] * step;
+  } else if (bits === 16) {
+    for (; i < to; i++, at += 2) out[i] = base + ((data[at] << 8) | data[at + 1]) * step;
+  } else if (bits === 12 && from % 2 === 0) {
+    for (; i < to - 1; i += 2, at += 3) {
+      const middle = data[at + 1];
+      out[i] = base + ((data[at] << 4) | (middle >> 4)) * step;
+      out[i + 1] = base + (((middle & 15) << 8) | data[at + 2]) * step;
+    }
+    if (i < to) out[i] = base + readBits(data, i * bits, bits) * step;
+  } else if (bits < WORD_BITS) {
+    const mask = ~(-1 << bits);
+    let held = 8 - (((from & 7) * bits) & 7);
     let word = data[at++];
-    for (let i = from; i < to; i++) {
+    for (; i < to; i++) {
       for (; held < bits; held += 8) word = (word << 8) | data[at++];
       held -= bits;
-      out[i] = base + ((word >>> held) & mask) * step;
+      out[i] = base + ((word >> held) & mask) * step;
     }
   } else {
-    for (let i = from; i < to; i++, position += bits) {
-      out[i] = base + readBits(data, position, bits) * step;
-    }
+    for (; i < to; i++) out[i] = base + readBits(data, i * bits, bits) * step;
   }
 }

@@ -1,6 +1,6 @@
 import type { Job } from "@/jobs/job";
 import { requireLength, signed, unsigned } from "@/weather/grib/octets";
-import { readBits, readScaled, WORD_BITS } from "@/weather/grib/packings/bits";
+import { readBits, readIntegers, WORD_BITS } from "@/weather/grib/packings/bits";
 import {
   damagedValues,
   type PackingHeader,
@@ -94,8 +94,7 @@ function readGroups(header: PackingHeader, data: Uint8Array, start: number, coun
     const end = position + Math.ceil((groupCount * bits) / 8) * 8;
     if (bits > 32) throw damagedValues();
     requireBits(data, end);
-    const list = new Int32Array(groupCount);
-    readScaled(data, position, bits, base, step, list, 0, groupCount);
+    const list = readIntegers(data, position, bits, base, step, groupCount);
     position = end;
     return list;
   };
@@ -124,47 +123,50 @@ function packedBits(widths: Int32Array, lengths: Int32Array, count: number): num
 
 /** Unpacks whole groups until `until` values are done, summing the differences as it goes. */
 function unpackGroups(field: Unpacking, until: number): void {
-  const { data, values, references, widths, lengths, base, step, seeds, missingCodes, bias } =
-    field;
-  let { position, group, done, seeded, last, slope } = field;
-  const order = seeds.length;
+  const { data, values, references, widths, lengths, base, step, seeds, missingCodes } = field;
+  // `| 0` keeps the loop in integers.
+  let position = field.position | 0;
+  let group = field.group | 0;
+  let done = field.done | 0;
+  let last = field.last | 0;
+  let slope = field.slope | 0;
+  const bias = field.bias | 0;
   // Masks let one loop serve every order: each keeps a running sum or clears it.
-  const keepLast = order > 0 ? -1 : 0;
-  const keepSlope = order > 1 ? -1 : 0;
+  const keepLast = seeds.length > 0 ? -1 : 0;
+  const keepSlope = seeds.length > 1 ? -1 : 0;
+  let isPlain = false;
 
   for (; done < until; group++) {
     const width = widths[group];
-    const end = done + lengths[group];
+    const end = (done + lengths[group]) | 0;
     const offset = (references[group] + bias) | 0;
-    const isPlain = missingCodes === 0 && seeded === order && width <= WORD_BITS;
-    let firstMissing = Infinity;
-    if (missingCodes > 0) {
-      // A group of no width is missing as a whole when its reference is a missing code.
-      const codes = width > 0 ? 2 ** width : 2 ** field.referenceBits - references[group];
-      firstMissing = codes - missingCodes;
-    }
-    const mask = (1 << width) - 1;
+    const mask = ~(-1 << width);
     const shift = 32 - width;
-    for (; done < end; done++) {
-      const at = position >>> 3;
-      const word = (data[at] << 24) | (data[at + 1] << 16) | (data[at + 2] << 8) | data[at + 3];
-      let packed = (word >> (shift - (position & 7))) & mask;
-      position += width;
-      if (!isPlain) {
-        const whole = width > WORD_BITS ? readBits(data, position - width, width) : packed;
-        if (whole >= firstMissing) {
-          values[done] = NaN;
-          continue;
-        }
-        if (seeded < order) {
-          slope = (seeds[seeded] - last) | 0;
-          last = seeds[seeded++] | 0;
-          values[done] = base + last * step;
-          continue;
-        }
-        packed = whole | 0;
+    isPlain ||= missingCodes === 0 && field.seeded === seeds.length;
+    if (isPlain && width <= WORD_BITS) {
+      for (; done < end; done++) {
+        const at = position >>> 3;
+        const word = (data[at] << 24) | (data[at + 1] << 16) | (data[at + 2] << 8) | data[at + 3];
+        slope = ((slope & keepSlope) + ((word >> (shift - (position & 7))) & mask) + offset) | 0;
+        last = ((last & keepLast) + slope) | 0;
+        position = (position + width) | 0;
+        values[done] = base + last * step;
       }
-      slope = ((slope & keepSlope) + packed + offset) | 0;
+      continue;
+    }
+
+    // A group of no width is missing as a whole when its reference is a missing code.
+    const codes = width > 0 ? 2 ** width : 2 ** field.referenceBits - references[group];
+    const firstMissing = missingCodes > 0 ? codes - missingCodes : Infinity;
+    for (; done < end; done++, position = (position + width) | 0) {
+      const packed = readBits(data, position, width);
+      if (packed >= firstMissing) {
+        values[done] = NaN;
+        continue;
+      }
+      const isSeed = field.seeded < seeds.length;
+      if (isSeed) slope = (seeds[field.seeded++] - last) | 0;
+      else slope = ((slope & keepSlope) + packed + offset) | 0;
       last = ((last & keepLast) + slope) | 0;
       values[done] = base + last * step;
     }
@@ -172,7 +174,6 @@ function unpackGroups(field: Unpacking, until: number): void {
   field.position = position;
   field.group = group;
   field.done = done;
-  field.seeded = seeded;
   field.last = last;
   field.slope = slope;
 }

@@ -20,7 +20,7 @@ export function* simple(header: PackingHeader, data: Uint8Array, count: number):
   for (let from = 0; from < count; from += VALUES_PER_SLICE) {
     if (from > 0) yield;
     const to = Math.min(count, from + VALUES_PER_SLICE);
-    readScaled(data, from * bits, bits, base, step, values, from, to);
+    readScaled(data, bits, base, step, values, from, to);
   }
   return values;
 }

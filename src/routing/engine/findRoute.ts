@@ -1,7 +1,119 @@
-import type { Job } from "@/jobs/job";
+import { InputError } from "@/bytes/errors";
+import { wrap180 } from "@/geo/position";
+import { distanceM } from "@/geo/sphere";
+import { type Job, stage } from "@/jobs/job";
+import {
+  MAX_DAYS,
+  pointsTo,
+  type Shortfall,
+  shortfallOf,
+  utc,
+  wasHeldByLand,
+} from "@/routing/engine/outcome";
+import { Passage, type Reached, trackTo } from "@/routing/engine/passage";
+import { MAX_LAT } from "@/routing/engine/plane";
+import { refine } from "@/routing/engine/refine";
+import { survey } from "@/routing/engine/survey";
 import type { RoutingRequest, RoutingResult } from "@/routing/engine/types";
+import { DAY_MS } from "@/units/measures";
+
+export const MIN_STEP_MIN = 1;
+export const MAX_STEP_MIN = 1440;
+const FINE_SURVEY = 3;
+/** The lanes' half-width in each refinement, in steps. */
+const REFINE_WIDTHS = [3, 1, 2, 1, 2, 1, 2, 1];
+/** A refinement that gains less than this share of the time is the last. */
+const WORTHWHILE_GAIN = 0.004;
 
 /** The quickest route by the isochrone method. Throws `InputError` for a malformed request. */
 export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
-  throw new Error(`Routing for ${request.polar.name} is not built yet`);
+  validate(request);
+  const { departureMs, wind, to } = request;
+  const avoided = request.land.map((source) => source.name);
+  const failed = { state: "failed" as const, etaMs: null, points: [], isochrones: [], avoided };
+  const endMs = Math.min(wind.timeRange?.[1] ?? departureMs, departureMs + MAX_DAYS * DAY_MS);
+  const passage = new Passage(request, endMs);
+  const obstacle = yield* obstacleToLeaving(passage);
+  if (obstacle) return { ...failed, ...obstacle };
+
+  let found = yield* stage(0, 0.7, survey(passage, 1));
+  if (!found.arrival && wasHeldByLand(passage, found)) {
+    found = yield* stage(0.7, 0.8, survey(passage, FINE_SURVEY));
+  }
+  if (!found.arrival) {
+    yield* passage.loadWind(found.timeMs, found.timeMs);
+    const goalHasWind = passage.readWind(to.lat, passage.goal.x, found.timeMs);
+    const shortfall = shortfallOf(passage, found, goalHasWind);
+    return {
+      ...failed,
+      ...shortfall,
+      points: pointsTo(found.nearest),
+      isochrones: found.isochrones,
+    };
+  }
+
+  const points = pointsTo(yield* stage(0.8, 1, refined(passage, found.arrival)));
+  const last = Object.assign(points[points.length - 1], { lat: to.lat, lon: wrap180(to.lon) });
+  const isochrones = found.isochrones.filter(({ timeMs }) => timeMs <= last.timeMs);
+  return {
+    state: "done",
+    outcome: "arrived",
+    reason: null,
+    etaMs: last.timeMs,
+    points,
+    isochrones,
+    avoided,
+  };
+}
+
+function* refined(passage: Passage, arrival: Reached): Job<Reached> {
+  const steps = trackTo(arrival);
+  let best = arrival;
+  for (const [i, width] of REFINE_WIDTHS.entries()) {
+    const before = best.timeMs;
+    const pass = refine(passage, best, width, steps);
+    best = (yield* stage(1 - 2 ** -i, 1 - 2 ** -(i + 1), pass)) ?? best;
+    const gain = (before - best.timeMs) / (before - passage.request.departureMs);
+    if (i > 0 && gain < WORTHWHILE_GAIN) break;
+  }
+  return best;
+}
+
+function validate({ from, to, departureMs, stepMin, polar }: RoutingRequest): void {
+  if (![from, to].every(({ lat, lon }) => Math.abs(lat) <= MAX_LAT && Number.isFinite(lon))) {
+    throw new InputError(
+      `The start and destination must lie between ${MAX_LAT}°S and ${MAX_LAT}°N`,
+    );
+  }
+  if (distanceM(from, to) < 10)
+    throw new InputError("The start and destination are the same place");
+  if (!Number.isFinite(departureMs)) throw new InputError("The departure is not a time");
+  if (!(Number.isInteger(stepMin) && stepMin >= MIN_STEP_MIN && stepMin <= MAX_STEP_MIN)) {
+    throw new InputError(`The step must be ${MIN_STEP_MIN} to ${MAX_STEP_MIN} whole minutes`);
+  }
+  if (!polar.speeds.some((row) => row.some((kn) => kn > 0))) {
+    throw new InputError(`Every boat speed in the polar "${polar.name}" is zero`);
+  }
+}
+
+function* obstacleToLeaving(passage: Passage): Job<Shortfall | null> {
+  const { from, to, departureMs, wind } = passage.request;
+  const noForecast = (reason: string): Shortfall => ({ outcome: "noForecast", reason });
+  if (!wind.timeRange) return noForecast("No weather file has wind. Import or download one.");
+  const [firstMs, lastMs] = wind.timeRange;
+  if (departureMs < firstMs || departureMs >= lastMs) {
+    const range = `${utc(firstMs)} to ${utc(lastMs)}`;
+    return noForecast(`No weather file covers the departure time. The wind runs from ${range}.`);
+  }
+  for (const [outcome, end, position] of [
+    ["startOnLand", "start", from],
+    ["destinationOnLand", "destination", to],
+  ] as const) {
+    const source = yield* passage.coast.sourceWithLandAt(position);
+    if (source === null) continue;
+    return { outcome, reason: `The ${end} is on land (${source}). Move it to open water.` };
+  }
+  yield* passage.loadWind(departureMs, departureMs);
+  if (passage.readWind(from.lat, passage.start.x, departureMs)) return null;
+  return noForecast("No weather file covers the start at the departure time.");
 }

@@ -1,0 +1,164 @@
+import { DEGREES } from "@/geo/position";
+import type { Job } from "@/jobs/job";
+import { approach } from "@/routing/engine/approach";
+import { Candidates, WAIT } from "@/routing/engine/candidates";
+import { EAST, FAN_STEP_DEG, HEADINGS, NORTH } from "@/routing/engine/fan";
+import type { Passage, Reached } from "@/routing/engine/passage";
+import { EARTH_RADIUS_NM, gap, latAt, MAX_LAT, scaleAt } from "@/routing/engine/plane";
+import { HOUR_MS } from "@/units/measures";
+
+/** Useful headings tried each side of the one that the boat is on. */
+const EACH_SIDE = 5;
+const BECALMED_KN = 0.02;
+/** Land is looked for, and the goal made for, this many steps ahead. */
+export const LOOKOUT_STEPS = 1.6;
+/** Points handled between two pauses. */
+export const BATCH = 48;
+
+/** Fills in `across` and `score` for a range of candidates. */
+export type LanePlacer = (candidates: Candidates, from: number, to: number) => void;
+
+/** Moves a front on by one step, keeping the best point of each lane. */
+export class Stepper {
+  readonly candidates: Candidates;
+  front: Reached[] = [];
+  /** The earliest arrival found in any step. */
+  arrival: Reached | null = null;
+  /** The best speed open to each point of the front, or -1 outside the forecast. */
+  readonly topKn: number[] = [];
+  private stepMs = 0;
+
+  constructor(
+    private readonly passage: Passage,
+    lanes: number,
+    /** Beside land every so many headings are tried too, since the way on may be any way. */
+    private readonly coastalStride: number,
+    /** Arrivals must be earlier than this. */
+    public byMs: number,
+  ) {
+    this.candidates = new Candidates(lanes);
+  }
+
+  /** Returns the winners by lane, with null for an empty lane. */
+  *step(front: Reached[], stepMs: number, place: LanePlacer): Job<(Reached | null)[]> {
+    const { passage, candidates } = this;
+    const { timeMs } = front[0];
+    this.front = front;
+    this.stepMs = stepMs;
+    yield* passage.loadWind(timeMs, timeMs + stepMs * LOOKOUT_STEPS);
+    passage.coast.trim();
+    candidates.reset(front.length * HEADINGS);
+    for (let done = 0; done < front.length;) {
+      const before = candidates.count;
+      done = this.fanOut(done, Math.min(front.length, done + BATCH));
+      place(candidates, before, candidates.count);
+      if (passage.coast.isWanting) yield* passage.coast.load();
+      else yield;
+    }
+    candidates.sortIntoLanes();
+    const winners: (Reached | null)[] = [];
+    while (winners.length < candidates.lanes) {
+      this.chooseWinners(winners, Math.min(candidates.lanes, winners.length + BATCH));
+      yield;
+    }
+    return winners;
+  }
+
+  /** Stops early at a point whose coast is not read yet. Returns how far it got. */
+  private fanOut(from: number, to: number): number {
+    const { passage, candidates, front, stepMs } = this;
+    const { fan, coast, goal } = passage;
+    const { picked, pickedKn } = fan;
+    const { parent, heading, x, y } = candidates;
+    const hours = stepMs / HOUR_MS;
+    for (let i = from; i < to; i++) {
+      const point = front[i];
+      this.topKn[i] = -1;
+      if (!passage.readWind(point.lat, point.x, point.timeMs + stepMs / 2)) continue;
+      fan.setWind(passage.twsKn, passage.twdDeg);
+      const topKn = (this.topKn[i] = fan.topKn);
+      const scale = scaleAt(point.y);
+      const lookoutNm = topKn * hours * LOOKOUT_STEPS;
+      const lookout = lookoutNm * scale;
+      const latReach = (lookoutNm / EARTH_RADIUS_NM) * DEGREES;
+      point.coastal = coast.isNear(point.lat, point.x * DEGREES, latReach, lookout * DEGREES);
+      if (coast.isWanting) return i;
+
+      const held = (point.courseDeg / FAN_STEP_DEG) | 0;
+      const stride = point.speedKn === 0 ? 1 : point.coastal ? this.coastalStride : 0;
+      const moves = topKn < BECALMED_KN ? 0 : fan.pick(held, EACH_SIDE, stride);
+      const perKnot = hours * scale;
+      const { x: fromX, y: fromY } = point;
+      let count = candidates.count;
+      for (let move = 0; move < moves; move++, count++) {
+        const h = picked[move];
+        const run = pickedKn[move] * perKnot;
+        parent[count] = i;
+        heading[count] = h;
+        x[count] = fromX + run * EAST[h];
+        y[count] = fromY + run * NORTH[h];
+      }
+      if (moves === 0) {
+        parent[count] = i;
+        heading[count] = WAIT;
+        x[count] = fromX;
+        y[count++] = fromY;
+      }
+      candidates.count = count;
+      const toGo = gap(fromX, fromY, goal.x, goal.y);
+      if (toGo <= lookout) this.makeForGoal(point, (toGo / (topKn * scale)) * HOUR_MS);
+    }
+    return to;
+  }
+
+  private makeForGoal(point: Reached, atLeastMs: number): void {
+    const byMs = Math.min(this.byMs, point.timeMs + this.stepMs * LOOKOUT_STEPS);
+    if (point.timeMs + atLeastMs * 0.9 >= byMs) return;
+    const arrival = approach(this.passage, point, byMs);
+    if (!arrival) return;
+    this.arrival = arrival;
+    this.byMs = arrival.timeMs;
+  }
+
+  private chooseWinners(winners: (Reached | null)[], toLane: number): void {
+    const { candidates } = this;
+    for (let lane = winners.length; lane < toLane; lane++) {
+      let winner: Reached | null = null;
+      while (!winner) {
+        const best = candidates.takeBest(lane);
+        if (best < 0) break;
+        winner = this.sail(best);
+      }
+      winners.push(winner);
+    }
+  }
+
+  /**
+   * Sails a candidate's leg in earnest, in the wind half way along it in place and time.
+   * Null if the leg meets land or leaves the forecast.
+   */
+  sail(candidate: number): Reached | null {
+    const { passage, candidates, stepMs } = this;
+    const index = candidates.parent[candidate];
+    const from = this.front[index];
+    const h = candidates.heading[candidate];
+    const middleY = (from.y + candidates.y[candidate]) / 2;
+    const middleX = (from.x + candidates.x[candidate]) / 2;
+    const scale = scaleAt(middleY);
+    const latPerY = DEGREES / (scale * EARTH_RADIUS_NM);
+    const middleLat = from.lat + (middleY - from.y) * latPerY;
+    if (!passage.readWind(middleLat, middleX, from.timeMs + stepMs / 2)) return null;
+    const timeMs = from.timeMs + stepMs;
+    if (h === WAIT) return passage.legTo(from, from.x, from.y, from.lat, timeMs, from.courseDeg, 0);
+
+    const speedKn = passage.speedOn(h * FAN_STEP_DEG);
+    const run = (speedKn * stepMs * scale) / HOUR_MS;
+    const x = from.x + run * EAST[h];
+    const y = from.y + run * NORTH[h];
+    const lat = latAt(y);
+    if (lat > MAX_LAT || lat < -MAX_LAT) return null;
+    const pastLookout = speedKn > this.topKn[index] * LOOKOUT_STEPS * 0.9;
+    if ((from.coastal || pastLookout) && passage.isBlocked(from, lat, x)) return null;
+    return passage.legTo(from, x, y, lat, timeMs, h * FAN_STEP_DEG, speedKn);
+  }
+}

@@ -1,0 +1,151 @@
+import { DEGREES } from "@/geo/position";
+import type { Job } from "@/jobs/job";
+import { isochroneOf } from "@/routing/engine/isochrone";
+import { arcLanes } from "@/routing/engine/lanes";
+import type { Passage, Reached } from "@/routing/engine/passage";
+import { EARTH_RADIUS_NM, gap, latAt, scaleAt, type Spot } from "@/routing/engine/plane";
+import { Shore } from "@/routing/engine/shore";
+import { BATCH, Stepper } from "@/routing/engine/stepper";
+import type { Isochrone } from "@/routing/engine/types";
+import { HOUR_MS, MINUTE_MS } from "@/units/measures";
+
+export const MAX_FRONT_POINTS = 20_000;
+const LANES = 160;
+/** Wind half way along a longer leg says too little about the rest of it. */
+const MAX_STEP_MS = HOUR_MS;
+const MIN_STEP_MS = MINUTE_MS / 2;
+const MIN_STEPS_A_PASSAGE = 24;
+/** Close to an end in confined water, the way to it takes at least this many steps. */
+const STEPS_TO_AN_END = 1.5;
+const COASTAL_STRIDE = 5;
+const ROOMS_NM = [16, 8, 4, 2, 1, 0.5, 0.25];
+
+export interface Survey {
+  arrival: Reached | null;
+  /** The point that came nearest to the goal. */
+  nearest: Reached;
+  /** When the search ended. */
+  timeMs: number;
+  /** Why it ended, if it did not arrive. */
+  end: "time" | "land" | "forecastEdge";
+  isochrones: Isochrone[];
+}
+
+/** The wide search, which finds the way round land and weather. `fineness` is 1 or more. */
+export function* survey(passage: Passage, fineness: number): Job<Survey> {
+  const { start, goal, endMs, request } = passage;
+  const isochroneMs = request.stepMin * MINUTE_MS;
+  const stepper = new Stepper(
+    passage,
+    LANES * fineness,
+    Math.ceil(COASTAL_STRIDE / fineness),
+    endMs + 1,
+  );
+  const shore = new Shore(
+    passage,
+    fineness,
+    yield* roomAt(passage, start),
+    yield* roomAt(passage, goal),
+  );
+  const place = arcLanes(start, goal);
+  const isochrones: Isochrone[] = [];
+  let nearest = passage.departure();
+  let leaders = [nearest];
+  let explorers: Reached[] = [];
+  let timeMs = request.departureMs;
+  let end: Survey["end"] = "time";
+
+  while (timeMs < Math.min(endMs, stepper.byMs)) {
+    yield* passage.loadWind(timeMs, timeMs);
+    const dueMs = request.departureMs + (isochrones.length + 1) * isochroneMs;
+    const leftMs = Math.min(dueMs, endMs) - timeMs;
+    const longestMs = longestStepMs(passage, shore, nearest, timeMs, explorers);
+    const stepMs = Math.ceil(leftMs / Math.ceil(leftMs / longestMs));
+    const front = leaders.concat(explorers).slice(0, MAX_FRONT_POINTS);
+    const winners = yield* stepper.step(front, stepMs, place);
+    nearest = nearestOf(stepper, goal, nearest);
+
+    explorers = [];
+    const { count } = stepper.candidates;
+    for (let done = 0; done < count; done += BATCH * 16) {
+      shore.claim(stepper, done, Math.min(count, done + BATCH * 16), leaders.length, explorers);
+      yield;
+    }
+    while (shore.settle(stepper, BATCH, explorers)) yield;
+    const wings = stepper.candidates.wings().map((wing) => stepper.sail(wing));
+    leaders = winners.concat(wings).filter((point) => point !== null);
+
+    timeMs += stepMs;
+    if (timeMs >= dueMs && timeMs <= stepper.byMs)
+      isochrones.push(isochroneOf(passage, winners, timeMs));
+    if (explorers.length === 0 && leaders.every(isShutIn)) {
+      end = front.some((point) => point.coastal) ? "land" : "forecastEdge";
+      break;
+    }
+    const covered = 1 - gap(nearest.x, nearest.y, goal.x, goal.y) / passage.length;
+    yield Math.max(covered, (timeMs - request.departureMs) / (endMs - request.departureMs));
+  }
+  if (end === "time") {
+    yield* passage.loadWind(timeMs, timeMs);
+    for (const point of leaders) {
+      const isNearer =
+        gap(point.x, point.y, goal.x, goal.y) < gap(nearest.x, nearest.y, goal.x, goal.y);
+      if (isNearer && passage.readWind(point.lat, point.x, timeMs)) nearest = point;
+    }
+  }
+  return { arrival: stepper.arrival, nearest, timeMs, end, isochrones };
+}
+
+/** With no explorer left, a leader that is under way beside land is in water already searched. */
+function isShutIn(leader: Reached): boolean {
+  return leader.speedKn > 0 && leader.parent?.coastal === true;
+}
+
+function nearestOf({ front, topKn }: Stepper, goal: Spot, nearest: Reached): Reached {
+  let least = gap(nearest.x, nearest.y, goal.x, goal.y);
+  for (let i = 0; i < front.length; i++) {
+    const toGo = gap(front[i].x, front[i].y, goal.x, goal.y);
+    if (toGo >= least || topKn[i] < 0) continue;
+    least = toGo;
+    nearest = front[i];
+  }
+  return nearest;
+}
+
+/** Roughly how far the nearest land is, on the plane. */
+function* roomAt({ coast }: Passage, { x, y }: Spot): Job<number> {
+  for (const nm of ROOMS_NM) {
+    const isNear = () =>
+      coast.isNear(
+        latAt(y),
+        x * DEGREES,
+        (nm / EARTH_RADIUS_NM) * DEGREES,
+        nm * scaleAt(y) * DEGREES,
+      );
+    isNear();
+    yield* coast.load();
+    if (!isNear()) return nm === ROOMS_NM[0] ? Infinity : nm * scaleAt(y);
+  }
+  return 0.1 * scaleAt(y);
+}
+
+/** Steps are short on a short passage, and while new water is being explored close to an end. */
+function longestStepMs(
+  passage: Passage,
+  shore: Shore,
+  nearest: Reached,
+  timeMs: number,
+  explorers: Reached[],
+): number {
+  let hours = MAX_STEP_MS / HOUR_MS;
+  if (passage.readWind(nearest.lat, nearest.x, timeMs)) {
+    passage.fan.setWind(passage.twsKn, passage.twdDeg);
+    const grain = nearest.parent ? Infinity : shore.grainAt(nearest.x, nearest.y) / STEPS_TO_AN_END;
+    const run = Math.min(grain, passage.length / MIN_STEPS_A_PASSAGE);
+    hours = Math.min(hours, run / (passage.fan.topKn * scaleAt(nearest.y)));
+  }
+  for (const { x, y, speedKn } of explorers) {
+    hours = Math.min(hours, shore.grainAt(x, y) / (STEPS_TO_AN_END * speedKn * scaleAt(y)));
+  }
+  return Math.max(MIN_STEP_MS, hours * HOUR_MS);
+}

@@ -7,7 +7,7 @@ import { dragged, zoomedAbout } from "@/map/motion";
 import { sheetCover } from "@/ui/sheetCover";
 
 /** Room left for the data bar, the buttons and the slider when an area is fitted. */
-const FIT_MARGIN = { top: 120, bottom: 120, side: 60 };
+const FIT_MARGIN = { top: 110, bottom: 80, side: 40 };
 
 /** Where the chart was left. It is kept across restarts. */
 export const lastView = proxy({ camera: cameraAt({ lat: 42, lon: -18 }, 3) });
@@ -21,6 +21,9 @@ export const mapView = proxy({
   /** Why a layer could not be drawn, by its title. */
   failures: {} as Record<string, string>,
 });
+
+/** Whether the layers are still catching up. It is apart from `mapView` because it changes often. */
+export const mapActivity = proxy({ drawing: true });
 
 export function currentProjection(): Projection {
   return new Projection({ ...lastView.camera }, { ...mapView.size });
@@ -53,7 +56,8 @@ export function showArea(box: Bbox): void {
     width: Math.max(120, width - sheetCover.left - 2 * FIT_MARGIN.side),
     height: Math.max(120, height - sheetCover.bottom - FIT_MARGIN.top - FIT_MARGIN.bottom),
   };
-  moveCamera(clearOfSheet(cameraFitting(box, room)));
+  const lower = (FIT_MARGIN.top - FIT_MARGIN.bottom) / 2;
+  moveCamera(dragged(clearOfSheet(cameraFitting(box, room)), 0, lower));
 }
 
 /** Moves the chart only if a sheet or an edge hides the place. */

@@ -1,4 +1,5 @@
 import { proxy, ref, subscribe } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
 
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { messageOf } from "@/bytes/errors";
@@ -119,7 +120,7 @@ export const routingFeed: RoutingFeed = {
   result: () => routingRun.answer,
   showsIsochrones: () => routingChoice.showIsochrones,
   watch(changed) {
-    const stops = [subscribe(routingRun, changed), subscribe(routingChoice, changed)];
+    const stops = [subscribeKey(routingRun, "answer", changed), subscribe(routingChoice, changed)];
     return () => stops.forEach((stop) => stop());
   },
 };

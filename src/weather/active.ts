@@ -62,7 +62,7 @@ export function reveal(forecast: Forecast): void {
   if (!covers(times, chartTime.timeMs)) showStartOf(times);
   const view = currentProjection();
   const centre = view.toLatLon(view.size.width / 2, view.size.height / 2);
-  if (!bboxContains(bbox, centre) || bboxWidthDeg(view.bbox) > 2 * bboxWidthDeg(bbox)) {
+  if (!bboxContains(bbox, centre) || bboxWidthDeg(view.bbox) > 1.5 * bboxWidthDeg(bbox)) {
     showArea(bbox);
   }
 }

@@ -36,7 +36,11 @@ export function ChartControls() {
   }));
 
   return (
-    <Animated.View style={[styles.frame, { top: insets.top, right: insets.right }, clear]}>
+    // As a prop, because Reanimated inlines styles on the web, where "box-none" is no CSS value.
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.frame, { top: insets.top, right: insets.right }, clear]}
+    >
       <View style={styles.column}>
         <DataBar />
         <ChartNotices />
@@ -70,7 +74,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     justifyContent: "space-between",
     padding: spacing.sm,
-    pointerEvents: "box-none",
   },
   column: { alignSelf: "center", width: "100%", maxWidth: 520, gap: 6, pointerEvents: "box-none" },
   foot: { gap: spacing.sm, pointerEvents: "box-none" },

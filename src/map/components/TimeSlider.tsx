@@ -13,7 +13,8 @@ import { DAY_MS } from "@/units/measures";
 
 const PLAY_FRAME_MS = 140;
 
-export function TimeSlider({ times }: { times: Timeline }) {
+/** `compact` is one row, for the strip of chart above a sheet. */
+export function TimeSlider({ times, compact }: { times: Timeline; compact: boolean }) {
   const format = useFormat();
   const { timeMs, followsClock } = useSnapshot(chartTime);
   const [playing, setPlaying] = useState(false);
@@ -38,23 +39,25 @@ export function TimeSlider({ times }: { times: Timeline }) {
 
   return (
     <View>
-      <View style={styles.row}>
-        <IconButton icon="previous" label="Earlier" onPress={() => step(-1)} />
-        <IconButton icon="next" label="Later" onPress={() => step(1)} />
-        <Text variant="heading" tabular testID="slider-time" style={styles.time}>
-          {format.dateTime(timeMs)}
-        </Text>
-        <Pressable
-          role="button"
-          disabled={followsClock}
-          onPress={() => stopAt("now")}
-          style={({ pressed }) => [styles.now, { opacity: pressed ? 0.5 : 1 }]}
-        >
-          <Text variant="caption" bold tone={followsClock ? "secondary" : "accent"}>
-            Now
+      {!compact && (
+        <View style={styles.row}>
+          <IconButton icon="previous" label="Earlier" onPress={() => step(-1)} />
+          <IconButton icon="next" label="Later" onPress={() => step(1)} />
+          <Text variant="heading" tabular testID="slider-time" style={styles.time}>
+            {format.dateTime(timeMs)}
           </Text>
-        </Pressable>
-      </View>
+          <Pressable
+            role="button"
+            disabled={followsClock}
+            onPress={() => stopAt("now")}
+            style={({ pressed }) => [styles.now, { opacity: pressed ? 0.5 : 1 }]}
+          >
+            <Text variant="caption" bold tone={followsClock ? "secondary" : "accent"}>
+              Now
+            </Text>
+          </Pressable>
+        </View>
+      )}
       <View style={styles.row}>
         <IconButton
           icon={playing ? "pause" : "play"}
@@ -71,6 +74,11 @@ export function TimeSlider({ times }: { times: Timeline }) {
             onStep={step}
           />
         </View>
+        {compact && (
+          <Text variant="caption" bold tabular style={styles.shortTime}>
+            {format.dayTime(timeMs)}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -79,6 +87,7 @@ export function TimeSlider({ times }: { times: Timeline }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   time: { flex: 1, textAlign: "center", userSelect: "none" },
+  shortTime: { width: 124, textAlign: "center", userSelect: "none" },
   now: { width: 52, height: TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
   track: { flex: 1, marginHorizontal: 4 },
 });

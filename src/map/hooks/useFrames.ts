@@ -9,7 +9,7 @@ import { Compositor } from "@/map/compositor";
 import type { Graphics } from "@/map/graphics";
 import { OVERSCAN_POINTS } from "@/map/hooks/useLiveCamera";
 import type { MapLayer } from "@/map/layer";
-import { lastView, mapView } from "@/map/store";
+import { lastView, mapActivity, mapView } from "@/map/store";
 import { chartTime } from "@/map/time";
 import { appearance } from "@/ui/theme";
 
@@ -32,10 +32,14 @@ export function useFrames(
 
   useEffect(() => {
     let onScreen: SkPicture | undefined;
-    const compositor = new Compositor(layers, {
-      nextFrame: (then) => requestAnimationFrame(then),
+    const compositor: Compositor = new Compositor(layers, {
+      nextFrame(then) {
+        mapActivity.drawing = true;
+        requestAnimationFrame(then);
+      },
       present({ picture, projection }) {
         shown.set({ picture, camera: { ...projection.camera }, size: { ...projection.size } });
+        mapActivity.drawing = !compositor.settled;
         const replaced = onScreen;
         onScreen = picture;
         setTimeout(() => replaced?.dispose(), PICTURE_GRACE_MS);

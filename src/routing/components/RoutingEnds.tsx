@@ -45,7 +45,7 @@ export function RoutingEnds() {
           key={end}
           title={END_LABELS[end]}
           tone={end === placing ? "accent" : undefined}
-          value={end === placing ? "Tap the chart" : format.position(ends[end])}
+          subtitle={end === placing ? "Tap the chart" : format.position(ends[end])}
           onPress={() => setChosen(end)}
         />
       ))}

@@ -16,13 +16,14 @@ export function WeatherBar({ compact }: { compact: boolean }) {
   const { colours, barbs } = useSnapshot(weatherChoice);
   if (times.length === 0 || !(colours || barbs)) return null;
   return (
-    <Floating style={styles.bar}>
+    <Floating style={[styles.bar, !compact && styles.full]}>
       {colours && !compact && <ColourBar title="Wind" scale={WIND_SCALE} unit={units.wind} />}
-      <TimeSlider times={times} />
+      <TimeSlider times={times} compact={compact} />
     </Floating>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, gap: 2 },
+  bar: { paddingHorizontal: spacing.xs, gap: 2 },
+  full: { paddingTop: spacing.sm },
 });

@@ -1,0 +1,60 @@
+import { describeBrowser, openApp } from "@tests/support/browser";
+import {
+  chartSettled,
+  countPixels,
+  longPressChart,
+  tapChart,
+  viewChart,
+} from "@tests/support/chart";
+import { corpusPath, describeCorpus } from "@tests/support/corpus";
+
+const isRouteInk = (red, green, blue) => red > 170 && green < 50 && blue > 100 && blue < 150;
+
+async function withSample() {
+  const app = await openApp({ at: "/weather" });
+  await app.button("Load sample forecast").click();
+  await app.page.getByText("Sample forecast: not real weather").waitFor();
+  return app;
+}
+
+describeBrowser("routing", () => {
+  test("a newcomer gets a labelled route from the sample", async () => {
+    const app = await withSample();
+    await app.page.goto("/routing");
+    await app.button("Try a sample passage").click();
+    await app.button("Run routing").click();
+    await app.page.getByText("ETA (Sample)").waitFor();
+    expect(await app.page.getByRole("row").count()).toBeGreaterThan(20);
+  });
+
+  test("a destination on land is refused with that reason", async () => {
+    const app = await withSample();
+    await viewChart(app, { lat: 44, lon: -4 }, 5, "/routing");
+    await tapChart(app, { lat: 48, lon: -8 });
+    await app.page.waitForTimeout(400);
+    await tapChart(app, { lat: 48, lon: 0 });
+    await app.button("Run routing").click();
+    expect(await app.page.getByRole("alert").innerText()).toMatch(/destination.*on land/i);
+  });
+
+  describeCorpus("on a real forecast", () => {
+    test("from importing the file to a drawn route", async () => {
+      const app = await openApp({ at: "/weather" });
+      await app.importFile(corpusPath("grib/route-xygrib-gfs-ne-atlantic-10d.grb2"));
+      await app.page.getByText(/^Forecast ended/).waitFor();
+
+      await viewChart(app, { lat: 44, lon: -8 }, 5);
+      await longPressChart(app, { lat: 49.6, lon: -3 });
+      await app.button("Route from here").click();
+      await app.button(/^Destination, Tap the chart/).waitFor();
+      await tapChart(app, { lat: 46.5, lon: -3.5 });
+      expect(await countPixels(app, isRouteInk)).toBe(0);
+      await app.button("Run routing").click();
+
+      await app.page.getByText("ETA", { exact: true }).waitFor();
+      await chartSettled(app);
+      expect(await countPixels(app, isRouteInk)).toBeGreaterThan(200);
+      await app.screenshot("route");
+    });
+  });
+});

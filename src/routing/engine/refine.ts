@@ -7,7 +7,7 @@ import { Stepper } from "@/routing/engine/stepper";
 import { MINUTE_MS } from "@/units/measures";
 
 const LANES = 48;
-const COASTAL_STRIDE = 4;
+const EFFORT = { lanes: LANES, coastalStride: 4, tries: 64 };
 /** Lanes point along the route's run over this many steps each way, which evens out its tacks. */
 const SPAN_STEPS = 6;
 const MIN_STEP_MS = MINUTE_MS / 2;
@@ -25,7 +25,7 @@ export function* refine(
   const guide = new Guide(trackTo(known));
   const pacer = new Guide(steps);
   const { departureMs } = passage.request;
-  const stepper = new Stepper(passage, LANES, COASTAL_STRIDE, known.timeMs);
+  const stepper = new Stepper(passage, EFFORT, known.timeMs);
   let front = [passage.departure()];
   let timeMs = departureMs;
   // When the known route was where the front is now.

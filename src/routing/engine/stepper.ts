@@ -18,6 +18,14 @@ export const BATCH = 48;
 /** Fills in `across` and `score` for a range of candidates. */
 export type LanePlacer = (candidates: Candidates, from: number, to: number) => void;
 
+export interface Effort {
+  lanes: number;
+  /** Beside land every so many headings are tried too, since the way on may be any way. */
+  coastalStride: number;
+  /** A lane is given up when this many of its best candidates run into land. */
+  tries: number;
+}
+
 /** Moves a front on by one step, keeping the best point of each lane. */
 export class Stepper {
   readonly candidates: Candidates;
@@ -30,13 +38,11 @@ export class Stepper {
 
   constructor(
     private readonly passage: Passage,
-    lanes: number,
-    /** Beside land every so many headings are tried too, since the way on may be any way. */
-    private readonly coastalStride: number,
+    private readonly effort: Effort,
     /** Arrivals must be earlier than this. */
     public byMs: number,
   ) {
-    this.candidates = new Candidates(lanes);
+    this.candidates = new Candidates(effort.lanes);
   }
 
   /** Returns the winners by lane, with null for an empty lane. */
@@ -85,7 +91,7 @@ export class Stepper {
       if (coast.isWanting) return i;
 
       const held = (point.courseDeg / FAN_STEP_DEG) | 0;
-      const stride = point.speedKn === 0 ? 1 : point.coastal ? this.coastalStride : 0;
+      const stride = point.speedKn === 0 ? 1 : point.coastal ? this.effort.coastalStride : 0;
       const moves = topKn < BECALMED_KN ? 0 : fan.pick(held, EACH_SIDE, stride);
       const perKnot = hours * scale;
       const { x: fromX, y: fromY } = point;
@@ -124,7 +130,7 @@ export class Stepper {
     const { candidates } = this;
     for (let lane = winners.length; lane < toLane; lane++) {
       let winner: Reached | null = null;
-      while (!winner) {
+      for (let tries = 0; !winner && tries < this.effort.tries; tries++) {
         const best = candidates.takeBest(lane);
         if (best < 0) break;
         winner = this.sail(best);

@@ -18,6 +18,9 @@ const MIN_STEPS_A_PASSAGE = 24;
 /** Close to an end in confined water, the way to it takes at least this many steps. */
 const STEPS_TO_AN_END = 1.5;
 const COASTAL_STRIDE = 5;
+const TRIES = 10;
+/** While the lead runs free, explorers this share of the passage behind it are dropped. */
+const LEFT_BEHIND = 1 / 8;
 const ROOMS_NM = [16, 8, 4, 2, 1, 0.5, 0.25];
 
 export interface Survey {
@@ -35,12 +38,12 @@ export interface Survey {
 export function* survey(passage: Passage, fineness: number): Job<Survey> {
   const { start, goal, endMs, request } = passage;
   const isochroneMs = request.stepMin * MINUTE_MS;
-  const stepper = new Stepper(
-    passage,
-    LANES * fineness,
-    Math.ceil(COASTAL_STRIDE / fineness),
-    endMs + 1,
-  );
+  const effort = {
+    lanes: LANES * fineness,
+    coastalStride: Math.ceil(COASTAL_STRIDE / fineness),
+    tries: TRIES * fineness,
+  };
+  const stepper = new Stepper(passage, effort, endMs + 1);
   const shore = new Shore(
     passage,
     fineness,
@@ -82,8 +85,15 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
       end = front.some((point) => point.coastal) ? "land" : "forecastEdge";
       break;
     }
-    const covered = 1 - gap(nearest.x, nearest.y, goal.x, goal.y) / passage.length;
-    yield Math.max(covered, (timeMs - request.departureMs) / (endMs - request.departureMs));
+    const toGo = gap(nearest.x, nearest.y, goal.x, goal.y);
+    if (fineness === 1 && !nearest.coastal && nearest.timeMs === timeMs - stepMs) {
+      const limit = toGo + passage.length * LEFT_BEHIND;
+      explorers = explorers.filter(({ x, y }) => gap(x, y, goal.x, goal.y) < limit);
+    }
+    yield Math.max(
+      1 - toGo / passage.length,
+      (timeMs - request.departureMs) / (endMs - request.departureMs),
+    );
   }
   if (end === "time") {
     yield* passage.loadWind(timeMs, timeMs);

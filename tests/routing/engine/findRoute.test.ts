@@ -161,6 +161,27 @@ describe("round land", () => {
     expect(etaMs / HOUR).toBeLessThan(15.9);
   });
 
+  test("the seam where a tile was cut from the coast is no wall", async () => {
+    // Two headlands clipped at 0.5° E, in one ring that runs to and fro across the strait.
+    const ring = [
+      [0.5, -9],
+      [0.4, -9],
+      [0.4, -0.1],
+      [0.5, -0.1],
+      [0.5, 0.1],
+      [0.4, 0.1],
+      [0.4, 9],
+      [0.5, 9],
+    ];
+    expect((await route({ land: landOf([ring]) })).etaMs / HOUR).toBeCloseTo(60.04 / 7.9, 2);
+    const behind = await route({
+      land: landOf([ring]),
+      from: { lat: 1, lon: 1 },
+      to: { lat: 1, lon: 0 },
+    });
+    expect(crossesLand(behind.points, [box(0.4, 0.1, 0.5, 9)])).toBe(false);
+  });
+
   test("it finds the one narrow gap in a long wall", async () => {
     const walls = [box(0.5, -9, 0.52, 0.2), box(0.5, 0.21, 0.52, 9)];
     const { etaMs, points } = await route({ land: landOf(...walls.map((wall) => [wall])) });

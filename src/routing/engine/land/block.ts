@@ -39,11 +39,33 @@ function boxesOf(ring: Float64Array): Float64Array {
   return boxes;
 }
 
+/** The ends of the edges that lie along each parallel, or each meridian, cut to the block. */
+type EdgeEnds = Map<number, number[]>;
+
+function noteEnds(lines: EdgeEnds, level: number, from: number, to: number): void {
+  const ends = lines.get(level) ?? [];
+  ends.push(Math.max(0, Math.min(1, from)), Math.max(0, Math.min(1, to)));
+  lines.set(level, ends);
+}
+
+/** Gives the stretches that an odd number of edges cover. */
+function drainEnds(lines: EdgeEnds, add: (level: number, from: number, to: number) => void): void {
+  for (const [level, ends] of lines) {
+    ends.sort((a, b) => a - b);
+    for (let i = 0; i < ends.length; i += 2) {
+      if (ends[i] < ends[i + 1]) add(level, ends[i], ends[i + 1]);
+    }
+  }
+  lines.clear();
+}
+
 /** Gathers edges, a shape at a time, and then files them by cell. */
 export class BlockBuilder {
   private readonly edges: number[] = [];
   /** Pairs of cell and edge. */
   private readonly entries: number[] = [];
+  private readonly parallels: EdgeEnds = new Map();
+  private readonly meridians: EdgeEnds = new Map();
 
   constructor(
     private readonly west: number,
@@ -62,9 +84,24 @@ export class BlockBuilder {
       for (let i = first; i < first + RUN_EDGES && i < edges; i++) {
         const a = i * 2;
         const b = ((i + 1) % points) * 2;
-        this.addEdge(ring[a] - west, ring[a + 1] - south, ring[b] - west, ring[b + 1] - south);
+        const ax = ring[a] - west;
+        const ay = ring[a + 1] - south;
+        const bx = ring[b] - west;
+        const by = ring[b + 1] - south;
+        if (kind === "area" && ay === by) noteEnds(this.parallels, ay, ax, bx);
+        else if (kind === "area" && ax === bx) noteEnds(this.meridians, ax, ay, by);
+        else this.addEdge(ax, ay, bx, by);
       }
     }
+  }
+
+  /**
+   * Call after a shape's last ring. An area that was clipped to a tile runs to and fro along the
+   * cut, across open water too. Edges that lie on each other enclose nothing, so they cancel.
+   */
+  endShape(): void {
+    drainEnds(this.parallels, (y, from, to) => this.addEdge(from, y, to, y));
+    drainEnds(this.meridians, (x, from, to) => this.addEdge(x, from, x, to));
   }
 
   private addEdge(ax: number, ay: number, bx: number, by: number): void {

@@ -94,6 +94,7 @@ export class Coast {
             points = 0;
             yield;
           }
+          builder.endShape();
         }
       }
       const block = builder.build();

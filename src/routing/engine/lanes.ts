@@ -1,23 +1,28 @@
 import type { Spot } from "@/routing/engine/plane";
 import type { LanePlacer } from "@/routing/engine/stepper";
 
-/** The larger, the more evenly the arcs share the lanes. Arcs near the direct line get most. */
-const ARC_SPREAD = 3;
+/** Half the lanes are arcs whose half turn has a smaller tangent than this: about 35°. */
+const ARC_SPREAD = 0.7;
 
 /** Lanes that are arcs through both ends, so they are narrowest where precision matters most. */
 export function arcLanes({ x: startX, y: startY }: Spot, { x: goalX, y: goalY }: Spot): LanePlacer {
-  const { atan2, log, PI } = Math;
+  const { sqrt } = Math;
   return ({ x, y, across, score, lanes }, from, to) => {
     const half = lanes / 2;
-    const stretch = (half * 0.999999 * (PI + ARC_SPREAD)) / PI;
+    const stretch = half * 0.999999;
     for (let i = from; i < to; i++) {
       const ax = x[i] - startX;
       const ay = y[i] - startY;
       const bx = goalX - x[i];
       const by = goalY - y[i];
-      const turn = atan2(ax * by - ay * bx, ax * bx + ay * by);
-      across[i] = half + (stretch * turn) / (ARC_SPREAD + (turn < 0 ? -turn : turn));
-      score[i] = log((ax * ax + ay * ay + 1e-20) / (bx * bx + by * by + 1e-20));
+      const fromStart = ax * ax + ay * ay;
+      const toGoal = bx * bx + by * by;
+      // Their ratio is the tangent of half the turn from start to goal, which one arc keeps.
+      const rise = ax * by - ay * bx;
+      const run = sqrt(fromStart * toGoal) + ax * bx + ay * by;
+      const spread = ARC_SPREAD * (run > 1e-30 ? run : 1e-30);
+      across[i] = half + (stretch * rise) / (spread + (rise < 0 ? -rise : rise));
+      score[i] = fromStart / (fromStart + toGoal);
     }
   };
 }

@@ -1,6 +1,6 @@
+import { DEGREES, RADIANS } from "@/geo/position";
 import { WAIT } from "@/routing/engine/candidates";
 import type { Passage, Reached } from "@/routing/engine/passage";
-import { latAt } from "@/routing/engine/plane";
 import type { Stepper } from "@/routing/engine/stepper";
 
 /** Coast is explored in patches no wider than this share of the passage... */
@@ -37,6 +37,8 @@ export class Shore {
   private readonly patches = new Map<number, Patch>();
   private readonly claimed: Patch[] = [];
   private readonly widest: number;
+  /** At the point whose candidates are in hand. */
+  private latPerY = 0;
 
   constructor(
     private readonly passage: Passage,
@@ -71,8 +73,10 @@ export class Shore {
     for (let i = from; i < to; i++) {
       if (parent[i] !== current) {
         const point = stepper.front[(current = parent[i])];
-        coastal = point.coastal;
-        const wanted = coastal ? this.grainAt(point.x, point.y) / PATCHES_TO_AN_END : widest;
+        coastal = point.coastal || (current >= leaders && heading[i] === WAIT);
+        if (!coastal) continue;
+        this.latPerY = Math.cos(point.lat * RADIANS) * DEGREES;
+        const wanted = this.grainAt(point.x, point.y) / PATCHES_TO_AN_END;
         for (halvings = 0, size = widest; size > wanted && halvings < MAX_HALVINGS; size /= 2)
           halvings++;
       }
@@ -119,6 +123,8 @@ export class Shore {
 
   private isAground({ candidates, front }: Stepper, i: number): boolean {
     const from = front[candidates.parent[i]];
-    return this.passage.isBlocked(from, latAt(candidates.y[i]), candidates.x[i]);
+    // Near enough to sift claims. The one that wins is sailed exactly.
+    const lat = from.lat + (candidates.y[i] - from.y) * this.latPerY;
+    return this.passage.isBlocked(from, lat, candidates.x[i]);
   }
 }

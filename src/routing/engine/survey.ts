@@ -58,7 +58,7 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
   let timeMs = request.departureMs;
   let end: Survey["end"] = "time";
 
-  while (timeMs < Math.min(endMs, stepper.byMs)) {
+  while (timeMs < endMs && timeMs < stepper.byMs) {
     yield* passage.loadWind(timeMs, timeMs);
     const dueMs = request.departureMs + (isochrones.length + 1) * isochroneMs;
     const leftMs = Math.min(dueMs, endMs) - timeMs;

@@ -38,6 +38,7 @@ export async function openApp({
   at = "/",
   device = "phone",
   acceptNotice = true,
+  theme = "day",
   ...options
 } = {}) {
   const launcher = await launch();
@@ -58,6 +59,10 @@ export async function openApp({
       throw error;
     });
   context.setDefaultTimeout(30_000);
+  // The automatic theme follows the clock, which would make pixels depend on the hour of the run.
+  await context.addInitScript((settings) => {
+    if (location.protocol === "http:") localStorage.settings ??= settings;
+  }, JSON.stringify({ theme }));
   const [page] = context.pages();
   const errors: string[] = [];
   context.on("weberror", (event) => errors.push(event.error().stack ?? event.error().message));

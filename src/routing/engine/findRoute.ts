@@ -74,7 +74,8 @@ function* refined(passage: Passage, arrival: Reached): Job<Reached> {
     const pass = refine(passage, best, width, steps);
     best = (yield* stage(1 - 2 ** -i, 1 - 2 ** -(i + 1), pass)) ?? best;
     const gain = (before - best.timeMs) / (before - passage.request.departureMs);
-    if (i > 0 && gain < WORTHWHILE_GAIN) break;
+    // A first pass that found nothing proves nothing, so it gets a narrower one.
+    if ((i > 0 || gain > 0) && gain < WORTHWHILE_GAIN) break;
   }
   return best;
 }

@@ -1,4 +1,5 @@
 import type { LandShape } from "@/geo/land";
+import { drainEnds, type EdgeEnds, noteEnds } from "@/routing/engine/land/seams";
 
 /** A block is one degree square, and has this many cells along a side. */
 export const CELLS = 64;
@@ -37,26 +38,6 @@ function boxesOf(ring: Float64Array): Float64Array {
   }
   runBoxes.set(ring, boxes);
   return boxes;
-}
-
-/** The ends of the edges that lie along each parallel, or each meridian, cut to the block. */
-type EdgeEnds = Map<number, number[]>;
-
-function noteEnds(lines: EdgeEnds, level: number, from: number, to: number): void {
-  const ends = lines.get(level) ?? [];
-  ends.push(Math.max(0, Math.min(1, from)), Math.max(0, Math.min(1, to)));
-  lines.set(level, ends);
-}
-
-/** Gives the stretches that an odd number of edges cover. */
-function drainEnds(lines: EdgeEnds, add: (level: number, from: number, to: number) => void): void {
-  for (const [level, ends] of lines) {
-    ends.sort((a, b) => a - b);
-    for (let i = 0; i < ends.length; i += 2) {
-      if (ends[i] < ends[i + 1]) add(level, ends[i], ends[i + 1]);
-    }
-  }
-  lines.clear();
 }
 
 /** Gathers edges, a shape at a time, and then files them by cell. */

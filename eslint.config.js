@@ -85,7 +85,7 @@ module.exports = defineConfig([
   },
   {
     files: ["src/**/*.{ts,tsx}"],
-    ignores: [...nodeOnly, "src/{app,ui,platform}/**", "**/{hooks,components}/**"],
+    ignores: [...nodeOnly, "**/*.web.*", "src/{app,ui,platform}/**", "**/{hooks,components}/**"],
     rules: {
       "@typescript-eslint/no-restricted-imports": ["error", { patterns: notPlain }],
       "no-restricted-globals": ["error", ...hermesGlobals, { name: "process", message: PLAIN }],

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 const LOOKS = {
   info: { ground: "accentFill", ink: "accent" },
@@ -24,7 +24,7 @@ interface BannerProps {
 }
 
 export function Banner({ tone = "info", title, message, action, style }: BannerProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { ground, ink } = LOOKS[tone];
   return (
     <View

@@ -3,7 +3,7 @@ import { Icon } from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 const LOOKS = {
   primary: { ground: "accent", tone: "onAccent" },
@@ -23,7 +23,7 @@ export interface ButtonOptions {
 
 export function Button(props: ButtonOptions) {
   const { title, onPress, variant = "primary", icon, busy, disabled, style } = props;
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { ground, tone } = disabled
     ? ({ ground: "fill", tone: "secondary" } as const)
     : LOOKS[variant];

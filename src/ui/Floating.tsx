@@ -1,11 +1,11 @@
 import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { radii } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** A surface over the chart. */
 export function Floating({ style, ...rest }: ViewProps) {
-  const { name, dark, colors } = useTheme();
+  const { name, dark, colors } = useAppearance();
   // Glass has white highlights, which night cannot have.
   if (name !== "night" && isLiquidGlassAvailable()) {
     return (

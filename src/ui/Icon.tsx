@@ -1,7 +1,7 @@
 import { SymbolView } from "expo-symbols";
 import { type IconName, ICONS } from "@/ui/icons";
 import type { Tone } from "@/ui/Text";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 interface IconProps {
   name: IconName;
@@ -13,7 +13,7 @@ interface IconProps {
 
 /** Decoration only: the control round it carries the label. */
 export function Icon({ name, size = 22, tone = "text", color }: IconProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const [ios, material] = ICONS[name];
   return (
     <SymbolView

@@ -3,7 +3,7 @@ import { Icon } from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
 import type { Tone } from "@/ui/Text";
 import { radii, TOUCH_SIZE } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 interface IconButtonProps {
   icon: IconName;
@@ -15,7 +15,7 @@ interface IconButtonProps {
 
 /** A small round button on a sheet, with a full-size target round it. */
 export function IconButton({ icon, label, onPress, tone = "secondary" }: IconButtonProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Pressable
       role="button"

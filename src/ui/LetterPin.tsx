@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/ui/Text";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** A round marker for the chart, with a letter or a number. */
 export function LetterPin({ letter }: { letter: string }) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const paint = { backgroundColor: colors.accent, borderColor: colors.floating };
   return (
     <View style={[styles.disc, paint, { boxShadow: `0 1px 4px ${colors.shadow}` }]}>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 const GROUNDS = { info: "floating", warning: "warningFill", danger: "dangerFill" } as const;
 
@@ -15,7 +15,7 @@ interface NoticeProps {
 
 /** A short standing message over the chart. It is slim, since several can show at once. */
 export function Notice({ text, tone = "info", onPress }: NoticeProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const paint = { backgroundColor: colors[GROUNDS[tone]], boxShadow: `0 1px 4px ${colors.shadow}` };
   return (
     <Pressable

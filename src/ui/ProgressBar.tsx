@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -10,7 +10,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ value, label }: ProgressBarProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const percent = Math.round(100 * Math.min(1, Math.max(0, value || 0)));
   return (
     <View

@@ -4,7 +4,7 @@ import { Floating } from "@/ui/Floating";
 import { Icon } from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
 import { radii } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 interface RoundButtonProps {
   /** Read by screen readers. */
@@ -21,7 +21,7 @@ interface RoundButtonProps {
 /** A button that floats over the chart. */
 export function RoundButton(props: RoundButtonProps) {
   const { label, onPress, icon, children, active, disabled, style } = props;
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <Floating style={[styles.round, style]}>
       <Pressable

@@ -4,7 +4,7 @@ import { Icon } from "@/ui/Icon";
 import type { IconName } from "@/ui/icons";
 import { Text, type Tone } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 export interface RowProps extends Pick<PressableProps, "role" | "aria-checked" | "aria-expanded"> {
   title: string;
@@ -35,7 +35,7 @@ export function Row(props: RowProps) {
     children,
     ...aria
   } = props;
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const content = (
     <>
       {icon && (

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 interface SectionProps {
   title?: string;
@@ -14,7 +14,7 @@ interface SectionProps {
 
 /** A group of rows on a card. */
 export function Section({ title, footer, padded, children }: SectionProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <View style={styles.section}>
       {!!title && (

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { radii, TOUCH_SIZE } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 export interface Choice<T> {
   value: T;
@@ -17,7 +17,7 @@ export interface ChoiceProps<T> {
 
 /** A few options side by side. The title is only read by screen readers. */
 export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>) {
-  const { name, colors } = useTheme();
+  const { name, colors } = useAppearance();
   // At night the raised ground is too dim to mark the choice by itself.
   const chosenTone = name === "night" ? "accent" : "text";
   const raised = { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` };

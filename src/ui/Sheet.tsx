@@ -6,7 +6,7 @@ import { ErrorBoundary } from "@/ui/ErrorBoundary";
 import { SheetControlsContext } from "@/ui/sheetControls";
 import { SheetTitleBar, type SheetTitleBarProps } from "@/ui/SheetTitleBar";
 import { spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 interface SheetProps extends SheetTitleBarProps {
   /** The height to open at. Changing it moves the sheet. */
@@ -20,7 +20,7 @@ interface SheetProps extends SheetTitleBarProps {
 
 /** The frame of every route. */
 export function Sheet({ detent = "half", footer, scroll = true, children, ...bar }: SheetProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { bottomInset, setDetent } = use(SheetControlsContext);
   useFocusEffect(useCallback(() => setDetent(detent), [detent, setDetent]));
 

@@ -23,7 +23,7 @@ import { radii, spacing } from "@/ui/theme";
 import { useKeyboardHeight } from "@/ui/useKeyboardHeight";
 import { usePageColors } from "@/ui/usePageColors";
 import { useSunClock } from "@/ui/useSunClock";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** A browser ends a mouse drag with a click, which is no tap on the grabber. */
 const CLICK_AFTER_DRAG_MS = 250;
@@ -36,7 +36,7 @@ const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 export function SheetHost({ open, children }: { open: boolean; children: ReactNode }) {
   useSunClock();
   usePageColors();
-  const { dark, colors } = useTheme();
+  const { dark, colors } = useAppearance();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();

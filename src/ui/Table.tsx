@@ -1,7 +1,7 @@
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 interface TableProps {
   header: readonly string[];
@@ -15,7 +15,7 @@ const LETTER_WIDTH = 9;
 
 /** The first column names the row, and the others hold figures. A wide table scrolls sideways. */
 export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const widths = header.map(
     (title, column) =>
       LETTER_WIDTH *

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 export type Tone = "text" | "secondary" | "accent" | "onAccent" | "success" | "warning" | "danger";
 
@@ -19,7 +19,7 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   return (
     <NativeText
       {...rest}

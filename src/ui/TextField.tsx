@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { Text, textStyles } from "@/ui/Text";
 import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -25,7 +25,7 @@ export function TextField({
   onBlur,
   ...input
 }: TextFieldProps) {
-  const { dark, colors } = useTheme();
+  const { dark, colors } = useAppearance();
   const [focused, setFocused] = useState(false);
   const edge = error ? colors.danger : focused ? colors.accent : colors.separator;
   return (

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** Themes what a browser draws by itself, which would be white and blue at night. */
 export function usePageColors(): void {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   useEffect(() => {
     const sheet = document.createElement("style");
     sheet.textContent = `

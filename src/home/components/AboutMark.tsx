@@ -1,9 +1,9 @@
 import Svg, { Path, Rect } from "react-native-svg";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** The app's mark: two sails over a wave. */
 export function AboutMark({ size = 84 }: { size?: number }) {
-  const { dark, colors } = useTheme();
+  const { dark, colors } = useAppearance();
   const ink = dark ? colors.accent : colors.onAccent;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 84 84">

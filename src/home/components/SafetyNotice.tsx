@@ -7,11 +7,11 @@ import { changeSetting, settings } from "@/settings/store";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** Covers the app until it has been acknowledged once. */
 export function SafetyNotice() {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   if (useSnapshot(settings).noticeAccepted) return null;
   return (
     <SafeAreaView

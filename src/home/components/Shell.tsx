@@ -9,11 +9,11 @@ import { SafetyNotice } from "@/home/components/SafetyNotice";
 import { startApp } from "@/home/start";
 import { ErrorBoundary } from "@/ui/ErrorBoundary";
 import { SheetHost } from "@/ui/SheetHost";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** The chart, which never unmounts, with every route as a sheet over it. */
 export function Shell() {
-  const { dark, colors } = useTheme();
+  const { dark, colors } = useAppearance();
   const pathname = usePathname();
   const [started, setStarted] = useState(false);
   useEffect(() => void startApp().then(() => setStarted(true)), []);

@@ -3,12 +3,12 @@ import { useSnapshot } from "valtio";
 
 import { MapPin } from "@/map/components/MapPin";
 import { markedPlace } from "@/map/selection";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 /** An open ring, so that what was tapped stays in sight. */
 export function PlaceMark() {
   const { at } = useSnapshot(markedPlace);
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   if (!at) return null;
   return (
     <MapPin at={at} label="Chosen place">

@@ -4,12 +4,12 @@ import { useProjection } from "@/map/hooks/useProjection";
 import { scaleBarFor } from "@/map/scaleBar";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Text } from "@/ui/Text";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 const LONGEST_POINTS = 110;
 
 export function ScaleBar() {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const { units } = useFormat();
   const [main, small] = [units.distance, units.height].map((unit) => ({
     name: unit.symbol,

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanima
 import { scheduleOnRN } from "react-native-worklets";
 
 import { radii, TOUCH_SIZE } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 
 const THUMB = 22;
 
@@ -21,7 +21,7 @@ interface Props {
 
 /** The thumb follows the finger on the UI thread, however long the layers take to catch up. */
 export function TimeTrack({ fraction, ticks, valueText, onSlide, onStep }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const [length, setLength] = useState(0);
   const thumb = useSharedValue(fraction);
   const held = useSharedValue(false);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import { Text } from "@/ui/Text";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 import { fromUnit, toUnit, type Unit } from "@/units/preferences";
 import { roundTicks } from "@/units/ticks";
 import { colourAt, type ColourScale } from "@/weather/layers/colourScale";
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function ColourBar({ title, scale, unit }: Props) {
-  const { name: theme } = useTheme();
+  const { name: theme } = useAppearance();
   const ticks = roundTicks(toUnit(scale.min, unit), toUnit(scale.max, unit), 5)
     .map((value) => ({ value, at: (fromUnit(value, unit) - scale.min) / (scale.max - scale.min) }))
     .filter(({ at }) => at < 0.93);

@@ -9,12 +9,12 @@ import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
-import { useTheme } from "@/ui/useTheme";
+import { useAppearance } from "@/ui/useAppearance";
 import type { GribFile } from "@/weather/gribFiles";
 import { deleteWeatherFile } from "@/weather/store";
 
 export function WeatherFileRow({ file }: { file: GribFile }) {
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
   const [asking, setAsking] = useState(false);
   const isReady = file.status === "ready";
   const remove = () =>

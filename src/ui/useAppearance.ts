@@ -1,6 +1,6 @@
 import { useSnapshot } from "valtio";
 import { appearance, type Theme, THEMES } from "@/ui/theme";
 
-export function useTheme(): Theme {
+export function useAppearance(): Theme {
   return THEMES[useSnapshot(appearance).name];
 }

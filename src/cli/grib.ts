@@ -1,7 +1,7 @@
 import { InputError } from "@/bytes/errors";
 import { openGrib } from "@/cli/gribFile";
 import { aboutFile, columns, printResult, runWithProgress } from "@/cli/output";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { Forecast, type ForecastFile } from "@/weather/forecast";
 import { fieldStatistics } from "@/weather/grib/statistics";
 import { summariseGrib } from "@/weather/grib/summary";
@@ -31,7 +31,7 @@ export async function printInfo(path: string, options: { json?: boolean }): Prom
 
 export async function printPoint(
   paths: string[],
-  options: { at: LatLon; time: number; json?: boolean },
+  options: { at: GeoPoint; time: number; json?: boolean },
 ): Promise<void> {
   const files: ForecastFile[] = [];
   for (const path of paths) files.push(await openGrib(path));
@@ -60,7 +60,7 @@ export async function printPoint(
 
 export async function printField(
   path: string,
-  options: { index: number; at?: LatLon[]; json?: boolean },
+  options: { index: number; at?: GeoPoint[]; json?: boolean },
 ): Promise<void> {
   const { index } = await openGrib(path);
   const { at = [] } = options;

@@ -1,5 +1,5 @@
 import { InvalidArgumentError } from "commander";
-import { type LatLon, wrap180 } from "@/geo/position";
+import { type GeoPoint, wrap180 } from "@/geo/position";
 
 type Parser<T> = (text: string) => T;
 
@@ -39,7 +39,7 @@ function rangeWords(min: number, max: number): string {
 }
 
 /** LAT,LON in degrees. Longitudes may run to 360, as they do in weather files. */
-export function parseLatLon(text: string): LatLon {
+export function parseLatLon(text: string): GeoPoint {
   const [lat, lon, ...rest] = text.split(",").map(decimal);
   if (rest.length > 0 || !Number.isFinite(lat) || !Number.isFinite(lon)) {
     throw new InvalidArgumentError("Expected LAT,LON in degrees, such as 48.3,-4.6.");

@@ -5,7 +5,7 @@ import { baseChartLayer } from "@/charts/base/layer";
 import { nodeGraphics } from "@/cli/graphics";
 import { openInputs } from "@/cli/inputs";
 import { aboutFile, runWithProgress } from "@/cli/output";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { cameraAt, Projection, type Size } from "@/map/camera";
 import { snapshot } from "@/map/snapshot";
 import { openAsset } from "@/platform/assets";
@@ -15,7 +15,7 @@ import { indexGrib } from "@/weather/grib/gribIndex";
 import { weatherLayer } from "@/weather/layers/weatherLayer";
 
 export interface RenderOptions {
-  at: LatLon;
+  at: GeoPoint;
   zoom: number;
   out: string;
   size: Size;

@@ -8,13 +8,13 @@ import { baseLand } from "@/charts/base/land";
 import { openGrib } from "@/cli/gribFile";
 import { aboutFile, columns, printResult, runWithProgress } from "@/cli/output";
 import type { LandSource } from "@/geo/land";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { openAsset } from "@/platform/assets";
 import { findRoute } from "@/routing/engine/findRoute";
 import { forecastWind } from "@/routing/engine/forecastWind";
 import { geoJsonLand } from "@/routing/engine/land/geoJson";
 import { utc } from "@/routing/engine/outcome";
-import type { RoutePoint, RoutingResult } from "@/routing/engine/types";
+import type { SailedPoint, RoutingResult } from "@/routing/engine/types";
 import { formatPosition } from "@/units/coordinates";
 import { HOUR_MS } from "@/units/measures";
 import { formatDirection } from "@/units/quantities";
@@ -26,8 +26,8 @@ const MAX_LAND_BYTES = 256 * 1024 * 1024;
 interface RouteOptions {
   grib: string[];
   polar: string;
-  from: LatLon;
-  to: LatLon;
+  from: GeoPoint;
+  to: GeoPoint;
   departure: number;
   stepMin: number;
   land?: string;
@@ -75,7 +75,7 @@ function describe({ points, etaMs, reason, avoided }: RoutingResult, departureMs
   return [...table, "", verdict, `Kept off ${avoided.join(", ")}. Depths were not checked.`];
 }
 
-function rowOf(point: RoutePoint): string[] {
+function rowOf(point: SailedPoint): string[] {
   const place = [utc(point.timeMs), formatPosition(point)];
   if (!point.leg) return place;
   const { courseDeg, speedKn, twsKn, twdDeg, twaDeg } = point.leg;

@@ -1,4 +1,4 @@
-import { type LatLon, wrap180, wrap360 } from "@/geo/position";
+import { type GeoPoint, wrap180, wrap360 } from "@/geo/position";
 
 /** East is less than west across 180°; -180 to 180 means every longitude. */
 export type Bbox = readonly [south: number, west: number, north: number, east: number];
@@ -16,7 +16,7 @@ export function bboxFromSpan(south: number, west: number, north: number, widthDe
   return [south, left, north, right > 180 ? right - 360 : right];
 }
 
-export function bboxContains(box: Bbox, { lat, lon }: LatLon): boolean {
+export function bboxContains(box: Bbox, { lat, lon }: GeoPoint): boolean {
   return lat >= box[0] && lat <= box[2] && wrap360(lon - box[1]) <= bboxWidthDeg(box);
 }
 
@@ -34,7 +34,7 @@ export function bboxUnion(a: Bbox, b: Bbox): Bbox {
 }
 
 /** The box round a track, which takes the short way between each point and the next. */
-export function bboxOfTrack(points: readonly LatLon[]): Bbox {
+export function bboxOfTrack(points: readonly GeoPoint[]): Bbox {
   let { lat: south, lon } = points[0];
   let [north, west, east] = [south, lon, lon];
   for (const point of points) {

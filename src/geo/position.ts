@@ -1,4 +1,4 @@
-export interface LatLon {
+export interface GeoPoint {
   lat: number;
   lon: number;
 }

@@ -1,18 +1,18 @@
-import { DEGREES, directionOf, type LatLon, RADIANS, wrap180 } from "@/geo/position";
+import { DEGREES, directionOf, type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
 
-export const EARTH_RADIUS_M = 6_371_000;
+export const SPHERE_RADIUS_M = 6_371_000;
 
 /** Great-circle distance by the haversine formula. */
-export function distanceM(from: LatLon, to: LatLon): number {
+export function distanceM(from: GeoPoint, to: GeoPoint): number {
   const sinLat = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
   const sinLon = Math.sin(((to.lon - from.lon) * RADIANS) / 2);
   const h =
     sinLat * sinLat + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * sinLon * sinLon;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
+  return 2 * SPHERE_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
 }
 
 /** The true bearing on which the great circle leaves `from`. */
-export function bearingDeg(from: LatLon, to: LatLon): number {
+export function bearingDeg(from: GeoPoint, to: GeoPoint): number {
   const lat1 = from.lat * RADIANS;
   const lat2 = to.lat * RADIANS;
   const dLon = (to.lon - from.lon) * RADIANS;
@@ -23,8 +23,8 @@ export function bearingDeg(from: LatLon, to: LatLon): number {
 }
 
 /** The end of a great circle of the given length that leaves `from` on the given bearing. */
-export function travel(from: LatLon, courseDeg: number, lengthM: number): LatLon {
-  const arc = lengthM / EARTH_RADIUS_M;
+export function travel(from: GeoPoint, courseDeg: number, lengthM: number): GeoPoint {
+  const arc = lengthM / SPHERE_RADIUS_M;
   const lat = from.lat * RADIANS;
   const course = courseDeg * RADIANS;
   const sinEnd = Math.sin(lat) * Math.cos(arc) + Math.cos(lat) * Math.sin(arc) * Math.cos(course);

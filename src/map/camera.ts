@@ -1,7 +1,7 @@
 import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
-import { type LatLon, RADIANS, wrap180 } from "@/geo/position";
-import { EARTH_RADIUS_M } from "@/geo/sphere";
+import { type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
+import { SPHERE_RADIUS_M } from "@/geo/sphere";
 
 /** The world is `TILE_POINTS * 2 ** zoom` points wide. */
 export const TILE_POINTS = 256;
@@ -30,7 +30,7 @@ export interface ScreenPoint {
   y: number;
 }
 
-export function cameraAt({ lat, lon }: LatLon, zoom: number, upDeg = 0): Camera {
+export function cameraAt({ lat, lon }: GeoPoint, zoom: number, upDeg = 0): Camera {
   return { x: worldX(lon), y: worldY(lat), zoom, upDeg };
 }
 
@@ -84,11 +84,11 @@ export class Projection {
     return x - Math.round(x - this.camera.x);
   }
 
-  toScreen({ lat, lon }: LatLon): ScreenPoint {
+  toScreen({ lat, lon }: GeoPoint): ScreenPoint {
     return this.worldToScreen(this.nearestX(lon), worldY(lat));
   }
 
-  toLatLon(screenX: number, screenY: number): LatLon {
+  toLatLon(screenX: number, screenY: number): GeoPoint {
     const { x, y } = this.screenToWorld(screenX, screenY);
     return { lat: latAtY(y), lon: wrap180(lonAtX(x)) };
   }
@@ -120,7 +120,7 @@ export class Projection {
 
   /** At the centre of the view. */
   get metresPerPoint(): number {
-    const parallelM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(latAtY(this.camera.y) * RADIANS);
+    const parallelM = 2 * Math.PI * SPHERE_RADIUS_M * Math.cos(latAtY(this.camera.y) * RADIANS);
     return parallelM / this.worldPoints;
   }
 

@@ -1,7 +1,7 @@
 import type { SkCanvas, SkPaint, SkPathBuilder } from "@shopify/react-native-skia";
 
 import { worldX, worldY } from "@/geo/mercator";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import type { Projection, ScreenPoint } from "@/map/camera";
 import type { Scene } from "@/map/layer";
 
@@ -9,7 +9,7 @@ import type { Scene } from "@/map/layer";
 const CLIP_MARGIN = 16;
 
 /** Screen points of a track. Each leg takes the short way round, so 180° makes no jump. */
-export function trackOnScreen(projection: Projection, track: readonly LatLon[]): ScreenPoint[] {
+export function trackOnScreen(projection: Projection, track: readonly GeoPoint[]): ScreenPoint[] {
   let x = projection.camera.x;
   const xs = track.map(({ lon }) => (x = worldX(lon) - Math.round(worldX(lon) - x)));
   const middle = (xs[0] + xs[xs.length >> 1] + xs[xs.length - 1]) / 3;
@@ -21,7 +21,7 @@ export function trackOnScreen(projection: Projection, track: readonly LatLon[]):
 export function drawTracks(
   canvas: SkCanvas,
   scene: Scene,
-  tracks: readonly (readonly LatLon[])[],
+  tracks: readonly (readonly GeoPoint[])[],
   ...paints: SkPaint[]
 ): void {
   const lines = tracks.map((track) => trackOnScreen(scene.projection, track));

@@ -1,11 +1,11 @@
 import { proxy } from "valtio/vanilla";
 
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 
 /** The place that the open sheet is about, marked on the chart. */
-export const markedPlace = proxy({ at: null as LatLon | null });
+export const markedPlace = proxy({ at: null as GeoPoint | null });
 
-type TapHandler = (at: LatLon) => void;
+type TapHandler = (at: GeoPoint) => void;
 
 let claimant: TapHandler | undefined;
 
@@ -18,7 +18,7 @@ export function claimTaps(handler: TapHandler): () => void {
 }
 
 /** True if a sheet took the tap. */
-export function offerTap(at: LatLon): boolean {
+export function offerTap(at: GeoPoint): boolean {
   claimant?.(at);
   return claimant !== undefined;
 }

@@ -1,7 +1,7 @@
 import { proxy, ref } from "valtio/vanilla";
 
 import type { Bbox } from "@/geo/bbox";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { type Camera, cameraAt, cameraFitting, Projection, type Size } from "@/map/camera";
 import { dragged, zoomedAbout } from "@/map/motion";
 import { sheetCover } from "@/ui/sheetCover";
@@ -45,7 +45,7 @@ export function zoomBy(levels: number): void {
 }
 
 /** Puts a place in the middle of the part of the chart that no sheet covers. */
-export function centreOn(at: LatLon, view: Partial<Pick<Camera, "zoom" | "upDeg">> = {}): void {
+export function centreOn(at: GeoPoint, view: Partial<Pick<Camera, "zoom" | "upDeg">> = {}): void {
   const { zoom, upDeg } = { ...aimedCamera(), ...view };
   moveCamera(clearOfSheet(cameraAt(at, zoom, upDeg)));
 }
@@ -61,7 +61,7 @@ export function showArea(box: Bbox): void {
 }
 
 /** Moves the chart only if a sheet or an edge hides the place. */
-export function keepInSight(at: LatLon): void {
+export function keepInSight(at: GeoPoint): void {
   const { x, y } = currentProjection().toScreen(at);
   const { width, height } = mapView.size;
   const lowest = height - sheetCover.bottom - FIT_MARGIN.bottom;

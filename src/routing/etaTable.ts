@@ -1,5 +1,5 @@
 import { distanceM } from "@/geo/sphere";
-import type { RoutePoint } from "@/routing/engine/types";
+import type { SailedPoint } from "@/routing/engine/types";
 import type { Formatters } from "@/units/format";
 import { DASH } from "@/units/missing";
 import { toUnit } from "@/units/preferences";
@@ -8,7 +8,7 @@ import { toUnit } from "@/units/preferences";
 const MOST_ROWS = 80;
 
 /** The distance still to sail from each point. */
-export function distancesToGoM(points: readonly RoutePoint[]): number[] {
+export function distancesToGoM(points: readonly SailedPoint[]): number[] {
   const toGo = points.map(() => 0);
   for (let i = points.length - 2; i >= 0; i--) {
     toGo[i] = toGo[i + 1] + distanceM(points[i], points[i + 1]);
@@ -16,7 +16,7 @@ export function distancesToGoM(points: readonly RoutePoint[]): number[] {
   return toGo;
 }
 
-export function etaTable(points: readonly RoutePoint[], format: Formatters) {
+export function etaTable(points: readonly SailedPoint[], format: Formatters) {
   const { speed, wind } = format.units;
   const toGoM = distancesToGoM(points);
   const every = Math.ceil(points.length / MOST_ROWS);

@@ -1,4 +1,4 @@
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import type { MapLayer } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
 import type { Isochrone, RoutingResult } from "@/routing/engine/types";
@@ -47,7 +47,7 @@ export function routingLayer(feed: RoutingFeed): MapLayer {
   };
 }
 
-function thinned({ lines }: Isochrone, gapDeg: number): LatLon[][] {
+function thinned({ lines }: Isochrone, gapDeg: number): GeoPoint[][] {
   return lines.map((line) => {
     const kept = [{ lon: line[0], lat: line[1] }];
     for (let i = 2; i < line.length; i += 2) {

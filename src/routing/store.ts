@@ -4,7 +4,7 @@ import { subscribeKey } from "valtio/vanilla/utils";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { messageOf } from "@/bytes/errors";
 import { baseLand } from "@/charts/base/land";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { type Job, JobCancelled, stage } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
 import { openAsset } from "@/platform/assets";
@@ -18,8 +18,8 @@ export type RouteEnd = "from" | "to";
 
 /** The routing form. It is kept across restarts. */
 export const routingChoice = proxy({
-  from: null as LatLon | null,
-  to: null as LatLon | null,
+  from: null as GeoPoint | null,
+  to: null as GeoPoint | null,
   polarId: GENERIC_POLARS[0].id,
   /** Files left out, so that a new forecast is used without being asked for. */
   skippedGribIds: [] as string[],
@@ -50,7 +50,7 @@ export function changeRoutingChoice(change: Partial<typeof routingChoice>): void
 }
 
 /** Moving an end drops the result, which would otherwise pass for a route to the new place. */
-export function placeEnd(end: RouteEnd, at: LatLon): void {
+export function placeEnd(end: RouteEnd, at: GeoPoint): void {
   discardResult();
   routingChoice[end] = at;
 }

@@ -1,6 +1,6 @@
 import { getPosition } from "suncalc";
 import { proxy } from "valtio/vanilla";
-import { type LatLon, wrap180 } from "@/geo/position";
+import { type GeoPoint, wrap180 } from "@/geo/position";
 import { type Colors, PALETTES } from "@/ui/palettes";
 import type { ThemeName } from "@/ui/themeName";
 
@@ -27,19 +27,19 @@ const DAY_ABOVE_DEG = 3;
 /** The end of civil twilight, when the eye starts to adapt to the dark. */
 const NIGHT_BELOW_DEG = -6;
 
-export function themeBySun(timeMs: number, { lat, lon }: LatLon): ThemeName {
+export function themeBySun(timeMs: number, { lat, lon }: GeoPoint): ThemeName {
   const { altitude } = getPosition(new Date(timeMs), lat, lon);
   if (altitude > DAY_ABOVE_DEG) return "day";
   return altitude > NIGHT_BELOW_DEG ? "dusk" : "night";
 }
 
 /** A stand-in for the boat: the equator, where the sun keeps the device's clock. */
-function clockPosition(timeMs: number): LatLon {
+function clockPosition(timeMs: number): GeoPoint {
   return { lat: 0, lon: wrap180(-new Date(timeMs).getTimezoneOffset() / 4) };
 }
 
 let choice: ThemeChoice = "auto";
-let sunPosition: LatLon | undefined;
+let sunPosition: GeoPoint | undefined;
 
 function currentName(nowMs: number): ThemeName {
   return choice === "auto" ? themeBySun(nowMs, sunPosition ?? clockPosition(nowMs)) : choice;
@@ -52,7 +52,7 @@ export function refreshAppearance(nowMs = Date.now()): void {
   appearance.name = currentName(nowMs);
 }
 
-export function setSunPosition(position: LatLon | undefined, nowMs = Date.now()): void {
+export function setSunPosition(position: GeoPoint | undefined, nowMs = Date.now()): void {
   sunPosition = position;
   refreshAppearance(nowMs);
 }

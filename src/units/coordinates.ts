@@ -1,6 +1,6 @@
 import { CoordinateFormat } from "coordinate-format";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
-import { type LatLon, wrap180 } from "@/geo/position";
+import { type GeoPoint, wrap180 } from "@/geo/position";
 import { DASH, isKnown, type Reading } from "@/units/missing";
 import type { UnitPreferences } from "@/units/preferences";
 
@@ -31,7 +31,7 @@ export function formatLongitude(lon: Reading, notation: Notation = "minutes"): s
 }
 
 export function formatPosition(
-  at: LatLon | null | undefined,
+  at: GeoPoint | null | undefined,
   notation: Notation = "minutes",
 ): string {
   if (!isKnown(at?.lat) || !isKnown(at.lon)) return DASH;

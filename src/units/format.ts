@@ -1,4 +1,4 @@
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { formatArea, formatLatitude, formatLongitude, formatPosition } from "@/units/coordinates";
 import type { Reading } from "@/units/missing";
 import { chosenUnits, NAUTICAL_UNITS, type Unit, type UnitPreferences } from "@/units/preferences";
@@ -38,7 +38,7 @@ export function createFormatters(preferences: UnitPreferences = NAUTICAL_UNITS) 
     distance: (metres: Reading) => formatDistance(metres, preferences),
     bearing: formatDirection,
     number: formatNumber,
-    position: (at: LatLon | null | undefined) => formatPosition(at, preferences.position),
+    position: (at: GeoPoint | null | undefined) => formatPosition(at, preferences.position),
     latitude: (lat: Reading) => formatLatitude(lat, preferences.position),
     longitude: (lon: Reading) => formatLongitude(lon, preferences.position),
     area: formatArea,

@@ -1,4 +1,4 @@
-import { directionOf, type LatLon } from "@/geo/position";
+import { directionOf, type GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import type { Forecast, Origin } from "@/weather/forecast";
 import { QUANTITIES, type Quantity } from "@/weather/quantities";
@@ -18,7 +18,7 @@ export interface PointReading {
   origins: Partial<Record<Quantity, Origin>>;
 }
 
-export function* readPoint(forecast: Forecast, at: LatLon, timeMs: number): Job<PointReading> {
+export function* readPoint(forecast: Forecast, at: GeoPoint, timeMs: number): Job<PointReading> {
   const values: Partial<Record<Quantity, Float64Array>> = {};
   const origins: PointReading["origins"] = {};
   for (const quantity of QUANTITIES) {

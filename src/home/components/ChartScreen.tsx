@@ -2,7 +2,7 @@ import { router, useGlobalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { fromLinkParam, toLinkParam } from "@/geo/link";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { ChartControls } from "@/home/components/ChartControls";
 import { CHART_LAYERS } from "@/home/layers";
 import { cameraAt } from "@/map/camera";
@@ -15,14 +15,14 @@ import { moveCamera } from "@/map/store";
 import { RoutingPins } from "@/routing/components/RoutingPins";
 
 /** A sheet about a place takes the stack's place, so that taps do not pile up behind Back. */
-function openAbout(pathname: "/place" | "/create", at: LatLon): void {
+function openAbout(pathname: "/place" | "/create", at: GeoPoint): void {
   const href = { pathname, params: { at: toLinkParam(at) } };
   if (router.canDismiss()) router.dismissAll();
   router.push(href);
 }
 
-const tap = (at: LatLon) => void (offerTap(at) || openAbout("/place", at));
-const longPress = (at: LatLon) => openAbout("/create", at);
+const tap = (at: GeoPoint) => void (offerTap(at) || openAbout("/place", at));
+const longPress = (at: GeoPoint) => openAbout("/create", at);
 
 /** A link with `at` and `zoom` sets the view. */
 function useLinkedView(): void {

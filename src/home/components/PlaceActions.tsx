@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { placeEnd, type RouteEnd } from "@/routing/store";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
-export function PlaceActions({ at }: { at: LatLon }) {
+export function PlaceActions({ at }: { at: GeoPoint }) {
   const route = (end: RouteEnd) => {
     placeEnd(end, at);
     router.replace("/routing");

@@ -1,7 +1,7 @@
 import { Redirect, router } from "expo-router";
 
 import { toLinkParam } from "@/geo/link";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { PlaceActions } from "@/home/components/PlaceActions";
 import { useLinkedPlace } from "@/home/hooks/useLinkedPlace";
 import { useChartTaps } from "@/map/hooks/useChartFocus";
@@ -9,7 +9,7 @@ import { useFormat } from "@/settings/hooks/useFormat";
 import { Sheet } from "@/ui/Sheet";
 import { WeatherAtPlace } from "@/weather/components/WeatherAtPlace";
 
-const moveTo = (at: LatLon) => router.setParams({ at: toLinkParam(at) });
+const moveTo = (at: GeoPoint) => router.setParams({ at: toLinkParam(at) });
 
 /** What is at a tapped place. */
 export function PlaceSheet() {

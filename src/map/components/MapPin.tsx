@@ -5,19 +5,19 @@ import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanima
 import { scheduleOnRN } from "react-native-worklets";
 
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
-import { type LatLon, wrap180 } from "@/geo/position";
+import { type GeoPoint, wrap180 } from "@/geo/position";
 import { LiveCameraContext } from "@/map/hooks/useLiveCamera";
 import { dragged, offsetInView } from "@/map/motion";
 
 const GRIP_POINTS = 44;
 
 interface Props {
-  at: LatLon;
+  at: GeoPoint;
   label: string;
   /** Makes the pin draggable, and is told where it was dropped. */
-  onDrop?: (at: LatLon) => void;
+  onDrop?: (at: GeoPoint) => void;
   /** Told where the pin is while it is dragged. */
-  onDrag?: (at: LatLon) => void;
+  onDrag?: (at: GeoPoint) => void;
   children: ReactNode;
 }
 

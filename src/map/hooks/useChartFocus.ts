@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { claimTaps, markedPlace } from "@/map/selection";
 import { keepInSight } from "@/map/store";
 
@@ -9,12 +9,12 @@ import { keepInSight } from "@/map/store";
 const SHEET_OPENS_MS = 80;
 
 /** Takes the chart's taps while this sheet is on top. Keep the handler the same between renders. */
-export function useChartTaps(handler: (at: LatLon) => void): void {
+export function useChartTaps(handler: (at: GeoPoint) => void): void {
   useFocusEffect(useCallback(() => claimTaps(handler), [handler]));
 }
 
 /** Marks a place, and keeps it clear of the sheet, while this sheet is on top. */
-export function useMarkedPlace(at: LatLon | null): void {
+export function useMarkedPlace(at: GeoPoint | null): void {
   const [lat, lon] = [at?.lat, at?.lon];
   useFocusEffect(
     useCallback(() => {

@@ -9,7 +9,7 @@ import {
 } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { type Camera, Projection } from "@/map/camera";
 import type { LiveCamera } from "@/map/hooks/useLiveCamera";
 import { dragged, zoomedAbout } from "@/map/motion";
@@ -25,8 +25,8 @@ const TAP_ZOOM_MS = 250;
 const TAP_SLOP_POINTS = 14;
 
 export interface MapPresses {
-  onTap(at: LatLon): void;
-  onLongPress(at: LatLon): void;
+  onTap(at: GeoPoint): void;
+  onLongPress(at: GeoPoint): void;
 }
 
 function countDrag(): void {

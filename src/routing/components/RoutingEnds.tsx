@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { bboxOfTrack } from "@/geo/bbox";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { useChartTaps } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
 import { END_LABELS } from "@/routing/components/RoutingPins";
@@ -30,7 +30,7 @@ export function RoutingEnds() {
   const placing = chosen ?? (!ends.from ? "from" : !ends.to ? "to" : undefined);
   useChartTaps(
     useCallback(
-      (at: LatLon) => {
+      (at: GeoPoint) => {
         if (placing) placeEnd(placing, at);
         setChosen(undefined);
       },

@@ -2,7 +2,7 @@ import { DEGREES, wrap180 } from "@/geo/position";
 import { distanceM } from "@/geo/sphere";
 import { type Passage, type Reached, trackTo } from "@/routing/engine/passage";
 import type { Survey } from "@/routing/engine/survey";
-import type { RoutePoint, RoutingOutcome } from "@/routing/engine/types";
+import type { SailedPoint, RoutingOutcome } from "@/routing/engine/types";
 import { DAY_MS, METRES_PER_NM } from "@/units/measures";
 
 export const MAX_DAYS = 10;
@@ -16,7 +16,7 @@ export function utc(timeMs: number): string {
   return `${new Date(timeMs).toISOString().slice(0, 16).replace("T", " ")} UTC`;
 }
 
-export function pointsTo(last: Reached): RoutePoint[] {
+export function pointsTo(last: Reached): SailedPoint[] {
   const track = trackTo(last);
   return track.map(({ lat, x, timeMs }, i) => {
     const next = track[i + 1] as Reached | undefined;

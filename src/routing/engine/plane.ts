@@ -1,5 +1,5 @@
-import { DEGREES, type LatLon, RADIANS, wrap180 } from "@/geo/position";
-import { EARTH_RADIUS_M } from "@/geo/sphere";
+import { DEGREES, type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
+import { SPHERE_RADIUS_M } from "@/geo/sphere";
 import { METRES_PER_NM } from "@/units/measures";
 
 /**
@@ -11,11 +11,11 @@ export interface Spot {
   y: number;
 }
 
-export const EARTH_RADIUS_NM = EARTH_RADIUS_M / METRES_PER_NM;
+export const EARTH_RADIUS_NM = SPHERE_RADIUS_M / METRES_PER_NM;
 export const MAX_LAT = 85;
 
 /** The copy of a position that is nearest to the given longitude. */
-export function spotOf({ lat, lon }: LatLon, nearLon: number): Spot {
+export function spotOf({ lat, lon }: GeoPoint, nearLon: number): Spot {
   return {
     x: (nearLon + wrap180(lon - nearLon)) * RADIANS,
     y: Math.asinh(Math.tan(lat * RADIANS)),

@@ -1,6 +1,6 @@
 import type { Polar } from "@/boat/polar/polar";
 import type { LandSource } from "@/geo/land";
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import type { Sampler } from "@/weather/sampler";
 
@@ -12,8 +12,8 @@ export interface WindSource {
 }
 
 export interface RoutingRequest {
-  from: LatLon;
-  to: LatLon;
+  from: GeoPoint;
+  to: GeoPoint;
   departureMs: number;
   /** Minutes between isochrones. */
   stepMin: number;
@@ -22,7 +22,7 @@ export interface RoutingRequest {
   land: readonly LandSource[];
 }
 
-export interface RouteLeg {
+export interface SailedLeg {
   /** True. */
   courseDeg: number;
   /** Zero while the boat waits for wind. */
@@ -34,10 +34,10 @@ export interface RouteLeg {
   twaDeg: number;
 }
 
-export interface RoutePoint extends LatLon {
+export interface SailedPoint extends GeoPoint {
   timeMs: number;
   /** The leg that starts here, with the wind half way along it. The last point has none. */
-  leg: RouteLeg | null;
+  leg: SailedLeg | null;
 }
 
 export interface Isochrone {
@@ -65,7 +65,7 @@ export interface RoutingResult {
   /** Null unless the route arrives. */
   etaMs: number | null;
   /** The route or, when the run stopped short, the best route so far. Empty if it never began. */
-  points: RoutePoint[];
+  points: SailedPoint[];
   /** One each `stepMin`. */
   isochrones: Isochrone[];
   /** The names of the land sources that the route was kept off. */

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { chartTime } from "@/map/time";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Banner } from "@/ui/Banner";
@@ -14,7 +14,7 @@ import { useActiveForecast } from "@/weather/hooks/useActiveForecast";
 import { readPoint } from "@/weather/point";
 
 /** The wind at a place, at the slider's time. */
-export function WeatherAtPlace({ at }: { at: LatLon }) {
+export function WeatherAtPlace({ at }: { at: GeoPoint }) {
   const format = useFormat();
   const forecast = useActiveForecast();
   const { timeMs } = useSnapshot(chartTime);

@@ -1,4 +1,4 @@
-import type { LatLon } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import type { GribField, GribIndex } from "@/weather/grib/field";
 import type { Grid } from "@/weather/grib/grids/grid";
@@ -18,7 +18,7 @@ export interface FieldStatistics {
 export function* fieldStatistics(
   index: GribIndex,
   field: GribField,
-  positions: readonly LatLon[],
+  positions: readonly GeoPoint[],
 ): Job<FieldStatistics> {
   const { grid, values } = yield* unpackField(index, field);
   const totals = totalsOf(values);
@@ -40,7 +40,7 @@ function totalsOf(values: Float32Array): Omit<FieldStatistics, "values"> {
   return { count, missing, min, max, mean: sum / (count - missing) };
 }
 
-function nearestValue(grid: Grid, values: Float32Array, { lat, lon }: LatLon): number | null {
+function nearestValue(grid: Grid, values: Float32Array, { lat, lon }: GeoPoint): number | null {
   const place = new Float64Array(2);
   if (!grid.locate(lat, lon, place)) return null;
   const value = values[Math.round(place[1]) * grid.columns + (Math.round(place[0]) % grid.columns)];

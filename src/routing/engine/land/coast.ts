@@ -1,5 +1,5 @@
 import type { LandShape, LandSource } from "@/geo/land";
-import { type LatLon, RADIANS, wrap180 } from "@/geo/position";
+import { type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import { type Block, BlockBuilder, hasCoastIn, legMeetsCoast } from "@/routing/engine/land/block";
 
@@ -117,7 +117,7 @@ export class Coast {
   }
 
   /** The name of a source that has land at the position, or null. */
-  *sourceWithLandAt({ lat, lon }: LatLon): Job<string | null> {
+  *sourceWithLandAt({ lat, lon }: GeoPoint): Job<string | null> {
     const x = wrap180(lon);
     const [west, south] = [Math.floor(x), Math.floor(lat)];
     for (const source of this.sources) {

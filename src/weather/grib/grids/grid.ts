@@ -1,4 +1,5 @@
 import type { Bbox } from "@/geo/bbox";
+import type { GeoPoint } from "@/geo/position";
 
 /** Where a field's values lie: a lattice of rows and columns, and the way to it from a position. */
 export interface Grid {
@@ -20,6 +21,11 @@ export interface Grid {
    * `columns - 1` only if the grid wraps. Takes any longitude and allocates nothing.
    */
   locate(lat: number, lon: number, out: Float64Array): boolean;
+  /**
+   * The edge as a ring that does not repeat its first point, close enough to join by straight lines.
+   * Longitudes run on past 180° without a jump. A ring round a pole is closed through that pole.
+   */
+  outline(): GeoPoint[];
   /** Radians clockwise from true north to the grid's y axis. Absent where they always agree. */
   yAxisBearing?(lat: number, lon: number): number;
   /** The part that covers an area, for grids that can be cut. */

@@ -2,6 +2,7 @@ import { InputError } from "@/bytes/errors";
 import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
 import { wrap360 } from "@/geo/position";
 import type { Grid, GridKind, GridPart } from "@/weather/grib/grids/grid";
+import { boxOutline } from "@/weather/grib/grids/outline";
 import { intoRows, SCANS_WESTWARD } from "@/weather/grib/grids/scanning";
 import { checkPointCount } from "@/weather/grib/limits";
 import { requireLength, signed, unsigned } from "@/weather/grib/octets";
@@ -135,17 +136,19 @@ export function regularGrid(corners: Corners): Grid {
     return { grid, cut };
   }
 
+  const bbox = bboxFromSpan(
+    Math.min(firstLat, lastLat),
+    eastward > 0 ? firstLon : lastLon,
+    Math.max(firstLat, lastLat),
+    wraps ? 360 : widthDeg,
+  );
   return {
     pointCount: columns * rows,
     columns,
     rows,
     wraps,
-    bbox: bboxFromSpan(
-      Math.min(firstLat, lastLat),
-      eastward > 0 ? firstLon : lastLon,
-      Math.max(firstLat, lastLat),
-      wraps ? 360 : widthDeg,
-    ),
+    bbox,
+    outline: () => boxOutline(bbox),
     spacingDeg: Math.sqrt((latStep || lonStep) * (lonStep || latStep)),
     isGridRelative: corners.isGridRelative,
     arrange: (values) => intoRows(values, columns, rows, scanningMode),

@@ -3,8 +3,9 @@ import { useSnapshot } from "valtio";
 import { Section } from "@/ui/Section";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { changeWeatherChoice, weatherChoice } from "@/weather/active";
+import type { Forecast } from "@/weather/forecast";
 
-export function WeatherLayerChoices() {
+export function WeatherLayerChoices(_: { forecast?: Forecast }) {
   const { colours, barbs } = useSnapshot(weatherChoice);
   return (
     <Section title="Weather">

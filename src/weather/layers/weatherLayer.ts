@@ -15,6 +15,8 @@ const BARB_SPACING_POINTS = 48;
 export interface WeatherChoice {
   colours: boolean;
   barbs: boolean;
+  /** The chart uses this file alone. */
+  pinnedFileId?: string | null;
 }
 
 export interface WeatherFeed {

@@ -3,8 +3,14 @@ import { type Job, stage } from "@/jobs/job";
 import { HOUR_MS } from "@/units/measures";
 import type { GribIndex } from "@/weather/grib/field";
 import { type Series, seriesOf } from "@/weather/grib/series";
-import { gribBbox, isSampleGrib, sortedTimes } from "@/weather/grib/summary";
-import type { Quantity } from "@/weather/quantities";
+import {
+  gribBbox,
+  isSampleGrib,
+  membersOf,
+  otherFieldsOf,
+  sortedTimes,
+} from "@/weather/grib/summary";
+import { type EnsembleChoice, QUANTITIES, type Quantity } from "@/weather/quantities";
 import type { Sampler } from "@/weather/sampler";
 import { type SeriesSampler, seriesSampler } from "@/weather/sampling/seriesSampler";
 import { type Span, spansOf, spansWithin } from "@/weather/sampling/spans";
@@ -19,6 +25,17 @@ export interface ForecastFile {
   id: string;
   name: string;
   index: GribIndex;
+  /** The mean, unless given. */
+  ensembleChoice?: EnsembleChoice;
+}
+
+/** A file with several members, and what can be read of it. */
+export interface Ensemble {
+  fileId: string;
+  name: string;
+  /** The mean, then the members by number. */
+  choices: EnsembleChoice[];
+  chosen: EnsembleChoice;
 }
 
 /** Which file, and which run of it, gave a value. */
@@ -57,6 +74,20 @@ export class Forecast {
     this.files = this.isSample ? files : real;
     const boxes = this.files.map((file) => gribBbox(file.index));
     this.bbox = boxes.length > 0 ? boxes.reduce((a, b) => bboxUnion(a, b)) : undefined;
+  }
+
+  /** All that is present: named quantities in their order, then the other fields. */
+  quantities(): Quantity[] {
+    const others = new Set(this.files.flatMap(({ index }) => otherFieldsOf(index)));
+    return [...QUANTITIES, ...others].filter((each) => this.candidatesFor(each).length > 0);
+  }
+
+  /** One entry for each file that offers a choice. */
+  members(): Ensemble[] {
+    return this.files.flatMap(({ id, name, index, ensembleChoice = "mean" }) => {
+      const choices: EnsembleChoice[] = ["mean", ...membersOf(index)];
+      return choices.length > 1 ? { fileId: id, name, choices, chosen: ensembleChoice } : [];
+    });
   }
 
   /** The first and last time with a value, if any file has the quantity. There may be gaps. */

@@ -1,6 +1,6 @@
 import { featureTables, type Transaction } from "@/files/database";
 import type { Bbox } from "@/geo/bbox";
-import type { Quantity } from "@/weather/quantities";
+import type { EnsembleChoice, Quantity } from "@/weather/quantities";
 
 export interface GribFile {
   id: string;
@@ -13,6 +13,8 @@ export interface GribFile {
   bbox: Bbox | null;
   /** The layers that it can show. */
   params: readonly Quantity[];
+  /** What is read of it if it is an ensemble. */
+  ensembleChoice: EnsembleChoice;
   isGreatCircle: boolean;
   path: string | null;
   sizeBytes: number;
@@ -34,6 +36,7 @@ export const weatherTables = featureTables("weather", [
      steps INTEGER NOT NULL,
      bbox TEXT NOT NULL,
      params TEXT NOT NULL,
+     ensembleChoice TEXT NOT NULL,
      isGreatCircle INTEGER NOT NULL,
      path TEXT,
      sizeBytes INTEGER NOT NULL,
@@ -47,6 +50,7 @@ function toRow(file: GribFile) {
     ...file,
     bbox: JSON.stringify(file.bbox),
     params: JSON.stringify(file.params),
+    ensembleChoice: JSON.stringify(file.ensembleChoice),
     isGreatCircle: Number(file.isGreatCircle),
     isSample: Number(file.isSample),
   };
@@ -61,6 +65,7 @@ export async function selectGribFiles(): Promise<GribFile[]> {
     ...row,
     bbox: JSON.parse(row.bbox),
     params: JSON.parse(row.params),
+    ensembleChoice: JSON.parse(row.ensembleChoice),
     isGreatCircle: row.isGreatCircle === 1,
     isSample: row.isSample === 1,
   }));
@@ -77,6 +82,11 @@ export function insertGribFile(tx: Transaction, file: GribFile): Promise<unknown
 
 export function updateGribName(id: string, name: string): Promise<unknown> {
   return weatherTables.query("UPDATE grib_files SET name = ? WHERE id = ?", [name, id]);
+}
+
+export function updateEnsembleChoice(id: string, choice: EnsembleChoice): Promise<unknown> {
+  const sql = "UPDATE grib_files SET ensembleChoice = ? WHERE id = ?";
+  return weatherTables.query(sql, [JSON.stringify(choice), id]);
 }
 
 export function deleteGribRow(tx: Transaction, id: string): Promise<unknown> {

@@ -101,6 +101,7 @@ function blankFile(id: string, name: string): GribFile {
     steps: 0,
     bbox: null,
     params: [],
+    ensembleChoice: "mean",
     isGreatCircle: false,
     path: null,
     sizeBytes: 0,

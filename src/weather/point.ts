@@ -12,8 +12,17 @@ export interface PointReading {
   gustKn: number | null;
   pressureHpa: number | null;
   waveHeightM: number | null;
+  /** Where the waves come from, as is the swell's direction. */
+  waveDirectionDeg: number | null;
+  wavePeriodS: number | null;
+  swellHeightM: number | null;
+  swellDirectionDeg: number | null;
+  swellPeriodS: number | null;
   rainMmH: number | null;
   cloudPercent: number | null;
+  temperatureC: number | null;
+  seaTemperatureC: number | null;
+  capeJKg: number | null;
   /** The file that answered, for each quantity that has a value. */
   origins: Partial<Record<Quantity, Origin>>;
 }
@@ -29,18 +38,27 @@ export function* readPoint(forecast: Forecast, at: GeoPoint, timeMs: number): Jo
     values[quantity] = out;
     origins[quantity] = origin;
   }
-  const { wind, current } = values;
+  const { wind, current, waveDirection, swellDirection } = values;
   const speedOf = (vector: Float64Array) => Math.hypot(vector[0], vector[1]);
+  const sourceOf = (vector: Float64Array) => directionOf(-vector[0], -vector[1]);
   return {
-    wind: wind ? { speedKn: speedOf(wind), directionDeg: directionOf(-wind[0], -wind[1]) } : null,
+    wind: wind ? { speedKn: speedOf(wind), directionDeg: sourceOf(wind) } : null,
     current: current
       ? { speedKn: speedOf(current), setDeg: directionOf(current[0], current[1]) }
       : null,
     gustKn: values.gust?.[0] ?? null,
     pressureHpa: values.pressure?.[0] ?? null,
     waveHeightM: values.waves?.[0] ?? null,
+    waveDirectionDeg: waveDirection ? sourceOf(waveDirection) : null,
+    wavePeriodS: values.wavePeriod?.[0] ?? null,
+    swellHeightM: values.swell?.[0] ?? null,
+    swellDirectionDeg: swellDirection ? sourceOf(swellDirection) : null,
+    swellPeriodS: values.swellPeriod?.[0] ?? null,
     rainMmH: values.precipitation?.[0] ?? null,
     cloudPercent: values.cloud?.[0] ?? null,
+    temperatureC: values.temperature?.[0] ?? null,
+    seaTemperatureC: values.seaTemperature?.[0] ?? null,
+    capeJKg: values.cape?.[0] ?? null,
     origins,
   };
 }

@@ -9,8 +9,15 @@ import { runJob } from "@/jobs/runner";
 import { fileStore } from "@/platform/files";
 import { Forecast, type ForecastFile } from "@/weather/forecast";
 import { type GribIndex, indexGrib } from "@/weather/grib/gribIndex";
-import { deleteGribRow, type GribFile, selectGribFiles, updateGribName } from "@/weather/gribFiles";
+import {
+  deleteGribRow,
+  type GribFile,
+  selectGribFiles,
+  updateEnsembleChoice,
+  updateGribName,
+} from "@/weather/gribFiles";
 import { createGribReader } from "@/weather/gribReader";
+import type { EnsembleChoice } from "@/weather/quantities";
 import { sampleForecast } from "@/weather/sample";
 
 export type { GribFile };
@@ -54,6 +61,12 @@ export async function renameWeatherFile(id: string, newName: string): Promise<vo
   change(id, { name });
 }
 
+/** Forecasts opened from now on read this of the file. */
+export async function setEnsembleChoice(id: string, ensembleChoice: EnsembleChoice): Promise<void> {
+  await updateEnsembleChoice(id, ensembleChoice);
+  change(id, { ensembleChoice });
+}
+
 export async function deleteWeatherFile(id: string): Promise<void> {
   await deleteEntry(
     id,
@@ -81,7 +94,7 @@ export function* openForecast(ids?: readonly string[]): Job<Forecast> {
   for (const [i, file] of files.entries()) {
     try {
       const index = yield* stage(i / files.length, (i + 1) / files.length, indexOf(file));
-      opened.push({ id: file.id, name: file.name, index });
+      opened.push({ id: file.id, name: file.name, index, ensembleChoice: file.ensembleChoice });
     } catch (error) {
       if (error instanceof JobCancelled) throw error;
       const message = `The stored file cannot be read. Import it again. ${messageOf(error)}`;

@@ -77,7 +77,7 @@ const RAIN = { levels: SEA, meanWithin: [0, Infinity] } as const;
 const CLOUD = { levels: ["wholeSky", "surface"], meanWithin: [0, 100] } as const;
 
 /** Best first. */
-export const RECIPES: Record<Quantity, readonly Recipe[]> = {
+export const RECIPES: Partial<Record<Quantity, readonly Recipe[]>> = {
   wind: [{ parts: ["windEast", "windNorth"], levels: AIR, scale: KNOTS_PER_MPS }],
   gust: [{ parts: ["gust"], levels: AIR, scale: KNOTS_PER_MPS }],
   pressure: [

@@ -2,7 +2,7 @@ import { bboxesMeet } from "@/geo/bbox";
 import { type GribField, type GribIndex, isUsable, type UsableField } from "@/weather/grib/field";
 import type { Grid } from "@/weather/grib/grids/grid";
 import { levelOf, parameterOf, type Recipe, RECIPES } from "@/weather/grib/parameters";
-import type { Quantity } from "@/weather/quantities";
+import { isFieldQuantity, type Quantity } from "@/weather/quantities";
 
 /** The fields of one valid time: a scalar in `x`, or a vector in `x` and `y`. */
 export interface Step {
@@ -30,7 +30,7 @@ const catalogues = new WeakMap<GribIndex, Map<string, UsableField[]>>();
 export function seriesOf(index: GribIndex, quantity: Quantity): Series[] {
   const catalogue = catalogueOf(index);
   let best: Series[] = [];
-  for (const recipe of RECIPES[quantity]) {
+  for (const recipe of (!isFieldQuantity(quantity) && RECIPES[quantity]) || []) {
     for (const isOverIntervals of recipe.meanWithin ? [false, true] : [false]) {
       const fits = (field: GribField) =>
         !recipe.meanWithin || isOverIntervals === coversInterval(field, recipe);

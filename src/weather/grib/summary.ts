@@ -1,9 +1,10 @@
 import { type Bbox, bboxUnion } from "@/geo/bbox";
 import { type GribIndex, isUsable } from "@/weather/grib/field";
+import { fieldQuantityOf } from "@/weather/grib/fieldNames";
 import { hasMark } from "@/weather/grib/marks";
 import { modelName } from "@/weather/grib/models";
 import { seriesOf } from "@/weather/grib/series";
-import { QUANTITIES, type Quantity } from "@/weather/quantities";
+import { type FieldQuantity, QUANTITIES, type Quantity } from "@/weather/quantities";
 
 export interface GribSummary {
   fields: number;
@@ -32,6 +33,21 @@ export function summariseGrib(index: GribIndex): GribSummary {
     isSample,
     warnings: [...index.warnings],
   };
+}
+
+/** The fields that no named quantity reads, in file order. */
+export function otherFieldsOf(index: GribIndex): FieldQuantity[] {
+  const steps = QUANTITIES.flatMap((each) => seriesOf(index, each)).flatMap(({ steps }) => steps);
+  const read = new Set(steps.flatMap(({ x, y = x }) => [x, y]).map(fieldQuantityOf));
+  const all = new Set(index.fields.filter(isUsable).map(fieldQuantityOf));
+  return Array.from(all).filter((quantity) => !read.has(quantity));
+}
+
+/** The members' numbers in order. None if there is nothing to choose between. */
+export function membersOf({ fields }: GribIndex): number[] {
+  const members = new Set(fields.filter(isUsable).flatMap(({ product }) => product.member ?? []));
+  const hasMean = fields.some(({ product: { derivation = Infinity } }) => derivation <= 1);
+  return members.size > 1 || hasMean ? Array.from(members).sort((a, b) => a - b) : [];
 }
 
 export function isSampleGrib(index: GribIndex): boolean {

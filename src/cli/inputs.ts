@@ -3,6 +3,7 @@ import { basename, join, relative, resolve, sep } from "node:path";
 
 import { InputError, messageOf } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
+import type { FileReader } from "@/files/reader";
 import { type Delivery, isClutter, noteFault, unwrap } from "@/files/unwrap";
 import { Workspace } from "@/files/workspace";
 import { runJob } from "@/jobs/runner";
@@ -13,7 +14,10 @@ import { diskSource } from "@/platform/nodeStorage";
  * The plain files of a file, folder or archive, unwrapped as the app does it. What could not be
  * recovered is reported on stderr. Unpacked files are temporary and go when the process ends.
  */
-export async function openInputs(path: string): Promise<{ name: string; source: ByteSource }[]> {
+export async function openInputs(
+  path: string,
+  checkSize?: FileReader["checkSize"],
+): Promise<{ name: string; source: ByteSource }[]> {
   const workspace = new Workspace(`inputs/${newId()}`);
   const inputs: { name: string; source: ByteSource }[] = [];
   const problems: string[] = [];
@@ -23,6 +27,7 @@ export async function openInputs(path: string): Promise<{ name: string; source: 
     const delivery: Delivery = { name, size: source.size, notes: new Set() };
     try {
       for (const found of await runJob(unwrap(delivery, { source }, workspace))) {
+        checkSize?.(found.head, found.size ?? 0);
         await runJob(found.extract()).then(
           (stored) => inputs.push({ name: found.name, source: stored.source }),
           (error) => noteFault(found, error),

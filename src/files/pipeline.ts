@@ -8,6 +8,7 @@ import {
   saveImport,
 } from "@/files/library";
 import type { FileReader } from "@/files/reader";
+import { HEAD_BYTES } from "@/files/unwrap";
 import { checkRoomFor, type StoredFile, Workspace, writeStream } from "@/files/workspace";
 import { awaited, type Job, stage } from "@/jobs/job";
 import { fileStore } from "@/platform/files";
@@ -44,6 +45,7 @@ export function* readImport(
     const path = `${folder}/given-${i}`;
     const [from, to] = [i, i + 1].map((done) => (COPY_SHARE * done) / record.names.length);
     try {
+      if (files && !(yield* admit(files[i], readers, dispatch))) continue;
       if (files) yield* stage(from, to, copyIn(files[i], path));
       copies.push({ name, stored: { path, source: yield* awaited(fileStore.open(path)) } });
     } catch (error) {
@@ -55,6 +57,26 @@ export function* readImport(
   if (files) yield* awaited(saveImport(libraryTables, { ...record, state: "reading" }));
   yield* stage(COPY_SHARE, 1, dispatch.run(copies));
   return dispatch;
+}
+
+/** Refuses a file that is over its reader's limit, before time and storage go on a copy. */
+function* admit(
+  file: OutsideFile,
+  readers: readonly FileReader[],
+  dispatch: Dispatch,
+): Job<boolean> {
+  if ("placeAt" in file) return true;
+  const { size } = file.source;
+  const head = yield* awaited(file.source.read(0, HEAD_BYTES));
+  for (const reader of readers) {
+    try {
+      reader.checkSize?.(head, size);
+    } catch (error) {
+      dispatch.refuse({ name: file.name, size }, causeOf(error), reader);
+      return false;
+    }
+  }
+  return true;
 }
 
 function* copyIn(file: OutsideFile, path: string): Job<void> {

@@ -15,6 +15,8 @@ export interface FileReader {
   claim(files: readonly FoundFile[]): Job<FoundFile[][]>;
   /** Whether an unclaimed file of this name was meant for this reader, which then has a try. */
   isNamedLike(name: string): boolean;
+  /** Throws `InputError` for a file of its kind that is too large, before it is copied. */
+  checkSize?(head: Uint8Array, sizeBytes: number): void;
   /** Reads one set, extracting only the files it needs. Throws `InputError` for a bad one. */
   read(set: readonly FoundFile[], entry: NewEntry): Job<Outcome>;
   /** The entry in status error, for a set that could not be read. */

@@ -1,8 +1,14 @@
+import { MAIL_START } from "@/files/archive/mail";
+
 /** What people most often import by mistake, by how it starts. */
 const STRANGERS: [start: RegExp, message: string][] = [
   [
     /^(ï»¿)?\s*(<\?xml[^>]*>\s*)?(<!--[^]*?-->\s*)*<(!doctype\s+html|html|head|body|meta|title)\b/i,
     "This is an HTML web page, not the file itself. The download probably led to a sign-in or error page.",
+  ],
+  [
+    MAIL_START,
+    "This is an e-mail with no file attached. Save the whole message, or its attachment.",
   ],
   [/^%PDF-/, "This is a PDF document, which Fairlead does not read."],
   [

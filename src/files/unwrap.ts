@@ -1,14 +1,17 @@
 import { InputError } from "@/bytes/errors";
-import { bunzipStream, isBzip2 } from "@/files/archive/bzip2";
+import { bunzipStream, isBzip2 } from "@/files/archive/bzip2/stream";
 import { gunzipStream } from "@/files/archive/deflate";
 import { checkDepth, checkEntryCount, checkEntryName, OverLimit } from "@/files/archive/limits";
+import { isMail, readMail } from "@/files/archive/mail";
+import { isArchive, isGzip, isZip } from "@/files/archive/signatures";
 import { CutOff, headOf } from "@/files/archive/stream";
 import { listZip } from "@/files/archive/zipDirectory";
 import { zipEntryStream } from "@/files/archive/zipEntry";
 import type { StoredFile, Workspace } from "@/files/workspace";
 import { awaited, type Job, stage } from "@/jobs/job";
 
-const HEAD_BYTES = 1024;
+export const HEAD_BYTES = 1024;
+const MAIL_CUT_OFF_NOTE = "The e-mail is cut off. Only the part that arrived was read.";
 const CUT_OFF_NOTE = "The archive is cut off. Only the part that arrived was read.";
 
 /** A file as the user gave it, which may be an archive. */
@@ -30,18 +33,11 @@ export interface FoundFile {
   extract(): Job<StoredFile>;
 }
 
-const isGzip = (head: Uint8Array) => head[0] === 0x1f && head[1] === 0x8b && head[2] === 8;
-const isZip = (head: Uint8Array) =>
-  head[0] === 0x50 &&
-  head[1] === 0x4b &&
-  (head[2] === 3 || head[2] === 5) &&
-  head[3] === head[2] + 1;
-
 /** Folders, and what file managers leave in them. */
 export const isClutter = (name: string) =>
   /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/.test(name);
 
-/** The plain files in a delivery, through any gzip, bzip2 and zip, which are known by content. */
+/** The plain files in a delivery, through any gzip, bzip2, zip and base64, known by content. */
 export function* unwrap(
   delivery: Delivery,
   file: StoredFile,
@@ -55,6 +51,7 @@ export function* unwrap(
     const head = yield* awaited(source.read(0, HEAD_BYTES));
     if (isZip(head)) return yield* visitZip(name, stored, depth + 1);
     if (!isGzip(head) && !isBzip2(head)) {
+      if (isMail(head) && (yield* visitMail(name, stored, depth + 1))) return;
       const extract = () => awaited(Promise.resolve(stored));
       return checkEntryCount(found.push({ name, delivery, head, size: source.size, extract }));
     }
@@ -62,6 +59,21 @@ export function* unwrap(
     const stream = isGzip(head) ? gunzipStream(source) : bunzipStream(source);
     const inner = yield* stage(0, 0.9, workspace.unpack(stream));
     yield* stage(0.9, 1, visit(name.replace(/\.(gz|bz2)$/i, ""), inner, depth + 1));
+  }
+
+  /** False if it has no attachment, and so is a plain file. */
+  function* visitMail(mailName: string, { source }: StoredFile, depth: number): Job<boolean> {
+    const { attachments, cutOff } = yield* stage(0, 0.2, readMail(source, delivery.notes));
+    if (attachments.length > 0) checkDepth(depth);
+    checkEntryCount(attachments.length);
+    if (cutOff) delivery.notes.add(MAIL_CUT_OFF_NOTE);
+    for (const [i, attachment] of attachments.entries()) {
+      const [from, to] = [i, i + 1].map((done) => 0.2 + (0.8 * done) / attachments.length);
+      const name = attachment.name ? `${mailName}/${attachment.name}` : mailName;
+      const extract = () => workspace.unpack(attachment.stream);
+      yield* stage(from, to, visitNested({ name, delivery, extract }, depth));
+    }
+    return attachments.length > 0;
   }
 
   function* visitZip(zipName: string, { source }: StoredFile, depth: number): Job<void> {
@@ -90,13 +102,13 @@ export function* unwrap(
           return (extracted ??= yield* workspace.unpack(zipEntryStream(source, entry), entry.size));
         },
       };
-      if (isZip(head) || isGzip(head) || isBzip2(head)) {
+      if (isArchive(head) || isMail(head)) {
         yield* stage(from, to, visitNested(member, depth));
       } else checkEntryCount(found.push(member));
     }
   }
 
-  function* visitNested(member: FoundFile, depth: number): Job<void> {
+  function* visitNested(member: Omit<FoundFile, "head">, depth: number): Job<void> {
     try {
       const stored = yield* stage(0, 0.5, member.extract());
       yield* stage(0.5, 1, visit(member.name, stored, depth));

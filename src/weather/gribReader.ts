@@ -4,12 +4,18 @@ import { type Delivery, type FoundFile, noteFault } from "@/files/unwrap";
 import type { StoredFile } from "@/files/workspace";
 import { type Job, stage } from "@/jobs/job";
 import { type GribIndex, indexGrib, looksLikeGrib } from "@/weather/grib/gribIndex";
+import { checkFileSize } from "@/weather/grib/limits";
 import { summariseGrib } from "@/weather/grib/summary";
 import { type GribFile, insertGribFile, weatherTables } from "@/weather/gribFiles";
 
 const MOST_NOTES = 3;
 
-const isNamedLike = (name: string) => /\.(grib|grb|gb)[12]?(\.(gz|bz2|zip))*$/i.test(name);
+export const isNamedLikeGrib = (name: string) =>
+  /\.(grib|grb|gb)[12]?(\.(gz|bz2|zip))*$/i.test(name);
+
+export function checkGribSize(head: Uint8Array, sizeBytes: number): void {
+  if (looksLikeGrib(head)) checkFileSize(sizeBytes);
+}
 
 /** `onEntry` hears of each saved entry, with its index if it is ready. */
 export function createGribReader(onEntry: (file: GribFile, index?: GribIndex) => void): FileReader {
@@ -21,13 +27,14 @@ export function createGribReader(onEntry: (file: GribFile, index?: GribIndex) =>
   return {
     kind: "weather",
     tables: weatherTables,
-    isNamedLike,
+    isNamedLike: isNamedLikeGrib,
+    checkSize: checkGribSize,
 
     *claim(files) {
       const sets = new Map<Delivery, FoundFile[]>();
       for (const file of files) {
         yield;
-        if (!isNamedLike(file.name) && !looksLikeGrib(file.head)) continue;
+        if (!isNamedLikeGrib(file.name) && !looksLikeGrib(file.head)) continue;
         const set = sets.get(file.delivery) ?? [];
         set.push(file);
         sets.set(file.delivery, set);
@@ -66,6 +73,7 @@ function* readAsOne(
   set: readonly FoundFile[],
   entry: NewEntry,
 ): Job<{ stored: StoredFile; index: GribIndex }> {
+  checkFileSize(set.reduce((sum, { size = 0 }) => sum + size, 0));
   if (set.length === 1) return yield* extractAndIndex(set[0]);
   const good: StoredFile[] = [];
   for (const [i, file] of set.entries()) {

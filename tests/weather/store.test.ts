@@ -207,7 +207,7 @@ describe("half way through an import", () => {
 
 test("a file larger than the free space is refused before it is copied", async () => {
   const app = await start();
-  await app.importFiles([{ name: "huge", source: { size: 2 ** 52, read: jest.fn() } }]);
+  await app.importFiles([{ name: "huge", source: { size: 2 ** 52, read: async () => noise(9) } }]);
   expect(app.importQueue.problems[0].message).toContain("not enough storage");
 });
 

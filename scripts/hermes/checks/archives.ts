@@ -1,7 +1,7 @@
 import { gzipSync } from "fflate";
 import { decode } from "base64-arraybuffer";
 import { memorySource } from "@/bytes/source";
-import { bunzipStream } from "@/files/archive/bzip2";
+import { bunzipStream } from "@/files/archive/bzip2/stream";
 import { gunzipStream } from "@/files/archive/deflate";
 import { type ByteStream, headOf } from "@/files/archive/stream";
 import { runJob } from "@/jobs/runner";

@@ -22,3 +22,8 @@ export function checkEntryName(name: string): void {
     throw new OverLimit(`The archive has an entry that leaves its folder: ${name}`);
   }
 }
+
+export function checkMailBytes(bytes: number): void {
+  if (bytes > 64 * 1024 ** 2)
+    throw new OverLimit("The e-mail or base64 text is over the limit of 64 MB.");
+}

@@ -16,8 +16,8 @@ export class CutOff extends InputError {
   }
 }
 
-export function damaged(): InputError {
-  return new InputError("The compressed data is damaged. Fetch the file again.");
+export function damaged(what = "compressed data"): InputError {
+  return new InputError(`The ${what} is damaged. Fetch the file again.`);
 }
 
 export function sliceOf(source: ByteSource, start: number, length: number): ByteSource {

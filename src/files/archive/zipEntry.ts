@@ -2,7 +2,7 @@ import CRC32 from "crc-32";
 
 import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
-import { bunzipStream } from "@/files/archive/bzip2";
+import { bunzipStream } from "@/files/archive/bzip2/stream";
 import { inflateStream } from "@/files/archive/deflate";
 import { type ByteStream, CutOff, damaged, sliceOf, streamOf } from "@/files/archive/stream";
 import { dataStart, type ZipEntry } from "@/files/archive/zipDirectory";

@@ -1,5 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
+import { describeStranger } from "@/files/strangers";
 import type { Job } from "@/jobs/job";
 import { readEdition1 } from "@/weather/grib/edition1";
 import { readEdition2 } from "@/weather/grib/edition2";
@@ -59,7 +60,9 @@ export function* indexGrib(source: ByteSource): Job<GribIndex> {
     if (fields.length > 0) throw new InputError(fields[0].problem);
     if (damaged > 0) throw new InputError(`The GRIB file is damaged. ${firstDamage}`);
     if (isCutOff) throw new InputError("The GRIB file is cut off before its first field ends.");
-    throw new InputError(source.size === 0 ? "The file is empty." : "This is not a GRIB file.");
+    if (source.size === 0) throw new InputError("The file is empty.");
+    const head = yield* scanner.load(0, Math.min(source.size, 1024));
+    throw new InputError(describeStranger(head) ?? "This is not a GRIB file.");
   }
   const warnings = problemWarnings(fields);
   if (damaged > 0) warnings.push(`Left out ${counted(damaged, "damaged message")}. ${firstDamage}`);

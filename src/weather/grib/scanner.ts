@@ -4,6 +4,10 @@ import { awaited, type Job } from "@/jobs/job";
 
 export const BLOCK_BYTES = 256 * 1024;
 
+/** After a leap over this much data, the next field is likely as large: read its headers alone. */
+const LEAP_BYTES = 48 * 1024;
+const HEADERS_BYTES = 4096;
+
 /** No header comes near this; a damaged length must not make us read gigabytes. */
 const MAX_HEADER_BYTES = 16 * 1024 * 1024;
 
@@ -20,23 +24,28 @@ export class CutOffError extends InputError {
 export class Scanner {
   private block: Uint8Array = new Uint8Array(0);
   private start = 0;
+  private lastUsed = 0;
+  private readBytes = BLOCK_BYTES;
 
   constructor(readonly source: ByteSource) {}
 
   held(offset: number, length: number): Uint8Array | undefined {
     const at = offset - this.start;
     if (at < 0 || at + length > this.block.length) return undefined;
+    this.lastUsed = offset;
     return this.block.subarray(at, at + length);
   }
 
   *load(offset: number, length: number): Job<Uint8Array> {
     if (offset + length > this.source.size) throw new CutOffError();
     if (length > MAX_HEADER_BYTES) throw new InputError("A header is far too long.");
-    const wanted = Math.min(Math.max(length, BLOCK_BYTES), this.source.size - offset);
+    const hasLeapt = offset - this.lastUsed > LEAP_BYTES;
+    this.readBytes = hasLeapt ? HEADERS_BYTES : Math.min(BLOCK_BYTES, this.readBytes * 4);
+    const wanted = Math.min(Math.max(length, this.readBytes), this.source.size - offset);
     const bytes = yield* awaited(this.source.read(offset, wanted));
     if (bytes.length < length) throw new CutOffError();
     this.block = plainBytes(bytes);
-    this.start = offset;
+    this.start = this.lastUsed = offset;
     return this.block.subarray(0, length);
   }
 
@@ -46,7 +55,7 @@ export class Scanner {
       if (!this.held(offset, 8)) yield* this.load(offset, 8);
       const found = findMessage(this.block, offset - this.start);
       if (found >= 0) return this.start + found;
-      offset = this.start + this.block.length - 7;
+      offset = this.lastUsed = this.start + this.block.length - 7;
       yield offset / this.source.size;
     }
     return -1;

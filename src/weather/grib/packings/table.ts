@@ -1,20 +1,27 @@
+import { ccsds } from "@/weather/grib/packings/ccsds";
 import { complex } from "@/weather/grib/packings/complex";
+import { ieee } from "@/weather/grib/packings/ieee";
+import { jpeg2000 } from "@/weather/grib/packings/jpeg2000/unpack";
 import type { Packing, PackingHeader } from "@/weather/grib/packings/packing";
+import { png } from "@/weather/grib/packings/png";
+import { secondOrder } from "@/weather/grib/packings/secondOrder";
 import { simple } from "@/weather/grib/packings/simple";
 
 /** By edition, then GRIB 1's flags in words or the number in GRIB 2 code table 5.0. */
 const PACKINGS: Record<string, { name: string; unpack?: Packing } | undefined> = {
   "1.simple": { name: "Simple", unpack: simple },
-  "1.second-order": { name: "Second-order" },
+  "1.second-order": { name: "Second-order", unpack: secondOrder },
+  "1.ieee": { name: "IEEE", unpack: ieee },
   "1.matrix": { name: "Matrix" },
   "1.spectral": { name: "Spectral" },
   "2.0": { name: "Simple", unpack: simple },
   "2.2": { name: "Complex", unpack: complex },
   "2.3": { name: "Spatial differencing", unpack: complex },
-  "2.4": { name: "IEEE" },
-  "2.40": { name: "JPEG 2000" },
-  "2.41": { name: "PNG" },
-  "2.42": { name: "CCSDS" },
+  "2.4": { name: "IEEE", unpack: ieee },
+  "2.40": { name: "JPEG 2000", unpack: jpeg2000 },
+  "2.40000": { name: "JPEG 2000", unpack: jpeg2000 },
+  "2.41": { name: "PNG", unpack: png },
+  "2.42": { name: "CCSDS", unpack: ccsds },
   "2.50": { name: "Spectral" },
   "2.51": { name: "Spectral" },
 };

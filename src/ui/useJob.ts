@@ -11,16 +11,19 @@ export interface JobAnswer<T> {
 }
 
 /** Runs a job for a screen, and again whenever the memoised `start` changes. */
-export function useJob<T>(start: () => Job<T>): JobAnswer<T> & { pending: boolean } {
+export function useJob<T>(
+  start: () => Job<T>,
+  onProgress?: (fraction: number) => void,
+): JobAnswer<T> & { pending: boolean } {
   const [answer, setAnswer] = useState<JobAnswer<T> & { start?: typeof start }>({});
   useEffect(() => {
     const cancel = new AbortController();
     const { signal } = cancel;
-    runJob(start(), { priority: "screen", signal }).then(
+    runJob(start(), { priority: "screen", signal, onProgress }).then(
       (value) => signal.aborted || setAnswer({ start, value }),
       (error) => signal.aborted || setAnswer({ start, error: messageOf(error) }),
     );
     return () => cancel.abort();
-  }, [start]);
+  }, [start, onProgress]);
   return { value: answer.value, error: answer.error, pending: answer.start !== start };
 }

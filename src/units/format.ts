@@ -9,7 +9,7 @@ import {
   formatNumber,
   formatQuantity,
 } from "@/units/quantities";
-import { formatAge, formatTimeSpan, formatMoment, type TimePart } from "@/units/times";
+import { daysWithin, formatAge, formatTimeSpan, formatMoment, type TimePart } from "@/units/times";
 
 /** Every formatter, bound to one set of preferences. */
 export function createFormatters(preferences: UnitPreferences = NAUTICAL_UNITS) {
@@ -45,6 +45,7 @@ export function createFormatters(preferences: UnitPreferences = NAUTICAL_UNITS) 
     fileSize: formatFileSize,
     duration: formatTimeSpan,
     age: (timeMs: Reading, nowMs = Date.now()) => formatAge(timeMs, nowMs),
+    days: (fromMs: number, toMs: number) => daysWithin(fromMs, toMs, preferences),
     /** "14:00 UTC" */
     time: moment("time"),
     /** "Thu 14:00 UTC" */

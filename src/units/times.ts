@@ -32,6 +32,22 @@ export function formatMoment(
   return `${parts.map((part) => words[part]).join(" ")} ${local ? "local" : "UTC"}`;
 }
 
+/** The days of the chosen zone, cut to a stretch of time, each with a label such as "Thu 7". */
+export function daysWithin(fromMs: number, toMs: number, units: UnitPreferences) {
+  const local = units.timeZone === "local";
+  const days: { from: number; to: number; label: string }[] = [];
+  for (let from = fromMs; from < toMs || days.length === 0;) {
+    const at = new Date(from);
+    const label = local
+      ? `${WEEKDAYS[at.getDay()]} ${at.getDate()}`
+      : `${WEEKDAYS[at.getUTCDay()]} ${at.getUTCDate()}`;
+    const midnight = local ? at.setHours(24, 0, 0, 0) : at.setUTCHours(24, 0, 0, 0);
+    days.push({ from, to: Math.min(midnight, toMs), label });
+    from = midnight;
+  }
+  return days;
+}
+
 function formatPair(count: number, perLarge: number, large: string, small: string): string {
   const rest = count % perLarge;
   return `${Math.floor(count / perLarge)} ${large}${rest ? ` ${rest} ${small}` : ""}`;

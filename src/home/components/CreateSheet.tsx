@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 
 import { PlaceActions } from "@/home/components/PlaceActions";
-import { useLinkedPlace } from "@/home/hooks/useLinkedPlace";
+import { useLinkedPlace } from "@/map/hooks/useLinkedPlace";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Sheet } from "@/ui/Sheet";
 

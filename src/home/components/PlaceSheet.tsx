@@ -3,7 +3,7 @@ import { Redirect, router } from "expo-router";
 import { toLinkParam } from "@/geo/link";
 import type { GeoPoint } from "@/geo/position";
 import { PlaceActions } from "@/home/components/PlaceActions";
-import { useLinkedPlace } from "@/home/hooks/useLinkedPlace";
+import { useLinkedPlace } from "@/map/hooks/useLinkedPlace";
 import { useChartTaps } from "@/map/hooks/useChartFocus";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Sheet } from "@/ui/Sheet";

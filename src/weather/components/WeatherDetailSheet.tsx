@@ -1,46 +1,109 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useSnapshot } from "valtio";
 
+import { messageOf } from "@/bytes/errors";
+import { bboxWidthDeg } from "@/geo/bbox";
+import { type GeoPoint, wrap180 } from "@/geo/position";
+import { useChartTaps, useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
+import { ChoiceRow } from "@/ui/ChoiceRow";
 import { EmptyState } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
+import { SwitchRow } from "@/ui/SwitchRow";
+import { changeWeatherChoice, reveal, weatherChoice } from "@/weather/active";
+import { WeatherAtPlace } from "@/weather/components/WeatherAtPlace";
+import { WeatherFileActions } from "@/weather/components/WeatherFileActions";
+import { WeatherFileFacts } from "@/weather/components/WeatherFileFacts";
+import { WeatherLayerChoices } from "@/weather/components/WeatherLayerChoices";
+import type { GribFile } from "@/weather/gribFiles";
 import { useActiveForecast } from "@/weather/hooks/useActiveForecast";
-import { weatherLibrary } from "@/weather/store";
+import { useFileForecast } from "@/weather/hooks/useFileForecast";
+import { setEnsembleChoice, weatherLibrary } from "@/weather/store";
 
 export function WeatherDetailSheet() {
-  const format = useFormat();
   const { id } = useLocalSearchParams();
   const { files, loaded } = useSnapshot(weatherLibrary);
-  const forecast = useActiveForecast();
   const file = files.find((each) => each.id === id && each.status === "ready");
-  const bbox = file?.bbox;
-  useEffect(() => void (bbox && showArea(bbox)), [bbox]);
-
-  if (!file) {
-    return (
-      <Sheet title="Weather file" parent="/weather">
-        {loaded && <EmptyState title="This file is no longer aboard" />}
-      </Sheet>
-    );
-  }
   return (
-    <Sheet title={file.name} parent="/weather">
-      {file.isSample && !forecast.isSample && (
+    <Sheet title={file?.name ?? "Weather file"} parent="/weather">
+      {file ? (
+        <FileDetail key={file.id} file={file} />
+      ) : (
+        loaded && <EmptyState title="This file is no longer aboard" />
+      )}
+    </Sheet>
+  );
+}
+
+function FileDetail({ file }: { file: GribFile }) {
+  const format = useFormat();
+  const { forecast, error } = useFileForecast(file.id);
+  const isInUse = useActiveForecast().files.some(({ id }) => id === file.id);
+  const { pinnedFileId } = useSnapshot(weatherChoice);
+  const [tapped, setTapped] = useState<GeoPoint | null>(null);
+  const [problem, setProblem] = useState<string>();
+  const { bbox } = file;
+  const middle = useMemo(
+    () => bbox && { lat: (bbox[0] + bbox[2]) / 2, lon: wrap180(bbox[1] + bboxWidthDeg(bbox) / 2) },
+    [bbox],
+  );
+  const at = tapped ?? middle;
+  useChartTaps(setTapped);
+  useMarkedPlace(at);
+  useEffect(() => void (bbox && showArea(bbox)), [bbox]);
+  useEffect(() => void (forecast && isInUse && reveal(forecast)), [forecast, isInUse]);
+  const [ensemble] = forecast?.members() ?? [];
+
+  return (
+    <>
+      {!!(error ?? problem) && <Banner tone="danger" message={error ?? problem} />}
+      {!!file.message && <Banner tone="warning" message={file.message} />}
+      {file.isSample && !isInUse && !pinnedFileId && (
         <Banner message="The sample stays off the chart while a real forecast is aboard." />
       )}
+      <WeatherFileFacts file={file} forecast={forecast} />
       <Section>
-        <Row title="Model" value={file.model} />
-        <Row title="Run" value={format.fullTime(file.runTime)} />
-        <Row title="Area" value={format.area(bbox)} />
-        <Row title="Layers" value={file.params.join(", ")} />
+        <SwitchRow
+          title="Use only this file"
+          subtitle="Otherwise the newest, finest file is used at each place."
+          value={pinnedFileId === file.id}
+          onChange={(on) => changeWeatherChoice({ pinnedFileId: on ? file.id : null })}
+        />
+        {ensemble && (
+          <ChoiceRow
+            title="Ensemble"
+            options={ensemble.choices.map((value) => ({
+              value,
+              label: value === "mean" ? "Mean" : `Member ${value}`,
+            }))}
+            value={ensemble.chosen}
+            onChange={(choice) =>
+              setEnsembleChoice(file.id, choice).catch((cause) => setProblem(messageOf(cause)))
+            }
+          />
+        )}
       </Section>
+      {forecast && at && (
+        <>
+          <Section title="Point query">
+            <Row
+              icon="pin"
+              title={format.position(at)}
+              subtitle="Tap the chart to move the point."
+            />
+          </Section>
+          <WeatherAtPlace at={at} only={forecast} />
+          <WeatherLayerChoices forecast={forecast} />
+        </>
+      )}
       <Button title="Plan a route" icon="route" onPress={() => router.push("/routing")} />
-    </Sheet>
+      <WeatherFileActions file={file} />
+    </>
   );
 }

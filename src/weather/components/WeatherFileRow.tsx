@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
 
 import { messageOf } from "@/bytes/errors";
 import { reportProblem } from "@/files/imports";
@@ -10,6 +11,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
+import { weatherChoice } from "@/weather/active";
 import type { GribFile } from "@/weather/gribFiles";
 import { deleteWeatherFile } from "@/weather/store";
 
@@ -61,10 +63,11 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
 
 function ReadyFile({ file }: { file: GribFile }) {
   const format = useFormat();
+  const { pinnedFileId } = useSnapshot(weatherChoice);
   const facts = [
     `${file.model} · ${format.fileSize(file.sizeBytes)}`,
     format.area(file.bbox),
-    `Run ${format.fullTime(file.runTime)}`,
+    `Run ${format.fullTime(file.runTime)} · ${format.age(file.runTime)}`,
   ];
   const caution = file.isSample ? "Sample: made-up weather, not for navigation." : file.message;
   return (
@@ -77,6 +80,11 @@ function ReadyFile({ file }: { file: GribFile }) {
           {fact}
         </Text>
       ))}
+      {pinnedFileId === file.id && (
+        <Text variant="caption" tone="accent" bold>
+          Only this file is in use
+        </Text>
+      )}
       {!!caution && (
         <Text variant="caption" tone="warning">
           {caution}

@@ -1,0 +1,1 @@
+export { MeteogramSheet as default } from "@/weather/components/MeteogramSheet";

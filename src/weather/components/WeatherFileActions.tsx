@@ -1,0 +1,67 @@
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { messageOf } from "@/bytes/errors";
+import { shareFile } from "@/platform/share";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { ConfirmButton } from "@/ui/ConfirmButton";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+import { TextField } from "@/ui/TextField";
+import type { GribFile } from "@/weather/gribFiles";
+import { deleteWeatherFile, renameWeatherFile } from "@/weather/store";
+
+/** What is stored is unpacked GRIB, and other programs know it by its ending. */
+function sharedName(name: string): string {
+  const bare = name.replace(/\.(gz|bz2|zip)$/i, "");
+  return /\.gri?b[12]?$/i.test(bare) ? bare : `${bare}.grb`;
+}
+
+export function WeatherFileActions({ file }: { file: GribFile }) {
+  const [draft, setDraft] = useState<string>();
+  const [nameError, setNameError] = useState<string>();
+  const [problem, setProblem] = useState<string>();
+  const report = (what: string) => (error: unknown) =>
+    setProblem(`It could not be ${what}. ${messageOf(error)}`);
+
+  const rename = () =>
+    renameWeatherFile(file.id, draft ?? "").then(
+      () => setDraft(undefined),
+      (error) => setNameError(messageOf(error)),
+    );
+  const edit = (text: string) => {
+    setDraft(text);
+    setNameError(undefined);
+  };
+  const share = () =>
+    shareFile(file.path ?? "", sharedName(file.name), "application/octet-stream").catch(
+      report("shared"),
+    );
+  const remove = () =>
+    deleteWeatherFile(file.id).then(() => router.dismissTo("/weather"), report("deleted"));
+
+  return (
+    <>
+      <Section>
+        <Row title="Share" icon="share" onPress={share} />
+        {draft === undefined ? (
+          <Row title="Rename" icon="edit" onPress={() => edit(file.name)} />
+        ) : (
+          <TextField
+            label="Name"
+            value={draft}
+            error={nameError}
+            onChange={edit}
+            onSubmitEditing={rename}
+            autoFocus
+            selectTextOnFocus
+          />
+        )}
+      </Section>
+      {draft !== undefined && <Button title="Save name" onPress={rename} />}
+      {!!problem && <Banner tone="danger" message={problem} />}
+      <ConfirmButton title="Delete" icon="delete" confirmTitle="Delete file" onConfirm={remove} />
+    </>
+  );
+}

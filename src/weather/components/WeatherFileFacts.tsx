@@ -1,0 +1,32 @@
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+import { quantityTitle } from "@/weather/display";
+import type { Forecast } from "@/weather/forecast";
+import { sortedTimes } from "@/weather/grib/summary";
+import type { GribFile } from "@/weather/gribFiles";
+import { isFieldQuantity } from "@/weather/quantities";
+
+export function WeatherFileFacts({ file, forecast }: { file: GribFile; forecast?: Forecast }) {
+  const format = useFormat();
+  const quantities = forecast?.quantities() ?? file.params;
+  const named = quantities.filter((each) => !isFieldQuantity(each)).map(quantityTitle);
+  const others = quantities.length - named.length;
+  const layers = others > 0 ? [...named, `${others} other field${others > 1 ? "s" : ""}`] : named;
+  const times = sortedTimes(quantities.flatMap((each) => forecast?.validTimes(each) ?? []));
+  return (
+    <Section>
+      <Row title="Model" value={file.model} />
+      <Row title="Run" subtitle={format.age(file.runTime)} value={format.fullTime(file.runTime)} />
+      <Row title="From" value={format.dateTime(times[0])} />
+      <Row
+        title="Until"
+        subtitle={`${file.steps} step${file.steps === 1 ? "" : "s"}`}
+        value={format.dateTime(times.at(-1))}
+      />
+      <Row title="Area" value={format.area(file.bbox)} />
+      <Row title="Size" value={format.fileSize(file.sizeBytes)} />
+      <Row title="Layers" subtitle={layers.join(", ")} />
+    </Section>
+  );
+}

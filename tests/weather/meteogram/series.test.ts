@@ -1,0 +1,71 @@
+import { runJob } from "@/jobs/runner";
+import { createFormatters } from "@/units/format";
+import { PLOTTED } from "@/weather/meteogram/panels";
+import { readSeries } from "@/weather/meteogram/series";
+import { describeTendency, pressureBars } from "@/weather/meteogram/tendency";
+import { describeSample, tableOf } from "@/weather/meteogram/words";
+import { forecastOf, gridOf, HOUR, message, RUN } from "@tests/support/grib";
+
+const seriesOf = async (messages, at = { lat: 45, lon: -5 }, times?) =>
+  runJob(readSeries(await forecastOf(messages), at, PLOTTED, times));
+const waves = (...hours) => hours.map((hour) => message(hour, { hour }));
+
+test("every hour is read, across the batches of a long file", async () => {
+  const { times, tracks } = await seriesOf(waves(...Array.from({ length: 20 }, (_, i) => 3 * i)));
+  const hours = Array.from({ length: 58 }, (_, hour) => hour);
+  expect(times).toEqual(hours.map((hour) => RUN + hour * HOUR));
+  expect(tracks).toEqual({ waves: { values: hours.map((hour) => expect.closeTo(hour)) } });
+});
+
+test("a gap stays a gap, and a place outside has nothing", async () => {
+  expect((await seriesOf(waves(0, 1, 100, 101))).tracks.waves.values).toEqual([
+    0,
+    1,
+    NaN,
+    100,
+    101,
+  ]);
+  expect((await seriesOf(waves(0, 1), { lat: 20, lon: -5 })).times).toEqual([]);
+});
+
+test("a second file is read at the first one's times", async () => {
+  const times = [0, 1, 2, 3].map((hour) => RUN + hour * HOUR);
+  expect((await seriesOf(waves(1, 2), undefined, times)).tracks.waves.values).toEqual([
+    NaN,
+    1,
+    2,
+    NaN,
+  ]);
+});
+
+test("wind is named by where it comes from, also on 180°", async () => {
+  const grid = gridOf(40, 175, 50, 185, 1);
+  const wind = [10, 0].map((mps, i) =>
+    message(mps, { code: [0, 2, 2 + i], levelType: 103, level: 10, grid }),
+  );
+  const series = await seriesOf(wind, { lat: 45, lon: -180 });
+  const format = createFormatters();
+  expect(describeSample(series, "wind", 0, format)).toBe("19.4 kn from 270°");
+  expect(tableOf(series, [0], format)).toEqual({
+    header: ["Time", "Wind kn", "From"],
+    rows: [["00:00 UTC", "19.4", "270°"]],
+  });
+});
+
+test("the tendency is over 3 hours, whatever the file's step", async () => {
+  const pressure = (hpa, hour) =>
+    message(hpa * 100, { hour, code: [0, 3, 1], levelType: 101, precision: 1 });
+  const bars = pressureBars(await seriesOf([pressure(1010, 0), pressure(1002, 6)]));
+  expect(bars.map((bar) => bar.hpa)).toEqual([1010, 1006, 1002].map((hpa) => expect.closeTo(hpa)));
+  expect(bars.map((bar) => describeTendency(bar.changeHpa))).toEqual([
+    "No tendency",
+    "Falling quickly",
+    "Falling quickly",
+  ]);
+  expect([0.04, 1.5, -1.6, 6.1].map(describeTendency)).toEqual([
+    "Steady",
+    "Rising slowly",
+    "Falling",
+    "Rising very rapidly",
+  ]);
+});

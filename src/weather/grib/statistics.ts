@@ -43,6 +43,13 @@ function totalsOf(values: Float32Array): Omit<FieldStatistics, "values"> {
 function nearestValue(grid: Grid, values: Float32Array, { lat, lon }: GeoPoint): number | null {
   const place = new Float64Array(2);
   if (!grid.locate(lat, lon, place)) return null;
-  const value = values[Math.round(place[1]) * grid.columns + (Math.round(place[0]) % grid.columns)];
+  let at = Math.round(place[1]) * grid.columns + (Math.round(place[0]) % grid.columns);
+  if (grid.surround) {
+    const cell = new Float64Array(6);
+    grid.surround(place, cell);
+    const row = Math.round(place[1] % 1);
+    at = cell[2 * row + Math.round(cell[4 + row])];
+  }
+  const value = values[at] ?? NaN;
   return Number.isNaN(value) ? null : value;
 }

@@ -26,9 +26,10 @@ export function readerOf(before: Plane[], after: Plane[], scale: number): Reader
 }
 
 const place = new Float64Array(2);
+const cell = new Float64Array(6);
 
 function onOneGrid(before: Plane[], after: Plane[], scale: number): Reader {
-  const { columns, rows, wraps, locate } = before[0].grid;
+  const { columns, rows, wraps, locate, surround } = before[0].grid;
   const lastColumn = columns - 1;
   const lastRow = rows - 1;
   const pastLastColumn = wraps ? -lastColumn : 0;
@@ -46,26 +47,36 @@ function onOneGrid(before: Plane[], after: Plane[], scale: number): Reader {
     const row = down | 0;
     across -= column;
     down -= row;
-    const a = row * columns + column;
-    const b = a + (column < lastColumn ? 1 : pastLastColumn);
-    const c = row < lastRow ? a + columns : a;
-    const d = c + b - a;
-    const wd = across * down;
+    let a = row * columns + column;
+    let b = a + (column < lastColumn ? 1 : pastLastColumn);
+    let c = row < lastRow ? a + columns : a;
+    let d = c + b - a;
+    let acrossNext = across;
+    if (surround) {
+      surround(place, cell);
+      a = cell[0] | 0;
+      b = cell[1] | 0;
+      c = cell[2] | 0;
+      d = cell[3] | 0;
+      across = cell[4];
+      acrossNext = cell[5];
+    }
+    const wd = acrossNext * down;
     const wc = down - wd;
-    const wb = across - wd;
-    const wa = 1 - across - wc;
+    const wb = across - across * down;
+    const wa = 1 - down - wb;
 
     // Written out, since on Hermes a call costs as much as the sum.
     let from = x0[a] * wa + x0[b] * wb + x0[c] * wc + x0[d] * wd;
     let to = x1[a] * wa + x1[b] * wb + x1[c] * wc + x1[d] * wd;
     let x = from + (to - from) * along;
-    if (x !== x) x = besideGaps(x0, x1, along, a, b, c, d, across, down);
+    if (x !== x) x = besideGaps(x0, x1, along, a, b, c, d, across, acrossNext, down);
     if (x !== x) return false;
     if (isVector) {
       from = y0[a] * wa + y0[b] * wb + y0[c] * wc + y0[d] * wd;
       to = y1[a] * wa + y1[b] * wb + y1[c] * wc + y1[d] * wd;
       let y = from + (to - from) * along;
-      if (y !== y) y = besideGaps(y0, y1, along, a, b, c, d, across, down);
+      if (y !== y) y = besideGaps(y0, y1, along, a, b, c, d, across, acrossNext, down);
       if (y !== y) return false;
       out[1] = y * scale;
     }
@@ -87,16 +98,18 @@ function besideGaps(
   c: number,
   d: number,
   across: number,
+  acrossNext: number,
   down: number,
 ): number {
-  const nearest = (across < 0.5 ? 0 : 1) + (down < 0.5 ? 0 : 2);
+  const nearest = down < 0.5 ? (across < 0.5 ? 0 : 1) : acrossNext < 0.5 ? 2 : 3;
   let sum = 0;
   let weights = 0;
   for (let corner = 0; corner < 4; corner++) {
     const at = corner < 2 ? (corner === 0 ? a : b) : corner === 2 ? c : d;
     const value = (along < 1 ? before[at] * (1 - along) : 0) + (along > 0 ? after[at] * along : 0);
     if (value === value) {
-      const weight = (corner & 1 ? across : 1 - across) * (corner & 2 ? down : 1 - down);
+      const share = corner & 2 ? acrossNext : across;
+      const weight = (corner & 1 ? share : 1 - share) * (corner & 2 ? down : 1 - down);
       sum += value * weight;
       weights += weight;
     } else if (corner === nearest) return NaN;

@@ -6,8 +6,11 @@ import { summariseGrib } from "@/weather/grib/summary";
 import { readPoint } from "@/weather/point";
 import { corpusJson, corpusPath, describeCorpus } from "@tests/support/corpus";
 
-const PACKINGS = ["grid_simple", "grid_complex", "grid_complex_spatial_differencing"];
-const GRIDS = ["regular_ll"];
+/** ecCodes gives the extent of the points. These grids reach further north between two of them. */
+const NORTH_BETWEEN_POINTS = {
+  "gfswave-arctic-polar-stereo-jpeg2000.grib2": 90,
+  "cmc-polar-stereo.grib1": 80.6247,
+};
 
 const open = (name) => openGrib(corpusPath(`grib/${name}`));
 
@@ -19,10 +22,9 @@ function expectNear(actual, wanted, scale) {
 
 describeCorpus("GRIB corpus", () => {
   const files = Object.entries(corpusJson("grib/expected.json").files);
-  const isSupported = ([, { packings, grids }]) =>
-    packings.every((each) => PACKINGS.includes(each)) && grids.every((g) => GRIDS.includes(g.type));
+  const isMappable = ([, { mappable }]) => mappable;
 
-  test.each(files.filter(isSupported))("%s agrees with ecCodes", async (name, expected) => {
+  test.each(files.filter(isMappable))("%s agrees with ecCodes", async (name, expected) => {
     const file = await open(name);
     const summary = summariseGrib(file.index);
     expect(summary).toMatchObject({ fields: expected.fields, warnings: [], isSample: false });
@@ -30,7 +32,8 @@ describeCorpus("GRIB corpus", () => {
     expect(summary.runTimeMs).toBe(Math.max(...expected.runTimes.map(Date.parse)));
     const { south, west, north, east } = expected.grids[0].bbox;
     const { bbox } = file.index.fields[0].grid;
-    [south, west, north, east].forEach((edge, i) => expect(bbox[i]).toBeCloseTo(edge, 3));
+    const top = NORTH_BETWEEN_POINTS[name] ?? north;
+    [south, west, top, east].forEach((edge, i) => expect(bbox[i]).toBeCloseTo(edge, 3));
 
     for (const sample of expected.samples) {
       const field = file.index.fields[sample.field];
@@ -56,16 +59,23 @@ describeCorpus("GRIB corpus", () => {
     }
   });
 
-  test.each(files.filter((file) => !isSupported(file)))("%s is refused by name", async (name) => {
-    await expect(open(name)).rejects.toThrow(/(grid|packing) is not supported/);
-  });
+  test.each(files.filter((file) => !isMappable(file)))(
+    "%s is refused with the reason",
+    async (name) => {
+      await expect(open(name)).rejects.toThrow(
+        name.includes("spectral")
+          ? /spectral.*spherical harmonics/
+          : /icosahedral.*where its points are/,
+      );
+    },
+  );
 
   test.each([
     ["route-xygrib-gfs-ne-atlantic-10d.grb2", "GFS", "wind"],
     ["route-xygrib-arome-channel-36h.grb2", "AROME", "wind"],
     ["route-ecmwf-brittany-10d.grb2", "ECMWF", "wind gust pressure precipitation"],
     ["route-gfs-biscay-16d-gust-rain-cloud.grb2", "GFS", "wind gust pressure precipitation cloud"],
-    ["route-saildocs-gfs-north-atlantic-4d-waves.grb", "GFS", "wind pressure waves precipitation"],
+    ["route-saildocs-gfs-north-atlantic-4d-waves.grb", "GFS", "wind pressure waves precipitation temperature"],
     ["arome-quiberon-wrong-header-date.grib", "Unknown model", "wind"],
     ["current-rtofs-atlantic-3d.grb", "NOAA", "current"],
   ])("%s is %s with %s", async (name, model, layers) => {

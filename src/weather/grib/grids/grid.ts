@@ -1,3 +1,4 @@
+import { InputError } from "@/bytes/errors";
 import type { Bbox } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
 
@@ -5,6 +6,7 @@ import type { GeoPoint } from "@/geo/position";
 export interface Grid {
   /** Points in the file, missing ones included. */
   readonly pointCount: number;
+  /** Of the longest row, where rows differ. */
   readonly columns: number;
   readonly rows: number;
   /** Whether the first column follows the last, round the world. */
@@ -21,6 +23,12 @@ export interface Grid {
    * `columns - 1` only if the grid wraps. Takes any longitude and allocates nothing.
    */
   locate(lat: number, lon: number, out: Float64Array): boolean;
+  /**
+   * For grids whose rows differ in length. Turns what `locate` wrote into places in the values: the
+   * two points of this row and the two of the next (-1 in an empty row), then how far the position
+   * is between each pair.
+   */
+  surround?(place: Float64Array, out: Float64Array): void;
   /**
    * The edge as a ring that does not repeat its first point, close enough to join by straight lines.
    * Longitudes run on past 180° without a jump. A ring round a pole is closed through that pole.
@@ -43,3 +51,7 @@ export interface GridPart {
  * `checkPointCount` before allocating. Gives nothing for a variant that it does not cover.
  */
 export type GridKind = (section: Uint8Array) => Grid | undefined;
+
+export function senseless(what: string): InputError {
+  return new InputError(`The grid's ${what} make no sense.`);
+}

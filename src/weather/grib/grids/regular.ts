@@ -1,16 +1,12 @@
-import { InputError } from "@/bytes/errors";
 import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
 import { wrap360 } from "@/geo/position";
-import type { Grid, GridKind, GridPart } from "@/weather/grib/grids/grid";
+import { type Grid, type GridPart, senseless } from "@/weather/grib/grids/grid";
 import { boxOutline } from "@/weather/grib/grids/outline";
 import { intoRows, SCANS_WESTWARD } from "@/weather/grib/grids/scanning";
 import { checkPointCount } from "@/weather/grib/limits";
-import { requireLength, signed, unsigned } from "@/weather/grib/octets";
 
 /** GRIB 1 rounds corners to a thousandth of a degree, so 79.999 must still cover 80. */
-const EDGE_DEG = 0.0011;
-
-const GRID_RELATIVE = 0x08;
+export const EDGE_DEG = 0.0011;
 
 /** Increments are often absent, rounded or wrongly signed, so the corners place the grid. */
 export interface Corners {
@@ -24,54 +20,13 @@ export interface Corners {
   isGridRelative: boolean;
 }
 
-export const regular1: GridKind = (section) => {
-  requireLength(section, 28, "grid definition");
-  const columns = unsigned(section, 6, 2);
-  const rows = unsigned(section, 8, 2);
-  if (columns === 0xffff || rows === 0xffff) return undefined;
-  return regularGrid({
-    columns,
-    rows,
-    firstLat: signed(section, 10, 3) / 1000,
-    firstLon: signed(section, 13, 3) / 1000,
-    lastLat: signed(section, 17, 3) / 1000,
-    lastLon: signed(section, 20, 3) / 1000,
-    scanningMode: section[27] & 0xe0,
-    isGridRelative: (section[16] & GRID_RELATIVE) !== 0,
-  });
-};
-
-export const regular2: GridKind = (section) => {
-  requireLength(section, 72, "grid definition");
-  const columns = unsigned(section, 30, 4);
-  const rows = unsigned(section, 34, 4);
-  const isStaggered = (section[71] & 0x0e) !== 0;
-  if (columns === 0xffffffff || rows === 0xffffffff || isStaggered) return undefined;
-  if (columns * rows !== unsigned(section, 6, 4)) {
-    throw new InputError("The grid's rows and columns do not match its number of points.");
-  }
-  const stated = (at: number) => unsigned(section, at, 4) % 0xffffffff;
-  const [angle, parts] = stated(38) && stated(42) ? [stated(38), stated(42)] : [1, 1e6];
-  const degrees = (at: number) => (signed(section, at, 4) * angle) / parts;
-  return regularGrid({
-    columns,
-    rows,
-    firstLat: degrees(46),
-    firstLon: degrees(50),
-    lastLat: degrees(55),
-    lastLon: degrees(59),
-    scanningMode: section[71],
-    isGridRelative: (section[54] & GRID_RELATIVE) !== 0,
-  });
-};
-
 export function regularGrid(corners: Corners): Grid {
   const { columns, rows, firstLat, firstLon, lastLat, lastLon, scanningMode } = corners;
   checkPointCount(columns * rows);
   const heightDeg = Math.abs(lastLat - firstLat);
   const isOnEarth = Math.max(Math.abs(firstLat), Math.abs(lastLat)) <= 90 + EDGE_DEG;
   if (columns * rows === 0 || !isOnEarth || (rows > 1 && heightDeg === 0)) {
-    throw new InputError("The grid's corners or size make no sense.");
+    throw senseless("corners or size");
   }
   const eastward = scanningMode & SCANS_WESTWARD ? -1 : 1;
   const northward = lastLat < firstLat ? -1 : 1;

@@ -4,6 +4,9 @@ export const SCANS_NORTHWARD = 0x40;
 const SCANS_BY_COLUMN = 0x20;
 const SCANS_BACK_AND_FORTH = 0x10;
 
+/** Whether a GRIB 2 mode shifts rows or columns by half a step. */
+export const isStaggered = (mode: number) => (mode & 0x0e) !== 0;
+
 /** Undoes alternating and column-first order. The first point stays first. */
 export function intoRows(
   values: Float32Array,

@@ -1,24 +1,43 @@
 import type { Grid, GridKind } from "@/weather/grib/grids/grid";
-import { regular1, regular2 } from "@/weather/grib/grids/regular";
+import { lambert1, latLon1, mercator1, polar1 } from "@/weather/grib/grids/sections1";
+import { lambert2, latLon2, mercator2, polar2 } from "@/weather/grib/grids/sections2";
 import { copyOf, requireLength, unsigned } from "@/weather/grib/octets";
 
+const SPECTRAL = {
+  name: "spectral",
+  reason: "It holds spherical harmonics, not values at places.",
+};
+const ICOSAHEDRAL = {
+  name: "unstructured (icosahedral)",
+  reason: "The file does not say where its points are.",
+};
+
 /** By edition and number: GRIB 1 code table 6, GRIB 2 code table 3.1. */
-const GRIDS: Record<string, { name: string; read?: GridKind } | undefined> = {
-  "1.0": { name: "reduced latitude and longitude", read: regular1 },
-  "1.1": { name: "Mercator" },
-  "1.3": { name: "Lambert" },
-  "1.4": { name: "Gaussian" },
-  "1.5": { name: "polar stereographic" },
-  "1.10": { name: "rotated" },
-  "1.50": { name: "spectral" },
-  "2.0": { name: "reduced or staggered latitude and longitude", read: regular2 },
-  "2.1": { name: "rotated" },
-  "2.10": { name: "Mercator" },
-  "2.20": { name: "polar stereographic" },
-  "2.30": { name: "Lambert" },
-  "2.40": { name: "Gaussian" },
-  "2.50": { name: "spectral" },
-  "2.101": { name: "unstructured (icosahedral)" },
+const GRIDS: Record<string, { name: string; read?: GridKind; reason?: string } | undefined> = {
+  "1.0": { name: "latitude and longitude", read: latLon1 },
+  "1.1": { name: "Mercator", read: mercator1 },
+  "1.3": { name: "Lambert", read: lambert1 },
+  "1.4": { name: "Gaussian", read: latLon1 },
+  "1.5": { name: "polar stereographic", read: polar1 },
+  "1.10": { name: "rotated", read: latLon1 },
+  "1.14": { name: "rotated Gaussian", read: latLon1 },
+  "1.50": SPECTRAL,
+  "1.60": SPECTRAL,
+  "1.70": SPECTRAL,
+  "1.80": SPECTRAL,
+  "2.0": { name: "latitude and longitude", read: latLon2 },
+  "2.1": { name: "rotated", read: latLon2 },
+  "2.10": { name: "Mercator", read: mercator2 },
+  "2.20": { name: "polar stereographic", read: polar2 },
+  "2.30": { name: "Lambert", read: lambert2 },
+  "2.40": { name: "Gaussian", read: latLon2 },
+  "2.41": { name: "rotated Gaussian", read: latLon2 },
+  "2.50": SPECTRAL,
+  "2.51": SPECTRAL,
+  "2.52": SPECTRAL,
+  "2.53": SPECTRAL,
+  "2.100": { name: "triangular (icosahedral)" },
+  "2.101": ICOSAHEDRAL,
 };
 
 /** A grid, or why there is none. */
@@ -48,7 +67,13 @@ function readGrid(edition: 1 | 2, section: Uint8Array): GridReading {
   const kind = GRIDS[`${edition}.${number}`];
   const grid = kind?.read?.(section);
   const name = kind?.name ?? `GRIB ${edition} number ${number}`;
-  return { grid, problem: grid ? undefined : `The ${name} grid is not supported.` };
+  if (grid) return { grid, problem: undefined };
+  const sentences = [
+    `${kind?.read ? "This variant of the" : "The"} ${name} grid is not supported.`,
+    kind?.reason,
+    "Ask for the forecast on a regular latitude and longitude grid.",
+  ];
+  return { grid, problem: sentences.filter(Boolean).join(" ") };
 }
 
 function sameBytes(a: Uint8Array, b: Uint8Array): boolean {

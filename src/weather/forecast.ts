@@ -2,6 +2,7 @@ import { type Bbox, bboxesMeet, bboxUnion } from "@/geo/bbox";
 import { type Job, stage } from "@/jobs/job";
 import { HOUR_MS } from "@/units/measures";
 import type { GribIndex } from "@/weather/grib/field";
+import type { Grid } from "@/weather/grib/grids/grid";
 import { type Series, seriesOf } from "@/weather/grib/series";
 import {
   gribBbox,
@@ -100,6 +101,14 @@ export class Forecast {
     };
   }
 
+  /** The grids that hold a quantity at a time. */
+  gridsAt(quantity: Quantity, timeMs: number): Grid[] {
+    const grids = this.candidatesFor(quantity).flatMap(({ series, spans }) =>
+      spansWithin(series, spans, timeMs, timeMs).map(({ after }) => after.x.grid),
+    );
+    return Array.from(new Set(grids));
+  }
+
   validTimes(quantity: Quantity): number[] {
     const steps = this.candidatesFor(quantity).flatMap(({ series }) => series.steps);
     return sortedTimes(steps.map((step) => step.timeMs));
@@ -136,8 +145,8 @@ export class Forecast {
     let found = this.candidates.get(quantity);
     if (!found) {
       found = this.files
-        .flatMap(({ id, name, index }) =>
-          seriesOf(index, quantity).map((series) => ({
+        .flatMap(({ id, name, index, ensembleChoice }) =>
+          seriesOf(index, quantity, ensembleChoice).map((series) => ({
             origin: { id, name, runTimeMs: series.runTimeMs },
             series,
             spans: spansOf(series),

@@ -101,6 +101,12 @@ export class Forecast {
     };
   }
 
+  /** The file and run of a quantity, if only one file has it. */
+  onlyOrigin(quantity: Quantity): Origin | undefined {
+    const origins = this.candidatesFor(quantity).map(({ origin }) => origin);
+    return origins.every(({ id }) => id === origins[0].id) ? origins[0] : undefined;
+  }
+
   /** The grids that hold a quantity at a time. */
   gridsAt(quantity: Quantity, timeMs: number): Grid[] {
     const grids = this.candidatesFor(quantity).flatMap(({ series, spans }) =>

@@ -1,4 +1,4 @@
-import { RADIANS } from "@/geo/position";
+import { directionOf, RADIANS } from "@/geo/position";
 
 /** From the Azores to the Dover Strait and from Gibraltar to Scotland, south to north. */
 export const SAMPLE_GRID = {
@@ -11,6 +11,9 @@ export const SAMPLE_GRID = {
   scanningMode: 0x40,
 };
 const SPACING_DEG = 0.5;
+
+/** Every other point, for the smooth fields, to keep the file small. */
+export const COARSE_GRID = { ...SAMPLE_GRID, columns: 38, rows: 25 };
 
 const METRES_PER_DEG = 111_195;
 const AIR_DENSITY = 1.22;
@@ -63,6 +66,25 @@ export function sampleWeather(day: number) {
     }
   }
   return { east, north, gust, pressure };
+}
+
+/** Sea and sky to match, on the coarse grid: the wind raises the waves, and lows bring the rain. */
+export function sampleSeaAndSky({ east, north, pressure }: ReturnType<typeof sampleWeather>) {
+  const { columns, rows } = COARSE_GRID;
+  const blank = () => new Float32Array(columns * rows);
+  const [height, direction, period, rain, cloud] = [blank(), blank(), blank(), blank(), blank()];
+  for (let at = 0; at < columns * rows; at++) {
+    const fine = 2 * (Math.floor(at / columns) * SAMPLE_GRID.columns + (at % columns));
+    const [u, v] = [east[fine], north[fine]];
+    // Warm air from the south, ahead of a low, is the wettest.
+    const damp = (102_000 - pressure[fine]) / 2500 + v / 30;
+    height[at] = 0.8 + 0.016 * (u * u + v * v);
+    direction[at] = directionOf(-u - 3, -v);
+    period[at] = 3 + 3 * Math.sqrt(height[at]);
+    rain[at] = (4 * Math.max(0, damp - 0.5) ** 2) / 3600;
+    cloud[at] = Math.min(100, Math.max(0, 25 + 110 * damp));
+  }
+  return { height, direction, period, rain, cloud };
 }
 
 function pressureOn(day: number): Float32Array {

@@ -21,6 +21,7 @@ export function addGribCommands(program: Command): void {
     .argument("<file...>", FILE)
     .requiredOption("--at <lat,lon>", "the position in degrees", parseLatLon)
     .requiredOption("--time <time>", "the time in ISO 8601, UTC", parseTime)
+    .option("--member <n>", "an ensemble's member, in place of its mean", integerIn(0))
     .option("--json", "print one JSON object")
     .action(async (files, options) => (await actions()).printPoint(files, options));
 

@@ -44,9 +44,13 @@ const KINDS: Record<number, string | undefined> = {
 };
 
 /** Nothing for a field of plain values. An ensemble's mean counts as plain. */
-export function kindOf({ product: { template = 0, derivation = 0 } }: GribField) {
-  if (derivation <= 1) return KINDS[template];
-  return derivation <= 4 ? "spread" : `statistic-${derivation}`;
+export function kindOf({ product }: GribField): string | undefined {
+  const { template = 0, derivation = 0, interval } = product;
+  if (derivation > 1) return derivation <= 4 ? "spread" : `statistic-${derivation}`;
+  const statistic = interval?.statistic;
+  return (
+    KINDS[template] ?? (statistic === "maximum" || statistic === "minimum" ? statistic : undefined)
+  );
 }
 
 export function fieldQuantityOf(field: GribField): FieldQuantity {
@@ -63,9 +67,9 @@ export function describeField(quantity: FieldQuantity): { title: string; symbol:
   const known = NAMES.find(([code2, number]) =>
     isEdition1 ? parts[0] < 128 && parts[1] === number : code === code2,
   );
-  const name = [known?.[2] ?? "Field", kind].filter(Boolean).join(" ");
+  const where = levelName(isEdition1, Number(levelType), Number(level));
   return {
-    title: `${name}, ${levelName(isEdition1, Number(levelType), Number(level))} (${code})`,
+    title: `${[known?.[2] ?? "Field", where, kind].filter(Boolean).join(", ")} (${code})`,
     symbol: kind === "probability" ? "%" : (known?.[3] ?? ""),
   };
 }

@@ -24,6 +24,7 @@ const MODELS: [centre: number, first: number, last: number, name: string][] = [
   // Other services leave ECMWF's number, with process 128, in files made from ecCodes' template.
   [98, 1, 127, "ECMWF"],
   [98, 129, 254, "ECMWF"],
+  [99, 0, 255, "KNMI"],
 ];
 
 /** The model that made most of the fields. */

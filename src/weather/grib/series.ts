@@ -1,48 +1,80 @@
 import { bboxesMeet } from "@/geo/bbox";
+import { rankFor } from "@/weather/grib/ensembles";
 import { type GribField, type GribIndex, isUsable, type UsableField } from "@/weather/grib/field";
+import { describeField, fieldQuantityOf, kindOf } from "@/weather/grib/fieldNames";
 import type { Grid } from "@/weather/grib/grids/grid";
-import { levelOf, parameterOf, type Recipe, RECIPES } from "@/weather/grib/parameters";
-import { isFieldQuantity, type Quantity } from "@/weather/quantities";
+import { levelOf, parameterOf } from "@/weather/grib/parameters";
+import { type Conversion, RECIPES } from "@/weather/grib/recipes";
+import { type EnsembleChoice, isFieldQuantity, type Quantity } from "@/weather/quantities";
 
 /** The fields of one valid time: a scalar in `x`, or a vector in `x` and `y`. */
 export interface Step {
   timeMs: number;
   x: UsableField;
   y?: UsableField;
+  /** The rest of an ensemble, when the step is its mean. */
+  otherMembers?: Step[];
 }
 
 /** One quantity over one area of a file, in time order. The grid may change along it. */
 export interface Series {
   index: GribIndex;
-  recipe: Recipe;
+  recipe: Conversion;
   runTimeMs: number;
   /** Whether each step is a mean or total over an interval, and not a moment. */
   isOverIntervals: boolean;
   steps: Step[];
 }
 
-/** Product templates that hold the quantity itself, and no probability, percentile or error. */
-const VALUE_TEMPLATES = new Set([0, 1, 2, 8, 11, 12, 15, 60, 61]);
+type Catalogue = Map<string, UsableField[]>;
 
-const catalogues = new WeakMap<GribIndex, Map<string, UsableField[]>>();
+const byName = catalogued((field) => {
+  const parameter = parameterOf(field);
+  const level = parameter && levelOf(field);
+  const kind = kindOf(field);
+  const isItself = !kind || (kind === "maximum" && parameter?.startsWith("gust"));
+  return level && isItself ? `${parameter} ${level}` : undefined;
+});
+const byCode = catalogued(fieldQuantityOf);
+
+const AS_GIVEN: Conversion = { scale: 1 };
+const AS_ANGLE: Conversion = { scale: 1, bearing: "towards", result: "degrees" };
 
 /** A file's series of a quantity: one for each area, from the recipe with the most steps. */
-export function seriesOf(index: GribIndex, quantity: Quantity): Series[] {
-  const catalogue = catalogueOf(index);
+export function seriesOf(
+  index: GribIndex,
+  quantity: Quantity,
+  choice: EnsembleChoice = "mean",
+): Series[] {
+  const make = (recipe: Conversion, isOverIntervals: boolean, [xs, ys]: UsableField[][]) => {
+    const chosen = xs.filter((field) => rankFor(field, choice) < Infinity);
+    const pairs = pairUp(chosen, ys).filter(({ x, y = x }) => !recipe.bearing || x.grid === y.grid);
+    return byArea(pairs, choice).map((steps) => {
+      const runTimeMs = steps.reduce((most, { x }) => Math.max(most, x.runTimeMs), -Infinity);
+      return { index, recipe, runTimeMs, isOverIntervals, steps };
+    });
+  };
+  if (isFieldQuantity(quantity)) {
+    const recipe = describeField(quantity).symbol === "°" ? AS_ANGLE : AS_GIVEN;
+    return make(recipe, false, [byCode(index).get(quantity) ?? []]);
+  }
+  const catalogue = byName(index);
   let best: Series[] = [];
-  for (const recipe of (!isFieldQuantity(quantity) && RECIPES[quantity]) || []) {
+  for (const recipe of RECIPES[quantity]) {
+    const level = recipe.levels.find((each) =>
+      recipe.parts.every((part) => catalogue.has(`${part} ${each}`)),
+    );
+    if (!level) continue;
     for (const isOverIntervals of recipe.meanWithin ? [false, true] : [false]) {
+      if (recipe.isAmount && !isOverIntervals) continue;
       const fits = (field: GribField) =>
         !recipe.meanWithin || isOverIntervals === coversInterval(field, recipe);
-      const level = recipe.levels.find((each) =>
-        recipe.parts.every((part) => catalogue.has(`${part} ${each}`)),
+      const parts = recipe.parts.map((part) => catalogue.get(`${part} ${level}`) ?? []);
+      const found = make(
+        recipe,
+        isOverIntervals,
+        parts.map((fields) => fields.filter(fits)),
       );
-      if (!level || (recipe.isAmount && !isOverIntervals)) continue;
-      const [xs, ys] = recipe.parts.map((part) => catalogue.get(`${part} ${level}`)?.filter(fits));
-      const found = byArea(pairUp(xs ?? [], ys)).map((steps) => {
-        const runTimeMs = steps.reduce((most, { x }) => Math.max(most, x.runTimeMs), -Infinity);
-        return { index, recipe, runTimeMs, isOverIntervals, steps };
-      });
       if (stepCount(found) > stepCount(best)) best = found;
     }
   }
@@ -54,7 +86,7 @@ export function intervalStartMs(field: GribField): number {
   return field.product.interval?.startMs ?? field.runTimeMs;
 }
 
-function coversInterval(field: GribField, recipe: Recipe): boolean {
+function coversInterval(field: GribField, recipe: Conversion): boolean {
   const { interval, validTimeMs } = field.product;
   return (
     (interval !== undefined || recipe.isAmount === true) && intervalStartMs(field) < validTimeMs
@@ -65,20 +97,20 @@ function stepCount(all: Series[]): number {
   return all.reduce((sum, series) => sum + series.steps.length, 0);
 }
 
-/** The fields that we have a name for, by parameter and level. */
-function catalogueOf(index: GribIndex): Map<string, UsableField[]> {
-  let catalogue = catalogues.get(index);
-  if (catalogue) return catalogue;
-  catalogue = new Map();
-  for (const field of index.fields) {
-    const { template = 0, derivation = 0 } = field.product;
-    if (!isUsable(field) || !VALUE_TEMPLATES.has(template) || derivation > 1) continue;
-    const parameter = parameterOf(field);
-    const level = parameter && levelOf(field);
-    if (level) append(catalogue, `${parameter} ${level}`, field);
-  }
-  catalogues.set(index, catalogue);
-  return catalogue;
+/** Sorts a file's fields by a key, once for each file. */
+function catalogued(keyOf: (field: GribField) => string | undefined) {
+  const catalogues = new WeakMap<GribIndex, Catalogue>();
+  return (index: GribIndex): Catalogue => {
+    let catalogue = catalogues.get(index);
+    if (catalogue) return catalogue;
+    catalogue = new Map();
+    for (const field of index.fields.filter(isUsable)) {
+      const key = keyOf(field);
+      if (key) append(catalogue, key, field);
+    }
+    catalogues.set(index, catalogue);
+    return catalogue;
+  };
 }
 
 /** Finds each x its y: on the same grid if there is one, else on one that is offset from it. */
@@ -90,7 +122,12 @@ function pairUp(xs: UsableField[], ys: UsableField[] | undefined): Step[] {
     const timeMs = x.product.validTimeMs;
     const mates = byTime
       .get(timeMs)
-      ?.filter((y) => y.runTimeMs === x.runTimeMs && y.product.member === x.product.member);
+      ?.filter(
+        (y) =>
+          y.runTimeMs === x.runTimeMs &&
+          y.product.member === x.product.member &&
+          y.product.derivation === x.product.derivation,
+      );
     const y =
       mates?.find(({ grid }) => grid === x.grid) ??
       mates?.find(({ grid }) => bboxesMeet(grid.bbox, x.grid.bbox));
@@ -100,12 +137,12 @@ function pairUp(xs: UsableField[], ys: UsableField[] | undefined): Step[] {
 }
 
 /** Splits steps by grid, then joins a grid to the one that it takes over from. */
-function byArea(steps: Step[]): Step[][] {
+function byArea(steps: Step[], choice: EnsembleChoice): Step[][] {
   const byGrid = new Map<Grid, Step[]>();
-  for (const step of steps.sort(inOrder)) append(byGrid, step.x.grid, step);
+  for (const step of steps.sort((a, b) => inOrder(a, b, choice))) append(byGrid, step.x.grid, step);
   const areas: Step[][] = [];
   for (const all of byGrid.values()) {
-    const run = all.filter((step, at) => at === 0 || step.timeMs > all[at - 1].timeMs);
+    const run = oneEachTime(all);
     const earlier = areas.findIndex((area) => {
       const last = area[area.length - 1];
       return last.timeMs < run[0].timeMs && bboxesMeet(last.x.grid.bbox, run[0].x.grid.bbox);
@@ -116,13 +153,36 @@ function byArea(steps: Step[]): Step[][] {
   return areas;
 }
 
-/** By time, and within it the one to keep first: newest run, mean or first member, shortest span. */
-function inOrder(a: Step, b: Step): number {
+/** By time, and within it the one to keep first: newest run, best for the choice, shortest span. */
+function inOrder(a: Step, b: Step, choice: EnsembleChoice): number {
   return (
     a.timeMs - b.timeMs ||
     b.x.runTimeMs - a.x.runTimeMs ||
-    (a.x.product.member ?? -1) - (b.x.product.member ?? -1) ||
-    intervalStartMs(b.x) - intervalStartMs(a.x)
+    rankFor(a.x, choice) - rankFor(b.x, choice) ||
+    intervalStartMs(b.x) - intervalStartMs(a.x) ||
+    (a.x.product.member ?? 0) - (b.x.product.member ?? 0)
+  );
+}
+
+/** Keeps the first step of each time. If that is an ensemble's member, its fellows join it. */
+function oneEachTime(ordered: Step[]): Step[] {
+  const kept: Step[] = [];
+  for (const step of ordered) {
+    const first = kept[kept.length - 1] as Step | undefined;
+    if (first?.timeMs !== step.timeMs) kept.push(step);
+    else if (isFellow(first.otherMembers?.at(-1) ?? first, step)) {
+      (first.otherMembers ??= []).push(step);
+    }
+  }
+  return kept;
+}
+
+function isFellow(last: Step, next: Step): boolean {
+  return (
+    (next.x.product.member ?? NaN) > (last.x.product.member ?? NaN) &&
+    next.x.runTimeMs === last.x.runTimeMs &&
+    next.y?.grid === last.y?.grid &&
+    intervalStartMs(next.x) === intervalStartMs(last.x)
   );
 }
 

@@ -2,12 +2,12 @@ import { InputError } from "@/bytes/errors";
 import type { Bbox } from "@/geo/bbox";
 import type { Job } from "@/jobs/job";
 import type { UsableField } from "@/weather/grib/field";
-import type { Grid, GridPart } from "@/weather/grib/grids/grid";
 import type { Series, Step } from "@/weather/grib/series";
-import { fieldValues } from "@/weather/grib/values";
 import type { Sampler } from "@/weather/sampler";
 import { type Plane, type Reader, readerOf } from "@/weather/sampling/interpolate";
 import { isRunningTotal, meanReader } from "@/weather/sampling/intervals";
+import { type Parts, planesOf } from "@/weather/sampling/planes";
+import { finished } from "@/weather/sampling/results";
 import type { Span } from "@/weather/sampling/spans";
 
 /** A sampler keeps its fields alive outside the cache, so it has a bound of its own. */
@@ -25,31 +25,32 @@ export function* seriesSampler(series: Series, spans: Span[], area?: Bbox): Job<
     spans = spans.map((span) => ({ ...span, before: earlier.get(span.after) as Step }));
   }
   const steps = Array.from(new Set(spans.flatMap((span) => [span.before, span.after])));
-  const parts = partsOf(steps.flatMap(fieldsOf), area);
+  const parts = partsOf(
+    steps.flatMap((step) => fieldsOf(series, step)),
+    area,
+  );
   const planes = new Map<Step, Plane[]>();
   for (const step of steps) {
-    const loaded: Plane[] = [];
-    for (const field of fieldsOf(step)) {
-      const { grid, cut } = parts.get(field.grid) as GridPart;
-      loaded.push({ grid, values: cut(yield* fieldValues(series.index, field)) });
-    }
-    planes.set(step, loaded);
+    planes.set(step, yield* planesOf(series, step, parts));
     yield planes.size / steps.length;
   }
   const readers = spans.map((span) => {
     const at = (step: Step) => planes.get(step) as Plane[];
     const reader = readerOf(at(span.before), at(span.after), series.recipe.scale);
-    return series.isOverIntervals ? meanReader(series, span, reader) : reader;
+    return series.isOverIntervals
+      ? meanReader(series, span, reader)
+      : finished(reader, series.recipe);
   });
   return overTime(spans, readers);
 }
 
-function fieldsOf({ x, y }: Step): UsableField[] {
-  return y ? [x, y] : [x];
+/** A field for each plane that will be held. A direction alone makes two. */
+function fieldsOf({ recipe }: Series, { x, y }: Step): UsableField[] {
+  return y || recipe.bearing ? [x, y ?? x] : [x];
 }
 
-function partsOf(fields: UsableField[], area: Bbox | undefined): Map<Grid, GridPart> {
-  const parts = new Map<Grid, GridPart>();
+function partsOf(fields: UsableField[], area: Bbox | undefined): Parts {
+  const parts: Parts = new Map();
   let bytes = 0;
   for (const { grid } of fields) {
     const part = parts.get(grid) ?? (area && grid.crop?.(area)) ?? { grid, cut: (all) => all };

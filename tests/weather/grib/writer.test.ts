@@ -47,7 +47,9 @@ test("the sample is a believable week that says what it is", async () => {
   expect(bytes.length).toBeLessThan(500_000);
   const summary = summariseGrib(await indexOf(bytes));
   expect(summary).toMatchObject({ model: "Sample", isSample: true, runTimeMs: RUN });
-  expect(summary.layers).toEqual(["wind", "gust", "pressure"]);
+  expect(summary.layers).toEqual(
+    "wind gust pressure waves waveDirection wavePeriod precipitation cloud".split(" "),
+  );
   const forecast = await forecastOf([bytes]);
   for (let hour = 5; hour <= 5 + 168; hour += 12) {
     const { wind, gustKn, pressureHpa } = await pointOf(forecast, 47, -7, hour);

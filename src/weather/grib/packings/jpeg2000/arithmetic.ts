@@ -1,3 +1,4 @@
+/* eslint-disable no-var -- V8 checks a module's `let` for initialisation at every use. */
 /**
  * The MQ decoder (T.800, annex C). Its registers are module variables, which are the quickest state
  * on Hermes. A code block is decoded without a pause, so jobs never share them.
@@ -32,11 +33,11 @@ export const RUN_CONTEXT = 17;
 export const UNIFORM_CONTEXT = 18;
 
 const contexts = new Int32Array(19);
-let bytes: Uint8Array = new Uint8Array(0);
-let at = 0;
-let code = 0;
-let interval = 0;
-let held = 0;
+var bytes: Uint8Array = new Uint8Array(0);
+var at = 0;
+var code = 0;
+var interval = 0;
+var held = 0;
 
 export function resetContexts(): void {
   contexts.fill(STATES[0]);

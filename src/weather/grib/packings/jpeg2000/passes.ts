@@ -1,3 +1,4 @@
+/* eslint-disable no-var -- V8 checks a module's `let` for initialisation at every use. */
 import { joinBytes } from "@/bytes/source";
 import * as arithmetic from "@/weather/grib/packings/jpeg2000/arithmetic";
 import { SIGN_CONTEXTS, SIGNIFICANCE_CONTEXTS } from "@/weather/grib/packings/jpeg2000/contexts";
@@ -12,7 +13,7 @@ export const FIRST_RAW_PASS = 10;
 const { decide, rawBit, resetContexts, startCodeword, RUN_CONTEXT, UNIFORM_CONTEXT } = arithmetic;
 const signContexts = SIGN_CONTEXTS;
 
-// A sample's flags. Bits 8 to 11 are the minus signs of north, south, west and east.
+// A sample's flags. Bits 8 to 11 are the minus signs of north, south, west and east, and 15 its own.
 const NEIGHBOURS = 0xff;
 const SIGNIFICANT = 0x1000;
 const REFINED = 0x2000;
@@ -23,9 +24,9 @@ const CAPACITY = 1026 * 6;
 const allFlags = new Uint16Array(CAPACITY);
 /** Doubles, since a 32-bit field has coefficients of more than 32 bits. */
 const coefficients = new Float64Array(CAPACITY);
-let width = 0;
-let height = 0;
-let causal = false;
+var width = 0;
+var height = 0;
+var causal = false;
 
 /**
  * Decodes a block's bit planes (T.800, annex D). Each coefficient is the middle of the range left
@@ -77,7 +78,7 @@ function readSign(at: number, topOfStripe: boolean, raw: boolean): number {
     flags[above + 1] |= 0x20;
   }
   flags[at - 1] |= mark << 3;
-  flags[at] = own | SIGNIFICANT;
+  flags[at] = own | SIGNIFICANT | (minus << 15);
   flags[at + 1] |= mark << 2;
   flags[below - 1] |= 0x40;
   flags[below] |= mark;
@@ -89,7 +90,7 @@ function propagate(contexts: Uint8Array, magnitude: number, raw: boolean): void 
   const flags = allFlags;
   const stride = width + 2;
   for (let y = 0; y < height; y += 4) {
-    const span = Math.min(4, height - y) * stride;
+    const span = (y + 4 <= height ? 4 : height - y) * stride;
     for (let top = (y + 1) * stride + 1, last = top + width; top < last; top++) {
       for (let at = top, end = top + span; at < end; at += stride) {
         const own = flags[at];
@@ -107,14 +108,13 @@ function refine(change: number, raw: boolean): void {
   const flags = allFlags;
   const stride = width + 2;
   for (let y = 0; y < height; y += 4) {
-    const span = Math.min(4, height - y) * stride;
+    const span = (y + 4 <= height ? 4 : height - y) * stride;
     for (let top = (y + 1) * stride + 1, last = top + width; top < last; top++) {
       for (let at = top, end = top + span; at < end; at += stride) {
         const own = flags[at];
         if ((own & (SIGNIFICANT | VISITED)) !== SIGNIFICANT) continue;
         const bit = raw ? rawBit() : decide(own & REFINED ? 16 : own & NEIGHBOURS ? 15 : 14);
-        const value = coefficients[at];
-        coefficients[at] = value + (2 * (bit ^ +(value < 0)) - 1) * change;
+        coefficients[at] += (2 * (bit ^ (own >> 15)) - 1) * change;
         flags[at] = own | REFINED;
       }
     }
@@ -126,7 +126,7 @@ function cleanUp(contexts: Uint8Array, magnitude: number): void {
   const stride = width + 2;
   for (let y = 0; y < height; y += 4) {
     const whole = y + 4 <= height;
-    const span = Math.min(4, height - y) * stride;
+    const span = (whole ? 4 : height - y) * stride;
     for (let top = (y + 1) * stride + 1, last = top + width; top < last; top++) {
       let at = top;
       if (

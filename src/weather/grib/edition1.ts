@@ -1,4 +1,5 @@
 import type { Job } from "@/jobs/job";
+import { ensembleOfEdition1 } from "@/weather/grib/ensembles";
 import type { ByteRange, Interval, Product } from "@/weather/grib/field";
 import type { GridReader } from "@/weather/grib/grids/table";
 import { badSection, type Message, requireEndMark } from "@/weather/grib/message";
@@ -69,6 +70,7 @@ export function* readEdition1(scanner: Scanner, grids: GridReader, start: number
   const runTimeMs = requireRunTime(dateAt(product, 13, (product[24] - 1) * 100 + product[12]));
   const { grid, problem } = gridSection ? grids.read(1, gridSection) : NO_GRID;
   const packing = readPacking(header, signed(product, 26, 2));
+  if (gridSection && packing.kind === "1.second-order") packing.gridSection = copyOf(gridSection);
   const field = {
     edition: 1 as const,
     centre: product[4],
@@ -97,13 +99,16 @@ function readProduct(section: Uint8Array, runTimeMs: number): Product {
     process: section[5],
     validTimeMs: addTime(runTimeMs, step, unit, 1),
     interval: statistic && { statistic, startMs: addTime(runTimeMs, section[18], unit, 1) },
+    ...(section.length > 40 && ensembleOfEdition1(section)),
   };
 }
 
 function readPacking(header: Uint8Array, decimalScale: number): PackingHeader {
   const flags = header[3];
   const isMatrix = flags & 0x10 && header[13] & 0x40;
-  const gridKind = flags & 0x40 ? "second-order" : isMatrix ? "matrix" : "simple";
+  // ECMWF marks plain floats with the flags for integers and for more flags.
+  const plainKind = (flags & 0x30) === 0x30 ? "ieee" : isMatrix ? "matrix" : "simple";
+  const gridKind = flags & 0x40 ? "second-order" : plainKind;
   return {
     kind: flags & 0x80 ? "1.spectral" : `1.${gridKind}`,
     reference: ibmFloat(header, 6),

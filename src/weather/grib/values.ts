@@ -3,6 +3,7 @@ import { InputError } from "@/bytes/errors";
 import { awaited, type Job } from "@/jobs/job";
 import { type GribField, type GribIndex, isUsable } from "@/weather/grib/field";
 import { damagedValues, SPARE_BYTES } from "@/weather/grib/packings/packing";
+import { straightenRows } from "@/weather/grib/packings/secondOrderRows";
 import { packingOf } from "@/weather/grib/packings/table";
 import { BLOCK_BYTES, CutOffError, plainBytes } from "@/weather/grib/scanner";
 
@@ -39,9 +40,10 @@ export function* unpackField(index: GribIndex, field: GribField) {
   const count = bitmap ? countPresent(bitmap, grid.pointCount) : grid.pointCount;
   if ((packing.count ?? count) !== count) throw damagedValues();
   const bytes = yield* readRange(index, data.offset, data.length + SPARE_BYTES);
-  const packed = count > 0 ? yield* unpack(packing, bytes, count) : new Float32Array(0);
+  const packed = count > 0 ? yield* unpack(packing, bytes, count, bitmap) : new Float32Array(0);
   const values =
     bitmap && count < grid.pointCount ? spread(packed, bitmap, grid.pointCount) : packed;
+  straightenRows(packing, values);
   return { grid, values };
 }
 

@@ -1,3 +1,5 @@
+import { viewOf } from "@/bytes/source";
+
 /** The widest integer that one 32-bit load holds at any bit position. */
 export const WORD_BITS = 25;
 
@@ -41,21 +43,20 @@ export function readScaled(
     for (; i < to; i++) out[i] = base + data[at++] * step;
   } else if (bits === 16) {
     for (; i < to; i++, at += 2) out[i] = base + ((data[at] << 8) | data[at + 1]) * step;
-  } else if (bits === 12 && from % 2 === 0) {
-    for (; i < to - 1; i += 2, at += 3) {
-      const middle = data[at + 1];
-      out[i] = base + ((data[at] << 4) | (middle >> 4)) * step;
-      out[i + 1] = base + (((middle & 15) << 8) | data[at + 2]) * step;
-    }
-    if (i < to) out[i] = base + readBits(data, i * bits, bits) * step;
-  } else if (bits < WORD_BITS) {
+  } else if (bits <= WORD_BITS) {
+    const view = viewOf(data);
     const mask = ~(-1 << bits);
-    let held = 8 - (((from & 7) * bits) & 7);
-    let word = data[at++];
-    for (; i < to; i++) {
-      for (; held < bits; held += 8) word = (word << 8) | data[at++];
-      held -= bits;
-      out[i] = base + ((word >> held) & mask) * step;
+    const shift = 32 - bits;
+    let position = (i * bits) | 0;
+    if (bits <= WORD_BITS / 2) {
+      for (; i < to - 1; i += 2, position = (position + 2 * bits) | 0) {
+        const word = view.getInt32(position >>> 3) << (position & 7);
+        out[i] = base + ((word >> shift) & mask) * step;
+        out[i + 1] = base + ((word >> (shift - bits)) & mask) * step;
+      }
+    }
+    for (; i < to; i++, position = (position + bits) | 0) {
+      out[i] = base + ((view.getInt32(position >>> 3) >> (shift - (position & 7))) & mask) * step;
     }
   } else {
     for (; i < to; i++) out[i] = base + readBits(data, i * bits, bits) * step;

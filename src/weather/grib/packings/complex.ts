@@ -1,6 +1,7 @@
 import type { Job } from "@/jobs/job";
 import { requireLength, signed, unsigned } from "@/weather/grib/octets";
-import { readBits, readIntegers, WORD_BITS } from "@/weather/grib/packings/bits";
+import { readBits, WORD_BITS } from "@/weather/grib/packings/bits";
+import { type Groups, ListReader, requireGroups } from "@/weather/grib/packings/groups";
 import {
   damagedValues,
   type PackingHeader,
@@ -9,15 +10,6 @@ import {
   SPARE_BYTES,
   VALUES_PER_SLICE,
 } from "@/weather/grib/packings/packing";
-
-/** Runs of values, each with its own reference and width. */
-interface Groups {
-  references: Int32Array;
-  widths: Int32Array;
-  lengths: Int32Array;
-  /** The bit at which the first group's values start. */
-  position: number;
-}
 
 /** A field part way through unpacking. */
 interface Unpacking extends Groups {
@@ -89,36 +81,14 @@ function readGroups(header: PackingHeader, data: Uint8Array, start: number, coun
   const groupCount = unsigned(section, 31, 4);
   if (groupCount > count + 1) throw damagedValues();
   requireBits(data, start + groupCount * (header.bits + section[36] + section[46]));
-  let position = start;
-  const readList = (bits: number, base: number, step: number) => {
-    const end = position + Math.ceil((groupCount * bits) / 8) * 8;
-    if (bits > 32) throw damagedValues();
-    requireBits(data, end);
-    const list = readIntegers(data, position, bits, base, step, groupCount);
-    position = end;
-    return list;
-  };
-  const references = readList(header.bits, 0, 1);
-  const widths = readList(section[36], section[35], 1);
-  const lengths = readList(section[46], unsigned(section, 37, 4), section[41]);
+  const lists = new ListReader(data, start, groupCount);
+  const references = lists.next(header.bits);
+  const widths = lists.next(section[36], section[35]);
+  const lengths = lists.next(section[46], unsigned(section, 37, 4), section[41]);
   lengths[groupCount - 1] = unsigned(section, 42, 4);
-  requireBits(data, position + packedBits(widths, lengths, count));
-  return { references, widths, lengths, position };
-}
-
-/** The bits that the groups take, once it is sure that they hold `count` values. */
-function packedBits(widths: Int32Array, lengths: Int32Array, count: number): number {
-  let values = 0;
-  let bits = 0;
-  for (let group = 0, groups = widths.length; group < groups; group++) {
-    const width = widths[group];
-    const length = lengths[group];
-    if (width < 0 || width > 32 || length < 0) throw damagedValues();
-    values += length;
-    bits += width * length;
-  }
-  if (values !== count) throw damagedValues();
-  return bits;
+  const groups = { references, widths, lengths, position: lists.position };
+  requireGroups(data, groups, count);
+  return groups;
 }
 
 /** Unpacks whole groups until `until` values are done, summing the differences as it goes. */

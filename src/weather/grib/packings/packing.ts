@@ -13,6 +13,8 @@ export interface PackingHeader {
   bits: number;
   /** GRIB 2 section 5, or the first 14 octets of GRIB 1's data section. */
   section: Uint8Array;
+  /** GRIB 1's grid section, kept for second-order packing, which goes by rows. */
+  gridSection?: Uint8Array;
 }
 
 /**
@@ -20,7 +22,12 @@ export interface PackingHeader {
  * after the section's fixed header (5 octets in GRIB 2, 11 in GRIB 1) and ends with `SPARE_BYTES`
  * that are not its own. Throws `InputError` on damage, before allocating where it can.
  */
-export type Packing = (header: PackingHeader, data: Uint8Array, count: number) => Job<Float32Array>;
+export type Packing = (
+  header: PackingHeader,
+  data: Uint8Array,
+  count: number,
+  bitmap?: Uint8Array,
+) => Job<Float32Array>;
 
 /** Lets a reader load a whole word at the last value. The end mark ensures that they exist. */
 export const SPARE_BYTES = 4;
@@ -33,7 +40,8 @@ export function scaling(header: PackingHeader): { base: number; step: number } {
   const decimal = 10 ** -header.decimalScale;
   const base = header.reference * decimal;
   const step = 2 ** header.binaryScale * decimal;
-  if (!(Math.abs(base) + step * 2 ** header.bits < 3.4e38)) throw damagedValues();
+  // Groups and differences can add up to any 32-bit integer, whatever width the header states.
+  if (!(Math.abs(base) + step * 2 ** Math.max(32, header.bits) < 3.4e38)) throw damagedValues();
   return { base, step };
 }
 

@@ -12,6 +12,7 @@ import { openAsset } from "@/platform/assets";
 import type { ThemeName } from "@/ui/themeName";
 import { Forecast, type ForecastFile } from "@/weather/forecast";
 import { indexGrib } from "@/weather/grib/gribIndex";
+import { DEFAULT_LAYERS, firstLayers, layersFor } from "@/weather/layers/choice";
 import { weatherLayer } from "@/weather/layers/weatherLayer";
 
 export interface RenderOptions {
@@ -22,25 +23,27 @@ export interface RenderOptions {
   theme: ThemeName;
   grib?: string;
   time?: number;
+  layer?: string;
 }
 
 export async function render(options: RenderOptions): Promise<void> {
   const layers = [baseChartLayer(() => openAsset("baseChart"))];
   if (options.time !== undefined && !options.grib) throw new InputError("--time needs --grib.");
-  const wind = options.grib ? await windOf(options.grib, options.time) : undefined;
-  if (wind) layers.push(wind.layer);
+  if (options.layer && !options.grib) throw new InputError("--layer needs --grib.");
+  const weather = options.grib ? await weatherOf(options.grib, options) : undefined;
+  if (weather) layers.push(weather.layer);
   const scene = {
     graphics: await nodeGraphics(),
     projection: new Projection(cameraAt(options.at, options.zoom), options.size),
     pixelRatio: 1,
     theme: options.theme,
-    timeMs: wind?.timeMs ?? 0,
+    timeMs: weather?.timeMs ?? 0,
   };
   const image = await runWithProgress("Drawing", snapshot(layers, scene));
   await writeFile(options.out, image.encodeToBytes());
 }
 
-async function windOf(path: string, time: number | undefined) {
+async function weatherOf(path: string, { time, layer }: RenderOptions) {
   const files: ForecastFile[] = [];
   for (const { name, source } of await openInputs(path)) {
     const index = await aboutFile(name, () => runWithProgress("Reading", indexGrib(source)));
@@ -48,14 +51,23 @@ async function windOf(path: string, time: number | undefined) {
     files.push({ id: name, name, index });
   }
   const forecast = new Forecast(files);
-  const range = forecast.timeRange("wind");
-  if (!range) throw new InputError(`${path}: the file has no wind.`);
+  const offered = forecast.quantities();
+  const asked = offered.find((each) => each === layer);
+  if (layer && !asked) {
+    throw new InputError(`${path}: the file has no ${layer}. It has: ${offered.join(", ")}.`);
+  }
+  const choice = {
+    ...DEFAULT_LAYERS,
+    ...(asked ? layersFor(asked, forecast) : firstLayers(forecast)),
+  };
+  const quantity = choice.colours ?? choice.arrows;
+  const range = quantity && forecast.timeRange(quantity);
+  if (!range) throw new InputError(`${path}: the file has nothing to draw.`);
   const timeMs = time ?? range.fromMs;
-  // A picture without wind would pass for a calm.
+  // A picture without weather would pass for a calm.
   if (timeMs < range.fromMs || timeMs > range.toMs) {
     const [from, to] = [range.fromMs, range.toMs].map((ms) => new Date(ms).toISOString());
-    throw new InputError(`${path}: its wind runs from ${from} to ${to}.`);
+    throw new InputError(`${path}: its ${quantity} runs from ${from} to ${to}.`);
   }
-  const choice = () => ({ colours: true, barbs: true });
-  return { layer: weatherLayer({ forecast: () => forecast, choice }), timeMs };
+  return { layer: weatherLayer({ forecast: () => forecast, choice: () => choice }), timeMs };
 }

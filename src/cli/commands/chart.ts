@@ -20,7 +20,8 @@ export function addChartCommands(program: Command): void {
         .default({ width: 1024, height: 768 }, "1024x768"),
     )
     .addOption(new Option("--theme <name>", "the colours").choices(THEME_NAMES).default("day"))
-    .option("--grib <FILE>", "a weather file whose wind to draw")
-    .option("--time <TIME>", "of the wind; the file's first by default", parseTime)
+    .option("--grib <FILE>", "a weather file to draw")
+    .option("--layer <NAME>", "such as wind, waves or current; the file's first by default")
+    .option("--time <TIME>", "of the weather; the file's first by default", parseTime)
     .action(async (options: RenderOptions) => (await import("@/cli/render")).render(options));
 }

@@ -25,7 +25,7 @@ function placeSamplePassage(): void {
 export function RoutingEnds() {
   const format = useFormat();
   const ends = useSnapshot(routingChoice);
-  const { forecast } = useSnapshot(activeWeather);
+  const { everyFile: forecast } = useSnapshot(activeWeather);
   const [chosen, setChosen] = useState<RouteEnd>();
   const placing = chosen ?? (!ends.from ? "from" : !ends.to ? "to" : undefined);
   useChartTaps(

@@ -3,9 +3,8 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import { Text } from "@/ui/Text";
 import { useAppearance } from "@/ui/useAppearance";
-import { fromUnit, toUnit, type Unit } from "@/units/preferences";
-import { roundTicks } from "@/units/ticks";
-import { colourAt, type ColourScale } from "@/weather/layers/colourScale";
+import type { Unit } from "@/units/preferences";
+import { colourOverSea, type ColourScale, ticksOf } from "@/weather/layers/colourScale";
 
 const STOPS = Array.from({ length: 21 }, (_, i) => i / 20);
 
@@ -17,12 +16,10 @@ interface Props {
 
 export function ColourBar({ title, scale, unit }: Props) {
   const { name: theme } = useAppearance();
-  const ticks = roundTicks(toUnit(scale.min, unit), toUnit(scale.max, unit), 5)
-    .map((value) => ({ value, at: (fromUnit(value, unit) - scale.min) / (scale.max - scale.min) }))
-    .filter(({ at }) => at < 0.93);
+  const label = `Colour bar: ${title}${unit.symbol && ` in ${unit.symbol}`}`;
   return (
-    <View accessible aria-label={`Colour bar: ${title} in ${unit.symbol}`} style={styles.row}>
-      <Text variant="caption" bold>
+    <View accessible aria-label={label} style={styles.row}>
+      <Text variant="caption" bold numberOfLines={2} style={styles.title}>
         {title}{" "}
         <Text variant="caption" tone="secondary">
           {unit.symbol}
@@ -33,20 +30,20 @@ export function ColourBar({ title, scale, unit }: Props) {
           <Defs>
             <LinearGradient id="colours">
               {STOPS.map((at) => (
-                <Stop key={at} offset={at} stopColor={`rgb(${colourAt(scale, theme, at)})`} />
+                <Stop key={at} offset={at} stopColor={`rgb(${colourOverSea(scale, theme, at)})`} />
               ))}
             </LinearGradient>
           </Defs>
           <Rect width="100%" height={20} rx={6} fill="url(#colours)" />
         </Svg>
-        {ticks.map(({ value, at }) => (
+        {ticksOf(scale, unit).map(({ label: figure, at }) => (
           <Text
-            key={value}
+            key={figure}
             variant="caption"
             tabular
-            style={[styles.tick, { left: `${at * 100}%` }, at < 0.05 && styles.firstTick]}
+            style={[styles.tick, { left: `${at * 100}%` }, at < 0.01 && styles.firstTick]}
           >
-            {value}
+            {figure}
           </Text>
         ))}
       </View>
@@ -56,7 +53,8 @@ export function ColourBar({ title, scale, unit }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 10, paddingHorizontal: 8 },
+  title: { maxWidth: "42%" },
   bar: { flex: 1, height: 20 },
-  tick: { position: "absolute", width: 48, marginLeft: -24, textAlign: "center" },
+  tick: { position: "absolute", width: 72, marginLeft: -36, textAlign: "center" },
   firstTick: { marginLeft: 5, textAlign: "left" },
 });

@@ -1,53 +1,87 @@
-import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+import type { SkCanvas, SkImage, SkImageFilter } from "@shopify/react-native-skia";
 
 import type { Scene } from "@/map/layer";
-import { type ColourScale, pixelTable, SCALE_STEPS } from "@/weather/layers/colourScale";
-import { copyShift, type Lattice, type ViewGrid } from "@/weather/layers/viewGrid";
+import { BASE_PALETTES } from "@/charts/base/palette";
+import type { ThemeName } from "@/ui/themeName";
+import {
+  channelsOf,
+  type ColourScale,
+  fractionOf,
+  pixelTable,
+  SCALE_STEPS,
+} from "@/weather/layers/colourScale";
+import { spread } from "@/weather/layers/spread";
+import { cellPlacer, type Lattice, type ViewGrid } from "@/weather/layers/viewGrid";
 
-// Skia's blend modes. Both keep the chart's own lines and shades legible through the colour.
+// Skia's blend modes. The first two keep the chart's own lines and shades legible through the colour.
 const MULTIPLY = 24;
 const SCREEN = 14;
+const SOURCE_IN = 5;
 
-/** One pixel a cell, coloured by the value or by the vector's length. The caller disposes of it. */
-export function colourImage(grid: ViewGrid, scale: ColourScale, scene: Scene): SkImage {
+export interface ColourField {
+  lattice: Lattice;
+  /** One pixel a cell. Its owner disposes of it. */
+  image: SkImage;
+  theme: ThemeName;
+  /** Whether it is kept off the land. */
+  isOfSea: boolean;
+}
+
+/** Colours by the value or the vector's length, and runs on for `overrun` cells past the data. */
+export function colourImage(
+  grid: ViewGrid,
+  scale: ColourScale,
+  overrun: number,
+  scene: Scene,
+): SkImage {
   const { first, second } = grid;
+  const values = second
+    ? first.map((x, i) => Math.sqrt(x * x + second[i] * second[i]))
+    : first.slice();
+  spread(values, grid.columns, overrun);
   const table = pixelTable(scale, scene.theme);
-  const perUnit = (SCALE_STEPS - 1) / (scale.max - scale.min);
   // No data is the colour that the blend leaves alone, so edges fade without a fringe.
-  const pixels = new Uint32Array(first.length).fill(scene.theme === "day" ? 0x00ffffff : 0);
-  for (let i = 0; i < first.length; i++) {
-    let value = first[i];
-    if (value !== value) continue;
-    if (second) value = Math.sqrt(value * value + second[i] * second[i]);
-    const step = ((value - scale.min) * perUnit + 0.5) | 0;
-    pixels[i] = table[step < 0 ? 0 : step < SCALE_STEPS ? step : SCALE_STEPS - 1];
+  const pixels = new Uint32Array(values.length).fill(scene.theme === "day" ? 0x00ffffff : 0);
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i];
+    if (value === value)
+      pixels[i] = table[(fractionOf(scale, value) * (SCALE_STEPS - 1) + 0.5) | 0];
   }
   return scene.graphics.imageOf(new Uint8Array(pixels.buffer), grid.columns, grid.rows);
 }
 
-export function drawColourImage(
-  canvas: SkCanvas,
-  { graphics, projection, theme }: Scene,
-  lattice: Lattice,
-  image: SkImage,
-): void {
-  const { columns, rows } = lattice;
-  const blend = theme === "day" ? MULTIPLY : SCREEN;
-  const paint = graphics.paint(`blend ${blend}`, "#000", (made) => made.setBlendMode(blend));
-  const corner = projection.worldToScreen(
-    lattice.left + copyShift(lattice, projection),
-    lattice.top,
-  );
-  const cellPoints = lattice.cell * projection.worldPoints;
-  canvas.save();
+export function drawColourField(canvas: SkCanvas, scene: Scene, field: ColourField): void {
+  const { graphics, projection, theme } = scene;
+  const { columns, rows, cell } = field.lattice;
+  const blending = (mode: number) =>
+    graphics.paint(`blend ${mode}`, "#000", (made) => made.setBlendMode(mode));
+  const overChart = blending(theme === "day" ? MULTIPLY : SCREEN);
+  const saved = canvas.save();
+  if (field.isOfSea) canvas.saveLayer(overChart, null, seaFilter(scene));
+  const corner = cellPlacer(field.lattice, projection)({ x: -0.5, y: -0.5 });
+  const cellPoints = cell * projection.worldPoints;
+  const box = { x: 0, y: 0, width: columns * cellPoints, height: rows * cellPoints };
   canvas.translate(corner.x, corner.y);
   canvas.rotate(-projection.camera.upDeg, 0, 0);
-  graphics.blit(
-    canvas,
-    image,
-    { x: 0, y: 0, width: columns, height: rows },
-    { x: 0, y: 0, width: columns * cellPoints, height: rows * cellPoints },
-    paint,
-  );
-  canvas.restore();
+  const paint = field.isOfSea ? blending(SOURCE_IN) : overChart;
+  graphics.blit(canvas, field.image, { x: 0, y: 0, width: columns, height: rows }, box, paint);
+  canvas.restoreToCount(saved);
+}
+
+const seaFilters: Partial<Record<ThemeName, SkImageFilter>> = {};
+
+/**
+ * Makes the chart beneath opaque on water and clear on land, which is redder against its blue in
+ * every theme. The colour then stops at exactly the coast that is drawn.
+ */
+function seaFilter({ graphics: { skia }, theme }: Scene): SkImageFilter {
+  return (seaFilters[theme] ??= (() => {
+    const { sea, land } = BASE_PALETTES[theme];
+    const [cool, warm] = [sea, land].map(channelsOf).map(([red, , blue]) => (red - blue) / 255);
+    const gain = 2 / (warm - cool);
+    // Where the image does not reach, the mask keeps the colour that the blend leaves alone.
+    const neutral = [0, 0, 0, 0, theme === "day" ? 1 : 0];
+    const matrix = [...neutral, ...neutral, ...neutral, -gain, 0, gain, 0, 1.7 + gain * cool];
+    return skia.ImageFilter.MakeColorFilter(skia.ColorFilter.MakeMatrix(matrix), null);
+  })());
 }

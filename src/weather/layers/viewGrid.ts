@@ -1,6 +1,6 @@
 import { latAtY, lonAtX } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
-import type { Projection } from "@/map/camera";
+import type { Projection, ScreenPoint } from "@/map/camera";
 import type { Sampler } from "@/weather/sampler";
 
 /** Square cells over the view, fixed to the world so that nothing swims as the chart is dragged. */
@@ -15,14 +15,14 @@ export interface Lattice {
 }
 
 /** Cells are between 0.7 and 1.4 times the size asked for, since they change by whole zoom levels. */
-export function latticeOver(projection: Projection, cellPoints: number): Lattice {
+export function latticeOver(projection: Projection, cellPoints: number, marginCells = 0): Lattice {
   const level = Math.round(projection.camera.zoom) - projection.camera.zoom;
   const cell = cellPoints / (projection.worldPoints * 2 ** level);
   const rect = projection.worldRect;
-  const left = Math.floor(rect.left / cell) * cell;
-  const top = Math.floor(rect.top / cell) * cell;
-  const columns = Math.ceil((rect.right - left) / cell);
-  return { left, top, cell, columns, rows: Math.ceil((rect.bottom - top) / cell) };
+  const left = (Math.floor(rect.left / cell) - marginCells) * cell;
+  const top = (Math.floor(rect.top / cell) - marginCells) * cell;
+  const columns = Math.ceil((rect.right - left) / cell) + marginCells;
+  return { left, top, cell, columns, rows: Math.ceil((rect.bottom - top) / cell) + marginCells };
 }
 
 /** A quantity at the middle of each cell, row by row. NaN is no data. */
@@ -65,4 +65,30 @@ function sampleRow(grid: ViewGrid, row: number, sampler: Sampler, timeMs: number
 /** The shift in x that brings a lattice made for an earlier view into this view's copy of the world. */
 export function copyShift({ left, cell, columns }: Lattice, projection: Projection): number {
   return Math.round(projection.camera.x - (left + (cell * columns) / 2));
+}
+
+/** Gives the screen point of a column and row, where whole numbers are the middles of cells. */
+export function cellPlacer(lattice: Lattice, projection: Projection) {
+  const { top, cell } = lattice;
+  const left = lattice.left + copyShift(lattice, projection);
+  return ({ x, y }: ScreenPoint) =>
+    projection.worldToScreen(left + (x + 0.5) * cell, top + (y + 0.5) * cell);
+}
+
+const SYMBOL_REACH_POINTS = 26;
+
+/** The cells of a vector grid that have a value and whose symbol would show. */
+export function cellsInView(grid: ViewGrid, projection: Projection) {
+  const { first, second, columns, top, cell } = grid;
+  const place = cellPlacer(grid, projection);
+  const cells = [];
+  for (let i = 0; second && i < first.length; i++) {
+    if (Number.isNaN(first[i])) continue;
+    const row = Math.floor(i / columns);
+    const at = place({ x: i % columns, y: row });
+    const worldY = top + (row + 0.5) * cell;
+    if (worldY < 0 || worldY > 1 || !projection.holds(at, SYMBOL_REACH_POINTS)) continue;
+    cells.push({ x: at.x, y: at.y, east: first[i], north: second[i], isSouth: worldY > 0.5 });
+  }
+  return cells;
 }

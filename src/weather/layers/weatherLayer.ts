@@ -1,73 +1,108 @@
-import type { SkImage } from "@shopify/react-native-skia";
+import type { SkCanvas } from "@shopify/react-native-skia";
 
+import { InputError } from "@/bytes/errors";
 import type { Job } from "@/jobs/job";
-import type { MapLayer, Scene } from "@/map/layer";
+import { boxAround, Labels } from "@/map/labels";
+import type { MapLayer, Preparation, Scene } from "@/map/layer";
+import type { SpriteMark } from "@/map/sprites";
+import { PRESSURE_UNITS, type Unit } from "@/units/preferences";
 import type { Forecast } from "@/weather/forecast";
-import { drawBarbs } from "@/weather/layers/barbs";
-import { colourImage, drawColourImage } from "@/weather/layers/colourField";
-import { WIND_SCALE } from "@/weather/layers/colourScale";
-import { latticeOver, sampleLattice, type ViewGrid } from "@/weather/layers/viewGrid";
+import { arrowMarks, arrowSprites } from "@/weather/layers/arrows";
+import { barbMarks, barbSprites } from "@/weather/layers/barbs";
+import { quantitiesOf, shownLayers, type WeatherLayers } from "@/weather/layers/choice";
+import { type ColourField, colourImage, drawColourField } from "@/weather/layers/colourField";
+import { drawIsobars } from "@/weather/layers/isobars";
+import { clipToGrids, drawOutlines } from "@/weather/layers/outline";
+import { type WeatherPicture, weatherPicture } from "@/weather/layers/picture";
 
-/** The colour field has about this many cells whatever the screen's size, to keep the slider quick. */
-const COLOUR_CELLS = 16_000;
-const BARB_SPACING_POINTS = 48;
-
-export interface WeatherChoice {
-  colours: boolean;
-  barbs: boolean;
-  /** The chart uses this file alone. */
-  pinnedFileId?: string | null;
-}
+/** A barb or an arrow gives way to a label that comes within this square. */
+const SYMBOL_CORE_POINTS = 14;
 
 export interface WeatherFeed {
   forecast(): Forecast;
-  choice(): WeatherChoice;
+  choice(): WeatherLayers;
+  /** Of the isobars' labels. Hectopascals by default. */
+  pressureUnit?(): Unit;
+  /** A feed that is watched has a slider, so its next step is unpacked ahead. */
   watch?: MapLayer["watch"];
 }
 
-interface Prepared {
-  colours?: { grid: ViewGrid; image: SkImage; theme: Scene["theme"] };
-  barbs?: ViewGrid;
-}
+type Prepared = WeatherPicture & { field?: ColourField };
 
 export function weatherLayer(feed: WeatherFeed): MapLayer {
-  let shown: Prepared = {};
+  let shown: Prepared | undefined;
   return {
     title: "Weather",
     followsTime: true,
     watch: feed.watch,
-    *prepare(scene) {
-      // A failure clears the layer, since the last picture would pass for this time's wind.
-      let next: Prepared = {};
+    *prepare(scene, preparation) {
+      const forecast = feed.forecast();
+      const layers = shownLayers(feed.choice(), forecast);
+      // A failure clears the layer, since the last picture would pass for this time's weather.
+      let next: Prepared | undefined;
       try {
-        next = yield* prepareWind(feed, scene);
+        next = coloured(
+          yield* weatherPicture(forecast, layers, scene.projection, scene.timeMs),
+          scene,
+        );
       } finally {
-        shown.colours?.image.dispose();
+        shown?.field?.image.dispose();
         shown = next;
       }
+      preparation.show();
+      if (feed.watch) yield* unpackAhead(forecast, layers, scene.timeMs, preparation);
     },
     draw(canvas, scene) {
-      const { colours, barbs } = shown;
-      if (colours?.theme === scene.theme) {
-        drawColourImage(canvas, scene, colours.grid, colours.image);
-      }
-      if (barbs) drawBarbs(canvas, scene, barbs);
+      if (shown) draw(canvas, scene, shown, feed.pressureUnit?.() ?? PRESSURE_UNITS.hpa);
     },
   };
 }
 
-function* prepareWind(feed: WeatherFeed, scene: Scene): Job<Prepared> {
-  const { projection, timeMs, theme } = scene;
-  const choice = feed.choice();
-  const forecast = feed.forecast();
-  if (!forecast.timeRange("wind") || !(choice.colours || choice.barbs)) return {};
-  const sampler = yield* forecast.sampler("wind", timeMs, timeMs);
-  const sample = (cellPoints: number) =>
-    sampleLattice(latticeOver(projection, cellPoints), sampler, timeMs, true);
+function coloured(picture: WeatherPicture, scene: Scene): Prepared {
+  if (!picture.colours) return picture;
+  const { grid, scale, overrun, isOfSea } = picture.colours;
+  const image = colourImage(grid, scale, overrun, scene);
+  return { ...picture, field: { lattice: grid, image, theme: scene.theme, isOfSea } };
+}
 
-  const barbs = choice.barbs ? yield* sample(BARB_SPACING_POINTS) : undefined;
-  if (!choice.colours) return { barbs };
-  const { width, height } = projection.size;
-  const grid = yield* sample(Math.sqrt((width * height) / COLOUR_CELLS));
-  return { barbs, colours: { grid, theme, image: colourImage(grid, WIND_SCALE, scene) } };
+function draw(canvas: SkCanvas, scene: Scene, shown: Prepared, pressureUnit: Unit): void {
+  const { field, grids, isobars, arrows, barbs } = shown;
+  if (grids.length > 0 && field?.theme === scene.theme) {
+    canvas.save();
+    clipToGrids(canvas, scene, grids);
+    drawColourField(canvas, scene, field);
+    canvas.restore();
+  }
+  if (grids.length > 0) drawOutlines(canvas, scene, grids);
+  const labels = new Labels(canvas, scene.graphics);
+  if (isobars) drawIsobars(canvas, scene, isobars, labels, pressureUnit);
+  const isClear = (mark: SpriteMark) => labels.grid.isFree(boxAround(mark, SYMBOL_CORE_POINTS));
+  if (arrows) {
+    arrowSprites.draw(
+      canvas,
+      scene,
+      arrowMarks(arrows.grid, scene, arrows.isCurrent).filter(isClear),
+    );
+  }
+  if (barbs) barbSprites.draw(canvas, scene, barbMarks(barbs, scene).filter(isClear));
+}
+
+/** Puts in the cache the first step that this time has not needed. */
+function* unpackAhead(
+  forecast: Forecast,
+  layers: WeatherLayers,
+  timeMs: number,
+  preparation: Preparation,
+): Job<void> {
+  for (const quantity of quantitiesOf(layers)) {
+    const nextMs = forecast.validTimes(quantity).filter((time) => time >= timeMs)[1];
+    yield;
+    if (nextMs === undefined || preparation.superseded) continue;
+    try {
+      yield* forecast.sampler(quantity, nextMs, nextMs);
+    } catch (error) {
+      // A damaged step is reported when the slider reaches it.
+      if (!(error instanceof InputError)) throw error;
+    }
+  }
 }

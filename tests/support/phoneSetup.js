@@ -7,3 +7,6 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 
 // Gesture Handler asks for the UI thread's runtime as it loads, and under Jest there is none.
 jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings");
+
+// jest-expo's stand-in for Expo UI lacks the call by which Android's controls take their colours.
+require("expo").requireNativeModule("ExpoUI").getMaterialColors ??= () => ({});

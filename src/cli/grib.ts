@@ -74,7 +74,9 @@ export async function printPoint(
     ["seaTemperature", amount(point.seaTemperatureC, "°C")],
     ["cape", amount(point.capeJKg, "J/kg")],
   ];
-  const names = Object.fromEntries(Object.entries(origins).map(([key, { name }]) => [key, name]));
+  const names = Object.fromEntries(
+    Object.entries(origins).map(([key, origin]) => [key, origin?.name]),
+  );
   printResult(options, { ...point, files: names, isSample: forecast.isSample }, () => [
     ...(forecast.isSample ? ["Sample: not a real forecast"] : []),
     ...columns(lines.map(([name, text]) => [name, text ?? "no data", names[name] ?? ""])),

@@ -12,15 +12,15 @@ const WAVES = "gfswave-atlantic-jpeg2000.grib2";
 
 describeCorpus("named quantities agree with ecCodes at a grid point", () => {
   test.each([
-    ["waveDirectionDeg", WAVES, "shortName=dirpw", 30, -60, same],
-    ["wavePeriodS", WAVES, "shortName=perpw", 30, -60, same],
-    ["swellHeightM", WAVES, "shortName=swell,level=1", 30, -60, same],
-    ["swellDirectionDeg", WAVES, "shortName=swdir,level=1", 30, -60, same],
-    ["swellPeriodS", WAVES, "shortName=swper,level=1", 30, -60, same],
+    ["waveDirectionDeg", WAVES, "shortName=dirpw", 30, -75, same],
+    ["wavePeriodS", WAVES, "shortName=perpw", 30, -75, same],
+    ["swellHeightM", WAVES, "shortName=swell,level=1", 30, -75, same],
+    ["swellDirectionDeg", WAVES, "shortName=swdir,level=1", 30, -75, same],
+    ["swellPeriodS", WAVES, "shortName=swper,level=1", 30, -75, same],
     ["cloudPercent", "ecmwf-ifs-global-0p25-ccsds.grib2", "shortName=tcc", 45, -20, (v) => v * 100],
     ["temperatureC", "route-ecmwf-brittany-10d.grb2", "count=1", 48, -5, (v) => v - 273.15],
   ])("%s of %s", async (key, name, where, lat, lon, convert) => {
-    const path = corpusPath("grib", name);
+    const path = corpusPath(`grib/${name}`);
     const options = ["-F", "%.6f", "-w", where, "-l", `${lat},${lon},1`, path];
     const expected = convert(parseFloat(execFileSync("grib_get", options, { encoding: "utf8" })));
     const index = await indexOf(readFileSync(path));

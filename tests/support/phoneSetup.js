@@ -9,4 +9,6 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings");
 
 // jest-expo's stand-in for Expo UI lacks the call by which Android's controls take their colours.
-require("expo").requireNativeModule("ExpoUI").getMaterialColors ??= () => ({});
+jest.mock("../../node_modules/@expo/ui/build/jetpack-compose/ExpoUIModule.js", () => ({
+  ExpoUIModule: { getMaterialColors: () => ({}) },
+}));

@@ -19,7 +19,7 @@ export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
   const widths = header.map(
     (title, column) =>
       LETTER_WIDTH *
-      rows.reduce((most, row) => Math.max(most, row[column]?.length ?? 0), title.length),
+      rows.reduce((most, row) => Math.max(most, row[column]?.length ?? 0), title.length + 1),
   );
   const cells = (row: readonly string[], heading = false) =>
     widths.map((width, column) => (

@@ -16,8 +16,8 @@ describeBrowser("a weather file's detail", () => {
       await sheet.getByText("6.3 kn from 047°").waitFor();
       await choose("Table");
       await page.getByRole("row", { name: /^09:00 UTC\s*6\.3\s*047°/ }).waitFor();
-      await choose("Pressure");
-      await page.getByRole("img", { name: "Pressure histogram" }).click();
+      await choose("Meteogram");
+      await page.getByRole("img", { name: "Wind plot in kn" }).click();
       await page.locator('[role="slider"][aria-valuetext*="Fri 6 Mar"]').waitFor();
 
       await page.goto("/weather");
@@ -34,6 +34,12 @@ describeBrowser("a weather file's detail", () => {
       await app.button("Delete").click();
       await app.button("Delete file").click({ delay: 450 });
       await page.getByText("Import or download a weather file").waitFor();
+
+      await app.button("Load sample forecast").click();
+      await app.button(/^Sample forecast/).click();
+      await app.button("Pressure histogram").click();
+      await page.getByRole("img", { name: "Pressure histogram" }).click();
+      await sheet.getByText(/\d\.\d hPa in 3 h/).waitFor();
     });
   });
 });

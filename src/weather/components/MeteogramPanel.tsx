@@ -41,7 +41,9 @@ export function MeteogramPanel({ cursor, ...drawing }: DrawingProps & { cursor: 
         (quantity, i) =>
           of.tracks[quantity] && (
             <Text key={quantity} variant="caption" tone="secondary" tabular>
-              {quantityTitle(quantity)}{" "}
+              {isRival
+                ? `Dashed ${quantityTitle(quantity).toLowerCase()}`
+                : quantityTitle(quantity)}{" "}
               <Text
                 variant="caption"
                 bold

@@ -38,7 +38,7 @@ export function MeteogramSheet() {
   useChartTaps(moveTo);
   if (!at) return <Redirect href="/weather" />;
   return (
-    <Sheet title={format.position(at)} parent="/weather">
+    <Sheet title={`${format.latitude(at.lat)}\n${format.longitude(at.lon)}`} parent="/weather">
       <Segments
         title="View"
         options={VIEWS}

@@ -100,7 +100,7 @@ function* readTrack(
 
 /** Drops the empty ends that files of other places leave. */
 function trimmed(series: PointSeries): PointSeries {
-  const tracks = Object.values(series.tracks);
+  const tracks = Object.values(series.tracks).flatMap((track) => track ?? []);
   const known = series.times.map((_, i) => tracks.some(({ values }) => Number.isFinite(values[i])));
   const cut = (all: number[]) => all.slice(known.indexOf(true), known.lastIndexOf(true) + 1);
   for (const track of tracks) {

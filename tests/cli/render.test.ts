@@ -29,6 +29,10 @@ describeCorpus("with a weather file", () => {
     expect(later.equals(await png({ grib }))).toBe(false);
   });
 
+  test("refuses a layer that the file lacks, and lists those that it has", async () => {
+    await expect(png({ grib, layer: "current" })).rejects.toThrow("no current. It has: wind");
+  });
+
   test("refuses a time that the file does not reach", async () => {
     await expect(png({ grib, time: 0 })).rejects.toThrow("its wind runs from 2026-04-22");
   });

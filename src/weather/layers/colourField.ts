@@ -28,26 +28,26 @@ export interface ColourField {
 }
 
 /** Colours by the value or the vector's length, and runs on for `overrun` cells past the data. */
-export function colourImage(
+export function colourPixels(
   grid: ViewGrid,
   scale: ColourScale,
   overrun: number,
-  scene: Scene,
-): SkImage {
+  theme: ThemeName,
+): Uint8Array {
   const { first, second } = grid;
   const values = second
     ? first.map((x, i) => Math.sqrt(x * x + second[i] * second[i]))
     : first.slice();
   spread(values, grid.columns, overrun);
-  const table = pixelTable(scale, scene.theme);
+  const table = pixelTable(scale, theme);
   // No data is the colour that the blend leaves alone, so edges fade without a fringe.
-  const pixels = new Uint32Array(values.length).fill(scene.theme === "day" ? 0x00ffffff : 0);
+  const pixels = new Uint32Array(values.length).fill(theme === "day" ? 0x00ffffff : 0);
   for (let i = 0; i < values.length; i++) {
     const value = values[i];
     if (value === value)
       pixels[i] = table[(fractionOf(scale, value) * (SCALE_STEPS - 1) + 0.5) | 0];
   }
-  return scene.graphics.imageOf(new Uint8Array(pixels.buffer), grid.columns, grid.rows);
+  return new Uint8Array(pixels.buffer);
 }
 
 export function drawColourField(canvas: SkCanvas, scene: Scene, field: ColourField): void {

@@ -10,7 +10,7 @@ import type { Forecast } from "@/weather/forecast";
 import { arrowMarks, arrowSprites } from "@/weather/layers/arrows";
 import { barbMarks, barbSprites } from "@/weather/layers/barbs";
 import { quantitiesOf, shownLayers, type WeatherLayers } from "@/weather/layers/choice";
-import { type ColourField, colourImage, drawColourField } from "@/weather/layers/colourField";
+import { type ColourField, colourPixels, drawColourField } from "@/weather/layers/colourField";
 import { drawIsobars } from "@/weather/layers/isobars";
 import { clipToGrids, drawOutlines } from "@/weather/layers/outline";
 import { type WeatherPicture, weatherPicture } from "@/weather/layers/picture";
@@ -61,7 +61,11 @@ export function weatherLayer(feed: WeatherFeed): MapLayer {
 function coloured(picture: WeatherPicture, scene: Scene): Prepared {
   if (!picture.colours) return picture;
   const { grid, scale, overrun, isOfSea } = picture.colours;
-  const image = colourImage(grid, scale, overrun, scene);
+  const image = scene.graphics.imageOf(
+    colourPixels(grid, scale, overrun, scene.theme),
+    grid.columns,
+    grid.rows,
+  );
   return { ...picture, field: { lattice: grid, image, theme: scene.theme, isOfSea } };
 }
 

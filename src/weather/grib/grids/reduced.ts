@@ -42,7 +42,7 @@ export function reducedGrid(
   if (scanningMode & ~SCANS_NORTHWARD) return undefined;
   const longest = lengths.reduce((a, b) => Math.max(a, b), 0);
   const widthDeg = wrap360(lastLon - firstLon) || 360;
-  const wraps = widthDeg + 1.5 * (360 / longest) > 360 && (widthDeg > 270 || areWholeCircles);
+  const wraps = widthDeg + 1.5 * (360 / longest) > 360 && (widthDeg >= 270 || areWholeCircles);
   const rows = lengths.map((count, row): Row => {
     const lat = lats[row];
     if (wraps || count === 0) return { lat, count, insetDeg: 0, pointsPerDeg: count / 360 };

@@ -37,6 +37,11 @@ export function readScaled(
   from: number,
   to: number,
 ): void {
+  // Settling the types here keeps their checks out of the loops.
+  bits |= 0;
+  to |= 0;
+  base = +base;
+  step = +step;
   let i = from | 0;
   let at = Math.floor((from * bits) / 8) | 0;
   if (bits === 8) {

@@ -67,7 +67,9 @@ export function Plot({ label, time, height, ticks, headroom = 0, children }: Plo
 export function TimeAxis({ time }: { time: TimeFrame }) {
   const x = scaleOf(time.extent, [GUTTER, time.width]);
   const placed: { left: number; label: string }[] = [];
-  for (const { from, to, label } of time.bands) {
+  for (const [i, { from, to, label }] of time.bands.entries()) {
+    // The stub of a first band would crowd out the name of the whole one after it.
+    if (i === 0 && time.bands.length > 1 && x(to) - x(from) < LABEL_WIDTH * 0.8) continue;
     const left = (x(from) + x(to) - LABEL_WIDTH) / 2;
     const isFree = left >= (placed.at(-1)?.left ?? -Infinity) + LABEL_WIDTH;
     const fits = left >= GUTTER - 12 && left + LABEL_WIDTH <= time.width + 8;

@@ -73,9 +73,17 @@ describeCorpus("GRIB corpus", () => {
   test.each([
     ["route-xygrib-gfs-ne-atlantic-10d.grb2", "GFS", "wind"],
     ["route-xygrib-arome-channel-36h.grb2", "AROME", "wind"],
-    ["route-ecmwf-brittany-10d.grb2", "ECMWF", "wind gust pressure precipitation"],
-    ["route-gfs-biscay-16d-gust-rain-cloud.grb2", "GFS", "wind gust pressure precipitation cloud"],
-    ["route-saildocs-gfs-north-atlantic-4d-waves.grb", "GFS", "wind pressure waves precipitation temperature"],
+    ["route-ecmwf-brittany-10d.grb2", "ECMWF", "wind gust pressure precipitation temperature"],
+    [
+      "route-gfs-biscay-16d-gust-rain-cloud.grb2",
+      "GFS",
+      "wind gust pressure precipitation cloud temperature",
+    ],
+    [
+      "route-saildocs-gfs-north-atlantic-4d-waves.grb",
+      "GFS",
+      "wind pressure waves precipitation temperature",
+    ],
     ["arome-quiberon-wrong-header-date.grib", "Unknown model", "wind"],
     ["current-rtofs-atlantic-3d.grb", "NOAA", "current"],
   ])("%s is %s with %s", async (name, model, layers) => {

@@ -53,7 +53,8 @@ export function readScaled(
     const mask = ~(-1 << bits);
     const shift = 32 - bits;
     let position = (i * bits) | 0;
-    if (bits <= WORD_BITS / 2) {
+    // A pair that starts on an even number fits one load up to 14 bits each.
+    if (bits <= 14 && i % 2 === 0) {
       for (; i < to - 1; i += 2, position = (position + 2 * bits) | 0) {
         const word = view.getInt32(position >>> 3) << (position & 7);
         out[i] = base + ((word >> shift) & mask) * step;

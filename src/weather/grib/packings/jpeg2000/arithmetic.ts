@@ -75,36 +75,27 @@ function nextByte(): number {
 export function decide(context: number): number {
   const state = contexts[context];
   const probability = state >> 16;
-  let a = (interval - probability) | 0;
-  let c = code;
-  let unlikely: boolean;
-  if (c >>> 16 < probability) {
-    unlikely = a >= probability;
-    a = probability;
-  } else {
-    c = (c - (probability << 16)) | 0;
-    if (a >= 0x8000) {
-      interval = a;
-      code = c;
-      return state & 1;
-    }
-    unlikely = a < probability;
+  const upper = (interval - probability) | 0;
+  // Masks of all ones stand in for branches, which noisy low bits make unpredictable.
+  const inLower = ((code >>> 16) - probability) >> 31;
+  let c = (code - ((probability << 16) & ~inLower)) | 0;
+  const a = (probability & inLower) | (upper & ~inLower);
+  if (a >= 0x8000) {
+    interval = a;
+    code = c;
+    return state & 1;
   }
-  contexts[context] = STATES[(state >> (unlikely ? 8 : 1)) & 127];
-  let left = held;
-  do {
-    if (left === 0) {
-      c = (c + nextByte()) | 0;
-      left = held;
-    }
-    a <<= 1;
-    c <<= 1;
-    left--;
-  } while (a < 0x8000);
-  held = left;
-  interval = a;
-  code = c;
-  return unlikely ? ~state & 1 : state & 1;
+  const unlikely = (inLower ^ ((upper - probability) >> 31)) & 1;
+  contexts[context] = STATES[(state >> (1 + 7 * unlikely)) & 127];
+  let shift = Math.clz32(a) - 16;
+  interval = a << shift;
+  while (shift > held) {
+    shift -= held;
+    c = ((c << held) + nextByte()) | 0;
+  }
+  held -= shift;
+  code = c << shift;
+  return (state ^ unlikely) & 1;
 }
 
 /** A bit of a pass that bypasses the arithmetic coder. */

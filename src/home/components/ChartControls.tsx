@@ -61,7 +61,7 @@ export function ChartControls() {
         )}
         {room >= ROOM_FOR_SLIDER && (
           <View style={styles.column}>
-            <WeatherBar compact={room < ROOM_FOR_BUTTONS} />
+            <WeatherBar compact={bottom > 0} />
           </View>
         )}
       </View>

@@ -1,6 +1,7 @@
 import { startImports } from "@/files/imports";
 import { lastView } from "@/map/store";
 import { advanceChartClock } from "@/map/time";
+import { restoreSource } from "@/position/sources/store";
 import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
@@ -18,6 +19,7 @@ export function startApp(): Promise<void> {
 async function start(): Promise<void> {
   await Promise.all([
     loadSettings(),
+    restoreSource(),
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("routing", routingChoice),

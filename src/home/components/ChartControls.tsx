@@ -4,6 +4,7 @@ import Animated, { Easing, useAnimatedStyle, withTiming } from "react-native-rea
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "valtio";
 
+import { AnchorButton } from "@/anchor/components/AnchorButton";
 import { ChartNotices } from "@/home/components/ChartNotices";
 import { DataBar } from "@/home/components/DataBar";
 import { ScaleBar } from "@/map/components/ScaleBar";
@@ -49,6 +50,7 @@ export function ChartControls() {
         {room >= ROOM_FOR_BUTTONS && (
           <View style={styles.buttons}>
             <View style={styles.stack}>
+              <AnchorButton onPress={() => openSheet("/anchor")} />
               <RoundButton icon="layers" label="Layers" onPress={() => openSheet("/layers")} />
               <ScaleBar />
             </View>

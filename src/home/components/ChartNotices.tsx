@@ -1,5 +1,6 @@
 import { useSnapshot } from "valtio";
 
+import { AnchorNotices } from "@/anchor/components/AnchorNotices";
 import { ImportBanner } from "@/files/components/ImportBanner";
 import { useProjection } from "@/map/hooks/useProjection";
 import { mapView } from "@/map/store";
@@ -14,6 +15,7 @@ export function ChartNotices() {
   const { scaleDenominator } = useProjection();
   return (
     <>
+      <AnchorNotices />
       {Object.entries(failures).map(([layer, cause]) => (
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />
       ))}

@@ -1,6 +1,7 @@
 import { router, useGlobalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 
+import { AnchorPin } from "@/anchor/components/AnchorPin";
 import { fromLinkParam, toLinkParam } from "@/geo/link";
 import type { GeoPoint } from "@/geo/position";
 import { ChartControls } from "@/home/components/ChartControls";
@@ -43,6 +44,7 @@ export function ChartScreen() {
       {graphics && (
         <MapView graphics={graphics} layers={CHART_LAYERS} onTap={tap} onLongPress={longPress}>
           <RoutingPins />
+          <AnchorPin />
           <PlaceMark />
         </MapView>
       )}

@@ -16,9 +16,11 @@ const MENU: MenuEntry[][] = [
   [
     { title: "Weather files", icon: "wind", href: "/weather" },
     { title: "Routing", icon: "route", href: "/routing" },
+    { title: "Anchor alarm", icon: "anchor", href: "/anchor" },
     { title: "Layers", icon: "layers", href: "/layers" },
   ],
   [
+    { title: "Position source", icon: "follow", href: "/position" },
     { title: "Settings", icon: "settings", href: "/settings" },
     { title: "About", icon: "info", href: "/about" },
   ],

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { AnchorAction } from "@/anchor/components/AnchorAction";
 import type { GeoPoint } from "@/geo/position";
 import { placeEnd, type RouteEnd } from "@/routing/store";
 import { Row } from "@/ui/Row";
@@ -14,6 +15,7 @@ export function PlaceActions({ at }: { at: GeoPoint }) {
     <Section>
       <Row icon="route" title="Route from here" onPress={() => route("from")} />
       <Row icon="flag" title="Route to here" onPress={() => route("to")} />
+      <AnchorAction at={at} />
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { AnchorAlarm } from "@/anchor/components/AnchorAlarm";
 import { ChartScreen } from "@/home/components/ChartScreen";
 import { SafetyNotice } from "@/home/components/SafetyNotice";
 import { startApp } from "@/home/start";
@@ -30,6 +31,7 @@ export function Shell() {
         <Stack screenOptions={{ headerShown: false }} />
       </SheetHost>
       <SafetyNotice />
+      <AnchorAlarm />
     </GestureHandlerRootView>
   );
 }

@@ -1,0 +1,47 @@
+import { router, usePathname } from "expo-router";
+import { useSnapshot } from "valtio";
+
+import { type FaultKind, watchFaults } from "@/anchor/faults";
+import { useBoatAtAnchor } from "@/anchor/hooks/useBoatAtAnchor";
+import { anchorWatch, watchReach } from "@/anchor/store";
+import { APP_OPEN_ONLY, FAULT_WORDS } from "@/anchor/words";
+import { Notice } from "@/ui/Notice";
+
+export function AnchorNotices() {
+  const { state } = useSnapshot(anchorWatch);
+  const faults = Object.keys(useSnapshot(watchFaults)) as FaultKind[];
+  return (
+    <>
+      {faults.map((kind) => (
+        <Notice
+          key={kind}
+          tone="danger"
+          text={FAULT_WORDS[kind]}
+          onPress={() => router.navigate("/anchor")}
+        />
+      ))}
+      {state !== "off" && <WatchNotices />}
+    </>
+  );
+}
+
+function WatchNotices() {
+  const { radiusM } = useSnapshot(anchorWatch);
+  const { appOpenOnly } = useSnapshot(watchReach);
+  const { awayM, quietFor, onBackupGps, length } = useBoatAtAnchor();
+  const sheetOpen = usePathname() === "/anchor";
+  const safe = awayM !== null && awayM <= radiusM;
+  const place = awayM === null ? "no position" : `${length(awayM)} of ${length(radiusM)}`;
+  return (
+    <>
+      {quietFor && <Notice tone="danger" text={`Alarm silenced for ${quietFor}`} />}
+      {!sheetOpen && (
+        <>
+          <Notice tone={safe ? "info" : "warning"} text={`Anchor watch: ${place}`} />
+          {onBackupGps && <Notice tone="warning" text="Anchor watch is using the internal GPS" />}
+          {appOpenOnly && <Notice tone="warning" text={APP_OPEN_ONLY} />}
+        </>
+      )}
+    </>
+  );
+}

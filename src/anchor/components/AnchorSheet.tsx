@@ -1,0 +1,64 @@
+import { useEffect, useState } from "react";
+import { useSnapshot } from "valtio";
+
+import { AnchorFigures } from "@/anchor/components/AnchorFigures";
+import { AnchorPlacing } from "@/anchor/components/AnchorPlacing";
+import { AnchorRadius } from "@/anchor/components/AnchorRadius";
+import { AnchorWarnings } from "@/anchor/components/AnchorWarnings";
+import { attempt } from "@/anchor/faults";
+import { anchorWatch, armWatch, disarmWatch } from "@/anchor/store";
+import { bboxOfTrack } from "@/geo/bbox";
+import { travel } from "@/geo/sphere";
+import { showArea } from "@/map/store";
+import { siren } from "@/platform/siren";
+import { wantInternalGps } from "@/position/sources/store";
+import { Button } from "@/ui/Button";
+import { ConfirmButton } from "@/ui/ConfirmButton";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+
+/** Lets the sheet say how much it covers, and the sailor finish typing a radius. */
+const FRAME_AFTER_MS = 400;
+
+export function AnchorSheet() {
+  const { anchor, radiusM, state } = useSnapshot(anchorWatch);
+  const [typedM, setTypedM] = useState<number | undefined>(radiusM);
+  const off = state === "off";
+
+  // "Drop at the boat" needs a position before any watch is armed.
+  useEffect(() => {
+    wantInternalGps("anchoring", true);
+    return () => wantInternalGps("anchoring", false);
+  }, []);
+  useEffect(() => {
+    if (!anchor) return;
+    const rim = [0, 90, 180, 270].map((deg) => travel(anchor, deg, radiusM));
+    const timer = setTimeout(() => showArea(bboxOfTrack(rim)), FRAME_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [anchor, radiusM]);
+
+  const footer = off ? (
+    <Button title="Arm the alarm" disabled={!anchor || typedM === undefined} onPress={armWatch} />
+  ) : (
+    <ConfirmButton title="Disarm" confirmTitle="Stop the watch" onConfirm={disarmWatch} />
+  );
+  return (
+    <Sheet title={off ? "Anchor alarm" : "Anchor alarm: armed"} footer={footer}>
+      {!off && <AnchorFigures />}
+      {!off && <AnchorWarnings />}
+      <AnchorPlacing />
+      {off && <AnchorWarnings />}
+      <AnchorRadius typedM={typedM} onType={setTypedM} />
+      {off && anchor && <AnchorFigures />}
+      <Section footer="It rings after 3 fixes in a row outside the circle, or 60 seconds without a fix.">
+        <Row
+          icon="play"
+          title="Test the sound"
+          tone="accent"
+          onPress={() => attempt("sound", () => siren.test())}
+        />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useSnapshot } from "valtio";
+
+import { LengthField } from "@/anchor/components/LengthField";
+import { RADIUS_M, suggestedRadiusM } from "@/anchor/rules";
+import { depthReading } from "@/boat/depth";
+import { boatProfile } from "@/boat/store";
+import { boatData } from "@/position/store";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Button } from "@/ui/Button";
+import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
+
+/** Any reading is no deeper than the water, which errs towards a wider circle. */
+function soundedM(): number | undefined {
+  const depth = depthReading(boatData.readings, boatProfile);
+  return depth ? Math.max(0, Math.round(depth.metres)) : undefined;
+}
+
+export function RadiusSuggestion({ onUse }: { onUse: (radiusM: number) => void }) {
+  const format = useFormat();
+  const { lengthM } = useSnapshot(boatProfile);
+  const [rodeM, setRodeM] = useState<number>();
+  const [depthM, setDepthM] = useState(soundedM);
+  const [boatM, setBoatM] = useState<number | undefined>(lengthM ?? undefined);
+  const filled = rodeM !== undefined && depthM !== undefined && boatM !== undefined;
+  const radiusM = filled ? suggestedRadiusM(rodeM, depthM, boatM) : null;
+  return (
+    <Section padded footer="The reach of a taut rode, the boat's length and a margin for GPS.">
+      <LengthField
+        label="Rode let out"
+        min={1}
+        max={RADIUS_M.max}
+        metres={rodeM}
+        onChange={setRodeM}
+      />
+      <LengthField label="Depth" min={0} max={200} metres={depthM} onChange={setDepthM} />
+      <LengthField label="Boat length" min={1} max={200} metres={boatM} onChange={setBoatM} />
+      {filled && !radiusM && <Text tone="danger">The rode must be longer than the depth.</Text>}
+      <Button
+        title={radiusM ? `Use ${format.height(radiusM, 0)}` : "Use the suggestion"}
+        variant="secondary"
+        disabled={!radiusM}
+        onPress={() => radiusM && onUse(radiusM)}
+      />
+    </Section>
+  );
+}

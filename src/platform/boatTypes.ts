@@ -26,10 +26,11 @@ export interface DeviceLocation {
   accuracyM: number | null;
 }
 
-/** Asks for permission if need be, and watches while the app is open. Returns the way to stop. */
+/** Watches while the app is open, and asks for permission if `mayAsk`. Returns the way to stop. */
 export type WatchLocation = (
   located: (location: DeviceLocation) => void,
   failed: (cause: string) => void,
+  mayAsk: boolean,
 ) => () => void;
 
 /** Makes as much noise as the device allows, until told to stop. */

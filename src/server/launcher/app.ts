@@ -1,21 +1,12 @@
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono, type MiddlewareHandler } from "hono";
+import { RELAY_TOKEN_PATH } from "@/platform/relayPaths";
 import { isHashedName } from "@/server/launcher/folders";
+import { refusalOf } from "@/server/launcher/ownPages";
 
-const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
-
-/**
- * Any web page can send requests to loopback. The Host check stops one that has pointed its own
- * name at this machine, and the Origin check stops the others.
- */
 const ownPagesOnly: MiddlewareHandler = async (c, next) => {
-  const host = c.req.header("host") ?? "";
-  const origin = c.req.header("origin");
-  if (!LOOPBACK_HOST.test(host)) return c.text("Fairlead answers only to localhost.", 403);
-  if (origin !== undefined && origin !== `http://${host.toLowerCase()}`) {
-    return c.text("Fairlead answers only to its own pages.", 403);
-  }
-  return next();
+  const refusal = refusalOf(c.req.header("host"), c.req.header("origin"));
+  return refusal ? c.text(refusal, 403) : next();
 };
 
 const pageHeaders: MiddlewareHandler = async (c, next) => {
@@ -26,11 +17,14 @@ const pageHeaders: MiddlewareHandler = async (c, next) => {
   c.header("Content-Security-Policy", "frame-ancestors 'none'");
 };
 
-export function launcherApp(webRoot: string): Hono {
+export function launcherApp(webRoot: string, relayToken: string): Hono {
   const shell = serveStatic({ root: webRoot, path: "index.html" });
   return (
     new Hono()
       .use(ownPagesOnly)
+      .get(RELAY_TOKEN_PATH, (c) =>
+        c.json({ token: relayToken }, 200, { "Cache-Control": "no-store" }),
+      )
       // The backend's place: never a file or a screen.
       .all("/api/*", (c) => c.json({ error: "Not found" }, 404))
       .get("*", pageHeaders, serveStatic({ root: webRoot, precompressed: true }))

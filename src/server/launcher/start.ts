@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import type { AddressInfo } from "node:net";
@@ -6,6 +7,7 @@ import { serve } from "@hono/node-server";
 import { InputError } from "@/bytes/errors";
 import { launcherApp } from "@/server/launcher/app";
 import { webFolder } from "@/server/launcher/folders";
+import { relayUpgrades } from "@/server/launcher/relay";
 
 /** Serves the app on loopback and gives its address. Port 0 takes any free port. */
 export async function startLauncher(port: number): Promise<string> {
@@ -13,7 +15,9 @@ export async function startLauncher(port: number): Promise<string> {
   if (!existsSync(path.join(webRoot, "index.html"))) {
     throw new InputError(`${webRoot}: the web app is not built. Run "npm run build".`);
   }
-  const server = serve({ fetch: launcherApp(webRoot).fetch, hostname: "127.0.0.1", port });
+  const token = randomUUID();
+  const server = serve({ fetch: launcherApp(webRoot, token).fetch, hostname: "127.0.0.1", port });
+  server.on("upgrade", relayUpgrades(token));
   await once(server, "listening").catch((error: NodeJS.ErrnoException) => {
     if (error.code !== "EADDRINUSE") throw error;
     // Moving to another port by itself would look as if the sailor's files had vanished.

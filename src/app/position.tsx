@@ -1,0 +1,1 @@
+export { SourceSheet as default } from "@/position/sources/components/SourceSheet";

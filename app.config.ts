@@ -32,6 +32,10 @@ const MIME_TYPES = [
   "text/comma-separated-values",
 ];
 
+const LOCATION_USAGE = "Fairlead shows your boat on the chart.";
+const ANCHOR_USAGE = "Fairlead watches your anchor while the screen is off.";
+const MOTION_USAGE = "Fairlead reads heading, heel and pressure from this phone's sensors.";
+
 const config: ExpoConfig = {
   name: "Fairlead",
   slug: "fairlead",
@@ -43,7 +47,13 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    entitlements: {
+      "com.apple.developer.usernotifications.time-sensitive": true,
+      // NMEA over UDP is broadcast.
+      "com.apple.developer.networking.multicast": true,
+    },
     infoPlist: {
+      NSLocalNetworkUsageDescription: "Fairlead reads your boat's instruments over Wi-Fi.",
       // iOS then hands over a copy, which needs no security-scoped access.
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
@@ -66,6 +76,13 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    permissions: [
+      "android.permission.SCHEDULE_EXACT_ALARM",
+      "android.permission.ACCESS_NOTIFICATION_POLICY",
+      "android.permission.CHANGE_WIFI_MULTICAST_STATE",
+      "android.permission.VIBRATE",
+      "android.permission.WAKE_LOCK",
+    ],
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ICON_GROUND },
     intentFilters: [
       {
@@ -84,6 +101,25 @@ const config: ExpoConfig = {
     "expo-font",
     "expo-localization",
     "expo-sqlite",
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_USAGE,
+        locationAlwaysAndWhenInUsePermission: ANCHOR_USAGE,
+        locationAlwaysPermission: ANCHOR_USAGE,
+        locationFullAccuracyPermission: ANCHOR_USAGE,
+        motionUsagePermission: MOTION_USAGE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    "expo-task-manager",
+    ["expo-notifications", { sounds: ["./assets/alarm.wav"] }],
+    [
+      "expo-audio",
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
   ],
 };
 

@@ -1,1 +1,2 @@
+import "@/home/background";
 import "expo-router/entry";

@@ -1,0 +1,5 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+
+export function buzz(): Promise<void> {
+  return notificationAsync(NotificationFeedbackType.Error);
+}

@@ -1,0 +1,60 @@
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { AppState } from "react-native";
+
+import type { DeviceLocation } from "@/platform/boatTypes";
+import { log } from "@/platform/log";
+
+const TASK = "anchor-watch";
+
+const OPTIONS: Location.LocationTaskOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  // The default filter would starve a still boat of fixes.
+  distanceInterval: 0,
+  pausesUpdatesAutomatically: false,
+  activityType: Location.ActivityType.OtherNavigation,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: "Anchor watch is on",
+    notificationBody: "Fairlead is following the boat's position.",
+    killServiceOnDestroy: false,
+  },
+};
+
+/** iOS gives a negative number for what it does not know. */
+const known = (value: number | null) => (value !== null && value >= 0 ? value : null);
+
+function fromTask({ coords, timestamp }: Location.LocationObject): DeviceLocation {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    timeMs: timestamp,
+    speedMps: known(coords.speed),
+    courseDeg: known(coords.heading),
+    accuracyM: known(coords.accuracy),
+  };
+}
+
+/** Call it as the bundle loads. A receiver's error arrives as a batch without locations. */
+export function defineLocationTask(run: (batch: DeviceLocation[]) => Promise<void>): void {
+  defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data, error }) => {
+    if (error) log.warn(error.message);
+    return run((data?.locations ?? []).map(fromTask));
+  });
+}
+
+/** Answers whether the task runs. Android starts its service only from the foreground. */
+export async function runLocationTask(): Promise<boolean> {
+  if (!(await Location.getForegroundPermissionsAsync()).granted) return false;
+  if (AppState.currentState !== "background") {
+    await Location.startLocationUpdatesAsync(TASK, OPTIONS).catch(log.warn);
+  }
+  return Location.hasStartedLocationUpdatesAsync(TASK);
+}
+
+export async function stopLocationTask(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
+    await Location.stopLocationUpdatesAsync(TASK);
+  }
+}

@@ -100,6 +100,7 @@ const config: ExpoConfig = {
     "expo-asset",
     "expo-font",
     "expo-localization",
+    ["expo-sensors", { motionPermission: "Fairlead reads the barometer to show air pressure." }],
     "expo-sqlite",
     [
       "expo-location",

@@ -1,4 +1,5 @@
 import { startImports } from "@/files/imports";
+import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
 import { advanceChartClock } from "@/map/time";
 import { restoreSource } from "@/position/sources/store";
@@ -20,6 +21,7 @@ async function start(): Promise<void> {
   await Promise.all([
     loadSettings(),
     restoreSource(),
+    startInstruments(),
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("routing", routingChoice),

@@ -20,6 +20,7 @@ export const ICONS = {
   file: ["doc", "draft"],
   flag: ["flag", "flag"],
   follow: ["location", "near_me"],
+  gauge: ["speedometer", "speed"],
   import: ["square.and.arrow.down", "file_open"],
   info: ["info.circle", "info"],
   layers: ["square.3.layers.3d", "layers"],

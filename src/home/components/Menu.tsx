@@ -17,6 +17,7 @@ const MENU: MenuEntry[][] = [
     { title: "Weather files", icon: "wind", href: "/weather" },
     { title: "Routing", icon: "route", href: "/routing" },
     { title: "Anchor alarm", icon: "anchor", href: "/anchor" },
+    { title: "Instruments", icon: "gauge", href: "/instruments" },
     { title: "Layers", icon: "layers", href: "/layers" },
   ],
   [

@@ -83,6 +83,8 @@ const config: ExpoConfig = {
       "android.permission.VIBRATE",
       "android.permission.WAKE_LOCK",
     ],
+    // expo-sensors asks for this for its step counter, which is not used.
+    blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ICON_GROUND },
     intentFilters: [
       {

@@ -1,3 +1,4 @@
+import { anchorLayer } from "@/anchor/layer";
 import { baseChartLayer } from "@/charts/base/layer";
 import type { MapLayer } from "@/map/layer";
 import { openAsset } from "@/platform/assets";
@@ -11,4 +12,5 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   baseChartLayer(() => openAsset("baseChart")),
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
+  anchorLayer,
 ];

@@ -1,3 +1,4 @@
+import { restoreWatch } from "@/anchor/store";
 import { startImports } from "@/files/imports";
 import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
@@ -20,6 +21,7 @@ export function startApp(): Promise<void> {
 async function start(): Promise<void> {
   await Promise.all([
     loadSettings(),
+    restoreWatch(),
     restoreSource(),
     startInstruments(),
     persisted("view", lastView),

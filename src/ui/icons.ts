@@ -3,6 +3,7 @@ import type { AndroidSymbol, SFSymbol } from "expo-symbols";
 /** Our name for each icon, with its SF Symbol (iOS) and its Material Symbol (Android and web). */
 export const ICONS = {
   add: ["plus", "add"],
+  anchor: ["scope", "anchor"],
   back: ["chevron.left", "arrow_back_ios_new"],
   boat: ["sailboat", "sailing"],
   chart: ["map", "map"],

@@ -1,11 +1,16 @@
-import { Canvas, createPicture, Group, Picture } from "@shopify/react-native-skia";
+import { Canvas, createPicture, Group, Picture, type SkPicture } from "@shopify/react-native-skia";
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
-import { useDerivedValue } from "react-native-reanimated";
+import { Platform, StyleSheet } from "react-native";
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from "react-native-reanimated";
 
+import type { Size } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
 import { useFrames } from "@/map/hooks/useFrames";
-import type { LiveCamera } from "@/map/hooks/useLiveCamera";
+import { type LiveCamera, OVERSCAN_POINTS } from "@/map/hooks/useLiveCamera";
 import type { MapLayer } from "@/map/layer";
 import { offsetInView } from "@/map/motion";
 
@@ -21,21 +26,42 @@ export function MapCanvas({ graphics, layers, live: { camera, size } }: Props) {
   const blank = useMemo(() => createPicture(() => {}), []);
 
   const picture = useDerivedValue(() => frame.get()?.picture ?? blank);
+  const shift = useDerivedValue((): Shift => {
+    const [now, drawn] = [camera.get(), frame.get()?.camera ?? camera.get()];
+    const { x, y } = offsetInView(now, drawn.x, drawn.y);
+    const turn = ((drawn.upDeg - now.upDeg) * Math.PI) / 180;
+    return { x, y, turn, scale: 2 ** (now.zoom - drawn.zoom) };
+  });
+  return <Surface picture={picture} shift={shift} size={size} />;
+}
+
+/** How the frame's centre has moved, turned and grown since it was drawn. */
+interface Shift {
+  x: number;
+  y: number;
+  turn: number;
+  scale: number;
+}
+
+interface SurfaceProps {
+  picture: DerivedValue<SkPicture>;
+  shift: DerivedValue<Shift>;
+  size: Size;
+}
+
+/** On a phone Skia does the moving, since a view's transform and its content can be a frame apart. */
+function RedrawnSurface({ picture, shift, size: { width, height } }: SurfaceProps) {
   const transform = useDerivedValue(() => {
-    const drawn = frame.get();
-    if (!drawn) return [];
-    const now = camera.get();
-    const offset = offsetInView(now, drawn.camera.x, drawn.camera.y);
+    const { x, y, turn, scale } = shift.get();
     return [
-      { translateX: size.width / 2 + offset.x },
-      { translateY: size.height / 2 + offset.y },
-      { rotate: ((drawn.camera.upDeg - now.upDeg) * Math.PI) / 180 },
-      { scale: 2 ** (now.zoom - drawn.camera.zoom) },
-      { translateX: -drawn.size.width / 2 },
-      { translateY: -drawn.size.height / 2 },
+      { translateX: width / 2 + x },
+      { translateY: height / 2 + y },
+      { rotate: turn },
+      { scale },
+      { translateX: -width / 2 - OVERSCAN_POINTS },
+      { translateY: -height / 2 - OVERSCAN_POINTS },
     ];
   });
-
   return (
     <Canvas style={StyleSheet.absoluteFill}>
       <Group transform={transform}>
@@ -44,3 +70,24 @@ export function MapCanvas({ graphics, layers, live: { camera, size } }: Props) {
     </Canvas>
   );
 }
+
+/** In a browser Skia shares the page's thread, so the finished canvas is moved instead. */
+function MovedSurface({ picture, shift }: SurfaceProps) {
+  const moved = useAnimatedStyle(() => {
+    const { x, y, turn, scale } = shift.get();
+    return {
+      transform: [{ translateX: x }, { translateY: y }, { rotate: `${turn}rad` }, { scale }],
+    };
+  });
+  return (
+    <Animated.View style={[styles.overscan, moved]}>
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Picture picture={picture} />
+      </Canvas>
+    </Animated.View>
+  );
+}
+
+const Surface = Platform.OS === "web" ? MovedSurface : RedrawnSurface;
+
+const styles = StyleSheet.create({ overscan: { position: "absolute", inset: -OVERSCAN_POINTS } });

@@ -19,7 +19,6 @@ const PICTURE_GRACE_MS = 500;
 export interface ShownFrame {
   picture: SkPicture;
   camera: Camera;
-  size: Size;
 }
 
 /** Draws the layers whenever the view, the time, the theme or their content changes. */
@@ -38,7 +37,7 @@ export function useFrames(
         requestAnimationFrame(then);
       },
       present({ picture, projection }) {
-        shown.set({ picture, camera: { ...projection.camera }, size: { ...projection.size } });
+        shown.set({ picture, camera: { ...projection.camera } });
         mapActivity.drawing = !compositor.settled;
         const replaced = onScreen;
         onScreen = picture;

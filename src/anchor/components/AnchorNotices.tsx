@@ -3,9 +3,12 @@ import { useSnapshot } from "valtio";
 
 import { type FaultKind, watchFaults } from "@/anchor/faults";
 import { useBoatAtAnchor } from "@/anchor/hooks/useBoatAtAnchor";
+import { useHindrances } from "@/anchor/hooks/useHindrances";
 import { anchorWatch, watchReach } from "@/anchor/store";
 import { APP_OPEN_ONLY, FAULT_WORDS } from "@/anchor/words";
 import { Notice } from "@/ui/Notice";
+
+const openSheet = () => router.navigate("/anchor");
 
 export function AnchorNotices() {
   const { state } = useSnapshot(anchorWatch);
@@ -13,12 +16,7 @@ export function AnchorNotices() {
   return (
     <>
       {faults.map((kind) => (
-        <Notice
-          key={kind}
-          tone="danger"
-          text={FAULT_WORDS[kind]}
-          onPress={() => router.navigate("/anchor")}
-        />
+        <Notice key={kind} tone="danger" text={FAULT_WORDS[kind]} onPress={openSheet} />
       ))}
       {state !== "off" && <WatchNotices />}
     </>
@@ -29,6 +27,7 @@ function WatchNotices() {
   const { radiusM } = useSnapshot(anchorWatch);
   const { appOpenOnly } = useSnapshot(watchReach);
   const { awayM, quietFor, onBackupGps, length } = useBoatAtAnchor();
+  const hindered = useHindrances().length > 0;
   const sheetOpen = usePathname() === "/anchor";
   const safe = awayM !== null && awayM <= radiusM;
   const place = awayM === null ? "no position" : `${length(awayM)} of ${length(radiusM)}`;
@@ -39,6 +38,9 @@ function WatchNotices() {
         <>
           <Notice tone={safe ? "info" : "warning"} text={`Anchor watch: ${place}`} />
           {onBackupGps && <Notice tone="warning" text="Anchor watch is using the internal GPS" />}
+          {hindered && (
+            <Notice tone="warning" text="The anchor alarm may not be heard" onPress={openSheet} />
+          )}
           {appOpenOnly && <Notice tone="warning" text={APP_OPEN_ONLY} />}
         </>
       )}

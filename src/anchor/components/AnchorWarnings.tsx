@@ -3,7 +3,6 @@ import { useSnapshot } from "valtio";
 
 import { WatchFaults } from "@/anchor/components/WatchFaults";
 import { useBoatAtAnchor } from "@/anchor/hooks/useBoatAtAnchor";
-import { useHindrances } from "@/anchor/hooks/useHindrances";
 import { anchorWatch, watchReach } from "@/anchor/store";
 import { APP_OPEN_ONLY } from "@/anchor/words";
 import { Banner } from "@/ui/Banner";
@@ -13,8 +12,6 @@ export function AnchorWarnings() {
   const { state, radiusM } = useSnapshot(anchorWatch);
   const { appOpenOnly } = useSnapshot(watchReach);
   const { fix, awayM, onBackupGps } = useBoatAtAnchor();
-  const hindrances = useHindrances();
-  const told = hindrances.some(({ message }) => message.includes(APP_OPEN_ONLY));
   return (
     <>
       <WatchFaults />
@@ -39,15 +36,7 @@ export function AnchorWarnings() {
           message="The network source gives no position."
         />
       )}
-      {appOpenOnly && !told && <Banner tone="warning" title={APP_OPEN_ONLY} />}
-      {hindrances.map(({ message, fix: putRight }) => (
-        <Banner
-          key={message}
-          tone="warning"
-          message={message}
-          action={putRight && { title: "Fix", onPress: putRight }}
-        />
-      ))}
+      {appOpenOnly && <Banner tone="warning" title={APP_OPEN_ONLY} />}
     </>
   );
 }

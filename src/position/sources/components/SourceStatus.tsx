@@ -43,7 +43,11 @@ export function SourceStatus() {
         <Banner
           tone={state === "error" ? "danger" : "warning"}
           title={problem}
-          message={state === "error" ? "Trying again every 10 seconds." : undefined}
+          message={
+            state === "error" && !source.lacksPosition
+              ? "Trying again every 10 seconds."
+              : undefined
+          }
         />
       )}
       {source.lacksPosition && !gpsProblem && (

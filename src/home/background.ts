@@ -17,17 +17,19 @@ async function restore(): Promise<void> {
 }
 
 /** Timers stop in the background, so locations are the clock. */
-function applyTimers(): void {
+function applyTimers(): Promise<void> {
   checkSource();
-  checkWatch();
+  return checkWatch();
 }
 
 defineLocationTask(async (batch) => {
   await (restoring ??= restore());
-  for (const location of batch) {
+  // In one turn, so that a later batch cannot slip in between two locations.
+  const checks = batch.map((location) => {
     acceptDeviceLocation(location);
-    applyTimers();
-  }
-  if (batch.length === 0) applyTimers();
+    return applyTimers();
+  });
+  // The system may suspend the app as soon as the task ends.
+  await Promise.all(checks.length > 0 ? checks : [applyTimers()]);
   await sustainSiren();
 });

@@ -3,6 +3,7 @@ import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
 
 import type { DeviceLocation } from "@/platform/boatTypes";
+import { deviceLocationOf } from "@/platform/locationFields";
 import { log } from "@/platform/log";
 
 const TASK = "anchor-watch";
@@ -22,25 +23,11 @@ const OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-/** iOS gives a negative number for what it does not know. */
-const known = (value: number | null) => (value !== null && value >= 0 ? value : null);
-
-function fromTask({ coords, timestamp }: Location.LocationObject): DeviceLocation {
-  return {
-    lat: coords.latitude,
-    lon: coords.longitude,
-    timeMs: timestamp,
-    speedMps: known(coords.speed),
-    courseDeg: known(coords.heading),
-    accuracyM: known(coords.accuracy),
-  };
-}
-
 /** Call it as the bundle loads. A receiver's error arrives as a batch without locations. */
 export function defineLocationTask(run: (batch: DeviceLocation[]) => Promise<void>): void {
   defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data, error }) => {
     if (error) log.warn(error.message);
-    return run((data?.locations ?? []).map(fromTask));
+    return run((data?.locations ?? []).map(deviceLocationOf));
   });
 }
 

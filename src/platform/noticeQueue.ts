@@ -25,8 +25,6 @@ export interface Repeats {
 
 /** iOS cuts a time to whole seconds, and refuses one that has then passed. */
 export const LEAST_NOTICE_MS = 2000;
-/** A feed of ten fixes a second should not cost ten calls to the system. */
-const LEAST_POSTPONEMENT_MS = 1000;
 /** Spare ids, so that a repeat that is due is not replaced before the system delivers it. */
 const SPARE_IDS = 2;
 /** Stands for whatever an earlier run of the app left under an id. */
@@ -42,8 +40,10 @@ export function noticeQueue(name: string, repeats: Repeats, notifier: Notifier):
   let first: SystemNotice | null = null;
   let working = Promise.resolve();
 
+  const repeatsFromMs = (start: SystemNotice) => start.timeMs + repeats.everyMs / 2;
+
   function dueFrom(start: SystemNotice): Map<string, SystemNotice> {
-    const fromMs = Math.max(start.timeMs + repeats.everyMs / 2, Date.now() + LEAST_NOTICE_MS);
+    const fromMs = Math.max(repeatsFromMs(start), Date.now() + LEAST_NOTICE_MS);
     const firstSlot = Math.ceil(fromMs / repeats.everyMs);
     const due = new Map([[name, start]]);
     for (let slot = firstSlot; slot < firstSlot + repeats.count; slot++) {
@@ -56,7 +56,7 @@ export function noticeQueue(name: string, repeats: Repeats, notifier: Notifier):
     const due = first ? dueFrom(first) : new Map<string, SystemNotice>();
     const steps: Promise<unknown>[] = [];
     for (const [id, notice] of placed) {
-      const stale = !first || notice.timeMs < first.timeMs || notice.title !== first.title;
+      const stale = !first || notice.timeMs < repeatsFromMs(first) || notice.title !== first.title;
       if (stale && !due.has(id)) steps.push(notifier.withdraw(id).then(() => placed.delete(id)));
     }
     // The words may change with every fix, so only the next notice to show follows them.
@@ -76,9 +76,7 @@ export function noticeQueue(name: string, repeats: Repeats, notifier: Notifier):
   return {
     topUp,
     set(notice) {
-      const laterMs = first ? notice.timeMs - first.timeMs : Infinity;
-      const slight = laterMs >= 0 && laterMs < LEAST_POSTPONEMENT_MS;
-      first = first && slight ? { ...notice, timeMs: first.timeMs } : notice;
+      first = notice;
       return topUp();
     },
     clear() {

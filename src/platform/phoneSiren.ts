@@ -26,8 +26,8 @@ export const phoneSiren: Siren = {
   async ring(title, message) {
     const timer = ringing?.timer ?? setInterval(sustainSiren, SUSTAIN_EVERY_MS);
     ringing = { timeMs: ringing?.timeMs ?? Date.now(), title, timer };
-    notices.set({ timeMs: ringing.timeMs, title, message }).catch(log.warn);
-    await sustainSiren();
+    buzz().catch(log.warn);
+    await Promise.all([notices.set({ timeMs: ringing.timeMs, title, message }), sound.play(title)]);
   },
   async hush() {
     clearInterval(ringing?.timer);

@@ -7,19 +7,23 @@ const SUSTAIN_EVERY_MS = 1000;
 
 let ringing: ReturnType<typeof setInterval> | undefined;
 
-/** A refusal shows as a hindrance, and the next try follows the sailor's first touch. */
-function sustain(): void {
+async function sound(): Promise<void> {
   void buzz();
-  alarmAudio()
-    .play()
-    .catch(() => {});
+  try {
+    await alarmAudio().play();
+  } catch (error) {
+    // Hushing also rejects a start that is under way.
+    if (!ringing) return;
+    const blocked = (error as Error).name === "NotAllowedError";
+    throw blocked ? new Error("The browser plays no sound until you tap this page") : error;
+  }
 }
 
 export const siren: Siren = {
-  async ring() {
-    if (ringing) return;
-    ringing = setInterval(sustain, SUSTAIN_EVERY_MS);
-    sustain();
+  ring() {
+    // Tries again after a refusal, which `ring` itself reports, or a media key's pause.
+    ringing ??= setInterval(() => sound().catch(() => {}), SUSTAIN_EVERY_MS);
+    return sound();
   },
   async hush() {
     if (!ringing) return;

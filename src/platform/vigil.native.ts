@@ -58,7 +58,6 @@ export const vigil: Vigil = {
     await askToNotify().catch(log.warn);
     await askToLocate().catch(log.warn);
     await backInForeground();
-    await deadline.topUp().catch(log.warn);
     return update();
   },
   resume() {

@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { addChartCommands } from "@/cli/commands/chart";
 import { addGribCommands } from "@/cli/commands/grib";
 import { addLaunchCommands } from "@/cli/commands/launch";
+import { addNmeaCommands } from "@/cli/commands/nmea";
 import { addRouteCommands } from "@/cli/commands/route";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
@@ -18,6 +19,7 @@ const program = new Command("fairlead")
 addGribCommands(program);
 addChartCommands(program);
 addRouteCommands(program);
+addNmeaCommands(program);
 
 // Last, or the other commands would inherit its settings.
 addLaunchCommands(program);

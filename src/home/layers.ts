@@ -2,6 +2,8 @@ import { anchorLayer } from "@/anchor/layer";
 import { baseChartLayer } from "@/charts/base/layer";
 import type { MapLayer } from "@/map/layer";
 import { openAsset } from "@/platform/assets";
+import { boatLayer } from "@/position/layer";
+import { liveBoatFeed } from "@/position/onChart";
 import { routingLayer } from "@/routing/layer";
 import { routingFeed } from "@/routing/store";
 import { activeWeatherFeed } from "@/weather/active";
@@ -13,4 +15,5 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
   anchorLayer,
+  boatLayer(liveBoatFeed),
 ];

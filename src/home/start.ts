@@ -1,9 +1,11 @@
 import { restoreWatch } from "@/anchor/store";
+import { loadBoatProfile } from "@/boat/store";
 import { startImports } from "@/files/imports";
 import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
 import { advanceChartClock } from "@/map/time";
 import { restoreSource } from "@/position/sources/store";
+import { startBoatOnChart } from "@/position/onChart";
 import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
@@ -19,8 +21,10 @@ export function startApp(): Promise<void> {
 }
 
 async function start(): Promise<void> {
+  startBoatOnChart();
   await Promise.all([
     loadSettings(),
+    loadBoatProfile(),
     restoreWatch(),
     restoreSource(),
     startInstruments(),

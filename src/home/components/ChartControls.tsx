@@ -1,4 +1,3 @@
-import { type Href, router } from "expo-router";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,8 +6,10 @@ import { useSnapshot } from "valtio";
 import { AnchorButton } from "@/anchor/components/AnchorButton";
 import { ChartNotices } from "@/home/components/ChartNotices";
 import { DataBar } from "@/home/components/DataBar";
+import { openSheet } from "@/home/components/openSheet";
 import { ScaleBar } from "@/map/components/ScaleBar";
 import { zoomBy } from "@/map/store";
+import { FollowButton } from "@/position/components/FollowButton";
 import { RoundButton } from "@/ui/RoundButton";
 import { sheetCover } from "@/ui/sheetCover";
 import { spacing } from "@/ui/theme";
@@ -18,11 +19,6 @@ const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 /** With less chart than this above a sheet, only the slider stays; with less again, nothing. */
 const ROOM_FOR_BUTTONS = 560;
 const ROOM_FOR_SLIDER = 280;
-
-function openSheet(href: Href): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.push(href);
-}
 
 /** Everything that floats over the chart. It keeps to the part that no sheet covers. */
 export function ChartControls() {
@@ -57,6 +53,7 @@ export function ChartControls() {
             <View style={styles.stack}>
               <RoundButton icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
               <RoundButton icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
+              <FollowButton onNoBoat={() => openSheet("/position")} />
               <RoundButton icon="menu" label="Menu" onPress={() => openSheet("/menu")} />
             </View>
           </View>

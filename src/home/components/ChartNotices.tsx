@@ -2,8 +2,10 @@ import { useSnapshot } from "valtio";
 
 import { AnchorNotices } from "@/anchor/components/AnchorNotices";
 import { ImportBanner } from "@/files/components/ImportBanner";
+import { openSheet } from "@/home/components/openSheet";
 import { useProjection } from "@/map/hooks/useProjection";
 import { mapView } from "@/map/store";
+import { NoPositionNotice } from "@/position/components/NoPositionNotice";
 import { Notice } from "@/ui/Notice";
 import { WeatherNotices } from "@/weather/components/WeatherNotices";
 
@@ -16,6 +18,7 @@ export function ChartNotices() {
   return (
     <>
       <AnchorNotices />
+      <NoPositionNotice onPress={() => openSheet("/position")} />
       {Object.entries(failures).map(([layer, cause]) => (
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />
       ))}

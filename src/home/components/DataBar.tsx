@@ -1,32 +1,58 @@
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import { useSnapshot } from "valtio";
 
-import { useProjection } from "@/map/hooks/useProjection";
+import { depthReading } from "@/boat/depth";
+import { boatProfile } from "@/boat/store";
+import { DataBarDetails } from "@/home/components/DataBarDetails";
+import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Floating } from "@/ui/Floating";
-import { Text } from "@/ui/Text";
+import { Icon } from "@/ui/Icon";
+import { Stat } from "@/ui/Stat";
 import { spacing } from "@/ui/theme";
 
-/** Where the chart is centred, and its scale. */
+/** Speed, course and depth over the chart. A tap unfolds more. */
 export function DataBar() {
   const format = useFormat();
-  const projection = useProjection();
-  const { width, height } = projection.size;
-  const scale = Number(projection.scaleDenominator.toPrecision(2));
+  const [open, setOpen] = useState(false);
+  const { readings } = useSnapshot(boatData);
+  const depth = depthReading(readings, useSnapshot(boatProfile));
   return (
-    <Floating style={styles.bar}>
-      <View accessible testID="chart-centre" style={styles.row}>
-        <Text variant="caption" bold tabular>
-          {format.position(projection.toLatLon(width / 2, height / 2))}
-        </Text>
-        <Text variant="caption" tone="secondary" tabular>
-          1:{scale.toLocaleString("en-GB")}
-        </Text>
-      </View>
+    <Floating>
+      <Pressable
+        role="button"
+        testID="data-bar"
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={({ pressed }) => [styles.figures, pressed && styles.pressed]}
+      >
+        <Stat label="SOG" value={format.speed(readings.sogKn)} style={styles.speed} />
+        <Stat label="COG" value={format.bearing(readings.cogDeg)} style={styles.course} />
+        <Stat
+          label={depth ? `Below ${depth.below}` : "Depth"}
+          value={format.depth(depth?.metres)}
+          style={styles.depth}
+        />
+        <Icon name={open ? "collapse" : "expand"} size={16} tone="secondary" />
+      </Pressable>
+      {open && <DataBarDetails onLeave={() => setOpen(false)} />}
     </Floating>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.md, paddingVertical: 10 },
-  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  // Room for the usual widths, so that the columns hold still as figures change.
+  speed: { flexGrow: 1, minWidth: 80, paddingRight: spacing.xs },
+  course: { flexGrow: 1, minWidth: 64, paddingRight: spacing.xs },
+  depth: { flexGrow: 1, minWidth: 118 },
+  pressed: { opacity: 0.6 },
 });

@@ -22,6 +22,7 @@ const MENU: MenuEntry[][] = [
   ],
   [
     { title: "Position source", icon: "follow", href: "/position" },
+    { title: "Boat", icon: "boat", href: "/boat" },
     { title: "Settings", icon: "settings", href: "/settings" },
     { title: "About", icon: "info", href: "/about" },
   ],

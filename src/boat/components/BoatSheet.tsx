@@ -1,0 +1,60 @@
+import { useSnapshot } from "valtio";
+
+import { LengthField } from "@/boat/components/LengthField";
+import { SounderSection } from "@/boat/components/SounderSection";
+import { boatProfile, PROFILE_LIMITS_M } from "@/boat/store";
+import { StorageBanner } from "@/settings/components/StorageBanner";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+
+export function BoatSheet() {
+  const unit = useFormat().units.height;
+  const profile = useSnapshot(boatProfile, { sync: true });
+  return (
+    <Sheet title="Boat">
+      <StorageBanner />
+      <Section title="Hull">
+        <LengthField
+          label="Length"
+          unit={unit}
+          metres={profile.lengthM}
+          limitsM={PROFILE_LIMITS_M.lengthM}
+          onChange={(metres) => (boatProfile.lengthM = metres ?? boatProfile.lengthM)}
+        />
+        <LengthField
+          label="Draught"
+          placeholder="Not set"
+          unit={unit}
+          metres={profile.draughtM}
+          limitsM={PROFILE_LIMITS_M.draughtM}
+          onChange={(metres) => (boatProfile.draughtM = metres)}
+        />
+      </Section>
+      <Section
+        title="GPS antenna"
+        footer="Places the hull around the position. Starboard of the centreline is positive, port negative."
+      >
+        <LengthField
+          label="From the bow"
+          placeholder="Midships"
+          unit={unit}
+          metres={profile.antennaFromBowM}
+          limitsM={[0, profile.lengthM]}
+          onChange={(metres) => (boatProfile.antennaFromBowM = metres)}
+        />
+        <LengthField
+          label="From the centreline"
+          placeholder="0"
+          unit={unit}
+          metres={profile.antennaToStarboardM}
+          limitsM={PROFILE_LIMITS_M.antennaToStarboardM}
+          onChange={(metres) =>
+            (boatProfile.antennaToStarboardM = metres ?? boatProfile.antennaToStarboardM)
+          }
+        />
+      </Section>
+      <SounderSection unit={unit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import { proxy } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
+
+import type { GeoPoint } from "@/geo/position";
+import { type Camera, Projection } from "@/map/camera";
+import { centreOn, lastView, mapView } from "@/map/store";
+import { boatData, onFix } from "@/position/store";
+import { sheetCover } from "@/ui/sheetCover";
+
+/** Each move draws every layer again, so the boat may stray this far from the middle first. */
+const SLACK_POINTS = 12;
+/** A move that leaves the boat further out than this is meant to show something else. */
+const ELSEWHERE_POINTS = 80;
+/** From a view of a whole sea, following starts by closing in. */
+const OCEAN_ZOOM = 6;
+const COASTAL_ZOOM = 12;
+
+export const following = proxy({ on: false });
+
+export function toggleFollowing(): void {
+  following.on = !following.on;
+  if (!following.on || !boatData.lastFix) return;
+  centreOn(boatData.lastFix, lastView.camera.zoom < OCEAN_ZOOM ? { zoom: COASTAL_ZOOM } : {});
+}
+
+/** Returns the way to stop. */
+export function startFollowing(): () => void {
+  const letGo = () => void (following.on = false);
+  const stops = [
+    onFix((fix) => {
+      const camera = mapView.move?.camera ?? lastView.camera;
+      if (following.on && pointsOffCentre(fix, camera) > SLACK_POINTS) centreOn(fix);
+    }),
+    subscribeKey(mapView, "drags", letGo, true),
+    subscribeKey(
+      mapView,
+      "move",
+      (move) => {
+        const boat = boatData.lastFix;
+        if (move && boat && pointsOffCentre(boat, move.camera) > ELSEWHERE_POINTS) letGo();
+      },
+      true,
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** From the middle of the part of the chart that no sheet covers. */
+function pointsOffCentre(at: GeoPoint, camera: Camera): number {
+  const { width, height } = mapView.size;
+  const { x, y } = new Projection(camera, { width, height }).toScreen(at);
+  return Math.hypot(x - (width + sheetCover.left) / 2, y - (height - sheetCover.bottom) / 2);
+}

@@ -1,5 +1,6 @@
-import type { DerivedValues } from "@/instruments/derive";
+import type { Depth } from "@/boat/depth";
 import { type GeoPoint, wrap180 } from "@/geo/position";
+import type { DerivedValues } from "@/instruments/derive";
 import type { Readings } from "@/position/feed";
 import type { Formatters } from "@/units/format";
 import { DASH, isKnown, type Reading } from "@/units/missing";
@@ -10,7 +11,7 @@ export interface TileInputs {
   nowMs: number;
   readings: Partial<Readings>;
   derived: DerivedValues;
-  depth?: { metres: number; below: string } | null;
+  depth: Depth | null;
   format: Formatters;
 }
 

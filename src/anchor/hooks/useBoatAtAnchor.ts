@@ -3,21 +3,18 @@ import { useSnapshot } from "valtio";
 import { anchorWatch } from "@/anchor/store";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 import { positionSource } from "@/position/sources/store";
-import { boatData, fixAgeMs } from "@/position/store";
+import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { useNow } from "@/ui/useNow";
 import { SECOND_MS } from "@/units/measures";
-
-const FRESH_MS = 10 * SECOND_MS;
 
 /** Where the boat lies from the anchor. An old fix gives nothing, so that it never reassures. */
 export function useBoatAtAnchor() {
   const format = useFormat();
   const nowMs = useNow(SECOND_MS);
   const { anchor, silencedUntilMs } = useSnapshot(anchorWatch);
-  const { fix: last } = useSnapshot(boatData);
+  const { fix } = useSnapshot(boatData);
   const { kind } = useSnapshot(positionSource);
-  const fix = last && (fixAgeMs() ?? Infinity) <= FRESH_MS ? last : null;
   const quietS = silencedUntilMs && Math.min(120, Math.ceil((silencedUntilMs - nowMs) / SECOND_MS));
   return {
     fix,

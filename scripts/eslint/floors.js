@@ -37,7 +37,7 @@ function reaches(from, to, seen = new Set()) {
 
 function faultOf(from, target) {
   if (target.startsWith(".")) {
-    return /\.(json|bin|png|ttf)$/.test(target) ? undefined : "Import source files through @/.";
+    return /\.(json|bin|png|ttf|wav)$/.test(target) ? undefined : "Import source files through @/.";
   }
   const to = /^@\/([^/]+)/.exec(target)?.[1];
   if (!to || to === from || floorOf(to) < 0) return undefined;

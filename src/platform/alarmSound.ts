@@ -1,5 +1,4 @@
 /** The sound as Metro bundled it, for the phone and the browser. */
-// eslint-disable-next-line @typescript-eslint/no-require-imports
 export const ALARM_SOUND: number = require("../../assets/alarm.wav");
 
 export const TEST_SOUND_MS = 3000;

@@ -1,5 +1,6 @@
 import { proxy, ref } from "valtio/vanilla";
 
+import { log } from "@/platform/log";
 import { monotonicMs } from "@/position/clock";
 import type { FeedSink, Fix, Readings } from "@/position/feed";
 import { FRESH_MS, LatestReadings, mergeReadings, type ReadingName } from "@/position/readings";
@@ -132,7 +133,7 @@ function takeFix(fix: BoatFix): void {
       listener(fix);
     } catch (error) {
       // One listener's fault must not keep a fix from the anchor watch.
-      console.error("A fix could not be handled", error);
+      log.error("A fix could not be handled", error);
     }
   }
 }

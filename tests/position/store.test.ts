@@ -1,5 +1,6 @@
 import { subscribe } from "valtio/vanilla";
 
+import { log } from "@/platform/log";
 import { monotonicMs } from "@/position/clock";
 import {
   boatData,
@@ -118,7 +119,7 @@ test("sleep ages a fix, and setting the date back does not freshen it", () => {
 });
 
 test("a listener that throws keeps no fix from the next", () => {
-  const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+  const logged = jest.spyOn(log, "error").mockImplementation(() => {});
   const next = jest.fn();
   const stops = [
     onFix(() => {

@@ -76,7 +76,8 @@ export function clearBoatData(): void {
 /** Publishes waiting readings and drops stale ones now, for callers whose timers have stopped. */
 export function refreshBoatData(nowMs = monotonicMs()): void {
   // The device's fix steps in as the network's lapses, so that the boat does not blink.
-  const fix = [boatData.lastFix, receivers.internal.fix].find((one) => isFresh(one, nowMs)) ?? null;
+  const fix =
+    [boatData.lastFix, receivers.internal.fix].find((one) => arrivedLately(one, nowMs)) ?? null;
   boatData.fix = fix;
   if (fix) boatData.lastFix = fix;
 
@@ -107,16 +108,16 @@ function refreshIn(delayMs: number): void {
   (timer as { unref?: () => void }).unref?.();
 }
 
-function isFresh(fix: BoatFix | null, nowMs: number): boolean {
+function arrivedLately(fix: BoatFix | null, nowMs: number): boolean {
   return fix !== null && nowMs - fix.arrivedMs <= FRESH_MS;
 }
 
 function takesTheLead({ origin, arrivedMs }: BoatFix): boolean {
   const { lastFix } = boatData;
-  if (lastFix?.origin === origin || !isFresh(lastFix, arrivedMs)) return true;
+  if (lastFix?.origin === origin || !arrivedLately(lastFix, arrivedMs)) return true;
   // A network that lapsed must send two fixes running, or a faltering one would take turns.
   const before = receivers.network.fix;
-  return origin === "network" && (!before || isFresh(before, arrivedMs));
+  return origin === "network" && (!before || arrivedLately(before, arrivedMs));
 }
 
 function takeFix(fix: BoatFix): void {

@@ -21,6 +21,7 @@ export const ICONS = {
   file: ["doc", "draft"],
   flag: ["flag", "flag"],
   follow: ["location", "near_me"],
+  forward: ["chevron.right", "arrow_forward_ios"],
   gauge: ["speedometer", "speed"],
   import: ["square.and.arrow.down", "file_open"],
   info: ["info.circle", "info"],

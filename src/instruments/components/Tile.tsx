@@ -18,12 +18,14 @@ const LARGEST_FONT = 54;
 /** A bold tabular digit's width, in ems, in the widest system font. */
 const DIGIT_EMS = 0.66;
 
+/** Spaces and punctuation are about half as wide as a digit. */
+const widthEms = (line: string) => (DIGIT_EMS * (line.length + line.replace(/\W/g, "").length)) / 2;
+
 export function Tile({ label, figure, unit, note, width, children }: TileProps) {
   const { colors } = useAppearance();
   const lines = figure.split("\n");
-  const longest = Math.max(...lines.map((line) => line.length));
   const lineHeight = FIGURE_HEIGHT / lines.length;
-  const fitting = (width - 2 * spacing.md) / (longest * DIGIT_EMS);
+  const fitting = (width - 2 * spacing.md) / Math.max(...lines.map(widthEms));
   const fontSize = Math.min(LARGEST_FONT / lines.length, fitting);
   const spoken = [label, figure === DASH ? "no data" : lines.join(" "), unit, note];
   return (

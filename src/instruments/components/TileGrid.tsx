@@ -55,7 +55,7 @@ export function TileGrid({ editing }: { editing: boolean }) {
                     onPress={() => removeTile(type)}
                   />
                   <IconButton
-                    icon="chevron"
+                    icon="forward"
                     label={`Move ${label} later`}
                     onPress={() => placeTile(type, pos + 1)}
                   />

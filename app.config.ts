@@ -102,7 +102,7 @@ const config: ExpoConfig = {
     "expo-asset",
     "expo-font",
     "expo-localization",
-    ["expo-sensors", { motionPermission: "Fairlead reads the barometer to show air pressure." }],
+    ["expo-sensors", { motionPermission: MOTION_USAGE }],
     "expo-sqlite",
     [
       "expo-location",

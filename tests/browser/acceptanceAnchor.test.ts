@@ -48,7 +48,9 @@ describeBrowser("acceptance", () => {
       expect(await page.evaluate(() => JSON.parse(localStorage.anchor).state)).toBe("alarming");
       await app.screenshot("anchor-alarm");
 
-      await page.evaluate(() => (localStorage.settings = '{"theme":"night"}'));
+      await page.evaluate(
+        () => (localStorage.settings = localStorage.settings.replace('"day"', '"night"')),
+      );
       await page.reload();
       await alarm.waitFor();
       // A browser may hold sound back until the page is touched.

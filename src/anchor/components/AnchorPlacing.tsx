@@ -9,7 +9,6 @@ import type { GeoPoint } from "@/geo/position";
 import { travel } from "@/geo/sphere";
 import { useChartTaps } from "@/map/hooks/useChartFocus";
 import { useFormat } from "@/settings/hooks/useFormat";
-import { Button } from "@/ui/Button";
 import { NumberField } from "@/ui/NumberField";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
@@ -54,7 +53,7 @@ export function AnchorPlacing() {
         )}
       </Section>
       {measuring && (
-        <Section padded title="From the boat to the anchor">
+        <Section title="From the boat to the anchor">
           <NumberField
             label="Bearing (° true)"
             min={0}
@@ -69,9 +68,9 @@ export function AnchorPlacing() {
             metres={awayM}
             onChange={setAwayM}
           />
-          <Button
+          <Row
+            tone="accent"
             title="Place the anchor"
-            variant="secondary"
             disabled={!measured}
             onPress={() => {
               if (measured) placeAnchor(travel(fix, bearing, awayM));

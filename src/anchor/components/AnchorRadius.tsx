@@ -5,7 +5,7 @@ import { LengthField } from "@/anchor/components/LengthField";
 import { RadiusSuggestion } from "@/anchor/components/RadiusSuggestion";
 import { RADIUS_M } from "@/anchor/rules";
 import { anchorWatch, setWatchRadius } from "@/anchor/store";
-import { Button } from "@/ui/Button";
+import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
 interface AnchorRadiusProps {
@@ -29,14 +29,14 @@ export function AnchorRadius({ typedM, onType }: AnchorRadiusProps) {
   };
   return (
     <>
-      <Section padded>
+      <Section>
         <LengthField label="Radius" {...RADIUS_M} metres={typedM} onChange={type} />
         {typedM !== undefined && typedM !== radiusM && (
-          <Button title="Change the radius" onPress={() => setWatchRadius(typedM)} />
+          <Row tone="accent" title="Change the radius" onPress={() => setWatchRadius(typedM)} />
         )}
-        <Button
+        <Row
+          tone="accent"
           title={suggesting ? "Hide the suggestion" : "Suggest a radius"}
-          variant="secondary"
           onPress={() => setSuggesting(!suggesting)}
         />
       </Section>

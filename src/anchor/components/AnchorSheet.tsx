@@ -44,7 +44,8 @@ export function AnchorSheet() {
     <ConfirmButton title="Disarm" confirmTitle="Stop the watch" onConfirm={disarmWatch} />
   );
   return (
-    <Sheet title={off ? "Anchor alarm" : "Anchor alarm: armed"} footer={footer}>
+    // Arming starts the sheet afresh at its top, where the figures and warnings are.
+    <Sheet key={String(off)} title={off ? "Anchor alarm" : "Anchor alarm: armed"} footer={footer}>
       {!off && <AnchorFigures />}
       {!off && <AnchorWarnings />}
       <AnchorPlacing />

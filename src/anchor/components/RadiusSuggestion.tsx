@@ -7,9 +7,8 @@ import { depthReading } from "@/boat/depth";
 import { boatProfile } from "@/boat/store";
 import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
-import { Button } from "@/ui/Button";
+import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
-import { Text } from "@/ui/Text";
 
 /** Any reading is no deeper than the water, which errs towards a wider circle. */
 function soundedM(): number | undefined {
@@ -26,7 +25,7 @@ export function RadiusSuggestion({ onUse }: { onUse: (radiusM: number) => void }
   const filled = rodeM !== undefined && depthM !== undefined && boatM !== undefined;
   const radiusM = filled ? suggestedRadiusM(rodeM, depthM, boatM) : null;
   return (
-    <Section padded footer="The reach of a taut rode, the boat's length and a margin for GPS.">
+    <Section footer="The reach of a taut rode, the boat's length and a margin for GPS.">
       <LengthField
         label="Rode let out"
         min={1}
@@ -36,10 +35,10 @@ export function RadiusSuggestion({ onUse }: { onUse: (radiusM: number) => void }
       />
       <LengthField label="Depth" min={0} max={200} metres={depthM} onChange={setDepthM} />
       <LengthField label="Boat length" min={1} max={200} metres={boatM} onChange={setBoatM} />
-      {filled && !radiusM && <Text tone="danger">The rode must be longer than the depth.</Text>}
-      <Button
+      {filled && !radiusM && <Row tone="danger" title="The rode must be longer than the depth." />}
+      <Row
+        tone="accent"
         title={radiusM ? `Use ${format.height(radiusM, 0)}` : "Use the suggestion"}
-        variant="secondary"
         disabled={!radiusM}
         onPress={() => radiusM && onUse(radiusM)}
       />

@@ -62,6 +62,8 @@ function uprightWind({ awaDeg, awsKn, heelDeg }: Partial<Readings>) {
 /** The apparent wind less the wind of the boat's own motion through the water. */
 function trueWind({ awaDeg, awsKn, stwKn, headingTrueDeg, twdDeg }: Partial<Readings>) {
   if (!isKnown(awaDeg) || !isKnown(awsKn) || !isKnown(stwKn)) return undefined;
+  // Seized cups read exactly zero, which would pass for a wind from astern at the boat's speed.
+  if (awsKn === 0 && stwKn > 0) return {};
   const ahead = awsKn * Math.cos(awaDeg * RADIANS) - stwKn;
   const abeam = awsKn * Math.sin(awaDeg * RADIANS);
   const twsKn = Math.hypot(ahead, abeam);

@@ -23,6 +23,11 @@ test("motoring in a calm gives no wind angle", () => {
   expect(values).toMatchObject({ twsKn: 0, twaDeg: undefined, twdDeg: undefined });
 });
 
+test("a seized anemometer gives no true wind", () => {
+  const values = plain({ awaDeg: 40, awsKn: 0, stwKn: 6, twaDeg: 180, twsKn: 6 });
+  expect([values.twsKn, values.twaDeg, values.vmgKn]).toEqual([undefined, undefined, undefined]);
+});
+
 test("heel is corrected first, and only when asked", () => {
   const readings = { awaDeg: 30, awsKn: 20, stwKn: 6, heelDeg: -30 };
   expect(compensated(readings)).toMatchObject(

@@ -7,7 +7,7 @@ import { dragged, zoomedAbout } from "@/map/motion";
 import { sheetCover } from "@/ui/sheetCover";
 
 /** Room left for the data bar, the buttons and the slider when an area is fitted. */
-const FIT_MARGIN = { top: 110, bottom: 80, side: 40 };
+const FIT_MARGIN = { top: 130, bottom: 80, side: 40 };
 
 /** Where the chart was left. It is kept across restarts. */
 export const lastView = proxy({ camera: cameraAt({ lat: 42, lon: -18 }, 3) });

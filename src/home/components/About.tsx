@@ -23,6 +23,11 @@ const SOURCES = [
   },
   { title: "Place names", credit: "GeoNames, CC BY 4.0", url: "https://www.geonames.org" },
   {
+    title: "World Magnetic Model",
+    credit: "NOAA and the British Geological Survey, public domain",
+    url: "https://www.ncei.noaa.gov/products/world-magnetic-model",
+  },
+  {
     title: "Inter typeface",
     credit: "The Inter Project Authors, SIL Open Font License 1.1",
     url: "https://github.com/rsms/inter",

@@ -14,14 +14,14 @@ const BORROW_FOR_MS = 3000;
 export function nmeaDecoder(sink: FeedSink): FeedDecoder {
   const split = lineSplitter(NMEA_LINE_LIMIT);
   const counter = new FixCounter((fix) => sink.fix(fix));
-  const lent = new Map<string, { value: number; atMs: number }>();
+  const lent = new Map<string | number, { value: number; atMs: number }>();
   let nowMs = 0;
 
-  function lend(name: string, value: number | null) {
+  function lend(name: string | number, value: number | null) {
     if (value !== null) lent.set(name, { value, atMs: nowMs });
   }
 
-  function borrow(name: string): number | null {
+  function borrow(name: string | number): number | null {
     const held = lent.get(name);
     return held && nowMs - held.atMs <= BORROW_FOR_MS ? held.value : null;
   }
@@ -36,7 +36,7 @@ export function nmeaDecoder(sink: FeedSink): FeedDecoder {
   };
 
   /** Speed and course come from VTG, accuracy from the same talker's GGA, the date from ZDA. */
-  function complete(fix: Fix, talker: string) {
+  function complete(fix: Fix, talker: number) {
     lend(talker, fix.accuracyM);
     fix.accuracyM ??= borrow(talker);
     fix.sogKn ??= borrow("sogKn");

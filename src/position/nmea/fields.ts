@@ -3,13 +3,28 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/units/measures";
 /** A field, or undefined past the end of a short sentence. Every reader gives null for unknown. */
 type Field = string | undefined;
 
-const DECIMAL = /^ *[+-]?(?:\d{1,9}(?:\.\d*)?|\.\d+) *$/;
+const LONGEST_NUMBER = 20;
 const DEGREES_MINUTES = /^\d{3,5}(?:\.\d*)?$/;
 const CLOCK = /^(?:[01]\d|2[0-3])[0-5]\d(?:[0-5]\d|60)(?:\.\d*)?$/;
 
-/** `Number` alone would read "" as 0 and "0x10" as 16. */
+/** `Number` is slower, and would read "" as 0 and "0x10" as 16. */
 export function decimal(field: Field, scale = 1): number | null {
-  return field && DECIMAL.test(field) ? Number(field) * scale : null;
+  if (!field || field.length > LONGEST_NUMBER) return null;
+  const text = field.trim();
+  const negative = text[0] === "-";
+  let whole = 0;
+  let digits = 0;
+  let divisor = 0;
+  for (let at = negative || text[0] === "+" ? 1 : 0; at < text.length; at++) {
+    const digit = text.charCodeAt(at) - 48;
+    if (digit >= 0 && digit <= 9) {
+      whole = whole * 10 + digit;
+      digits++;
+      divisor *= 10;
+    } else if (text[at] === "." && divisor === 0) divisor = 1;
+    else return null;
+  }
+  return digits > 0 ? ((negative ? 0 - whole : whole) / (divisor || 1)) * scale : null;
 }
 
 export function within(value: number | null, min: number, max: number): number | null {

@@ -20,30 +20,39 @@ const WHOLE_LENGTH: Record<string, number | undefined> = {
 /** A byte order mark, as Latin-1 shows it, or a tag block. */
 const PREFIX = /^(?:\xef\xbb\xbf)?(?:\\[^\\]*\\)*/;
 const EMBEDDED = /[$!][A-Z0-9]{5},[^$!*]*\*[0-9A-Fa-f]{2}/g;
-const UNDAMAGED = /^[$!][A-Z0-9]{5},[^$!\\\0-\x1f\x7f-\xff]*$/; // eslint-disable-line no-control-regex
-const HEX_PAIR = /^[0-9A-Fa-f]{2}$/;
+const UNDAMAGED = /^[$!][A-Z0-9]{5},[^$!\\\0-\x1f\x7f-\xff]*$/;
+const COMMA = 44;
+const HEX_DIGITS = "0123456789ABCDEF";
 
-export const talkerOf = (fields: readonly string[]) => fields[0].slice(1, 3);
+/** Three letters as one number, which is quicker to look up than a slice of text. */
+const codeAt = (text: string, at: number) =>
+  (text.charCodeAt(at) << 16) | (text.charCodeAt(at + 1) << 8) | text.charCodeAt(at + 2);
+
+const KNOWN_TYPES = new Map(Object.keys(WHOLE_LENGTH).map((type) => [codeAt(type, 0), type]));
+
+/** The two letters that name the sender, as a number. */
+export const talkerOf = (fields: readonly string[]) => codeAt(fields[0], 1) >> 8;
 
 /** Empty for a maker's own sentence: Garmin's PGRMC is no RMC. */
-export const typeOf = (fields: readonly string[]) =>
-  fields[0][1] === "P" ? "" : fields[0].slice(3);
+export function typeOf(fields: readonly string[]): string {
+  const address = fields[0];
+  if (address[1] === "P" || address.length !== 6) return "";
+  return KNOWN_TYPES.get(codeAt(address, 3)) ?? address.slice(3);
+}
 
 /** Judges each line of one feed, and hands on the sentences in it. */
 export function sentenceReader(take: (sentence: Sentence) => void): (line: string) => void {
-  const checksummingTalkers = new Set<string>();
+  const checksummingTalkers = new Set<number>();
 
   function takeChecked(text: string, star: number, verdict: Verdict) {
-    const body = text.slice(0, star);
-    // Two sentences run together match their checksum by chance once in 256 times.
-    const fields = body.includes("$", 1) ? null : body.split(",");
+    const fields = runsTogether(text, star) ? null : fieldsBefore(text, star);
     if (fields) checksummingTalkers.add(talkerOf(fields));
     take({ text, verdict, fields });
   }
 
   function uncheckedFields(text: string): string[] | null {
     if (!UNDAMAGED.test(text)) return null;
-    const fields = text.split(",");
+    const fields = fieldsBefore(text, text.length);
     const whole = fields.length >= (WHOLE_LENGTH[typeOf(fields)] ?? Infinity);
     return whole && !checksummingTalkers.has(talkerOf(fields)) ? fields : null;
   }
@@ -73,6 +82,25 @@ export function sentenceReader(take: (sentence: Sentence) => void): (line: strin
   };
 }
 
+/** Two sentences run together match their checksum by chance once in 256 times. */
+function runsTogether(text: string, star: number): boolean {
+  const second = text.indexOf("$", 1);
+  return second > 0 && second < star;
+}
+
+/** Much quicker than `split` on V8, where that would be a third of all the work. */
+function fieldsBefore(text: string, end: number): string[] {
+  const fields: string[] = [];
+  let start = 0;
+  for (let at = 0; at < end; at++) {
+    if (text.charCodeAt(at) !== COMMA) continue;
+    fields.push(text.slice(start, at));
+    start = at + 1;
+  }
+  fields.push(text.slice(start, end));
+  return fields;
+}
+
 function opensSentence(text: string): boolean {
   return text[0] === "$" || text[0] === "!";
 }
@@ -80,6 +108,9 @@ function opensSentence(text: string): boolean {
 function checksumMatches(text: string, star: number): boolean {
   let sum = 0;
   for (let i = 1; i < star; i++) sum ^= text.charCodeAt(i);
-  const digits = text.slice(star + 1, star + 3);
-  return HEX_PAIR.test(digits) && parseInt(digits, 16) === sum;
+  return isHexDigit(text[star + 1], sum >> 4) && isHexDigit(text[star + 2], sum & 15);
+}
+
+function isHexDigit(letter: string | undefined, value: number): boolean {
+  return letter === HEX_DIGITS[value] || letter?.toUpperCase() === HEX_DIGITS[value];
 }

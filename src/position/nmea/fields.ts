@@ -54,7 +54,7 @@ export function easterly(field: Field, letter: Field): number | null {
 /** Degrees from dddmm.mmmm. */
 export function arc(field: Field, maxDeg: number): number | null {
   if (!field || !DEGREES_MINUTES.test(field)) return null;
-  const packed = Number(field);
+  const packed = decimal(field) ?? Number(field);
   const degrees = Math.floor(packed / 100);
   const minutes = packed - degrees * 100;
   // Some receivers round 59.9999 up to 60 without carrying.
@@ -64,7 +64,7 @@ export function arc(field: Field, maxDeg: number): number | null {
 /** Milliseconds since midnight from hhmmss.ss. */
 export function clockMs(field: Field): number | null {
   if (!field || !CLOCK.test(field)) return null;
-  const packed = Number(field);
+  const packed = decimal(field) ?? Number(field);
   const minutes = Math.floor(packed / 100) % 100;
   const secondsMs = Math.round((packed % 100) * SECOND_MS);
   return Math.floor(packed / 10_000) * HOUR_MS + minutes * MINUTE_MS + secondsMs;
@@ -72,6 +72,16 @@ export function clockMs(field: Field): number | null {
 
 /** The midnight that starts a day. Two-digit years run from 1980, when GPS began. */
 export function midnightMs(day: Field, month: Field, year: Field): number | null {
+  if (day !== last.day || month !== last.month || year !== last.year) {
+    last = { day, month, year, ms: readMidnightMs(day, month, year) };
+  }
+  return last.ms;
+}
+
+/** A feed repeats one date all day. */
+let last: { day?: string; month?: string; year?: string; ms: number | null } = { ms: null };
+
+function readMidnightMs(day: Field, month: Field, year: Field): number | null {
   if (!/^\d\d?,\d\d?,(?:\d\d){1,2}$/.test(`${day},${month},${year}`)) return null;
   const y = Number(year);
   const fullYear = y < 80 ? 2000 + y : y < 100 ? 1900 + y : y;

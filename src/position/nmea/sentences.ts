@@ -20,7 +20,7 @@ const WHOLE_LENGTH: Record<string, number | undefined> = {
 /** A byte order mark, as Latin-1 shows it, or a tag block. */
 const PREFIX = /^(?:\xef\xbb\xbf)?(?:\\[^\\]*\\)*/;
 const EMBEDDED = /[$!][A-Z0-9]{5},[^$!*]*\*[0-9A-Fa-f]{2}/g;
-const UNDAMAGED = /^[$!][A-Z0-9]{5},[^$!\\\0-\x1f\x7f-\xff]*$/;
+const UNDAMAGED = /^[$!][A-Z0-9]{5},[^$!\\\0-\x1f\x7f-\uffff]*$/;
 const COMMA = 44;
 const HEX_DIGITS = "0123456789ABCDEF";
 
@@ -44,24 +44,28 @@ export function typeOf(fields: readonly string[]): string {
 export function sentenceReader(take: (sentence: Sentence) => void): (line: string) => void {
   const checksummingTalkers = new Set<number>();
 
-  function takeChecked(text: string, star: number, verdict: Verdict) {
-    const fields = runsTogether(text, star) ? null : fieldsBefore(text, star);
+  /** False, with nothing taken, if the checksum is wrong. */
+  function takeChecked(text: string, star: number, verdict: Verdict): boolean {
+    const split: string[] = [];
+    const sum = splitFields(text, star, split);
+    if (!isHexDigit(text[star + 1], sum >> 4) || !isHexDigit(text[star + 2], sum & 15))
+      return false;
+    const fields = runsTogether(text, star) ? null : split;
     if (fields) checksummingTalkers.add(talkerOf(fields));
     take({ text, verdict, fields });
+    return true;
   }
 
   function uncheckedFields(text: string): string[] | null {
     if (!UNDAMAGED.test(text)) return null;
-    const fields = fieldsBefore(text, text.length);
+    const fields: string[] = [];
+    splitFields(text, text.length, fields);
     const whole = fields.length >= (WHOLE_LENGTH[typeOf(fields)] ?? Infinity);
     return whole && !checksummingTalkers.has(talkerOf(fields)) ? fields : null;
   }
 
   function recover(rest: string) {
-    for (const text of rest.match(EMBEDDED) ?? []) {
-      const star = text.length - 3;
-      if (checksumMatches(text, star)) takeChecked(text, star, "recovered");
-    }
+    for (const text of rest.match(EMBEDDED) ?? []) takeChecked(text, text.length - 3, "recovered");
   }
 
   return (line) => {
@@ -72,8 +76,7 @@ export function sentenceReader(take: (sentence: Sentence) => void): (line: strin
       recover(text);
     } else if (star < 0) {
       take({ text, verdict: "noChecksum", fields: uncheckedFields(text) });
-    } else if (checksumMatches(text, star)) {
-      takeChecked(text, star, "valid");
+    } else if (takeChecked(text, star, "valid")) {
       if (text.length > star + 3) recover(text.slice(star + 3));
     } else {
       take({ text, verdict: "badChecksum", fields: null });
@@ -88,29 +91,28 @@ function runsTogether(text: string, star: number): boolean {
   return second > 0 && second < star;
 }
 
-/** Much quicker than `split` on V8, where that would be a third of all the work. */
-function fieldsBefore(text: string, end: number): string[] {
-  const fields: string[] = [];
+/** Fills `fields` and gives the checksum, in one pass: much quicker than `split` on V8. */
+function splitFields(text: string, end: number, fields: string[]): number {
   let start = 0;
-  for (let at = 0; at < end; at++) {
-    if (text.charCodeAt(at) !== COMMA) continue;
-    fields.push(text.slice(start, at));
+  let sum = 0;
+  for (let at = 1; at < end; at++) {
+    const code = text.charCodeAt(at);
+    sum ^= code;
+    if (code !== COMMA) continue;
+    fields.push(at === start ? "" : text.slice(start, at));
     start = at + 1;
   }
   fields.push(text.slice(start, end));
-  return fields;
+  return sum;
 }
 
 function opensSentence(text: string): boolean {
   return text[0] === "$" || text[0] === "!";
 }
 
-function checksumMatches(text: string, star: number): boolean {
-  let sum = 0;
-  for (let i = 1; i < star; i++) sum ^= text.charCodeAt(i);
-  return isHexDigit(text[star + 1], sum >> 4) && isHexDigit(text[star + 2], sum & 15);
-}
-
 function isHexDigit(letter: string | undefined, value: number): boolean {
-  return letter === HEX_DIGITS[value] || letter?.toUpperCase() === HEX_DIGITS[value];
+  return (
+    letter !== undefined &&
+    (letter === HEX_DIGITS[value] || letter.toUpperCase() === HEX_DIGITS[value])
+  );
 }

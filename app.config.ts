@@ -101,6 +101,7 @@ const config: ExpoConfig = {
     "expo-dev-client",
     "expo-asset",
     "expo-font",
+    "expo-iap",
     "expo-localization",
     ["expo-sensors", { motionPermission: MOTION_USAGE }],
     "expo-sqlite",

@@ -1,5 +1,6 @@
 import { proxy } from "valtio/vanilla";
 
+import { isAllowed, whenAllowed } from "@/account/gate";
 import { messageOf } from "@/bytes/errors";
 import type { Problem } from "@/files/dispatch";
 import {
@@ -117,8 +118,18 @@ async function runImport(
   importQueue.problems.push(...result.problems);
   importQueue.running = importQueue.running.filter((other) => other.id !== id);
   cancellers.delete(id);
+  offerLockedFeature(result);
   await tidy(id);
   return result;
+}
+
+/** Only for a file that could be read, since buying would not mend a broken one. */
+function offerLockedFeature({ entries, problems }: ImportResult): void {
+  const locked = entries
+    .filter((entry) => !problems.some(({ id }) => id === entry.id))
+    .map(({ kind }) => registered.find((reader) => reader.kind === kind)?.feature)
+    .find((feature) => feature && !isAllowed(feature));
+  if (locked) whenAllowed(locked);
 }
 
 /** If this fails the record stays, and the next start tries again. */

@@ -1,3 +1,4 @@
+import type { Feature } from "@/account/tiers";
 import type { Tables, Transaction } from "@/files/database";
 import type { FoundFile } from "@/files/unwrap";
 import type { StoredFile } from "@/files/workspace";
@@ -7,6 +8,11 @@ import type { Job } from "@/jobs/job";
 export interface FileReader {
   /** Names the reader to a screen that imports on its behalf, such as "weather". */
   kind: string;
+  /**
+   * Needed for files of the full tier. They are imported in any tier, so that none is lost, and the
+   * purchase sheet then opens. Whatever shows them asks `isAllowed`.
+   */
+  feature?: Feature;
   tables: Tables;
   /**
    * Sees every file of an import that no earlier reader took, and returns its own, in sets that

@@ -12,7 +12,7 @@ export interface InstrumentLayout {
 const numbered = (types: TileType[]) => types.map((type, pos) => ({ type, pos }));
 
 export const instrumentLayout = proxy<InstrumentLayout>({
-  tiles: numbered(TILE_TYPES.filter((type) => TILES[type].free)),
+  tiles: numbered(TILE_TYPES.filter((type) => TILES[type].feature === "basicInstruments")),
   heelCompensation: false,
   compassMount: "flat",
 });

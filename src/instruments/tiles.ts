@@ -1,3 +1,4 @@
+import type { Feature } from "@/account/tiers";
 import type { Depth } from "@/boat/depth";
 import { type GeoPoint, wrap180 } from "@/geo/position";
 import type { DerivedValues } from "@/instruments/derive";
@@ -25,8 +26,7 @@ export interface TileFace {
 interface TileKind {
   label: string;
   name: string;
-  /** Part of the free tier. */
-  free?: true;
+  feature: Feature;
   face(inputs: TileInputs): TileFace;
 }
 
@@ -57,19 +57,19 @@ const KINDS = {
   sog: {
     label: "SOG",
     name: "Speed over ground",
-    free: true,
+    feature: "basicInstruments",
     face: ({ format, readings }) => measured(format.speed(readings.sogKn)),
   },
   cog: {
     label: "COG",
     name: "Course over ground",
-    free: true,
+    feature: "basicInstruments",
     face: ({ format, readings }) => direction(format, readings.cogDeg),
   },
   position: {
     label: "Position",
     name: "Latitude and longitude",
-    free: true,
+    feature: "basicInstruments",
     face: ({ format, position }) => ({
       figure: position
         ? `${format.latitude(position.lat)}\n${format.longitude(position.lon)}`
@@ -79,12 +79,13 @@ const KINDS = {
   time: {
     label: "Time",
     name: "This device's clock",
-    free: true,
+    feature: "basicInstruments",
     face: ({ format, nowMs }) => measured(format.time(nowMs)),
   },
   hdg: {
     label: "HDG",
     name: "Heading",
+    feature: "instruments",
     // With no position and no variation, a compass can still give its magnetic heading.
     face: ({ format, readings: { headingTrueDeg, headingMagneticDeg } }) =>
       isKnown(headingTrueDeg) || !isKnown(headingMagneticDeg)
@@ -94,37 +95,44 @@ const KINDS = {
   stw: {
     label: "STW",
     name: "Speed through water",
+    feature: "instruments",
     face: ({ format, readings }) => measured(format.speed(readings.stwKn)),
   },
   ctw: {
     label: "CTW",
     name: "Course through water",
+    feature: "instruments",
     face: ({ format, derived }) => direction(format, derived.ctwDeg, "Without leeway"),
   },
   awa: {
     label: "AWA",
     name: "Apparent wind angle",
+    feature: "instruments",
     face: ({ derived }) => sided(derived.awaDeg, apparentNote(derived)),
   },
   aws: {
     label: "AWS",
     name: "Apparent wind speed",
+    feature: "instruments",
     face: ({ format, derived }) =>
       measured(format.windSpeed(derived.awsKn, 1), apparentNote(derived)),
   },
   twa: {
     label: "TWA",
     name: "True wind angle",
+    feature: "instruments",
     face: ({ derived }) => sided(derived.twaDeg, trueNote(derived)),
   },
   tws: {
     label: "TWS",
     name: "True wind speed",
+    feature: "instruments",
     face: ({ format, derived }) => measured(format.windSpeed(derived.twsKn, 1), trueNote(derived)),
   },
   twd: {
     label: "TWD",
     name: "True wind direction",
+    feature: "instruments",
     face: ({ format, derived }) =>
       direction(
         format,
@@ -135,37 +143,44 @@ const KINDS = {
   depth: {
     label: "Depth",
     name: "From the sounder",
+    feature: "instruments",
     face: ({ format, depth }) => measured(format.depth(depth?.metres), `Below ${depth?.below}`),
   },
   vmg: {
     label: "VMG",
     name: "Velocity made good",
+    feature: "instruments",
     face: ({ format, derived: { vmgKn = NaN } }) =>
       measured(format.speed(Math.abs(vmgKn)), vmgKn < 0 ? "Downwind" : "Upwind"),
   },
   cs: {
     label: "CS",
     name: "Current speed",
+    feature: "instruments",
     face: ({ format, derived }) => measured(format.speed(derived.currentKn)),
   },
   cd: {
     label: "CD",
     name: "Current direction",
+    feature: "instruments",
     face: ({ format, derived }) => direction(format, derived.currentDeg, "Setting toward"),
   },
   pressure: {
     label: "Pressure",
     name: "From the barometer",
+    feature: "instruments",
     face: ({ format, readings }) => measured(format.pressure(readings.pressureHpa)),
   },
   heel: {
     label: "Heel",
     name: "Angle from upright",
+    feature: "instruments",
     face: ({ readings }) => sided(readings.heelDeg),
   },
   waterTemperature: {
     label: "Water",
     name: "Water temperature",
+    feature: "instruments",
     face: ({ format, readings }) => measured(format.temperature(readings.waterTemperatureC, 1)),
   },
 } satisfies Record<string, TileKind>;

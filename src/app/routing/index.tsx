@@ -1,1 +1,10 @@
-export { RoutingSheet as default } from "@/routing/components/RoutingSheet";
+import { FullTier } from "@/account/components/FullTier";
+import { RoutingSheet } from "@/routing/components/RoutingSheet";
+
+export default function RoutingRoute() {
+  return (
+    <FullTier feature="routing">
+      <RoutingSheet />
+    </FullTier>
+  );
+}

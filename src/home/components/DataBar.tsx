@@ -2,9 +2,11 @@ import { useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { useSnapshot } from "valtio";
 
+import { useAllowed } from "@/account/hooks/useAllowed";
 import { depthReading } from "@/boat/depth";
 import { boatProfile } from "@/boat/store";
 import { DataBarDetails } from "@/home/components/DataBarDetails";
+import { TILES } from "@/instruments/tiles";
 import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Floating } from "@/ui/Floating";
@@ -12,12 +14,13 @@ import { Icon } from "@/ui/Icon";
 import { Stat } from "@/ui/Stat";
 import { spacing } from "@/ui/theme";
 
-/** Speed, course and depth over the chart. A tap unfolds more. */
+/** Speed, course and, in the full tier, depth over the chart. A tap unfolds more. */
 export function DataBar() {
   const format = useFormat();
   const [open, setOpen] = useState(false);
   const { readings } = useSnapshot(boatData);
   const depth = depthReading(readings, useSnapshot(boatProfile));
+  const showsDepth = useAllowed(TILES.depth.feature);
   return (
     <Floating>
       <Pressable
@@ -29,11 +32,13 @@ export function DataBar() {
       >
         <Stat label="SOG" value={format.speed(readings.sogKn)} style={styles.speed} />
         <Stat label="COG" value={format.bearing(readings.cogDeg)} style={styles.course} />
-        <Stat
-          label={depth ? `Below ${depth.below}` : "Depth"}
-          value={format.depth(depth?.metres)}
-          style={styles.depth}
-        />
+        {showsDepth && (
+          <Stat
+            label={depth ? `Below ${depth.below}` : "Depth"}
+            value={format.depth(depth?.metres)}
+            style={styles.depth}
+          />
+        )}
         <Icon name={open ? "collapse" : "expand"} size={16} tone="secondary" />
       </Pressable>
       {open && <DataBarDetails onLeave={() => setOpen(false)} />}

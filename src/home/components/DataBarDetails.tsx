@@ -1,7 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
+import { useAllowed } from "@/account/hooks/useAllowed";
 import { openSheet } from "@/home/components/openSheet";
+import { TILES } from "@/instruments/tiles";
 import { useProjection } from "@/map/hooks/useProjection";
 import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
@@ -16,9 +18,10 @@ export function DataBarDetails({ onLeave }: { onLeave: () => void }) {
   const format = useFormat();
   const { fix, lastFix, readings } = useSnapshot(boatData);
   const scale = Number(useProjection().scaleDenominator.toPrecision(2));
+  const showsHeading = useAllowed(TILES.hdg.feature);
   const lines = [
     [lastFix && !fix ? "Last known" : "Position", format.position(lastFix)],
-    ["True heading", format.bearing(readings.headingTrueDeg)],
+    ...(showsHeading ? [["True heading", format.bearing(readings.headingTrueDeg)]] : []),
     ["Time", format.time(useNow(SECOND_MS))],
     ["Chart scale", `1:${scale.toLocaleString("en-GB")}`],
   ];

@@ -1,4 +1,6 @@
 import { type Href, router } from "expo-router";
+import { FeatureRow } from "@/account/components/FeatureRow";
+import type { Feature } from "@/account/tiers";
 import { StorageBanner } from "@/settings/components/StorageBanner";
 import type { IconName } from "@/ui/icons";
 import { Row } from "@/ui/Row";
@@ -9,13 +11,15 @@ interface MenuEntry {
   title: string;
   icon: IconName;
   href: Href;
+  /** Needed where the sheet belongs to the full tier. */
+  feature?: Feature;
 }
 
 /** A feature joins the menu with a line here. Each inner list is one group. */
 const MENU: MenuEntry[][] = [
   [
     { title: "Weather files", icon: "wind", href: "/weather" },
-    { title: "Routing", icon: "route", href: "/routing" },
+    { title: "Routing", icon: "route", href: "/routing", feature: "routing" },
     { title: "Anchor alarm", icon: "anchor", href: "/anchor" },
     { title: "Instruments", icon: "gauge", href: "/instruments" },
     { title: "Layers", icon: "layers", href: "/layers" },
@@ -34,15 +38,14 @@ export function Menu() {
       <StorageBanner />
       {MENU.map((group) => (
         <Section key={group[0].title}>
-          {group.map(({ title, icon, href }) => (
-            <Row
-              key={title}
-              title={title}
-              icon={icon}
-              chevron
-              onPress={() => router.navigate(href)}
-            />
-          ))}
+          {group.map(({ title, icon, href, feature }) => {
+            const row = { title, icon, chevron: true, onPress: () => router.navigate(href) };
+            return feature ? (
+              <FeatureRow key={title} feature={feature} {...row} />
+            ) : (
+              <Row key={title} {...row} />
+            );
+          })}
         </Section>
       ))}
     </Sheet>

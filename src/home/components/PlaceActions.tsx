@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 
+import { FeatureRow } from "@/account/components/FeatureRow";
 import { AnchorAction } from "@/anchor/components/AnchorAction";
 import type { GeoPoint } from "@/geo/position";
 import { placeEnd, type RouteEnd } from "@/routing/store";
-import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
 export function PlaceActions({ at }: { at: GeoPoint }) {
@@ -13,8 +13,13 @@ export function PlaceActions({ at }: { at: GeoPoint }) {
   };
   return (
     <Section>
-      <Row icon="route" title="Route from here" onPress={() => route("from")} />
-      <Row icon="flag" title="Route to here" onPress={() => route("to")} />
+      <FeatureRow
+        feature="routing"
+        icon="route"
+        title="Route from here"
+        onPress={() => route("from")}
+      />
+      <FeatureRow feature="routing" icon="flag" title="Route to here" onPress={() => route("to")} />
       <AnchorAction at={at} />
     </Section>
   );

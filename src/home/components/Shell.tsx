@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { PurchasePrompt } from "@/account/components/PurchasePrompt";
 import { AnchorAlarm } from "@/anchor/components/AnchorAlarm";
 import { ChartScreen } from "@/home/components/ChartScreen";
 import { SafetyNotice } from "@/home/components/SafetyNotice";
@@ -30,6 +31,7 @@ export function Shell() {
       <SheetHost open={pathname !== "/"}>
         <Stack screenOptions={{ headerShown: false }} />
       </SheetHost>
+      <PurchasePrompt />
       <SafetyNotice />
       <AnchorAlarm />
     </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useSnapshot } from "valtio";
+import { FeatureRow } from "@/account/components/FeatureRow";
 import { InstrumentOptions } from "@/instruments/components/InstrumentOptions";
 import { TileGrid } from "@/instruments/components/TileGrid";
 import { instrumentLayout, placeTile } from "@/instruments/layout";
@@ -10,7 +11,6 @@ import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Icon } from "@/ui/Icon";
-import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 
@@ -39,14 +39,15 @@ export function InstrumentsSheet() {
       {editing && spare.length > 0 && (
         <Section title="Add a tile">
           {spare.map((type) => (
-            <Row
+            <FeatureRow
               key={type}
+              feature={TILES[type].feature}
               title={TILES[type].label}
               subtitle={TILES[type].name}
               onPress={() => placeTile(type)}
             >
               <Icon name="add" tone="accent" />
-            </Row>
+            </FeatureRow>
           ))}
         </Section>
       )}

@@ -1,8 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
+import { account } from "@/account/store";
+import { tierAllows } from "@/account/tiers";
 import { depthReading } from "@/boat/depth";
 import { boatProfile } from "@/boat/store";
+import { LockedTile } from "@/instruments/components/LockedTile";
 import { Tile } from "@/instruments/components/Tile";
 import { deriveValues } from "@/instruments/derive";
 import { instrumentLayout, placeTile, removeTile } from "@/instruments/layout";
@@ -18,6 +21,7 @@ const LEAST_TILE_WIDTH = 160;
 
 export function TileGrid({ editing }: { editing: boolean }) {
   const layout = useSnapshot(instrumentLayout);
+  const user = useSnapshot(account);
   const { fix, readings } = useSnapshot(boatData);
   const inputs: TileInputs = {
     position: fix,
@@ -38,30 +42,35 @@ export function TileGrid({ editing }: { editing: boolean }) {
     >
       {gridWidth > 0 &&
         layout.tiles.map(({ type, pos }) => {
-          const { label, face } = TILES[type];
-          return (
+          const { label, feature, face } = TILES[type];
+          const tools = editing && (
+            <View style={styles.tools}>
+              <IconButton
+                icon="back"
+                label={`Move ${label} earlier`}
+                onPress={() => placeTile(type, pos - 1)}
+              />
+              <IconButton
+                icon="delete"
+                tone="danger"
+                label={`Remove ${label}`}
+                onPress={() => removeTile(type)}
+              />
+              <IconButton
+                icon="forward"
+                label={`Move ${label} later`}
+                onPress={() => placeTile(type, pos + 1)}
+              />
+            </View>
+          );
+          return tierAllows(feature, user) ? (
             <Tile key={type} label={label} width={width} {...face(inputs)}>
-              {editing && (
-                <View style={styles.tools}>
-                  <IconButton
-                    icon="back"
-                    label={`Move ${label} earlier`}
-                    onPress={() => placeTile(type, pos - 1)}
-                  />
-                  <IconButton
-                    icon="delete"
-                    tone="danger"
-                    label={`Remove ${label}`}
-                    onPress={() => removeTile(type)}
-                  />
-                  <IconButton
-                    icon="forward"
-                    label={`Move ${label} later`}
-                    onPress={() => placeTile(type, pos + 1)}
-                  />
-                </View>
-              )}
+              {tools}
             </Tile>
+          ) : (
+            <LockedTile key={type} label={label} width={width} feature={feature}>
+              {tools}
+            </LockedTile>
           );
         })}
     </View>

@@ -25,3 +25,22 @@ export function joinBytes(parts: readonly Uint8Array[]): Uint8Array {
   }
   return whole;
 }
+
+/** Several files read as one. */
+export function endToEnd(sources: ByteSource[]): ByteSource {
+  if (sources.length === 1) return sources[0];
+  return {
+    size: sources.reduce((sum, source) => sum + source.size, 0),
+    async read(offset, length) {
+      const parts: Uint8Array[] = [];
+      let start = 0;
+      for (const source of sources) {
+        const from = Math.max(offset - start, 0);
+        const to = Math.min(offset + length - start, source.size);
+        if (to > from) parts.push(await source.read(from, to - from));
+        start += source.size;
+      }
+      return joinBytes(parts);
+    },
+  };
+}

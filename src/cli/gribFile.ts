@@ -1,7 +1,7 @@
 import { basename } from "node:path";
 
 import { InputError } from "@/bytes/errors";
-import { type ByteSource, joinBytes } from "@/bytes/source";
+import { type ByteSource, endToEnd } from "@/bytes/source";
 import { openInputs } from "@/cli/inputs";
 import { aboutFile, runWithProgress } from "@/cli/output";
 import { runJob } from "@/jobs/runner";
@@ -27,22 +27,4 @@ async function warnOfBadMembers(inputs: { name: string; source: ByteSource }[]):
       process.stderr.write(`warning: ${name}: ${error.message}\n`);
     });
   }
-}
-
-function endToEnd(sources: ByteSource[]): ByteSource {
-  if (sources.length === 1) return sources[0];
-  return {
-    size: sources.reduce((sum, source) => sum + source.size, 0),
-    async read(offset, length) {
-      const parts: Uint8Array[] = [];
-      let start = 0;
-      for (const source of sources) {
-        const from = Math.max(offset - start, 0);
-        const to = Math.min(offset + length - start, source.size);
-        if (to > from) parts.push(await source.read(from, to - from));
-        start += source.size;
-      }
-      return joinBytes(parts);
-    },
-  };
 }

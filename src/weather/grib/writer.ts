@@ -7,7 +7,7 @@ import { type Mark, MARKS } from "@/weather/grib/marks";
 const MAX_BITS = 24;
 const MISSING = 255;
 
-/** A field at one moment on a regular grid. */
+/** A field on a regular grid. */
 export interface FieldToWrite {
   /** Discipline, category and number. */
   code: readonly [number, number, number];
@@ -15,6 +15,8 @@ export interface FieldToWrite {
   level: number;
   runTimeMs: number;
   validTimeMs: number;
+  /** Makes the field a mean from this time to the valid time. */
+  meanFromMs?: number;
   grid: Omit<Corners, "isGridRelative">;
   /** In the grid's scanning order and GRIB's units, with NaN where one is missing. */
   values: Float32Array;
@@ -44,12 +46,10 @@ export function writeGrib2(field: FieldToWrite): Uint8Array {
 }
 
 function identification({ centre = MISSING, runTimeMs }: FieldToWrite): Uint8Array {
-  const run = new Date(runTimeMs);
   return section(1, [
     ...octets(centre, 2),
     ...[0, 0, 2, 0, 1], // No sub-centre, master tables 2, no local tables, start of forecast.
-    ...octets(run.getUTCFullYear(), 2),
-    ...[run.getUTCMonth() + 1, run.getUTCDate(), run.getUTCHours(), run.getUTCMinutes(), 0],
+    ...dateOctets(runTimeMs),
     ...[0, 1], // An operational forecast.
   ]);
 }
@@ -78,16 +78,35 @@ function gridDefinition(grid: FieldToWrite["grid"]): Uint8Array {
 }
 
 function productDefinition(field: FieldToWrite): Uint8Array {
-  const stepMs = field.validTimeMs - field.runTimeMs;
-  const isWholeHours = stepMs % HOUR_MS === 0;
-  return section(4, [
-    ...[0, 0, 0, 0], // Template 4.0.
-    ...[field.code[1], field.code[2], 2, 0, field.process ?? MISSING, 0, 0, 0],
+  const { runTimeMs, validTimeMs, meanFromMs } = field;
+  const startMs = meanFromMs ?? validTimeMs;
+  const isWholeHours = [startMs, validTimeMs].every((ms) => (ms - runTimeMs) % HOUR_MS === 0);
+  const duration = (ms: number) => [
     isWholeHours ? 1 : 0,
-    ...octets(Math.round(stepMs / (isWholeHours ? HOUR_MS : MINUTE_MS)), 4),
+    ...octets(Math.round(ms / (isWholeHours ? HOUR_MS : MINUTE_MS)), 4),
+  ];
+  const mean = [
+    ...dateOctets(validTimeMs),
+    ...[1, 0, 0, 0, 0, 0, 2], // One range with nothing missing: an average over forecast time.
+    ...duration(validTimeMs - startMs),
+    ...[MISSING, 0, 0, 0, 0],
+  ];
+  return section(4, [
+    ...[0, 0, 0, meanFromMs === undefined ? 0 : 8], // Template 4.0 or 4.8.
+    ...[field.code[1], field.code[2], 2, 0, field.process ?? MISSING, 0, 0, 0],
+    ...duration(startMs - runTimeMs),
     ...[field.levelType, 0, ...octets(field.level, 4)],
     ...new Array<number>(6).fill(MISSING),
+    ...(meanFromMs === undefined ? [] : mean),
   ]);
+}
+
+function dateOctets(timeMs: number): number[] {
+  const date = new Date(timeMs);
+  return [
+    ...octets(date.getUTCFullYear(), 2),
+    ...[date.getUTCMonth() + 1, date.getUTCDate(), date.getUTCHours(), date.getUTCMinutes(), 0],
+  ];
 }
 
 /** Sections 5, 6 and 7. */

@@ -10,7 +10,7 @@ const shared = {
 const onNode = {
   ...shared,
   testEnvironment: "node",
-  transform: { "\\.(tsx?|m?js)$": "<rootDir>/tests/support/transform.js" },
+  transform: { "\\.(tsx?|m?js)$|pglite/.*\\.cjs$": "<rootDir>/tests/support/transform.js" },
   transformIgnorePatterns: ["/node_modules/(playwright-core|canvaskit-wasm|typescript)/"],
   // Globals are slow to reach inside Jest's sandbox, and the engines call Math in hot loops.
   sandboxInjectedGlobals: ["Math"],

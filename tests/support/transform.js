@@ -17,7 +17,9 @@ module.exports = {
       .digest("hex"),
   process(source, sourcefile) {
     const loader = /\.(tsx?)$/.exec(sourcefile)?.[1] ?? "js";
-    if (loader === "js" && !IS_MODULE.test(source)) return { code: source };
+    // PGlite's CommonJS build calls import(), which Jest's sandbox lacks.
+    const isPlain = loader === "js" && !sourcefile.endsWith(".cjs");
+    if (isPlain && !IS_MODULE.test(source)) return { code: source };
     return transformSync(source, {
       sourcefile,
       loader,

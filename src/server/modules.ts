@@ -1,0 +1,6 @@
+import type { ServerModule } from "@/server/core/module";
+
+/** The backend's features. Migrations run in this order, so a module follows those it refers to. */
+export const serverModules: ServerModule[] = [
+  // One line a module.
+];

@@ -14,7 +14,7 @@ describeBrowser("the boat", () => {
 
   test("shows its figures, is followed, takes a sounder offset and is missed when lost", async () => {
     boat = await standInBoat();
-    const app = await openApp({ at: "/?at=49.99,-4&zoom=13" });
+    const app = await openApp({ at: "/?at=49.99,-4&zoom=13", tier: "full" });
     const barShows = (text) => app.page.getByTestId("data-bar").filter({ hasText: text }).waitFor();
     await app.button(/No position/).waitFor();
     await barShows(/SOG.COG.Depth./);

@@ -11,7 +11,7 @@ const INSTRUMENTS = [
 
 describeBrowser("instruments", () => {
   test("tiles are arranged, kept over a reload and follow the boat's feed", async () => {
-    const app = await openApp({ at: "/instruments" });
+    const app = await openApp({ at: "/instruments", tier: "full" });
     const tile = (name) => app.page.getByRole("group", { name, exact: true });
     await tile("SOG no data").waitFor();
     await app.button("Edit tiles").click();

@@ -11,14 +11,14 @@ import { corpusPath, describeCorpus } from "@tests/support/corpus";
 const isRouteInk = (red, green, blue) => red > 170 && green < 50 && blue > 100 && blue < 150;
 
 async function withSample() {
-  const app = await openApp({ at: "/weather" });
+  const app = await openApp({ at: "/weather", tier: "full" });
   await app.button("Load sample forecast").click();
   await app.page.getByText("Sample forecast: not real weather").waitFor();
   return app;
 }
 
 describeBrowser("routing", () => {
-  test("a newcomer gets a labelled route from the sample", async () => {
+  test("the sample passage gives a labelled route", async () => {
     const app = await withSample();
     await app.page.goto("/routing");
     await app.button("Try a sample passage").click();
@@ -39,7 +39,7 @@ describeBrowser("routing", () => {
 
   describeCorpus("on a real forecast", () => {
     test("from importing the file to a drawn route", async () => {
-      const app = await openApp({ at: "/weather" });
+      const app = await openApp({ at: "/weather", tier: "full" });
       await app.importFile(corpusPath("grib/route-xygrib-gfs-ne-atlantic-10d.grb2"));
       await app.page.getByText(/^Forecast ended/).waitFor();
 

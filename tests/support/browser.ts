@@ -32,13 +32,15 @@ export function describeBrowser(name, body) {
 
 /**
  * Opens the app on a launcher and a profile of its own, also from a script outside Jest.
- * `at` is the address, such as "/?at=50.77,-1.3&zoom=10". Other options go to Playwright.
+ * `at` is the address, such as "/?at=50.77,-1.3&zoom=10". `tier: "full"` seeds the cached flag,
+ * unknown to the server. Other options go to Playwright.
  */
 export async function openApp({
   at = "/",
   device = "phone",
   acceptNotice = true,
   theme = "day",
+  tier = "free",
   ...options
 } = {}) {
   const launcher = await launch();
@@ -63,6 +65,11 @@ export async function openApp({
   await context.addInitScript((settings) => {
     if (location.protocol === "http:") localStorage.settings ??= settings;
   }, JSON.stringify({ theme }));
+  if (tier === "full") {
+    await context.addInitScript(() => {
+      if (location.protocol === "http:") localStorage.account ??= '{"fullUnlocked":true}';
+    });
+  }
   const [page] = context.pages();
   const errors: string[] = [];
   context.on("weberror", (event) => errors.push(event.error().stack ?? event.error().message));

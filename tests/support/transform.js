@@ -18,8 +18,11 @@ module.exports = {
   process(source, sourcefile) {
     const loader = /\.(tsx?)$/.exec(sourcefile)?.[1] ?? "js";
     // PGlite's CommonJS build calls import(), which Jest's sandbox lacks.
-    const isPlain = loader === "js" && !sourcefile.endsWith(".cjs");
-    if (isPlain && !IS_MODULE.test(source)) return { code: source };
+    if (sourcefile.endsWith(".cjs")) {
+      const code = source.replace(/\bimport\(/g, "importByRequire(");
+      return { code: `${code}\nasync function importByRequire(name) { return require(name); }` };
+    }
+    if (loader === "js" && !IS_MODULE.test(source)) return { code: source };
     return transformSync(source, {
       sourcefile,
       loader,

@@ -1,0 +1,1 @@
+export { PurchaseSheet as default } from "@/account/components/PurchaseSheet";

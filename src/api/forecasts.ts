@@ -77,6 +77,7 @@ export type ForecastRequest = z.infer<typeof forecastRequestSchema>;
 export const listModels = endpoint({
   method: "get",
   path: "/grib/models",
+  summary: "List the forecast models and their latest runs",
   access: "anyone",
   reply: z.object({ models: z.array(forecastModelSchema) }),
 });
@@ -85,7 +86,9 @@ export const listModels = endpoint({
 export const requestForecast = endpoint({
   method: "post",
   path: "/grib/request",
+  summary: "Cut a forecast from a run, as GRIB 2",
   access: "anyone",
   body: forecastRequestSchema,
-  reply: z.file(),
+  reply: "application/wmo-grib",
+  rateLimit: { calls: 30, seconds: 60 },
 });

@@ -1,6 +1,8 @@
 import type { ServerModule } from "@/server/core/module";
+import { forecastsModule } from "@/server/forecasts/module";
 
 /** The backend's features. Migrations run in this order, so a module follows those it refers to. */
 export const serverModules: ServerModule[] = [
   // One line a module.
+  forecastsModule,
 ];

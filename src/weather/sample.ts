@@ -23,9 +23,13 @@ const FIELDS = [
   { name: "cloud", code: [0, 6, 1], ...COARSE, levelType: 10, precision: 4 },
 ] as const;
 
+export function sampleRunTimeMs(nowMs: number): number {
+  return Math.floor(nowMs / STEP_MS) * STEP_MS;
+}
+
 /** A made-up week from just before now, as a GRIB 2 file that says in every message what it is. */
 export function* sampleForecast(nowMs: number): Job<Uint8Array> {
-  const runTimeMs = Math.floor(nowMs / STEP_MS) * STEP_MS;
+  const runTimeMs = sampleRunTimeMs(nowMs);
   const messages: Uint8Array[] = [];
   for (let step = 0; step < STEPS; step++) {
     const air = sampleWeather((step * STEP_MS) / DAY_MS);

@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { addChartCommands } from "@/cli/commands/chart";
+import { addForecastCommands } from "@/cli/commands/forecast";
 import { addGribCommands } from "@/cli/commands/grib";
 import { addLaunchCommands } from "@/cli/commands/launch";
 import { addNmeaCommands } from "@/cli/commands/nmea";
@@ -20,6 +21,7 @@ addGribCommands(program);
 addChartCommands(program);
 addRouteCommands(program);
 addNmeaCommands(program);
+addForecastCommands(program);
 
 // Last, or the other commands would inherit its settings.
 addLaunchCommands(program);

@@ -1,0 +1,11 @@
+import type { ByteSource } from "@/bytes/source";
+
+/** A run that can be had. Nothing large is read until its files are asked for. */
+export interface IncomingRun {
+  title: string;
+  runTimeMs: number;
+  /** The valid time of its last step. */
+  endMs: number;
+  /** Hands each file over once our reader has read all of it, and fails if one is not sound. */
+  deliver(take: (file: ByteSource) => Promise<void>): Promise<void>;
+}

@@ -105,6 +105,7 @@ const config: ExpoConfig = {
     "expo-localization",
     ["expo-sensors", { motionPermission: MOTION_USAGE }],
     "expo-sqlite",
+    ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-location",
       {

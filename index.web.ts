@@ -1,6 +1,9 @@
 import "@expo/metro-runtime";
 
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import { maybeCompleteAuthSession } from "expo-web-browser";
+
+import { OAUTH } from "@/api/account";
 
 function explain(message: string): void {
   const note = document.createElement("p");
@@ -16,8 +19,12 @@ function hasWebGl(): boolean {
   return context !== null;
 }
 
-// Skia reads its engine from a global as it is imported, so the app loads only after it.
-if (hasWebGl()) {
+if (location.pathname === OAUTH.browserRedirectPath) {
+  // The sign-in window hands its answer to the app that opened it, and must not start a second one.
+  if (maybeCompleteAuthSession().type === "failed")
+    explain("Close this window, and sign in again from Fairlead.");
+} else if (hasWebGl()) {
+  // Skia reads its engine from a global as it is imported, so the app loads only after it.
   LoadSkiaWeb({ locateFile: (file) => `/${file}` })
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     .then(() => require("expo-router/entry"))

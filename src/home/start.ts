@@ -1,3 +1,4 @@
+import { loadAccount, refreshAccount } from "@/account/store";
 import { restoreWatch } from "@/anchor/store";
 import { loadBoatProfile } from "@/boat/store";
 import { startImports } from "@/files/imports";
@@ -24,6 +25,7 @@ async function start(): Promise<void> {
   startBoatOnChart();
   await Promise.all([
     loadSettings(),
+    loadAccount(),
     loadBoatProfile(),
     restoreWatch(),
     restoreSource(),
@@ -33,6 +35,7 @@ async function start(): Promise<void> {
     persisted("routing", routingChoice),
   ]);
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
+  void refreshAccount();
   // The libraries load behind the chart, so that a slow disk does not hold it up.
   void loadLibraries();
 }

@@ -1,8 +1,10 @@
+import { accountsModule } from "@/server/accounts/module";
 import type { ServerModule } from "@/server/core/module";
 import { forecastsModule } from "@/server/forecasts/module";
 
 /** The backend's features. Migrations run in this order, so a module follows those it refers to. */
 export const serverModules: ServerModule[] = [
+  accountsModule,
   // One line a module.
   forecastsModule,
 ];

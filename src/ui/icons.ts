@@ -2,6 +2,7 @@ import type { AndroidSymbol, SFSymbol } from "expo-symbols";
 
 /** Our name for each icon, with its SF Symbol (iOS) and its Material Symbol (Android and web). */
 export const ICONS = {
+  account: ["person.crop.circle", "account_circle"],
   add: ["plus", "add"],
   anchor: ["scope", "anchor"],
   back: ["chevron.left", "arrow_back_ios_new"],

@@ -33,7 +33,8 @@ export function describeBrowser(name, body) {
 /**
  * Opens the app on a launcher and a profile of its own, also from a script outside Jest.
  * `at` is the address, such as "/?at=50.77,-1.3&zoom=10". `tier: "full"` seeds the cached flag,
- * unknown to the server. Other options go to Playwright.
+ * unknown to the server. `beside` is an open app whose launcher this one shares, as a second
+ * device. Other options go to Playwright.
  */
 export async function openApp({
   at = "/",
@@ -41,9 +42,10 @@ export async function openApp({
   acceptNotice = true,
   theme = "day",
   tier = "free",
+  beside = undefined,
   ...options
 } = {}) {
-  const launcher = await launch();
+  const launcher = beside ? { ...beside.launcher, stop: async () => {} } : await launch();
   // On disk, as a user's is: an incognito profile keeps its files in memory, under a small quota.
   const profile = mkdtempSync(path.join(os.tmpdir(), "fairlead-profile-"));
   const context = await chromium
@@ -93,9 +95,9 @@ export async function openApp({
     },
 
     /** Saves NAME.png in .cache/screenshots, or in FAIRLEAD_SCREENSHOTS, and gives its path. */
-    async screenshot(name: string) {
+    async screenshot(name: string, of = page) {
       const file = path.resolve(SCREENSHOTS, `${name}.png`);
-      await page.screenshot({ path: file });
+      await of.screenshot({ path: file });
       return file;
     },
 

@@ -27,6 +27,7 @@ const MENU: MenuEntry[][] = [
   [
     { title: "Position source", icon: "follow", href: "/position" },
     { title: "Boat", icon: "boat", href: "/boat" },
+    { title: "Account", icon: "account", href: "/account" },
     { title: "Settings", icon: "settings", href: "/settings" },
     { title: "About", icon: "info", href: "/about" },
   ],

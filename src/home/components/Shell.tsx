@@ -8,6 +8,7 @@ import { PurchasePrompt } from "@/account/components/PurchasePrompt";
 import { AnchorAlarm } from "@/anchor/components/AnchorAlarm";
 import { ChartScreen } from "@/home/components/ChartScreen";
 import { SafetyNotice } from "@/home/components/SafetyNotice";
+import { SignInPrompt } from "@/home/components/SignInPrompt";
 import { startApp } from "@/home/start";
 import { ErrorBoundary } from "@/ui/ErrorBoundary";
 import { SheetHost } from "@/ui/SheetHost";
@@ -32,6 +33,7 @@ export function Shell() {
         <Stack screenOptions={{ headerShown: false }} />
       </SheetHost>
       <PurchasePrompt />
+      <SignInPrompt />
       <SafetyNotice />
       <AnchorAlarm />
     </GestureHandlerRootView>

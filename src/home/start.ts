@@ -1,3 +1,4 @@
+import { startPurchases } from "@/account/purchase";
 import { loadAccount, refreshAccount } from "@/account/store";
 import { restoreWatch } from "@/anchor/store";
 import { loadBoatProfile } from "@/boat/store";
@@ -35,7 +36,7 @@ async function start(): Promise<void> {
     persisted("routing", routingChoice),
   ]);
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
-  void refreshAccount();
+  void refreshAccount().then(startPurchases);
   // The libraries load behind the chart, so that a slow disk does not hold it up.
   void loadLibraries();
 }

@@ -1,4 +1,7 @@
-import type { Receipt } from "@/api/entitlements";
+export type Receipt =
+  | { store: "apple"; jws: string }
+  | { store: "play"; data: string; signature: string }
+  | { store: "local" };
 
 export interface PaidPurchase {
   receipt: Receipt;

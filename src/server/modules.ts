@@ -1,10 +1,12 @@
 import { accountsModule } from "@/server/accounts/module";
 import type { ServerModule } from "@/server/core/module";
+import { entitlementsModule } from "@/server/entitlements/module";
 import { forecastsModule } from "@/server/forecasts/module";
 
 /** The backend's features. Migrations run in this order, so a module follows those it refers to. */
 export const serverModules: ServerModule[] = [
   accountsModule,
+  entitlementsModule,
   // One line a module.
   forecastsModule,
 ];

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { tokenFor } from "@tests/support/account";
+import { MAIL_ENV, tokenFor } from "@tests/support/account";
 import { testBackend } from "@tests/support/backend";
 import { testAppStore, testPlayStore } from "@tests/support/receipts";
 
@@ -11,9 +11,7 @@ beforeAll(async () => {
   backend = await testBackend({
     mode: "production",
     env: {
-      FAIRLEAD_SECRET: "s".repeat(48),
-      FAIRLEAD_SMTP_URL: "smtp://127.0.0.1:2525",
-      FAIRLEAD_MAIL_FROM: "fairlead@example.org",
+      ...MAIL_ENV,
       FAIRLEAD_APPLE_ROOT_CERT: apple.root,
       FAIRLEAD_PLAY_LICENCE_KEY: play.key,
       FAIRLEAD_REVIEW_ACCOUNTS: "other@example.org, Review@Example.org",

@@ -94,6 +94,8 @@ const config: ExpoConfig = {
       },
     ],
   },
+  // The backend of a phone build. Without one, the app works offline only.
+  extra: { serverUrl: process.env.FAIRLEAD_SERVER_URL },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     // One bundle, so that no screen needs a server that has stopped or been rebuilt since.

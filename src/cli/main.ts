@@ -5,6 +5,7 @@ import { addGribCommands } from "@/cli/commands/grib";
 import { addLaunchCommands } from "@/cli/commands/launch";
 import { addNmeaCommands } from "@/cli/commands/nmea";
 import { addRouteCommands } from "@/cli/commands/route";
+import { addServeCommands } from "@/cli/commands/serve";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
 
@@ -21,6 +22,7 @@ addGribCommands(program);
 addChartCommands(program);
 addRouteCommands(program);
 addNmeaCommands(program);
+addServeCommands(program);
 addForecastCommands(program);
 
 // Last, or the other commands would inherit its settings.

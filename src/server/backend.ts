@@ -47,7 +47,7 @@ export async function openBackend(options: BackendOptions): Promise<Backend> {
   const dataDir = dataDirOf(env);
   const connection = await (core.DATABASE_URL
     ? openPostgres(core.DATABASE_URL, log)
-    : openEmbedded(options.inMemory ? undefined : dataDir));
+    : openEmbedded(options.inMemory ? undefined : dataDir, (engine) => migrate(engine, modules)));
   const { db, pool } = connection;
 
   const closers: (() => unknown)[] = [connection.close];
@@ -62,7 +62,7 @@ export async function openBackend(options: BackendOptions): Promise<Backend> {
       createLimiter(pool, name, { calls: Math.floor(calls * core.FAIRLEAD_RATE_FACTOR), seconds }),
   };
   try {
-    await migrate(connection, modules);
+    if (pool) await migrate(connection, modules);
     for (const [index, module] of modules.entries()) {
       await module.start({
         db,

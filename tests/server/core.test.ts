@@ -8,7 +8,13 @@ import { type TestBackend, testBackend } from "@tests/support/backend";
 const text = z.object({ text: z.string() });
 const get = (path, more = {}) =>
   endpoint({ method: "get", path, access: "anyone", reply: text, ...more });
-const save = endpoint({ method: "post", path: "/notes", access: "anyone", body: text, reply: text });
+const save = endpoint({
+  method: "post",
+  path: "/notes",
+  access: "anyone",
+  body: text,
+  reply: text,
+});
 const echo = get("/echo/{text}", { params: text, query: z.object({ n: z.coerce.number().int() }) });
 const paid = get("/paid", { access: "full" });
 const rare = get("/rare", { access: "signedIn", rateLimit: { calls: 2, seconds: 60 } });

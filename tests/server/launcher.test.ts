@@ -49,7 +49,7 @@ test("a hashed file comes compressed and may be kept", async () => {
   expect(response.headers.get("cache-control")).toContain("immutable");
 });
 
-test.each(["/missing.js", "/api", "/api/me", "/../private.txt", "/%2e%2e%2fprivate.txt"])(
+test.each(["/missing.js", "/api", "/api/missing", "/../private.txt", "/%2e%2e%2fprivate.txt"])(
   "%s is not found",
   async (target) => expect(await statusOf(target)).toBe(404),
 );

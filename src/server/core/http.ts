@@ -35,6 +35,8 @@ export function createApp(log: Logger): OpenAPIHono {
     }
     if (error instanceof InputError) return c.json({ error: error.message }, 400);
     if (error instanceof HTTPException) return c.json({ error: error.message }, error.status);
+    // The embedded database is in another process's hands, and the message says what to do.
+    if (error.cause instanceof InputError) return c.json({ error: error.cause.message }, 503);
     log.error({ err: error, route: routePath(c) }, "request failed");
     return c.json({ error: "The server failed. Try again later." }, 500);
   });

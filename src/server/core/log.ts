@@ -1,7 +1,15 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { type DestinationStream, type Logger, pino } from "pino";
 
-const SECRET_FIELDS = ["token", "authorization", "cookie", "password", "secret", "receipt", "email"];
+const SECRET_FIELDS = [
+  "token",
+  "authorization",
+  "cookie",
+  "password",
+  "secret",
+  "receipt",
+  "email",
+];
 
 /** JSON lines. Requests are logged by their route, so never with a query, header or body. */
 export function createLog(level: string, destination: DestinationStream = process.stdout): Logger {

@@ -4,7 +4,10 @@ import type { ServerModule } from "@/server/core/module";
 const MIGRATION_LOCK = 7245;
 
 /** Applies what is new, all or nothing. A process that starts at the same time waits its turn. */
-export function migrate(connection: Connection, modules: ServerModule[]): Promise<void> {
+export function migrate(
+  connection: Pick<Connection, "transaction">,
+  modules: ServerModule[],
+): Promise<void> {
   return connection.transaction(async (session) => {
     await session.query("select pg_advisory_xact_lock($1)", [MIGRATION_LOCK]);
     await session.exec(`create table if not exists migrations (

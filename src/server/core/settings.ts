@@ -14,7 +14,10 @@ export function coreSettings(mode: Mode) {
     .transform((url) => new URL(url).origin);
   return z.object({
     FAIRLEAD_PUBLIC_URL: isLocal ? origin.optional() : origin,
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://").optional(),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+      .optional(),
     FAIRLEAD_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
     FAIRLEAD_RATE_FACTOR: z.coerce.number().min(1).default(1),
     FAIRLEAD_LOG_LEVEL: z

@@ -1,5 +1,5 @@
 import { serveStatic } from "@hono/node-server/serve-static";
-import { Hono, type MiddlewareHandler } from "hono";
+import { type Handler, Hono, type MiddlewareHandler } from "hono";
 import { RELAY_TOKEN_PATH } from "@/platform/relayPaths";
 import { isHashedName } from "@/server/launcher/folders";
 import { refusalOf } from "@/server/launcher/ownPages";
@@ -17,7 +17,7 @@ const pageHeaders: MiddlewareHandler = async (c, next) => {
   c.header("Content-Security-Policy", "frame-ancestors 'none'");
 };
 
-export function launcherApp(webRoot: string, relayToken: string): Hono {
+export function launcherApp(webRoot: string, relayToken: string, backend: Handler): Hono {
   const shell = serveStatic({ root: webRoot, path: "index.html" });
   return (
     new Hono()
@@ -26,7 +26,7 @@ export function launcherApp(webRoot: string, relayToken: string): Hono {
         c.json({ token: relayToken }, 200, { "Cache-Control": "no-store" }),
       )
       // The backend's place: never a file or a screen.
-      .all("/api/*", (c) => c.json({ error: "Not found" }, 404))
+      .all("/api/*", backend)
       .get("*", pageHeaders, serveStatic({ root: webRoot, precompressed: true }))
       // Any other address is a screen, but a missing script must not be answered with a page.
       .get("*", (c, next) => (/\.\w+$/.test(c.req.path) ? next() : shell(c, next)))

@@ -3,10 +3,12 @@ import { once } from "node:events";
 import { existsSync } from "node:fs";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
-import { serve } from "@hono/node-server";
+import { serve, type ServerType } from "@hono/node-server";
 import { InputError } from "@/bytes/errors";
+import { onStopSignal } from "@/server/core/listen";
 import { launcherApp } from "@/server/launcher/app";
 import { webFolder } from "@/server/launcher/folders";
+import { localBackend } from "@/server/launcher/localBackend";
 import { relayUpgrades } from "@/server/launcher/relay";
 
 /** Serves the app on loopback and gives its address. Port 0 takes any free port. */
@@ -16,7 +18,10 @@ export async function startLauncher(port: number): Promise<string> {
     throw new InputError(`${webRoot}: the web app is not built. Run "npm run build".`);
   }
   const token = randomUUID();
-  const server = serve({ fetch: launcherApp(webRoot, token).fetch, hostname: "127.0.0.1", port });
+  const url = () => `http://localhost:${(server.address() as AddressInfo).port}`;
+  const backend = localBackend(url);
+  const { fetch } = launcherApp(webRoot, token, backend.answer);
+  const server: ServerType = serve({ fetch, hostname: "127.0.0.1", port });
   server.on("upgrade", relayUpgrades(token));
   await once(server, "listening").catch((error: NodeJS.ErrnoException) => {
     if (error.code !== "EADDRINUSE") throw error;
@@ -26,5 +31,6 @@ export async function startLauncher(port: number): Promise<string> {
         "Another --port works too, but the browser keeps separate files for each port.",
     );
   });
-  return `http://localhost:${(server.address() as AddressInfo).port}`;
+  onStopSignal(backend.close);
+  return url();
 }

@@ -1,0 +1,28 @@
+import { once } from "node:events";
+import type { Server } from "node:http";
+import type { AddressInfo } from "node:net";
+
+const GRACE_MS = 20_000;
+const IDLE_CHECK_MS = 100;
+
+export function portOf(server: Server): number {
+  return (server.address() as AddressInfo).port;
+}
+
+/** Takes no new connection, and gives requests under way some time to finish. */
+export async function drain(server: Server): Promise<void> {
+  const sweep = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
+  const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+  await once(server.close(), "close");
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Winds down and exits on Ctrl+C or a service manager's signal. A second one ends it at once. */
+export function onStopSignal(windDown: () => Promise<unknown>): void {
+  const stop = () => {
+    process.off("SIGINT", stop).off("SIGTERM", stop);
+    void windDown().then(() => process.exit());
+  };
+  process.on("SIGINT", stop).on("SIGTERM", stop);
+}

@@ -117,7 +117,7 @@ export function folderShelf(folder: string, onSkip: (name: string, why: string) 
 }
 
 async function namesIn(folder: string): Promise<string[]> {
-  return (await readdir(folder)).filter((name) => !isClutter(name)).sort();
+  return (await readdir(folder)).filter((name) => !name.startsWith(".") && !isClutter(name)).sort();
 }
 
 async function filesAt(path: string): Promise<{ path: string; size: number; mtimeMs: number }[]> {

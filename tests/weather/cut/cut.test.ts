@@ -1,0 +1,94 @@
+import fc from "fast-check";
+
+import { joinBytes, memorySource } from "@/bytes/source";
+import { bboxContains, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
+import { runJob } from "@/jobs/runner";
+import { cutFields } from "@/weather/cut/cut";
+import { bboxOfLattice, degreesAt, latticeOver } from "@/weather/cut/lattice";
+import { planCut } from "@/weather/cut/plan";
+import { PRODUCTS } from "@/weather/cut/products";
+import { cutSourceOf } from "@/weather/cut/source";
+import { indexGrib } from "@/weather/grib/gribIndex";
+import { writeGrib2 } from "@/weather/grib/writer";
+import { corpusBytes, describeCorpus } from "@tests/support/corpus";
+
+const WORLD = [-90, -180, 90, 180] as const;
+
+test("a lattice covers its area, wherever that is", () => {
+  const tenths = (min, max) => fc.integer({ min, max }).map((each) => each / 10 + 0.003);
+  const spacings = fc.constantFrom(0.025, 0.1, 0.25, 2);
+  const covers = (south, west, width, spacing) => {
+    const box = bboxOfLattice(
+      latticeOver(bboxFromSpan(south, west, south + 1, width), WORLD, spacing),
+    );
+    expect(bboxContains(box, { lat: south, lon: west })).toBe(true);
+    expect(bboxContains(box, { lat: south + 1, lon: west + width })).toBe(true);
+    expect(bboxWidthDeg(box)).toBeLessThan(width + 2 * spacing);
+  };
+  const cases = fc.property(
+    tenths(-900, 880),
+    tenths(-1800, 1799),
+    tenths(0, 3500),
+    spacings,
+    covers,
+  );
+  fc.assert(cases, { seed: 1 });
+});
+
+test("a lattice stops at the model's edge, and goes round the world once", () => {
+  const pacific = [-10, 170, 10, -170] as const;
+  expect(bboxOfLattice(latticeOver([0, -175, 20, -100], pacific, 1))).toEqual([0, -175, 10, -170]);
+  expect(bboxOfLattice(latticeOver([0, 100, 20, -175], pacific, 1))).toEqual([0, 170, 10, -175]);
+  expect(latticeOver([0, 0, 5, 5], pacific, 1)).toBeUndefined();
+  expect(latticeOver(WORLD, WORLD, 0.25)).toMatchObject({ columns: 1440, rows: 721 });
+});
+
+describeCorpus("real forecasts", () => {
+  const open = async (bytes) => cutSourceOf(await runJob(indexGrib(memorySource(bytes))), "a");
+
+  test.each([
+    "route-gfs-biscay-16d-gust-rain-cloud.grb2",
+    "route-saildocs-gfs-north-atlantic-4d-waves.grb",
+    "route-ecmwf-brittany-10d.grb2",
+    "saildocs-gfs-pacific-antimeridian.grb",
+    "nam-lambert-multifield.grib2",
+    "current-rtofs-atlantic-3d.grb",
+    "ndfd-ocean-waves-mercator.grib2",
+    "ecmwf-waves-reduced-latlon.grib2",
+    "mfwam-swell-ccsds-bitmap.grib2",
+  ])("a cut of %s reads as its source does", async (name) => {
+    const source = await open(corpusBytes(`grib/${name}`));
+    const { model } = source;
+    const choice = { resolution: model.resolutions.at(-3) ?? 2, step: model.steps[0], days: 1 };
+    const plan = planCut({ ...model, ...choice, model: "a" }, model);
+    const messages = [];
+    await runJob(
+      cutFields(source, plan, function* (field) {
+        messages.push(writeGrib2(field));
+      }),
+    );
+    const cut = await open(joinBytes(messages));
+    expect(cut.model).toMatchObject({ name: model.name, run: model.run });
+
+    const { lattice, timeMs, sinceMs } = plan.steps.at(-1);
+    const [right, found] = [new Float64Array(2), new Float64Array(2)];
+    let compared = 0;
+    for (const quantity of plan.quantities) {
+      const atMs = quantity === "precipitation" ? (sinceMs + timeMs) / 2 : timeMs;
+      const before = await runJob(source.forecast.sampler(quantity, atMs, atMs));
+      const after = await runJob(cut.forecast.sampler(quantity, atMs, atMs));
+      for (let at = 0; at < lattice.rows * lattice.columns; at += 37) {
+        const lat = degreesAt(lattice, lattice.firstRow + Math.floor(at / lattice.columns));
+        const lon = degreesAt(lattice, lattice.firstColumn + (at % lattice.columns));
+        const isPresent = before.read(lat, lon, atMs, right);
+        expect([quantity, after.read(lat, lon, atMs, found)]).toEqual([quantity, isPresent]);
+        for (const { toGrib, precision } of isPresent ? PRODUCTS[quantity] : []) {
+          const miss = Math.abs(toGrib(right[0], right[1]) - toGrib(found[0], found[1]));
+          expect(Math.min(miss, Math.abs(360 - miss))).toBeLessThan(precision * 0.51);
+          compared++;
+        }
+      }
+    }
+    expect(compared).toBeGreaterThan(0);
+  });
+});

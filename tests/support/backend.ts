@@ -66,7 +66,10 @@ export async function testBackend({ mode = "local", env = {}, modules }: Options
     await tidy();
     throw error;
   });
-  server.on("request", getRequestListener(backend.fetch, { overrideGlobalObjects: false }));
+  // The listener's light request cannot be copied, which the body limit does when no length is given.
+  const answer = ({ url, method, headers, body, signal }, bindings) =>
+    backend.fetch(new Request(url, { method, headers, body, signal, duplex: "half" }), bindings);
+  server.on("request", getRequestListener(answer, { overrideGlobalObjects: false }));
 
   /** `route` is under /api. With a `body` it is a POST of JSON. */
   const request = (route: string, { token, body, method, headers }: any = {}) =>

@@ -7,6 +7,7 @@ import { liveBoatFeed } from "@/position/onChart";
 import { routingLayer } from "@/routing/layer";
 import { routingFeed } from "@/routing/store";
 import { activeWeatherFeed } from "@/weather/active";
+import { downloadAreaLayer } from "@/weather/download/areaLayer";
 import { weatherLayer } from "@/weather/layers/weatherLayer";
 
 /** From the bottom up. */
@@ -14,6 +15,7 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   baseChartLayer(() => openAsset("baseChart")),
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
+  downloadAreaLayer,
   anchorLayer,
   boatLayer(liveBoatFeed),
 ];

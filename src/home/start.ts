@@ -11,8 +11,12 @@ import { startBoatOnChart } from "@/position/onChart";
 import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
+import { startTransfers } from "@/transfers/queue";
 import { MINUTE_MS } from "@/units/measures";
 import { followWeatherLibrary, weatherChoice } from "@/weather/active";
+import { downloadChoice } from "@/weather/download/choice";
+import { forecastTransfers } from "@/weather/download/forecastTransfers";
+import { loadDownloadRequests } from "@/weather/download/requests";
 import { gribReader, loadWeatherLibrary } from "@/weather/store";
 
 let starting: Promise<void> | undefined;
@@ -33,6 +37,7 @@ async function start(): Promise<void> {
     startInstruments(),
     persisted("view", lastView),
     persisted("weather", weatherChoice),
+    persisted("download", downloadChoice),
     persisted("routing", routingChoice),
   ]);
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
@@ -44,5 +49,7 @@ async function start(): Promise<void> {
 async function loadLibraries(): Promise<void> {
   await loadWeatherLibrary();
   followWeatherLibrary();
+  await loadDownloadRequests();
+  await startTransfers([forecastTransfers]);
   await startImports([gribReader]);
 }

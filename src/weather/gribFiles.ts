@@ -89,6 +89,10 @@ export function updateEnsembleChoice(id: string, choice: EnsembleChoice): Promis
   return weatherTables.query(sql, [JSON.stringify(choice), id]);
 }
 
+export function updateGribSource(tx: Transaction, id: string, source: GribFile["source"]) {
+  return tx.query("UPDATE grib_files SET source = ? WHERE id = ?", [source, id]);
+}
+
 export function deleteGribRow(tx: Transaction, id: string): Promise<unknown> {
   return tx.query("DELETE FROM grib_files WHERE id = ?", [id]);
 }

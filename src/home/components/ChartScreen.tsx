@@ -14,6 +14,7 @@ import { loadGraphics } from "@/map/hooks/loadGraphics";
 import { offerTap } from "@/map/selection";
 import { moveCamera } from "@/map/store";
 import { RoutingPins } from "@/routing/components/RoutingPins";
+import { AreaPins } from "@/weather/download/components/AreaPins";
 
 /** A sheet about a place takes the stack's place, so that taps do not pile up behind Back. */
 function openAbout(pathname: "/place" | "/create", at: GeoPoint): void {
@@ -44,6 +45,7 @@ export function ChartScreen() {
       {graphics && (
         <MapView graphics={graphics} layers={CHART_LAYERS} onTap={tap} onLongPress={longPress}>
           <RoutingPins />
+          <AreaPins />
           <AnchorPin />
           <PlaceMark />
         </MapView>

@@ -12,6 +12,7 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 import { weatherChoice } from "@/weather/active";
+import { RepeatButton } from "@/weather/download/components/RepeatButton";
 import type { GribFile } from "@/weather/gribFiles";
 import { deleteWeatherFile } from "@/weather/store";
 
@@ -45,6 +46,7 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
             </Text>
           </View>
         )}
+        <RepeatButton file={file} />
         <IconButton
           icon="delete"
           label={`Delete ${file.name}`}

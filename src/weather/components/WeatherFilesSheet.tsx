@@ -1,18 +1,27 @@
+import { router } from "expo-router";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { messageOf } from "@/bytes/errors";
 import { ImportBanner } from "@/files/components/ImportBanner";
 import { pickAndImport, reportProblem } from "@/files/imports";
+import { TransferRow } from "@/transfers/components/TransferRow";
+import { transferQueue } from "@/transfers/queue";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
+import { spacing } from "@/ui/theme";
 import { WeatherFileRow } from "@/weather/components/WeatherFileRow";
+import { forecastTransfers } from "@/weather/download/forecastTransfers";
 import { addSampleForecast, gribReader, weatherLibrary } from "@/weather/store";
 
 export function WeatherFilesSheet() {
   const { files, loaded } = useSnapshot(weatherLibrary);
+  const { transfers } = useSnapshot(transferQueue);
+  const downloads = transfers.filter(({ kind }) => kind === forecastTransfers.name);
+  const isEmpty = files.length + downloads.length === 0;
   const [makingSample, setMakingSample] = useState(false);
 
   const loadSample = async () => {
@@ -25,22 +34,35 @@ export function WeatherFilesSheet() {
     <Sheet
       title="Weather files"
       footer={
-        <Button
-          title="Import a file"
-          icon="import"
-          onPress={() => pickAndImport(gribReader.kind)}
-        />
+        <View style={styles.actions}>
+          <Button
+            title="Import a file"
+            icon="import"
+            variant="secondary"
+            style={styles.action}
+            onPress={() => pickAndImport(gribReader.kind)}
+          />
+          <Button
+            title="Download"
+            icon="download"
+            style={styles.action}
+            onPress={() => router.push("/weather/download")}
+          />
+        </View>
       }
     >
       <ImportBanner listedKind={gribReader.kind} />
-      {files.length > 0 && (
+      {!isEmpty && (
         <Section>
+          {downloads.map((transfer) => (
+            <TransferRow key={transfer.id} transfer={transfer} />
+          ))}
           {files.map((file) => (
             <WeatherFileRow key={file.id} file={file} />
           ))}
         </Section>
       )}
-      {loaded && files.length === 0 && (
+      {loaded && isEmpty && (
         <EmptyState
           title="Import or download a weather file"
           message="GRIB 1 or 2, as it came: zip, gzip and bzip2 open too."
@@ -55,3 +77,8 @@ export function WeatherFilesSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,1 @@
+export { DownloadSheet as default } from "@/weather/download/components/DownloadSheet";

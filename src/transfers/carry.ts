@@ -1,0 +1,52 @@
+import { InputError } from "@/bytes/errors";
+import { runJob } from "@/jobs/runner";
+import { checksumOf } from "@/transfers/checksum";
+import { openPieces } from "@/transfers/pieces";
+import { LinkLost, receive, startAfresh } from "@/transfers/receive";
+import type { Transfer, TransferKind } from "@/transfers/types";
+
+const LONGEST_WAIT_MS = 30_000;
+
+/** Takes a transfer from wherever it stands to its kind's completion, or throws. */
+export async function carry(transfer: Transfer, kind: TransferKind, signal: AbortSignal) {
+  await receiveAll(transfer, kind, signal);
+  transfer.state = "checking";
+  const file = await openPieces(transfer.id);
+  if ((await runJob(checksumOf(file), { signal })) !== transfer.promised?.sha256) {
+    await startAfresh(transfer);
+    throw new InputError("The file was damaged on the way. Retry to fetch it again.");
+  }
+  await kind.complete(transfer, file, signal);
+}
+
+async function receiveAll(transfer: Transfer, kind: TransferKind, signal: AbortSignal) {
+  // Measured from the furthest point, or a server that always starts over would never be given up.
+  let furthest = transfer.receivedBytes;
+  let fruitless = 0;
+  for (;;) {
+    try {
+      transfer.state = "running";
+      return await receive(transfer, kind, signal);
+    } catch (error) {
+      if (!(error instanceof LinkLost) || signal.aborted) throw error;
+      fruitless = transfer.receivedBytes > furthest ? 0 : fruitless + 1;
+      furthest = Math.max(furthest, transfer.receivedBytes);
+      if (fruitless >= (kind.offlineTries ?? Infinity)) throw error;
+      transfer.state = "waiting";
+      await rest(Math.min(LONGEST_WAIT_MS, kind.link.retryMs * 2 ** fruitless), signal);
+      if (signal.aborted) throw error;
+    }
+  }
+}
+
+function rest(ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const wake = () => {
+      clearTimeout(timer);
+      signal.removeEventListener("abort", wake);
+      resolve();
+    };
+    const timer = setTimeout(wake, ms);
+    signal.addEventListener("abort", wake);
+  });
+}

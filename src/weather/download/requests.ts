@@ -1,0 +1,36 @@
+import { proxy } from "valtio/vanilla";
+
+import type { ForecastRequest } from "@/api/forecasts";
+import { messageOf } from "@/bytes/errors";
+import { featureTables, type Transaction } from "@/files/database";
+import { reportProblem } from "@/files/imports";
+
+export interface ForecastOrder {
+  name: string;
+  request: ForecastRequest;
+}
+
+/** What each downloaded file was asked for with, by its id, so that it can be asked for again. */
+export const pastOrders = proxy<Record<string, ForecastOrder | undefined>>({});
+
+export const orderTables = featureTables("weather downloads", [
+  `CREATE TABLE forecast_orders (
+     fileId TEXT PRIMARY KEY REFERENCES grib_files (id) ON DELETE CASCADE,
+     record TEXT NOT NULL)`,
+]);
+
+export function insertOrder(tx: Transaction, fileId: string, order: ForecastOrder) {
+  return tx.query("INSERT INTO forecast_orders VALUES (?, ?)", [fileId, JSON.stringify(order)]);
+}
+
+/** Never rejects: a failure shows in the import banner. */
+export async function loadDownloadRequests(): Promise<void> {
+  try {
+    const rows = await orderTables.query<{ fileId: string; record: string }>(
+      "SELECT * FROM forecast_orders",
+    );
+    for (const { fileId, record } of rows) pastOrders[fileId] = JSON.parse(record);
+  } catch (error) {
+    reportProblem("Storage", messageOf(error));
+  }
+}

@@ -25,8 +25,9 @@ interface IngestOptions {
 }
 
 export async function ingest(modelId: string, options: IngestOptions): Promise<void> {
+  const { env } = process;
   const { run, isNew, greatCircleOnly } = await ingestRun({
-    store: options.store ?? join(dataDirOf(process.env), "forecasts"),
+    store: options.store || env.FAIRLEAD_FORECAST_STORE || join(dataDirOf(env), "forecasts"),
     modelId,
     name: options.name,
     greatCircleOnly: options.greatCircleOnly,

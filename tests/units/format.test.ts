@@ -9,7 +9,8 @@ const using = (changes) => createFormatters({ ...NAUTICAL_UNITS, ...changes });
 afterEach(() => jest.restoreAllMocks());
 
 test("missing data is a dash in every formatter", () => {
-  const { units, ...all } = format;
+  // These two give an axis its units and its days, not text.
+  const { units, days, ...all } = format;
   for (const formatter of Object.values<any>(all)) {
     expect([formatter(undefined), formatter(null)]).toEqual(["–", "–"]);
   }

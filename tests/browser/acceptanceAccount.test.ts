@@ -1,6 +1,8 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
 
 async function signIn(app, name: string) {
+  // The first sign-in waits for the database to be made and the provider to load.
+  app.context.setDefaultTimeout(90_000);
   const [popup] = await Promise.all([
     app.page.waitForEvent("popup"),
     app.button("Sign in").click(),
@@ -49,5 +51,5 @@ describeBrowser("the account", () => {
     await second.page.reload();
     await second.button("Run routing").waitFor();
     expect(second.page.url()).toMatch(/\/routing$/);
-  });
+  }, 300_000);
 });

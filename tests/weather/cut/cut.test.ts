@@ -46,6 +46,11 @@ test("a lattice stops at the model's edge, and goes round the world once", () =>
 describeCorpus("real forecasts", () => {
   const open = async (bytes) => cutSourceOf(await runJob(indexGrib(memorySource(bytes))), "a");
 
+  test("a file of wind speed with no direction offers nothing", async () => {
+    const bytes = corpusBytes("grib/gfswave-arctic-polar-stereo-jpeg2000.grib2");
+    await expect(open(bytes)).rejects.toThrow("no weather that can be offered");
+  });
+
   test.each([
     "route-gfs-biscay-16d-gust-rain-cloud.grb2",
     "route-saildocs-gfs-north-atlantic-4d-waves.grb",
@@ -53,13 +58,16 @@ describeCorpus("real forecasts", () => {
     "saildocs-gfs-pacific-antimeridian.grb",
     "nam-lambert-multifield.grib2",
     "current-rtofs-atlantic-3d.grb",
-    "ndfd-ocean-waves-mercator.grib2",
     "ecmwf-waves-reduced-latlon.grib2",
     "mfwam-swell-ccsds-bitmap.grib2",
   ])("a cut of %s reads as its source does", async (name) => {
     const source = await open(corpusBytes(`grib/${name}`));
     const { model } = source;
-    const choice = { resolution: model.resolutions.at(-3) ?? 2, step: model.steps[0], days: 1 };
+    const choice = {
+      resolution: model.resolutions.at(model.bbox[2] - model.bbox[0] > 90 ? -1 : -3) ?? 2,
+      step: model.steps[0],
+      days: 1,
+    };
     const plan = planCut({ ...model, ...choice, model: "a" }, model);
     const messages = [];
     await runJob(

@@ -1,9 +1,11 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
+import { wakeDatabase } from "@tests/support/tier";
 
 describeBrowser("the purchase sheet", () => {
   test("a refusal leaves the tier locked, and the next try goes on to the feature", async () => {
     const app = await openApp({ at: "/routing" });
     const { page } = app;
+    await wakeDatabase(app);
     await page.getByText("Weather routing: part of the full tier").waitFor();
     await app.button("Unlock the full tier").waitFor();
     await app.screenshot("purchase");

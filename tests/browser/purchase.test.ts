@@ -19,7 +19,7 @@ describeBrowser("the purchase sheet", () => {
     await app.screenshot("purchase-refused");
 
     await app.button("Unlock the full tier").click();
-    await app.button("Run routing").waitFor();
+    await page.getByText("Routing needs a weather file").waitFor();
     expect(new URL(page.url()).pathname).toBe("/routing");
   });
 });

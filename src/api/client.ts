@@ -43,7 +43,7 @@ export function callApi<E extends Endpoint & { reply: z.ZodType }>(
   input: InputOf<E>,
   options: CallOptions = {},
 ): Promise<ReplyOf<E>> {
-  return exchange(endpoint, input, options, async (response) => {
+  return exchange(endpoint, input as Input, options, async (response) => {
     const reply = endpoint.reply.safeParse(jsonIn(await response.text()));
     if (!reply.success) throw new ApiError("offline", STRANGE_REPLY);
     return reply.data as ReplyOf<E>;
@@ -56,7 +56,7 @@ export function apiFetch<E extends Endpoint>(
   input: InputOf<E>,
   options: CallOptions = {},
 ): Promise<Response> {
-  return exchange(endpoint, input, options, async (response) => response);
+  return exchange(endpoint, input as Input, options, async (response) => response);
 }
 
 interface Input {
@@ -82,7 +82,7 @@ async function exchange<T>(
   const url = apiBase() + pathOf(endpoint, input);
   const objection = hooks.linkPolicy?.(endpoint);
   if (objection) throw new ApiError("offline", objection);
-  const token = endpoint.access === "anyone" ? undefined : await hooks.token?.();
+  const token = await hooks.token?.();
 
   const stop = new AbortController();
   if (signal?.aborted) stop.abort();

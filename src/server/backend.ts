@@ -1,3 +1,4 @@
+import type { OpenAPIHono } from "@hono/zod-openapi";
 import { Hono } from "hono";
 import type { DestinationStream, Logger } from "pino";
 import { coreModule } from "@/server/core/core";
@@ -31,7 +32,7 @@ export interface BackendOptions {
 
 export interface Backend {
   /** Answers the requests under /api. */
-  fetch: Hono["fetch"];
+  fetch: OpenAPIHono["fetch"];
   db: Database;
   log: Logger;
   close(): Promise<void>;

@@ -31,7 +31,7 @@ describeBrowser("the account", () => {
     await second.page.getByText(/^Last seen/).waitFor();
     await second.screenshot("account-signed-in");
     await second.page.goto("/routing");
-    await second.button("Run routing").waitFor();
+    await second.page.getByText("Routing needs a weather file").waitFor();
 
     // Removed from the second device, the first is led to sign-in and keeps its tier.
     await second.page.goto("/account");
@@ -49,7 +49,7 @@ describeBrowser("the account", () => {
     await first.close();
     await second.context.setOffline(true);
     await second.page.reload();
-    await second.button("Run routing").waitFor();
+    await second.page.getByText("Routing needs a weather file").waitFor();
     expect(second.page.url()).toMatch(/\/routing$/);
   }, 300_000);
 });

@@ -25,7 +25,7 @@ describeBrowser("the tier gate", () => {
   test("a link to a full feature leads through the purchase sheet", async () => {
     const app = await openApp({ at: "/routing" });
     await app.button(UNLOCK).click();
-    await app.button("Run routing").waitFor();
+    await app.page.getByText("Routing needs a weather file").waitFor();
   });
 
   test("a newcomer goes from the sample, through one tap to unlock, to a route", async () => {

@@ -33,7 +33,8 @@ export function mountEndpoint<E extends Endpoint>(
     if (access === "full" && !user?.fullUnlocked) {
       throw new Refusal(403, "This needs the full tier.");
     }
-    const result = await handler({ ...(await inputOf(c, endpoint)), c, user, token } as Call<E>);
+    const call = { ...(await inputOf(c, endpoint)), c, user, token } as unknown as Call<E>;
+    const result = await handler(call);
     if (result instanceof Response || typeof reply === "string") return result as Response;
     // Parsing drops any field that the endpoint does not declare.
     return c.json(reply.parse(result) as object);

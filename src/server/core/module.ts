@@ -1,4 +1,5 @@
-import type { Context, Hono } from "hono";
+import type { OpenAPIHono } from "@hono/zod-openapi";
+import type { Context } from "hono";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import type { CheckedInputOf, Endpoint, RateLimit, ReplyOf } from "@/api/endpoint";
@@ -38,7 +39,7 @@ export interface ModuleContext<Settings = unknown> {
   publicUrl: string;
   handle<E extends Endpoint>(endpoint: E, handler: Handler<E>): void;
   /** For pages and protocols that are not endpoints. Its paths are under /api. */
-  app: Hono;
+  app: OpenAPIHono;
   authenticateWith(authenticator: Authenticator): void;
   limiter(name: string, limit: RateLimit): Limiter;
   addressOf(c: Context): string;

@@ -22,7 +22,7 @@ export function ForecastOptions({ models, model, request }: Props) {
   const days = Array.from({ length: Math.max(1, model.days) }, (_, i) => i + 1);
   const toggle = (param: ForecastParam, isOn: boolean) => {
     const others = request.params.filter((each) => each !== param);
-    downloadChoice.params = isOn ? [...others, param] : others;
+    Object.assign(downloadChoice, { params: isOn ? [...others, param] : others });
   };
   return (
     <>

@@ -1,0 +1,114 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+
+import type { ByteSource } from "@/bytes/source";
+import type { Bbox } from "@/geo/bbox";
+import type { LandShape } from "@/geo/land";
+import type { GeoPoint } from "@/geo/position";
+import type { Job } from "@/jobs/job";
+import type { Labels } from "@/map/labels";
+import type { Scene } from "@/map/layer";
+import type { Tile } from "@/map/tiles";
+import type { ThemeName } from "@/ui/themeName";
+import type { Formatters } from "@/units/format";
+
+export type ChartFormatName = "s57";
+
+/** One file of a chart, as it was delivered. */
+export interface ChartFile {
+  name: string;
+  /** Where it is stored. */
+  path: string;
+  sizeBytes: number;
+}
+
+/** What the library knows of one chart without opening it. */
+export interface ChartInfo {
+  id: string;
+  format: ChartFormatName;
+  /** The cell's or file's name. */
+  name: string;
+  title: string | null;
+  status: "ready" | "error";
+  error: string | null;
+  /** What a sailor should know of a chart that still draws, such as a missing update. */
+  warnings: string[];
+  bbox: Bbox | null;
+  /** The N of 1:N that it was made for. */
+  scale: number | null;
+  /** Where it has data: rings of longitude and latitude pairs that fill even-odd. */
+  coverage: number[][];
+  edition: number | null;
+  updateNumber: number | null;
+  /** ISO date of the edition or of its last update. */
+  date: string | null;
+  files: ChartFile[];
+}
+
+/** Everything the sailor has chosen that changes how a chart looks. */
+export interface ChartStyle {
+  theme: ThemeName;
+  depthUnit: "m" | "ft" | "fathom";
+  /** Water shallower than this is unsafe: the safety contour and the safety depth. */
+  safetyDepthM: number;
+  soundings: boolean;
+  lights: boolean;
+  names: boolean;
+  /** ISO date, for seasonal features. */
+  today: string;
+}
+
+export interface ChartView {
+  style: ChartStyle;
+  /** The N of 1:N at which the chart is being shown. */
+  scale: number;
+}
+
+/** Symbols and text of one chart for one view, ready to draw in screen space. */
+export interface ChartMarks {
+  /** `isShown` is false where a better chart covers this one. */
+  drawSymbols(canvas: SkCanvas, scene: Scene, labels: Labels, isShown: IsShown): void;
+  /** Comes after every chart's symbols, so that text gives way to them all. */
+  drawText(canvas: SkCanvas, scene: Scene, labels: Labels, isShown: IsShown): void;
+}
+
+/** Takes world coordinates, with x from 0 to 1. */
+export type IsShown = (worldX: number, worldY: number) => boolean;
+
+/** Something on a chart at a tapped place. */
+export interface Finding {
+  /** In plain words, such as "Red can buoy 4, Fl R 4s". */
+  summary: string;
+  /** Higher comes first. */
+  importance: number;
+  class: string;
+  /** By the format's own names, for programs. */
+  attributes: Record<string, unknown>;
+  /** For people. */
+  details: { label: string; value: string }[];
+  /** Names of the notes and pictures among the chart's files that it refers to. */
+  attachments: string[];
+}
+
+export interface PickQuery extends ChartView {
+  at: GeoPoint;
+  /** How far a finger reaches. */
+  radiusM: number;
+  format: Formatters;
+}
+
+/** A chart in memory. */
+export interface OpenChart {
+  /** What it holds, for the cache. */
+  readonly bytes: number;
+  /** Paints areas and lines from 0 to `TILE_POINTS`. The quilt has clipped the canvas. */
+  paint(canvas: SkCanvas, tile: Tile, view: ChartView, graphics: Scene["graphics"]): Job<void>;
+  marks?(scene: Scene, view: ChartView): Job<ChartMarks>;
+  pick(query: PickQuery): Job<Finding[]>;
+  land?(box: Bbox): Job<LandShape[]>;
+}
+
+export type OpenFile = (file: ChartFile) => Promise<ByteSource>;
+
+export interface ChartFormat {
+  open(chart: ChartInfo, openFile: OpenFile): Job<OpenChart>;
+}

@@ -1,0 +1,18 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+
+import type { Graphics } from "@/map/graphics";
+
+/** Gives the theme's colour for an S-52 token, such as "CHBLK". */
+export type ColourOf = (token: string) => string;
+
+/** A picture of a fixed size on the screen. It is painted once for its key, and then reused. */
+export interface ChartSymbol {
+  /** Names everything that `paint` depends on. */
+  key: string;
+  /** The side of the square, centred on the pivot, that holds all that is painted. */
+  sizePoints: number;
+  /** Clockwise from true north, so it turns with the chart. Without it the symbol stays upright. */
+  turnDeg?: number;
+  /** In points, with the charted position at 0, 0. */
+  paint(canvas: SkCanvas, graphics: Graphics, colour: ColourOf): void;
+}

@@ -80,6 +80,8 @@ export interface Finding {
   summary: string;
   /** Higher comes first. */
   importance: number;
+  /** A mark or danger is something to point at. Background is listed only on request. */
+  role: "mark" | "danger" | "place" | "survey" | "background";
   class: string;
   /** By the format's own names, for programs. */
   attributes: Record<string, unknown>;
@@ -87,6 +89,8 @@ export interface Finding {
   details: { label: string; value: string }[];
   /** Names of the notes and pictures among the chart's files that it refers to. */
   attachments: string[];
+  /** What it carries, such as a buoy's light and topmark. */
+  parts?: Finding[];
 }
 
 export interface PickQuery extends ChartView {

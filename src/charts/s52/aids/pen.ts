@@ -1,0 +1,65 @@
+import type { SkCanvas, SkPaint, SkPath } from "@shopify/react-native-skia";
+
+import type { ChartSymbol, ColourOf } from "@/charts/s52/symbol";
+import type { Graphics } from "@/map/graphics";
+
+const INTERSECT = 1;
+
+/** Draws SVG path data in the colours of S-52 tokens. */
+export class Pen {
+  constructor(
+    readonly canvas: SkCanvas,
+    private readonly graphics: Graphics,
+    private readonly colour: ColourOf,
+  ) {}
+
+  fill(data: string, token: string): void {
+    this.draw(data, this.graphics.fill(this.colour(token)));
+  }
+
+  stroke(data: string, token: string, width = 1): void {
+    this.draw(data, this.graphics.stroke(this.colour(token), width));
+  }
+
+  /** Whatever `draw` does to the canvas's place and clip ends with it. */
+  aside(draw: () => void): void {
+    this.canvas.save();
+    draw();
+    this.canvas.restore();
+  }
+
+  clip(data: string): void {
+    this.withPath(data, (path) => this.canvas.clipPath(path, INTERSECT, true));
+  }
+
+  private draw(data: string, paint: SkPaint): void {
+    this.withPath(data, (path) => this.canvas.drawPath(path, paint));
+  }
+
+  private withPath(data: string, apply: (path: SkPath) => void): void {
+    const path = this.graphics.skia.Path.MakeFromSVGString(data);
+    if (!path) throw new Error(`Not a path: ${data}`);
+    apply(path);
+    path.dispose();
+  }
+}
+
+/** A symbol that reaches no farther than `reach` points from its pivot. */
+export function penSymbol(key: string, reach: number, draw: (pen: Pen) => void): ChartSymbol {
+  return {
+    key: `aid ${key}`,
+    sizePoints: 2 * Math.ceil(reach),
+    paint(canvas, graphics, colour) {
+      const pen = new Pen(canvas, graphics, colour);
+      pen.aside(() => draw(pen));
+    },
+  };
+}
+
+export function disc(x: number, y: number, r: number): string {
+  return `M${x - r} ${y}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0Z`;
+}
+
+export function block(x: number, y: number, width: number, height: number): string {
+  return `M${x} ${y}h${width}v${height}h${-width}Z`;
+}

@@ -2,6 +2,9 @@ import { writeFile } from "node:fs/promises";
 
 import { InputError } from "@/bytes/errors";
 import { baseChartLayer } from "@/charts/base/layer";
+import { chartsLayer } from "@/charts/quilt/layer";
+import { chartStyle } from "@/charts/style";
+import { loadCharts } from "@/cli/charts";
 import { nodeGraphics } from "@/cli/graphics";
 import { openInputs } from "@/cli/inputs";
 import { aboutFile, runWithProgress } from "@/cli/output";
@@ -26,10 +29,11 @@ export interface RenderOptions {
   layer?: string;
 }
 
-export async function render(options: RenderOptions): Promise<void> {
+export async function render(paths: string[], options: RenderOptions): Promise<void> {
   const layers = [baseChartLayer(() => openAsset("baseChart"))];
   if (options.time !== undefined && !options.grib) throw new InputError("--time needs --grib.");
   if (options.layer && !options.grib) throw new InputError("--layer needs --grib.");
+  if (paths.length > 0) layers.push(await quiltOf(paths));
   const weather = options.grib ? await weatherOf(options.grib, options) : undefined;
   if (weather) layers.push(weather.layer);
   const scene = {
@@ -41,6 +45,28 @@ export async function render(options: RenderOptions): Promise<void> {
   };
   const image = await runWithProgress("Drawing", snapshot(layers, scene));
   await writeFile(options.out, image.encodeToBytes());
+}
+
+async function quiltOf(paths: string[]) {
+  const { charts, openFile } = await loadCharts(paths);
+  const report = (problems: string[]) => {
+    for (const problem of problems) process.stderr.write(`warning: ${problem}\n`);
+  };
+  const problems = charts.flatMap(({ name, error, warnings }) =>
+    (error ? [error] : warnings).map((problem) => `${name}: ${problem}`),
+  );
+  // A picture of the base chart alone would pass for the chart.
+  if (!charts.some(({ status }) => status === "ready")) {
+    throw new InputError(problems.join("\n") || `${paths.join(", ")}: no chart found.`);
+  }
+  report(problems);
+  return chartsLayer({
+    charts: () => charts,
+    revision: () => 0,
+    style: chartStyle,
+    openFile,
+    report,
+  });
 }
 
 async function weatherOf(path: string, { time, layer }: RenderOptions) {

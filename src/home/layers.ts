@@ -1,5 +1,7 @@
 import { anchorLayer } from "@/anchor/layer";
 import { baseChartLayer } from "@/charts/base/layer";
+import { libraryFeed } from "@/charts/quilt/feed";
+import { chartsLayer } from "@/charts/quilt/layer";
 import type { MapLayer } from "@/map/layer";
 import { openAsset } from "@/platform/assets";
 import { boatLayer } from "@/position/layer";
@@ -13,6 +15,7 @@ import { weatherLayer } from "@/weather/layers/weatherLayer";
 /** From the bottom up. */
 export const CHART_LAYERS: readonly MapLayer[] = [
   baseChartLayer(() => openAsset("baseChart")),
+  chartsLayer(libraryFeed),
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
   downloadAreaLayer,

@@ -4,6 +4,8 @@ import { subscribeKey } from "valtio/vanilla/utils";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { messageOf } from "@/bytes/errors";
 import { baseLand } from "@/charts/base/land";
+import { allCharts, openChartFile } from "@/charts/library/store";
+import { chartLand } from "@/charts/quilt/land";
 import type { GeoPoint } from "@/geo/position";
 import { type Job, JobCancelled, stage } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
@@ -99,6 +101,10 @@ function* route(gribIds: readonly string[], departureMs: number): Job<RoutingAns
   if (!from || !to) throw new Error("Place the start and the destination first.");
   if (!polar) throw new Error("Choose a boat polar first.");
   const forecast = yield* stage(0, 0.05, openForecast(gribIds));
+  const land = [baseLand(() => openAsset("baseChart"))];
+  // Hiding a chart does not take its land away.
+  const charts = allCharts();
+  if (charts.length > 0) land.push(chartLand(charts, openChartFile));
   const search = findRoute({
     from: { ...from },
     to: { ...to },
@@ -106,7 +112,7 @@ function* route(gribIds: readonly string[], departureMs: number): Job<RoutingAns
     stepMin,
     polar,
     wind: forecastWind(forecast),
-    land: [baseLand(() => openAsset("baseChart"))],
+    land,
   });
   return {
     ...(yield* stage(0.05, 1, search)),

@@ -10,6 +10,7 @@ export function addChartCommands(program: Command): void {
 
   chart
     .command("render")
+    .argument("[PATH...]", "charts to draw: files, folders or archives")
     .description("draw the chart to a PNG file, as the app does")
     .requiredOption("--at <LAT,LON>", "the centre", parseLatLon)
     .requiredOption("--zoom <Z>", `${MIN_ZOOM} to ${MAX_ZOOM}`, numberIn(MIN_ZOOM, MAX_ZOOM))
@@ -23,5 +24,7 @@ export function addChartCommands(program: Command): void {
     .option("--grib <FILE>", "a weather file to draw")
     .option("--layer <NAME>", "such as wind, waves or current; the file's first by default")
     .option("--time <TIME>", "of the weather; the file's first by default", parseTime)
-    .action(async (options: RenderOptions) => (await import("@/cli/render")).render(options));
+    .action(async (paths: string[], options: RenderOptions) =>
+      (await import("@/cli/render")).render(paths, options),
+    );
 }

@@ -1,20 +1,16 @@
 import { useSnapshot } from "valtio";
 
 import { AnchorNotices } from "@/anchor/components/AnchorNotices";
+import { QuiltNotices } from "@/charts/components/QuiltNotices";
 import { ImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
-import { useProjection } from "@/map/hooks/useProjection";
 import { mapView } from "@/map/store";
 import { NoPositionNotice } from "@/position/components/NoPositionNotice";
 import { Notice } from "@/ui/Notice";
 import { WeatherNotices } from "@/weather/components/WeatherNotices";
 
-/** Closer than this, a sailor might take the base map for a chart. */
-const BASE_MAP_SCALE_LIMIT = 250_000;
-
 export function ChartNotices() {
   const { failures } = useSnapshot(mapView);
-  const { scaleDenominator } = useProjection();
   return (
     <>
       <AnchorNotices />
@@ -22,9 +18,7 @@ export function ChartNotices() {
       {Object.entries(failures).map(([layer, cause]) => (
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />
       ))}
-      {scaleDenominator < BASE_MAP_SCALE_LIMIT && (
-        <Notice tone="warning" text="Base map: no depths or rocks" />
-      )}
+      <QuiltNotices />
       <WeatherNotices />
       <ImportBanner />
     </>

@@ -1,0 +1,26 @@
+import { proxy, subscribe } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
+
+import { chartLibrary, openChartFile, visibleCharts } from "@/charts/library/store";
+import type { ChartsFeed } from "@/charts/quilt/layer";
+import { chartChoice, chartStyle } from "@/charts/style";
+
+/** What the quilt could not draw in the present view. */
+export const quiltState = proxy({ problems: [] as string[] });
+
+export const libraryFeed: ChartsFeed = {
+  charts: visibleCharts,
+  revision: () => chartLibrary.revision,
+  style: chartStyle,
+  openFile: openChartFile,
+  report(problems) {
+    if (problems.join() !== quiltState.problems.join()) quiltState.problems = problems;
+  },
+  watch(changed) {
+    const stops = [
+      subscribeKey(chartLibrary, "revision", changed),
+      subscribe(chartChoice, changed),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
+};

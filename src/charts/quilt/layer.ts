@@ -1,0 +1,158 @@
+import { messageOf } from "@/bytes/errors";
+import type {
+  ChartInfo,
+  ChartMarks,
+  ChartStyle,
+  IsShown,
+  OpenChart,
+  OpenFile,
+} from "@/charts/chart";
+import { clipToPatch } from "@/charts/quilt/clip";
+import { coverageOf, coversPoint } from "@/charts/quilt/coverage";
+import { OPEN_CHART_BYTES, openChart } from "@/charts/quilt/open";
+import { rankCharts, shownScale, stackOf } from "@/charts/quilt/order";
+import { s52Colour } from "@/charts/s52/palette";
+import { type Job, JobCancelled } from "@/jobs/job";
+import { Labels } from "@/map/labels";
+import type { MapLayer, Preparation, Scene } from "@/map/layer";
+import {
+  drawTiles,
+  prepareTiles,
+  type TileContent,
+  tilesInView,
+  tileZoomOf,
+  wrapTile,
+} from "@/map/tiles";
+import type { ThemeName } from "@/ui/themeName";
+
+export interface ChartsFeed {
+  charts(): readonly ChartInfo[];
+  /** Changes whenever `charts` does. */
+  revision(): number;
+  style(theme: ThemeName): ChartStyle;
+  openFile: OpenFile;
+  /** What is missing from the view and why, a sentence each, after every preparation. */
+  report(problems: string[]): void;
+  /** Stands in for `openChart`. */
+  open?(chart: ChartInfo): Job<OpenChart>;
+  watch?(changed: () => void): () => void;
+}
+
+interface ShownMarks {
+  marks: ChartMarks;
+  isShown: IsShown;
+}
+
+let layerCount = 0;
+
+/** Every installed chart as one: the best for the scale on top, and clear where there is none. */
+export function chartsLayer(feed: ChartsFeed): MapLayer {
+  const name = `charts ${layerCount++}`;
+  /** Causes by chart. A change to the library gives each another try. */
+  const failures = new Map<ChartInfo, string>();
+  let failuresRevision = feed.revision();
+  let failureCount = 0;
+  let shown: { key: string; charts: ShownMarks[] } | undefined;
+
+  const keyOf = ({ theme }: Scene) =>
+    `${name} ${feed.revision()} ${failureCount} ${JSON.stringify(feed.style(theme))}`;
+
+  /** A chart that fails leaves the quilt, and the others take its place. */
+  function* withChart(info: ChartInfo, work: (chart: OpenChart) => Job<void>): Job<void> {
+    if (failures.has(info)) return;
+    try {
+      yield* work(yield* feed.open?.(info) ?? openChart(info, feed.openFile));
+    } catch (error) {
+      if (error instanceof JobCancelled) throw error;
+      failures.set(info, messageOf(error));
+      failureCount++;
+    }
+  }
+
+  function tilesOf(ranked: ChartInfo[], scene: Scene): TileContent {
+    const { graphics, theme } = scene;
+    const style = feed.style(theme);
+    return {
+      key: keyOf(scene),
+      covers: (tile) => stackOf(ranked, tile).length > 0,
+      *paint(canvas, tile) {
+        for (const { chart: info, patch } of stackOf(ranked, tile).reverse()) {
+          const saved = canvas.save();
+          clipToPatch(canvas, graphics, patch);
+          // Nothing beneath may show through a gap in the data and pass for charted.
+          canvas.drawPaint(graphics.fill(s52Colour("NODTA", theme)));
+          const view = { style, scale: shownScale(info, tile.zoom) };
+          yield* withChart(info, (chart) => chart.paint(canvas, tile, view, graphics));
+          canvas.restoreToCount(saved);
+        }
+      },
+    };
+  }
+
+  /** Gives false if the charts in view are too large to hold together. */
+  function* prepareMarks(
+    ranked: ChartInfo[],
+    scene: Scene,
+    preparation: Preparation,
+  ): Job<boolean> {
+    const key = keyOf(scene);
+    const view = { style: feed.style(scene.theme), scale: scene.projection.scaleDenominator };
+    const inView = chartsInView(ranked, scene);
+    const charts: ShownMarks[] = [];
+    let bytes = 0;
+    for (const [place, info] of inView.entries()) {
+      if (preparation.superseded) return true;
+      if (bytes > OPEN_CHART_BYTES) break;
+      const better = inView.slice(0, place).map(coverageOf);
+      const isShown: IsShown = (x, y) => !better.some((other) => coversPoint(other, x, y));
+      yield* withChart(info, function* (chart) {
+        if (!chart.marks) return;
+        charts.push({ marks: yield* chart.marks(scene, view), isShown });
+        if (place < inView.length - 1) bytes += chart.bytes;
+      });
+    }
+    shown = { key, charts };
+    preparation.show();
+    return bytes <= OPEN_CHART_BYTES;
+  }
+
+  return {
+    title: "Charts",
+    watch: feed.watch,
+    *prepare(scene, preparation) {
+      if (failuresRevision !== feed.revision()) failures.clear();
+      failuresRevision = feed.revision();
+      const zoom = tileZoomOf(scene.projection);
+      let isWhole: boolean;
+      let countBefore: number;
+      do {
+        countBefore = failureCount;
+        const sound = feed.charts().filter((chart) => !failures.has(chart));
+        const ranked = rankCharts(sound, zoom);
+        yield* prepareTiles(tilesOf(ranked, scene), scene, preparation);
+        isWhole = yield* prepareMarks(ranked, scene, preparation);
+        if (preparation.superseded) return;
+      } while (countBefore !== failureCount);
+      const problems = chartsInView(rankCharts([...failures.keys()], zoom), scene).map(
+        (chart) => `Chart ${chart.name} could not be drawn: ${failures.get(chart)}`,
+      );
+      if (!isWhole) problems.push("Too many charts in view to show every symbol. Zoom in.");
+      feed.report(problems);
+    },
+    draw(canvas, scene) {
+      const key = keyOf(scene);
+      drawTiles(canvas, { key }, scene);
+      if (shown?.key !== key) return;
+      const labels = new Labels(canvas, scene.graphics);
+      for (const { marks, isShown } of shown.charts)
+        marks.drawSymbols(canvas, scene, labels, isShown);
+      for (const { marks, isShown } of shown.charts) marks.drawText(canvas, scene, labels, isShown);
+    },
+  };
+}
+
+function chartsInView(ranked: readonly ChartInfo[], { projection }: Scene): ChartInfo[] {
+  const stacks = tilesInView(projection).flatMap((tile) => stackOf(ranked, wrapTile(tile)));
+  const seen = new Set(stacks.map(({ chart }) => chart));
+  return ranked.filter((chart) => seen.has(chart));
+}

@@ -1,0 +1,19 @@
+import { boundedCache } from "@/bytes/cache";
+import type { ChartInfo, OpenChart, OpenFile } from "@/charts/chart";
+import { CHART_FORMATS } from "@/charts/formats";
+import type { Job } from "@/jobs/job";
+
+// A chart larger than the whole share still has to stay, or every tile would read it again.
+const cache = boundedCache<OpenChart>("charts", ({ bytes }): number =>
+  Math.min(bytes, cache.maxSize),
+);
+
+export const OPEN_CHART_BYTES = cache.maxSize;
+
+/** Reads a chart, or gives the one in memory. An update or a new edition is read afresh. */
+export function* openChart(info: ChartInfo, openFile: OpenFile): Job<OpenChart> {
+  const key = JSON.stringify([info.id, info.edition, info.updateNumber, info.files]);
+  let chart = cache.get(key);
+  if (!chart) cache.set(key, (chart = yield* CHART_FORMATS[info.format].open(info, openFile)));
+  return chart;
+}

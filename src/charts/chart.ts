@@ -48,6 +48,7 @@ export interface ChartInfo {
 export interface ChartStyle {
   theme: ThemeName;
   depthUnit: "m" | "ft" | "fathom";
+  heightUnit: "m" | "ft";
   /** Water shallower than this is unsafe: the safety contour and the safety depth. */
   safetyDepthM: number;
   soundings: boolean;

@@ -39,6 +39,7 @@ export function chartStyle(theme: ThemeName): ChartStyle {
   return {
     theme,
     depthUnit: settings.depth,
+    heightUnit: settings.height,
     safetyDepthM: safetyDepthOf(boatProfile.draughtM, marginM),
     soundings,
     lights,

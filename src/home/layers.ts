@@ -2,6 +2,7 @@ import { anchorLayer } from "@/anchor/layer";
 import { baseChartLayer } from "@/charts/base/layer";
 import { libraryFeed } from "@/charts/quilt/feed";
 import { chartsLayer } from "@/charts/quilt/layer";
+import { rulerLayer } from "@/charts/ruler/layer";
 import type { MapLayer } from "@/map/layer";
 import { openAsset } from "@/platform/assets";
 import { boatLayer } from "@/position/layer";
@@ -19,6 +20,7 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
   downloadAreaLayer,
+  rulerLayer,
   anchorLayer,
   boatLayer(liveBoatFeed),
 ];

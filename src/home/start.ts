@@ -2,6 +2,7 @@ import { startPurchases } from "@/account/purchase";
 import { loadAccount, refreshAccount } from "@/account/store";
 import { restoreWatch } from "@/anchor/store";
 import { loadBoatProfile } from "@/boat/store";
+import { loadChartChoice } from "@/charts/style";
 import { startImports } from "@/files/imports";
 import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
@@ -32,6 +33,7 @@ async function start(): Promise<void> {
     loadSettings(),
     loadAccount(),
     loadBoatProfile(),
+    loadChartChoice(),
     restoreWatch(),
     restoreSource(),
     startInstruments(),

@@ -1,6 +1,7 @@
 import { snapshot, subscribe } from "valtio/vanilla";
 
 import { boatProfile } from "@/boat/store";
+import { startCourseUp } from "@/position/courseUp";
 import { startFollowing } from "@/position/follow";
 import type { BoatFeed } from "@/position/layer";
 import { boatData, onFix } from "@/position/store";
@@ -36,10 +37,11 @@ export const liveBoatFeed: BoatFeed = {
   },
 };
 
-/** Has the trail, follow mode and the automatic theme keep up with the boat. */
+/** Has the trail, follow mode, course-up and the automatic theme keep up with the boat. */
 export function startBoatOnChart(): void {
   let sunSetMs = -Infinity;
   startFollowing();
+  startCourseUp();
   onFix((fix) => {
     trail.add(fix);
     if (fix.arrivedMs - sunSetMs < MINUTE_MS) return;

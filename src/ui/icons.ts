@@ -41,6 +41,7 @@ export const ICONS = {
   previous: ["backward.end.fill", "skip_previous"],
   retry: ["arrow.clockwise", "refresh"],
   route: ["point.topleft.down.curvedto.point.bottomright.up", "route"],
+  ruler: ["ruler", "straighten"],
   settings: ["gearshape", "settings"],
   share: ["square.and.arrow.up", "share"],
   warning: ["exclamationmark.triangle", "warning"],

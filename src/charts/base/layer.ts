@@ -22,8 +22,11 @@ import {
 /** Enough for a desktop's view of the most broken coast. */
 const STORED_BYTES_KEPT = 8 * 1024 * 1024;
 
-/** The world's sea, land, graticule and coastal towns. It is opaque, so it goes first. */
-export function baseChartLayer(openSource: OpenSource): MapLayer {
+/**
+ * The world's sea, land, graticule and coastal towns. It is opaque, so it goes first.
+ * A bare one, for a thumbnail, has only sea and land.
+ */
+export function baseChartLayer(openSource: OpenSource, { isBare = false } = {}): MapLayer {
   const file = new BaseChartFile(openSource);
   const stored = new LRUCache<number, BaseTile>({
     maxSize: STORED_BYTES_KEPT,
@@ -60,7 +63,7 @@ export function baseChartLayer(openSource: OpenSource): MapLayer {
   }
 
   const landOf = ({ graphics, theme }: Scene): TileContent => ({
-    key: `base ${theme}`,
+    key: `${isBare ? "bare" : "base"} ${theme}`,
     *paint(canvas, tile) {
       const level = levelFor(tile.zoom);
       const shift = tile.zoom - level.zoom;
@@ -72,7 +75,7 @@ export function baseChartLayer(openSource: OpenSource): MapLayer {
   return {
     title: "Base chart",
     *prepare(scene, preparation) {
-      places = yield* placesAround(scene.projection);
+      if (!isBare) places = yield* placesAround(scene.projection);
       preparation.show();
       yield* prepareTiles(landOf(scene), scene, preparation);
     },
@@ -81,6 +84,7 @@ export function baseChartLayer(openSource: OpenSource): MapLayer {
       canvas.drawPaint(scene.graphics.fill(palette.sea));
       drawSouthPole(canvas, scene, palette.land);
       drawTiles(canvas, landOf(scene), scene);
+      if (isBare) return;
       drawGraticule(canvas, scene, palette.graticule);
       drawNames(canvas, scene, places, palette);
     },

@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "valtio";
 
 import { AnchorButton } from "@/anchor/components/AnchorButton";
+import { RulerBar } from "@/charts/ruler/components/RulerBar";
 import { ChartNotices } from "@/home/components/ChartNotices";
 import { DataBar } from "@/home/components/DataBar";
 import { openSheet } from "@/home/components/openSheet";
 import { ScaleBar } from "@/map/components/ScaleBar";
 import { zoomBy } from "@/map/store";
+import { CompassButton } from "@/position/components/CompassButton";
 import { FollowButton } from "@/position/components/FollowButton";
 import { RoundButton } from "@/ui/RoundButton";
 import { sheetCover } from "@/ui/sheetCover";
@@ -46,6 +48,7 @@ export function ChartControls() {
         {room >= ROOM_FOR_BUTTONS && (
           <View style={styles.buttons}>
             <View style={styles.stack}>
+              <CompassButton />
               <AnchorButton onPress={() => openSheet("/anchor")} />
               <RoundButton icon="layers" label="Layers" onPress={() => openSheet("/layers")} />
               <ScaleBar />
@@ -60,6 +63,7 @@ export function ChartControls() {
         )}
         {room >= ROOM_FOR_SLIDER && (
           <View style={styles.column}>
+            <RulerBar />
             <WeatherBar compact={bottom > 0} />
           </View>
         )}

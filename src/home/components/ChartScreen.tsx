@@ -2,6 +2,7 @@ import { router, useGlobalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { AnchorPin } from "@/anchor/components/AnchorPin";
+import { RulerPins } from "@/charts/ruler/components/RulerPins";
 import { fromLinkParam, toLinkParam } from "@/geo/link";
 import type { GeoPoint } from "@/geo/position";
 import { ChartControls } from "@/home/components/ChartControls";
@@ -47,6 +48,7 @@ export function ChartScreen() {
           <RoutingPins />
           <AreaPins />
           <AnchorPin />
+          <RulerPins />
           <PlaceMark />
         </MapView>
       )}

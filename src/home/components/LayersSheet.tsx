@@ -1,5 +1,6 @@
 import { useSnapshot } from "valtio";
 
+import { ChartLayerChoices } from "@/charts/components/ChartLayerChoices";
 import { changeRoutingChoice, routingChoice } from "@/routing/store";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
@@ -11,6 +12,7 @@ export function LayersSheet() {
   return (
     <Sheet title="Layers">
       <WeatherLayerChoices />
+      <ChartLayerChoices />
       <Section title="Routing">
         <SwitchRow
           title="Isochrones"

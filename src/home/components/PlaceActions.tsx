@@ -2,6 +2,7 @@ import { router } from "expo-router";
 
 import { FeatureRow } from "@/account/components/FeatureRow";
 import { AnchorAction } from "@/anchor/components/AnchorAction";
+import { RulerActions } from "@/charts/ruler/components/RulerActions";
 import type { GeoPoint } from "@/geo/position";
 import { placeEnd, type RouteEnd } from "@/routing/store";
 import { Section } from "@/ui/Section";
@@ -12,15 +13,23 @@ export function PlaceActions({ at }: { at: GeoPoint }) {
     router.replace("/routing");
   };
   return (
-    <Section>
-      <FeatureRow
-        feature="routing"
-        icon="route"
-        title="Route from here"
-        onPress={() => route("from")}
-      />
-      <FeatureRow feature="routing" icon="flag" title="Route to here" onPress={() => route("to")} />
-      <AnchorAction at={at} />
-    </Section>
+    <>
+      <Section>
+        <FeatureRow
+          feature="routing"
+          icon="route"
+          title="Route from here"
+          onPress={() => route("from")}
+        />
+        <FeatureRow
+          feature="routing"
+          icon="flag"
+          title="Route to here"
+          onPress={() => route("to")}
+        />
+        <AnchorAction at={at} />
+      </Section>
+      <RulerActions at={at} />
+    </>
   );
 }

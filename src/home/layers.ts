@@ -1,5 +1,7 @@
 import { anchorLayer } from "@/anchor/layer";
 import { baseChartLayer } from "@/charts/base/layer";
+import { libraryOutlineFeed } from "@/charts/outlineFeed";
+import { outlinesLayer } from "@/charts/outlines";
 import { libraryFeed } from "@/charts/quilt/feed";
 import { chartsLayer } from "@/charts/quilt/layer";
 import { rulerLayer } from "@/charts/ruler/layer";
@@ -17,6 +19,7 @@ import { weatherLayer } from "@/weather/layers/weatherLayer";
 export const CHART_LAYERS: readonly MapLayer[] = [
   baseChartLayer(() => openAsset("baseChart")),
   chartsLayer(libraryFeed),
+  outlinesLayer(libraryOutlineFeed),
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
   downloadAreaLayer,

@@ -2,6 +2,7 @@ import { useSnapshot } from "valtio";
 
 import { AnchorNotices } from "@/anchor/components/AnchorNotices";
 import { QuiltNotices } from "@/charts/components/QuiltNotices";
+import { SafetyDepthNotice } from "@/charts/components/SafetyDepthNotice";
 import { ImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
@@ -19,6 +20,7 @@ export function ChartNotices() {
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />
       ))}
       <QuiltNotices />
+      <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />
       <WeatherNotices />
       <ImportBanner />
     </>

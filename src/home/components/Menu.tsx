@@ -19,6 +19,7 @@ interface MenuEntry {
 const MENU: MenuEntry[][] = [
   [
     { title: "Weather files", icon: "wind", href: "/weather" },
+    { title: "Chart library", icon: "chart", href: "/charts" },
     { title: "Routing", icon: "route", href: "/routing", feature: "routing" },
     { title: "Anchor alarm", icon: "anchor", href: "/anchor" },
     { title: "Instruments", icon: "gauge", href: "/instruments" },

@@ -1,0 +1,1 @@
+export { ChartSetSheet as default } from "@/charts/components/ChartSetSheet";

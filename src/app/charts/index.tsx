@@ -1,0 +1,1 @@
+export { ChartLibrarySheet as default } from "@/charts/components/ChartLibrarySheet";

@@ -1,0 +1,1 @@
+export { SafetyDepthSheet as default } from "@/charts/components/SafetyDepthSheet";

@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSnapshot } from "valtio";
+
+import { FeatureRow } from "@/account/components/FeatureRow";
+import { useAllowed } from "@/account/hooks/useAllowed";
+import { boatProfile } from "@/boat/store";
+import { ChartSetCard } from "@/charts/components/ChartSetCard";
+import { SafetyDepthSection } from "@/charts/components/SafetyDepthSection";
+import { chartLibrary, chartReader } from "@/charts/library/store";
+import { followsSafetyDepth } from "@/charts/summary";
+import { ImportBanner } from "@/files/components/ImportBanner";
+import { importQueue, pickAndImport, pickFolderAndImport } from "@/files/imports";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+import { spacing } from "@/ui/theme";
+
+const importFiles = () => void pickAndImport(chartReader.kind);
+const importFolder = () => void pickFolderAndImport(chartReader.kind);
+
+export function ChartLibrarySheet() {
+  const { sets, loaded } = useSnapshot(chartLibrary);
+  const isImporting = useSnapshot(importQueue).running.length > 0;
+  const allowed = useAllowed("s57Charts");
+  // As it was on opening, so that the question does not vanish at the first digit typed.
+  const [lackedDraught] = useState(boatProfile.draughtM === null);
+  const hasDepths = sets.some(({ kind, status }) => status === "ready" && followsSafetyDepth(kind));
+  return (
+    <Sheet
+      title="Chart library"
+      detent="full"
+      footer={
+        <View style={styles.actions}>
+          <Button
+            title="Import a folder"
+            variant="secondary"
+            style={styles.action}
+            onPress={importFolder}
+          />
+          <Button title="Import files" icon="import" style={styles.action} onPress={importFiles} />
+        </View>
+      }
+    >
+      <ImportBanner listedKind={chartReader.kind} />
+      {allowed && hasDepths && lackedDraught && (
+        <SafetyDepthSection title="What does your boat draw?" />
+      )}
+      {sets.map((set) => (
+        <ChartSetCard key={set.id} set={set} />
+      ))}
+      {loaded && sets.length === 0 && !isImporting && (
+        <EmptyState
+          icon="chart"
+          title="Import your charts"
+          message="The base map has no depths or rocks. Add S-57 cells with their updates, as files, a zip or a whole ENC_ROOT folder."
+        />
+      )}
+      {!allowed && (
+        <Section>
+          <FeatureRow
+            feature="s57Charts"
+            icon="chart"
+            title="Nautical charts"
+            subtitle="Part of the full tier"
+            onPress={() => {}}
+          />
+        </Section>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.sm },
+  action: { flexGrow: 1 },
+});

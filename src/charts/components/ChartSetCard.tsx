@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { ChartFacts } from "@/charts/components/ChartFacts";
+import { ChartSetActions } from "@/charts/components/ChartSetActions";
+import { LocatorMap } from "@/charts/components/LocatorMap";
+import { useChartsOf } from "@/charts/hooks/useChartsOf";
+import type { ChartSet } from "@/charts/library/store";
+import {
+  CHART_KINDS,
+  countOf,
+  dotted,
+  editionWords,
+  scaleWords,
+  troublesOf,
+} from "@/charts/summary";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Icon } from "@/ui/Icon";
+import { Section } from "@/ui/Section";
+import { spacing } from "@/ui/theme";
+import { useAppearance } from "@/ui/useAppearance";
+
+export function ChartSetCard({ set }: { set: ChartSet }) {
+  const { colors } = useAppearance();
+  const format = useFormat();
+  const charts = useChartsOf(set.id);
+  const box = set.status === "ready" ? set.bbox : null;
+  const { error, warning } = troublesOf(charts);
+  const facts = [
+    dotted(
+      CHART_KINDS[set.kind].title,
+      set.status === "ready" && "Ready",
+      format.fileSize(set.sizeBytes),
+    ),
+    scaleWords(charts),
+    charts.length === 1
+      ? editionWords(charts[0])
+      : charts.length > 1
+        ? countOf(charts.length, "chart")
+        : "",
+  ];
+  return (
+    <Section>
+      <Pressable
+        role="button"
+        disabled={charts.length === 0}
+        onPress={() => router.push(`/charts/${set.id}`)}
+        style={({ pressed }) => [styles.summary, pressed && { backgroundColor: colors.fill }]}
+      >
+        {box && <LocatorMap box={box} charts={charts} />}
+        <View style={styles.words}>
+          <ChartFacts
+            name={set.name}
+            facts={facts}
+            error={set.status === "error" ? (set.message ?? error) : error}
+            warning={warning}
+          />
+        </View>
+        {charts.length > 0 && <Icon name="chevron" size={18} tone="secondary" />}
+      </Pressable>
+      <ChartSetActions set={set} box={box} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  words: { flex: 1, gap: 1 },
+});

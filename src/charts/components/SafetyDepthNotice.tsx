@@ -1,0 +1,26 @@
+import { useSnapshot } from "valtio";
+
+import { useAllowed } from "@/account/hooks/useAllowed";
+import { boatProfile } from "@/boat/store";
+import { useChartsOf } from "@/charts/hooks/useChartsOf";
+import { chartChoice, safetyDepthOf } from "@/charts/style";
+import { followsSafetyDepth } from "@/charts/summary";
+import { bboxesMeet } from "@/geo/bbox";
+import { useProjection } from "@/map/hooks/useProjection";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { Notice } from "@/ui/Notice";
+
+/** Says what the shading means wherever a vector chart is in view, and asks for a missing draught. */
+export function SafetyDepthNotice({ onAsk }: { onAsk: () => void }) {
+  const format = useFormat();
+  const { draughtM } = useSnapshot(boatProfile);
+  const { marginM } = useSnapshot(chartChoice);
+  const view = useProjection().bbox;
+  const isInView = useChartsOf().some(
+    (chart) => followsSafetyDepth(chart.format) && chart.bbox && bboxesMeet(chart.bbox, view),
+  );
+  if (!useAllowed("s57Charts") || !isInView) return null;
+  const text = `Safety depth ${format.depth(safetyDepthOf(draughtM, marginM))}`;
+  if (draughtM !== null) return <Notice text={text} />;
+  return <Notice tone="warning" text={`${text}: set your draught`} onPress={onAsk} />;
+}

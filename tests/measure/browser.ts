@@ -7,7 +7,7 @@ const PAN_FRAMES = 240;
 const SLIDER_STEPS = 20;
 
 async function measure() {
-  const app = await openApp({ at: "/weather" });
+  const app = await openApp({ at: "/weather", tier: "full" });
   const { page } = app;
   const devTools = await app.context.newCDPSession(page);
   // In the page's own CPU time, which leaves out waiting for the software rasteriser.
@@ -55,12 +55,29 @@ async function measure() {
     }
   });
 
+  await page.goto("/charts");
+  await app.importFile(corpusPath("s57/chesapeake/US5MD1MC/US5MD1MC.000"));
+  await page
+    .getByText(/US5MD1MC|draught/i)
+    .first()
+    .waitFor();
+  await page.waitForTimeout(2000);
+  await viewChart(app, { lat: 38.975, lon: -76.47 }, 15);
+  const chartPanFrameMs = (await scriptMsOf(pan)) / PAN_FRAMES;
+  await chartSettled(app);
+
   await page.reload({ waitUntil: "commit" });
   await page.locator('[aria-label="Chart"][aria-busy="false"]').waitFor({ state: "attached" });
   const usableMs = await page.evaluate(() => performance.now());
 
   await app.close();
-  return { usableMs, panFrameMs, sliderStepMs: sliderMs / SLIDER_STEPS, importTaskMs };
+  return {
+    usableMs,
+    panFrameMs,
+    chartPanFrameMs,
+    sliderStepMs: sliderMs / SLIDER_STEPS,
+    importTaskMs,
+  };
 }
 
 measure().then((figures) => console.log(JSON.stringify(figures)));

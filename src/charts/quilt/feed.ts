@@ -1,9 +1,9 @@
-import { proxy, subscribe } from "valtio/vanilla";
+import { proxy } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 
 import { chartLibrary, openChartFile, visibleCharts } from "@/charts/library/store";
 import type { ChartsFeed } from "@/charts/quilt/layer";
-import { chartChoice, chartStyle } from "@/charts/style";
+import { chartStyle, watchChartStyle } from "@/charts/style";
 
 /** What the quilt could not draw in the present view. */
 export const quiltState = proxy({ problems: [] as string[] });
@@ -17,10 +17,7 @@ export const libraryFeed: ChartsFeed = {
     if (problems.join() !== quiltState.problems.join()) quiltState.problems = problems;
   },
   watch(changed) {
-    const stops = [
-      subscribeKey(chartLibrary, "revision", changed),
-      subscribe(chartChoice, changed),
-    ];
+    const stops = [subscribeKey(chartLibrary, "revision", changed), watchChartStyle(changed)];
     return () => stops.forEach((stop) => stop());
   },
 };

@@ -50,12 +50,22 @@ export function colourPixels(
   return new Uint8Array(pixels.buffer);
 }
 
+/** Close in, the shades of depth matter more than a colour that barely varies across the view. */
+function strengthAt(scale: number): number {
+  return scale > 300_000 ? 1 : scale > 150_000 ? 0.5 : 0.15;
+}
+
 export function drawColourField(canvas: SkCanvas, scene: Scene, field: ColourField): void {
   const { graphics, projection, theme } = scene;
   const { columns, rows, cell } = field.lattice;
-  const blending = (mode: number) =>
-    graphics.paint(`blend ${mode}`, "#000", (made) => made.setBlendMode(mode));
-  const overChart = blending(theme === "day" ? MULTIPLY : SCREEN);
+  const blending = (mode: number, alpha = 1) =>
+    graphics.paint(`blend ${mode} ${alpha}`, `rgba(0,0,0,${alpha})`, (made) =>
+      made.setBlendMode(mode),
+    );
+  const overChart = blending(
+    theme === "day" ? MULTIPLY : SCREEN,
+    strengthAt(projection.scaleDenominator),
+  );
   const saved = canvas.save();
   if (field.isOfSea) canvas.saveLayer(overChart, null, seaFilter(scene));
   const corner = cellPlacer(field.lattice, projection)({ x: -0.5, y: -0.5 });

@@ -73,12 +73,12 @@ const BY_FUNCTN: Names = {
 const BROADCASTING = [29, 30, 31, 34];
 const CONSPICUOUS = "1";
 
-/** Bold and in ink if it is conspicuous, otherwise fine and in the colour of land features. */
+/** Bold and in ink if it is conspicuous, otherwise fine and brown. */
 export function landmarkSymbol(landmark: Feature): ChartSymbol {
   const name = drawingOf(landmark);
   const { lines, solid, foot }: Drawing = DRAWINGS[name];
   const isBold = landmark.attributes.CONVIS === CONSPICUOUS || name === "lighthouse";
-  const ink = isBold ? INK : "LANDF";
+  const ink = isBold ? INK : "AIDBN";
   return penSymbol(`landmark ${name} ${ink}`, foot ? 22 : 10, (pen) => {
     if (solid) pen.fill(solid, ink);
     if (lines) pen.stroke(lines, ink, isBold ? 1.4 : 1);

@@ -23,7 +23,7 @@ export const LINE_WIDTH = 0.9;
 const UNKNOWN = "AIDGY";
 // prettier-ignore
 const TOKENS: Readonly<Record<number, string>> = {
-  1: PAPER, 2: "AIDBK", 3: "AIDRD", 4: "AIDGN", 5: "RESBL", 6: "AIDYW", 7: UNKNOWN, 8: "LANDF",
+  1: PAPER, 2: "AIDBK", 3: "AIDRD", 4: "AIDGN", 5: "RESBL", 6: "AIDYW", 7: UNKNOWN, 8: "AIDBN",
   9: "AIDOR", 10: "CHMGD", 11: "AIDOR", 12: "CHMGD", 13: "CHMGF",
 };
 const [BANDS, STRIPES, DIAGONAL, SQUARED, BORDER] = [1, 2, 3, 4, 6];

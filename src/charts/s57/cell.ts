@@ -34,6 +34,8 @@ export type Geometry =
 export interface Feature {
   /** Its place in `Cell.features`. */
   index: number;
+  /** The record number, which updates keep. */
+  id: number;
   /** The acronym, such as "BOYLAT". An unknown class is "#code". */
   class: string;
   /** 1 for the areas that tile the cell. */

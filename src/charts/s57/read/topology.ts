@@ -1,0 +1,169 @@
+import { InputError } from "@/bytes/errors";
+import type { Edge, EdgeUse, Geometry } from "@/charts/s57/cell";
+import { continues } from "@/charts/s57/geometry";
+import { int32 } from "@/charts/s57/iso8211/subfields";
+import { MAX_CELL_BYTES, type Parameters } from "@/charts/s57/read/header";
+import { type CellRecord, FEATURE_POINTER_BYTES, pointerKey, type Records, VECTOR_POINTER_BYTES } from "@/charts/s57/read/records";
+
+const POINT = 1;
+const LINE = 2;
+const AREA = 3;
+const NONE: Geometry = { kind: "none" };
+/** Edges share buffers, since making thousands of small ones is slow. */
+const POOL_NUMBERS = 8192;
+
+/** West, south, east, north. */
+export type Bounds = [number, number, number, number];
+export const emptyBounds = (): Bounds => [Infinity, Infinity, -Infinity, -Infinity];
+
+export function include(bounds: Bounds, west: number, south: number, east: number, north: number) {
+  if (west < bounds[0]) bounds[0] = west;
+  if (south < bounds[1]) bounds[1] = south;
+  if (east > bounds[2]) bounds[2] = east;
+  if (north > bounds[3]) bounds[3] = north;
+}
+
+/** Turns the records' pointers and integers into geometry in degrees. */
+export class Topology {
+  readonly edges: Edge[] = [];
+  /** Pointers that lead nowhere, and rings that do not close. */
+  faults = 0;
+  bytes = 0;
+  private readonly edgesByKey = new Map<number, Edge>();
+  private readonly edgeBounds: Bounds[] = [];
+  private pool = new Float64Array(0);
+  private poolUsed = 0;
+
+  constructor(
+    private readonly records: Records,
+    private readonly parameters: Parameters,
+    /** Added to western longitudes: 360 for a cell across 180°, otherwise 0. */
+    private readonly westShift: number,
+  ) {}
+
+  /** A feature's geometry. `bounds` grows to hold it. */
+  geometryOf({ primitive, pointers }: CellRecord, bounds: Bounds): Geometry {
+    if (pointers.length === 0) return NONE;
+    if (primitive === POINT) return this.pointsAt(pointers, bounds);
+    if (primitive !== LINE && primitive !== AREA) return NONE;
+
+    const rings: EdgeUse[][] = [];
+    let uses: EdgeUse[] = [];
+    let outerRings = 0;
+    for (let at = 0; at < pointers.length; at += FEATURE_POINTER_BYTES) {
+      const edge = this.edge(pointerKey(pointers, at));
+      if (!edge) {
+        this.faults++;
+        continue;
+      }
+      const box = this.edgeBounds[edge.index];
+      include(bounds, box[0], box[1], box[2], box[3]);
+      const usage = pointers[at + 6];
+      const use = { edge, reversed: pointers[at + 5] === 2, hidden: usage === 3 || pointers[at + 7] === 1 };
+      if (primitive === AREA && uses.length > 0 && !continues(uses[uses.length - 1], use)) this.faults++;
+      uses.push(use);
+      if (primitive === AREA && continues(use, uses[0])) {
+        if (usage === 2) rings.push(uses);
+        else rings.splice(outerRings++, 0, uses);
+        uses = [];
+      }
+    }
+    this.bytes += pointers.length * 6;
+    if (primitive === LINE) return uses.length > 0 ? { kind: "line", edges: uses } : NONE;
+    if (uses.length > 0) {
+      this.faults++;
+      rings.push(uses);
+    }
+    return rings.length > 0 ? { kind: "area", rings } : NONE;
+  }
+
+  private pointsAt(pointers: Uint8Array, bounds: Bounds): Geometry {
+    const nodes: CellRecord[] = [];
+    let count = 0;
+    for (let at = 0; at < pointers.length; at += FEATURE_POINTER_BYTES) {
+      const node = this.node(pointerKey(pointers, at));
+      if (!node) this.faults++;
+      else if (nodes.length === 0 || (node.hasDepths && nodes[0].hasDepths)) {
+        nodes.push(node);
+        count += node.coordinates.length / 12;
+      }
+    }
+    if (nodes.length === 0) return NONE;
+    if (!nodes[0].hasDepths) {
+      const point = [0, 0];
+      this.decode(nodes[0].coordinates, 8, point, 0, bounds);
+      return { kind: "point", lon: point[0], lat: point[1], quality: qualityOf(nodes[0]) };
+    }
+    const points = this.allocate(count * 3);
+    const qualities = new Uint8Array(count);
+    let size = 0;
+    for (const node of nodes) {
+      const from = size;
+      size = this.decode(node.coordinates, node.coordinates.length, points, size, bounds, true);
+      qualities.fill(qualityOf(node), from / 3, size / 3);
+    }
+    return { kind: "soundings", points, qualities };
+  }
+
+  private node(key: number): CellRecord | undefined {
+    const node = this.records.get(key);
+    return node && node.coordinates.length > 0 ? node : undefined;
+  }
+
+  private edge(key: number): Edge | undefined {
+    const known = this.edgesByKey.get(key);
+    if (known) return known;
+    const record = this.records.get(key);
+    if (!record || record.hasDepths || record.pointers.length !== 2 * VECTOR_POINTER_BYTES) return undefined;
+    const { pointers, coordinates } = record;
+    const startAt = pointers[7] === 2 ? VECTOR_POINTER_BYTES : 0;
+    const start = this.node(pointerKey(pointers, startAt));
+    const end = this.node(pointerKey(pointers, VECTOR_POINTER_BYTES - startAt));
+    if (!start || !end) return undefined;
+
+    const points = this.allocate(coordinates.length / 4 + 4);
+    const bounds = emptyBounds();
+    this.decode(start.coordinates, 8, points, 0, bounds);
+    const size = this.decode(coordinates, coordinates.length, points, 2, bounds);
+    this.decode(end.coordinates, 8, points, size, bounds);
+    const edge = { index: this.edges.length, points, quality: qualityOf(record) };
+    this.edges.push(edge);
+    this.edgeBounds.push(bounds);
+    this.edgesByKey.set(key, edge);
+    return edge;
+  }
+
+  /** Writes the first `length` bytes of rows from `out[size]` on, and gives the new size. */
+  private decode(rows: Uint8Array, length: number, out: Float64Array | number[], size: number, bounds: Bounds, withDepths = false): number {
+    const { perDegree, perMetre } = this.parameters;
+    const { westShift } = this;
+    for (let at = 0; at < length; at += withDepths ? 12 : 8) {
+      const lat = int32(rows, at) / perDegree;
+      let lon = int32(rows, at + 4) / perDegree;
+      if (lat > 90 || lat < -90 || lon > 360 || lon < -360) {
+        throw new InputError("The file is damaged: it has a position off the globe.");
+      }
+      if (lon < 0) lon += westShift;
+      include(bounds, lon, lat, lon, lat);
+      out[size++] = lon;
+      out[size++] = lat;
+      if (withDepths) out[size++] = int32(rows, at + 8) / perMetre;
+    }
+    return size;
+  }
+
+  private allocate(numbers: number): Float64Array {
+    this.bytes += numbers * 8;
+    if (this.bytes > 8 * MAX_CELL_BYTES) throw new InputError("The cell has too many points.");
+    if (numbers > POOL_NUMBERS / 8) return new Float64Array(numbers);
+    if (this.poolUsed + numbers > this.pool.length) {
+      this.pool = new Float64Array(POOL_NUMBERS);
+      this.poolUsed = 0;
+    }
+    return this.pool.subarray(this.poolUsed, (this.poolUsed += numbers));
+  }
+}
+
+function qualityOf({ attributes }: CellRecord): number {
+  return (attributes && Number(attributes.QUAPOS)) || 0;
+}

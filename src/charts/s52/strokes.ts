@@ -1,0 +1,95 @@
+import type { LineStyle } from "@/charts/s52/lines";
+import type { ColourToken } from "@/charts/s52/palette";
+import type { Pattern } from "@/charts/s52/patterns";
+import type { TileEdges } from "@/charts/s52/tileEdges";
+import { type Commands, traceLine, traceRing } from "@/charts/s52/trace";
+import type { Edge, EdgeUse } from "@/charts/s57/cell";
+
+export type Ink =
+  | { kind: "fill" | "tint"; colour: ColourToken }
+  | { kind: "pattern"; pattern: Pattern }
+  | { kind: "line"; style: LineStyle };
+
+/** One path for Skia. */
+export interface Batch {
+  ink: Ink;
+  order: number;
+  commands: Commands;
+  hasHoles: boolean;
+}
+
+/** Keeps each call to Skia short. */
+const BATCH_COMMANDS = 1500;
+const KIND_ORDER = { fill: 0, tint: 1, pattern: 2, line: 3 };
+const ACCURATE = [0, 1, 10, 11];
+
+/** Gathers what a tile shows into few paths, in the order of drawing. */
+export class TileStrokes {
+  private readonly batches: Batch[] = [];
+  private readonly open = new Map<string, Batch>();
+  private readonly stroked = new Map<LineStyle, Set<Edge>>();
+
+  constructor(private readonly edges: TileEdges) {}
+
+  addArea(rings: EdgeUse[][], priority: number, ink: Ink): void {
+    const outer: Commands = [];
+    if (rings.length > 0) traceRing(rings[0], this.edges, outer);
+    const outerLength = outer.length;
+    for (let i = 1; i < rings.length; i++) traceRing(rings[i], this.edges, outer);
+    if (outer.length === 0) return;
+    // Holes need the even-odd rule, under which overlapping areas would erase each other.
+    if (outer.length > outerLength) this.begin(priority, ink, true).commands = outer;
+    else {
+      const { commands } = this.batchOf(priority, ink);
+      for (const command of outer) commands.push(command);
+    }
+  }
+
+  addLine(uses: EdgeUse[], priority: number, style: LineStyle): void {
+    const { edges } = this;
+    let done = this.stroked.get(style);
+    if (!done) this.stroked.set(style, (done = new Set()));
+    let along = 0;
+    for (const { edge, reversed, hidden } of uses) {
+      // Two areas' dashes on one edge would fill each other's gaps.
+      if (!hidden && edges.isNear(edge) && !done.has(edge)) {
+        done.add(edge);
+        const drawn = style.doubtful && !ACCURATE.includes(edge.quality) ? style.doubtful : style;
+        const { commands } = this.batchOf(priority, { kind: "line", style: drawn });
+        traceLine(edges.pointsOf(edge), reversed, along, drawn, commands);
+      }
+      along += edges.lengthOf(edge);
+    }
+  }
+
+  /** Ties go by name, so that every tile stacks two styles the same way. */
+  inOrder(): Batch[] {
+    const drawn = this.batches.filter(({ commands }) => commands.length > 0);
+    return drawn.sort((a, b) => {
+      if (a.order !== b.order) return a.order - b.order;
+      const [first, second] = [nameOf(a.ink), nameOf(b.ink)];
+      return first === second ? 0 : first < second ? 1 : -1;
+    });
+  }
+
+  private batchOf(priority: number, ink: Ink): Batch {
+    const key = `${priority} ${ink.kind} ${nameOf(ink)}`;
+    let batch = this.open.get(key);
+    if (!batch || batch.commands.length > BATCH_COMMANDS) {
+      this.open.set(key, (batch = this.begin(priority, ink, false)));
+    }
+    return batch;
+  }
+
+  private begin(priority: number, ink: Ink, hasHoles: boolean): Batch {
+    const batch = { ink, order: priority * 4 + KIND_ORDER[ink.kind], commands: [], hasHoles };
+    this.batches.push(batch);
+    return batch;
+  }
+}
+
+/** Lines of one colour and width share a path, since their dashes are already cut. */
+function nameOf(ink: Ink): string {
+  if (ink.kind === "line") return ink.style.colour + ink.style.width;
+  return ink.kind === "pattern" ? ink.pattern.motif.join() : ink.colour;
+}

@@ -39,6 +39,8 @@ const COLOURS = {
   RESBL: ["#1F6FE0", "#72A4F0", "#8A5A3C"],
   UIBCK: ["#FFFFFF", "#141A22", "#070100"],
   UINFD: ["#0E1A26", "#D9E0E8", "#F56A30"],
+  /** Ours: the outline of aids, dim after dark so that their own colours tell. */
+  AIDLN: ["#17212B", "#98A5B0", "#805A2C"],
   /** Ours: behind text. */
   HALO: ["#FFFFFFD9", "#0B1219D9", "#040100D9"],
   /** Ours: towns, a quieter tint than the buildings in them. */

@@ -78,7 +78,7 @@ export function landmarkSymbol(landmark: Feature): ChartSymbol {
   const name = drawingOf(landmark);
   const { lines, solid, foot }: Drawing = DRAWINGS[name];
   const isBold = landmark.attributes.CONVIS === CONSPICUOUS || name === "lighthouse";
-  const ink = isBold ? INK : "AIDBN";
+  const ink = isBold ? INK : "LANDF";
   return penSymbol(`landmark ${name} ${ink}`, foot ? 22 : 10, (pen) => {
     if (solid) pen.fill(solid, ink);
     if (lines) pen.stroke(lines, ink, isBold ? 1.4 : 1);

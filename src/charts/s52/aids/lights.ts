@@ -2,16 +2,17 @@ import { classOf, codesOf, hasAny, numberOf, partsAt } from "@/charts/s52/aids/a
 import { INK } from "@/charts/s52/aids/livery";
 import { disc, penSymbol } from "@/charts/s52/aids/pen";
 import { structureOf } from "@/charts/s52/aids/structures";
+import type { ColourToken } from "@/charts/s52/palette";
 import type { ChartSymbol } from "@/charts/s52/symbol";
 import type { Cell, Feature } from "@/charts/s57/cell";
 
-export const WHITE_LIGHT = "AIDYW";
+const WHITE_LIGHT: ColourToken = "LITYW";
 /** By the colours of COLOUR, sorted. */
-const TOKENS: Readonly<Record<string, string>> = {
-  "3": "AIDRD",
-  "1,3": "AIDRD",
-  "4": "AIDGN",
-  "1,4": "AIDGN",
+const TOKENS: Readonly<Record<string, ColourToken>> = {
+  "3": "LITRD",
+  "1,3": "LITRD",
+  "4": "LITGN",
+  "1,4": "LITGN",
   "1": WHITE_LIGHT,
   "6": WHITE_LIGHT,
   "9": WHITE_LIGHT,
@@ -36,7 +37,7 @@ const STRIP = penSymbol("strip light", 16, (pen) => {
   pen.stroke("M4 2l2.5 -4l2.5 4l2.5 -4l2.5 4", WHITE_LIGHT, 1.4);
 });
 
-export function lightToken(light: Feature): string {
+export function lightToken(light: Feature): ColourToken {
   const colours = [...new Set(codesOf(light, "COLOUR"))].sort((a, b) => a - b);
   return TOKENS[colours.join()] ?? "CHMGD";
 }
@@ -82,7 +83,7 @@ function glowOf(light: Feature, parts: Feature[]): ChartSymbol {
 }
 
 /** Its angle is the screen's, so that in course-up it never swings over its upright buoy. */
-function flare(token: string, screenDeg: number): ChartSymbol {
+function flare(token: ColourToken, screenDeg: number): ChartSymbol {
   return penSymbol(`flare ${token} ${screenDeg}`, screenDeg ? 17 : 22, (pen) => {
     pen.canvas.rotate(screenDeg, 0, 0);
     pen.fill(FLARE, token);
@@ -90,7 +91,7 @@ function flare(token: string, screenDeg: number): ChartSymbol {
   });
 }
 
-function ring(token: string): ChartSymbol {
+function ring(token: ColourToken): ChartSymbol {
   // A coloured ring lies inside a white one of the same tower.
   const radius = token === WHITE_LIGHT ? RING_POINTS : RING_POINTS - 4;
   return penSymbol(`ring ${token}`, radius + 3, (pen) => {

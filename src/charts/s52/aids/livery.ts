@@ -1,5 +1,6 @@
 import { codesOf } from "@/charts/s52/aids/attributes";
 import { block, type Pen } from "@/charts/s52/aids/pen";
+import type { ColourToken } from "@/charts/s52/palette";
 import type { Feature } from "@/charts/s57/cell";
 
 /** Something that is painted in an aid's colours. It stands on y = 0, centred on x = 0. */
@@ -13,18 +14,18 @@ export interface Shape {
 
 /** How an aid is painted: COLOUR as tokens, in order, and COLPAT. */
 export interface Livery {
-  tokens: string[];
+  tokens: ColourToken[];
   pattern: number;
 }
 
 export const INK = "AIDLN";
-export const PAPER = "AIDWT";
+export const PAPER = "CHWHT";
 export const LINE_WIDTH = 0.9;
-const UNKNOWN = "AIDGY";
+const UNKNOWN = "CHGRF";
 // prettier-ignore
-const TOKENS: Readonly<Record<number, string>> = {
-  1: PAPER, 2: "AIDBK", 3: "AIDRD", 4: "AIDGN", 5: "RESBL", 6: "AIDYW", 7: UNKNOWN, 8: "AIDBN",
-  9: "AIDOR", 10: "CHMGD", 11: "AIDOR", 12: "CHMGD", 13: "CHMGF",
+const TOKENS: Readonly<Record<number, ColourToken>> = {
+  1: PAPER, 2: "OUTLW", 3: "CHRED", 4: "CHGRN", 5: "RESBL", 6: "CHYLW", 7: UNKNOWN, 8: "LANDF",
+  9: "CHCOR", 10: "CHMGD", 11: "CHCOR", 12: "CHMGD", 13: "CHMGF",
 };
 const [BANDS, STRIPES, DIAGONAL, SQUARED, BORDER] = [1, 2, 3, 4, 6];
 

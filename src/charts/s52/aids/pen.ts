@@ -1,5 +1,6 @@
 import type { SkCanvas, SkPaint, SkPath } from "@shopify/react-native-skia";
 
+import type { ColourToken } from "@/charts/s52/palette";
 import type { ChartSymbol, ColourOf } from "@/charts/s52/symbol";
 import type { Graphics } from "@/map/graphics";
 
@@ -13,11 +14,11 @@ export class Pen {
     private readonly colour: ColourOf,
   ) {}
 
-  fill(data: string, token: string): void {
+  fill(data: string, token: ColourToken): void {
     this.draw(data, this.graphics.fill(this.colour(token)));
   }
 
-  stroke(data: string, token: string, width = 1): void {
+  stroke(data: string, token: ColourToken, width = 1): void {
     this.draw(data, this.graphics.stroke(this.colour(token), width));
   }
 

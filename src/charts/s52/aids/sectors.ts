@@ -2,7 +2,7 @@ import type { SkCanvas } from "@shopify/react-native-skia";
 
 import { classOf, hasAny, partsAt } from "@/charts/s52/aids/attributes";
 import { arcOf, beamOf, lightToken } from "@/charts/s52/aids/lights";
-import { s52Colour } from "@/charts/s52/palette";
+import { type ColourToken, s52Colour } from "@/charts/s52/palette";
 import type { Cell, Feature } from "@/charts/s57/cell";
 import { RADIANS } from "@/geo/position";
 import type { ScreenPoint } from "@/map/camera";
@@ -20,7 +20,7 @@ const STROKE_STYLE = 1;
 
 /** What one light draws round itself, in true bearings from the light. */
 export interface LightSectors {
-  arc: { fromDeg: number; sweepDeg: number; radius: number; token: string | null } | null;
+  arc: { fromDeg: number; sweepDeg: number; radius: number; token: ColourToken | null } | null;
   lines: { deg: number; length: number }[];
 }
 
@@ -60,7 +60,7 @@ export function drawLightSectors(
   const { radius, token } = arc;
   const oval = { x: at.x - radius, y: at.y - radius, width: 2 * radius, height: 2 * radius };
   // Square ends, since a round one would carry the colour past the sector's limit.
-  const band = (name: string, width: number) => {
+  const band = (name: ColourToken, width: number) => {
     const colour = s52Colour(name, theme);
     return graphics.paint(`sector ${colour} ${width}`, colour, (paint) => {
       paint.setStyle(STROKE_STYLE);

@@ -9,6 +9,7 @@ import {
   TOPMARKS,
   UNKNOWN_TOPMARK,
 } from "@/charts/s52/aids/shapes";
+import type { ColourToken } from "@/charts/s52/palette";
 import type { ChartSymbol } from "@/charts/s52/symbol";
 import type { Cell, Feature } from "@/charts/s57/cell";
 
@@ -77,7 +78,7 @@ function topOf(topmark: Feature, structure: Feature) {
 }
 
 /** The water or ground line, with the small circle that is the charted position. */
-export function paintFoot(pen: Pen, half: number, ink = INK): void {
+export function paintFoot(pen: Pen, half: number, ink: ColourToken = INK): void {
   const position = disc(0, 0, 1.7);
   pen.stroke(`M${-half} 0H${half}`, ink, 1.1);
   pen.fill(position, PAPER);

@@ -1,5 +1,4 @@
 import { codesOf } from "@/charts/s52/aids/attributes";
-import { INK } from "@/charts/s52/aids/livery";
 import { block, disc, penSymbol } from "@/charts/s52/aids/pen";
 import { STRUCTURES } from "@/charts/s52/aids/shapes";
 import { paintFoot } from "@/charts/s52/aids/structures";
@@ -78,7 +77,7 @@ export function landmarkSymbol(landmark: Feature): ChartSymbol {
   const name = drawingOf(landmark);
   const { lines, solid, foot }: Drawing = DRAWINGS[name];
   const isBold = landmark.attributes.CONVIS === CONSPICUOUS || name === "lighthouse";
-  const ink = isBold ? INK : "LANDF";
+  const ink = isBold ? "CHBLK" : "LANDF";
   return penSymbol(`landmark ${name} ${ink}`, foot ? 22 : 10, (pen) => {
     if (solid) pen.fill(solid, ink);
     if (lines) pen.stroke(lines, ink, isBold ? 1.4 : 1);

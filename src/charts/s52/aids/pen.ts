@@ -1,7 +1,8 @@
-import type { SkCanvas, SkPaint, SkPath } from "@shopify/react-native-skia";
+import type { SkCanvas } from "@shopify/react-native-skia";
 
 import type { ColourToken } from "@/charts/s52/palette";
 import type { ChartSymbol, ColourOf } from "@/charts/s52/symbol";
+import { oval, pen as line, solid } from "@/charts/s52/symbolPen";
 import type { Graphics } from "@/map/graphics";
 
 const INTERSECT = 1;
@@ -15,11 +16,11 @@ export class Pen {
   ) {}
 
   fill(data: string, token: ColourToken): void {
-    this.draw(data, this.graphics.fill(this.colour(token)));
+    solid(data, token)(this.canvas, this.graphics, this.colour);
   }
 
   stroke(data: string, token: ColourToken, width = 1): void {
-    this.draw(data, this.graphics.stroke(this.colour(token), width));
+    line(data, token, width)(this.canvas, this.graphics, this.colour);
   }
 
   /** Whatever `draw` does to the canvas's place and clip ends with it. */
@@ -30,17 +31,9 @@ export class Pen {
   }
 
   clip(data: string): void {
-    this.withPath(data, (path) => this.canvas.clipPath(path, INTERSECT, true));
-  }
-
-  private draw(data: string, paint: SkPaint): void {
-    this.withPath(data, (path) => this.canvas.drawPath(path, paint));
-  }
-
-  private withPath(data: string, apply: (path: SkPath) => void): void {
     const path = this.graphics.skia.Path.MakeFromSVGString(data);
     if (!path) throw new Error(`Not a path: ${data}`);
-    apply(path);
+    this.canvas.clipPath(path, INTERSECT, true);
     path.dispose();
   }
 }
@@ -58,7 +51,7 @@ export function penSymbol(key: string, reach: number, draw: (pen: Pen) => void):
 }
 
 export function disc(x: number, y: number, r: number): string {
-  return `M${x - r} ${y}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0Z`;
+  return oval(r, r, x, y);
 }
 
 export function block(x: number, y: number, width: number, height: number): string {

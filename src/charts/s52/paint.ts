@@ -18,7 +18,7 @@ import type { Graphics } from "@/map/graphics";
 import type { TileAddress } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 
-const [EVEN_ODD, INTERSECT] = [1, 1];
+const INTERSECT = 1;
 const TINT_ALPHA = "66";
 const SAFETY_PRIORITY = 7.5;
 const SAFETY_EDGES_PER_PAUSE = 200;
@@ -103,7 +103,6 @@ function drawBatch(canvas: SkCanvas, batch: Batch, theme: ThemeName, graphics: G
   const { ink } = batch;
   const path = graphics.skia.Path.MakeFromCmds(batch.commands);
   if (!path) throw new Error("No memory to draw a chart");
-  if (batch.hasHoles) path.setFillType(EVEN_ODD);
   if (ink.kind === "line") {
     canvas.drawPath(path, graphics.stroke(s52Colour(ink.style.colour, theme), ink.style.width));
   } else if (ink.kind === "pattern") {

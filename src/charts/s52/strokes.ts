@@ -15,7 +15,6 @@ export interface Batch {
   ink: Ink;
   order: number;
   commands: Commands;
-  hasHoles: boolean;
 }
 
 /** Keeps each call to Skia short. */
@@ -32,17 +31,8 @@ export class TileStrokes {
   constructor(private readonly edges: TileEdges) {}
 
   addArea(rings: EdgeUse[][], priority: number, ink: Ink): void {
-    const outer: Commands = [];
-    if (rings.length > 0) traceRing(rings[0], this.edges, outer);
-    const outerLength = outer.length;
-    for (let i = 1; i < rings.length; i++) traceRing(rings[i], this.edges, outer);
-    if (outer.length === 0) return;
-    // Holes need the even-odd rule, under which overlapping areas would erase each other.
-    if (outer.length > outerLength) this.begin(priority, ink, true).commands = outer;
-    else {
-      const { commands } = this.batchOf(priority, ink);
-      for (const command of outer) commands.push(command);
-    }
+    const { commands } = this.batchOf(priority, ink);
+    rings.forEach((ring, i) => traceRing(ring, i > 0, this.edges, commands));
   }
 
   addLine(uses: EdgeUse[], priority: number, style: LineStyle): void {
@@ -76,14 +66,10 @@ export class TileStrokes {
     const key = `${priority} ${ink.kind} ${nameOf(ink)}`;
     let batch = this.open.get(key);
     if (!batch || batch.commands.length > BATCH_COMMANDS) {
-      this.open.set(key, (batch = this.begin(priority, ink, false)));
+      batch = { ink, order: priority * 4 + KIND_ORDER[ink.kind], commands: [] };
+      this.open.set(key, batch);
+      this.batches.push(batch);
     }
-    return batch;
-  }
-
-  private begin(priority: number, ink: Ink, hasHoles: boolean): Batch {
-    const batch = { ink, order: priority * 4 + KIND_ORDER[ink.kind], commands: [], hasHoles };
-    this.batches.push(batch);
     return batch;
   }
 }

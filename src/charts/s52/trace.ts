@@ -10,8 +10,8 @@ export type Commands = number[][];
 const MOVE = 0;
 const LINE = 1;
 
-/** Adds a ring, always turning the same way, so that rings of one path never cancel out. */
-export function traceRing(ring: EdgeUse[], edges: TileEdges, into: Commands): void {
+/** Adds a ring, turned so that holes cancel their own area and overlapping areas add up. */
+export function traceRing(ring: EdgeUse[], isHole: boolean, edges: TileEdges, into: Commands): void {
   let points: number[] = [];
   for (const { edge, reversed } of ring) {
     const part = edges.pointsOf(edge);
@@ -28,7 +28,7 @@ export function traceRing(ring: EdgeUse[], edges: TileEdges, into: Commands): vo
   }
   if (count < 6) return;
   for (let i = 0; i < count; i += 2) {
-    const at = area > 0 ? i : count - 2 - i;
+    const at = area > 0 !== isHole ? i : count - 2 - i;
     into.push([i === 0 ? MOVE : LINE, points[at], points[at + 1]]);
   }
 }

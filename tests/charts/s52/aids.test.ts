@@ -74,14 +74,19 @@ describe("buoys and beacons", () => {
   });
 
   test.each([
-    ["north", "13", [true, false, true, false]],
-    ["south", "14", [false, true, false, true]],
-    ["east", "11", [false, true, true, false]],
-    ["west", "10", [true, false, false, true]],
-  ])("a %s topmark's cones point the right way", async (_, TOPSHP, isWide) => {
-    const { at } = await drawn(["BCNCAR", { BCNSHP: "3" }], ["TOPMAR", { TOPSHP }]);
-    expect([-18, -22.8, -25.6, -29.8].map((y) => at(2.4, y) !== "clear")).toEqual(isWide);
-  });
+    ["north", "13", "1", [true, false, true, false]],
+    ["south", "14", "3", [false, true, false, true]],
+    ["east", "11", "2", [false, true, true, false]],
+    ["west", "10", "4", [true, false, false, true]],
+  ])(
+    "the cones of a cardinal mark to the %s point the right way",
+    async (_, TOPSHP, CATCAM, isWide) => {
+      const { at } = await drawn(["BCNCAR", { BCNSHP: "3" }], ["TOPMAR", { TOPSHP }]);
+      expect([-18, -22.8, -25.6, -29.8].map((y) => at(2.4, y) !== "clear")).toEqual(isWide);
+      const bare = await drawn(["BCNCAR", { BCNSHP: "3", CATCAM }]);
+      expect([-18, -22.8, -25.6, -29.8].map((y) => bare.at(2.4, y) !== "clear")).toEqual(isWide);
+    },
+  );
 
   test("leaves other classes to their own symbols", () => {
     const cell = aid(["WRECKS", {}], ["MORFAC", { CATMOR: "1" }]);

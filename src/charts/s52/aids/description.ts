@@ -61,7 +61,7 @@ export function aidLabel(feature: Feature): string | null {
   if (!name || kind === "LIGHTS" || kind === "TOPMAR") return null;
   if (kind === "LNDMRK") return name;
   // Only what is painted on the mark is wanted of "Severn River Lighted Buoy 4".
-  const painted = /\b(?:buoy|light|daybeacon|beacon)\s+(?:No\.? ?)?(\S+)$/i.exec(name)?.[1];
+  const painted = /\b(?:buoy|light|lt|daybeacon|beacon)\s+(?:No\.? ?)?(\S+)$/i.exec(name)?.[1];
   return painted && /^[A-Z\d][A-Z\d.-]{0,4}$/.test(painted) ? painted : name;
 }
 

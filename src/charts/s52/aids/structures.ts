@@ -14,6 +14,7 @@ import type { ChartSymbol } from "@/charts/s52/symbol";
 import type { Cell, Feature } from "@/charts/s57/cell";
 
 const MOORING_BUOY = "7";
+const TOPSHP_BY_CATCAM: Readonly<Record<number, string>> = { 1: "13", 2: "11", 3: "14", 4: "10" };
 const STAFF = 2;
 /** A daymark is what one sees of its beacon, so it is drawn larger than a topmark. */
 const DAYMARK_SCALE = 1.35;
@@ -35,8 +36,16 @@ export function structureSymbol(feature: Feature, name: StructureName, cell: Cel
   const parts = partsAt(feature, cell);
   const topmark =
     parts.find((part) => classOf(part) === "TOPMAR") ??
-    parts.find((part) => classOf(part) === "DAYMAR");
+    parts.find((part) => classOf(part) === "DAYMAR") ??
+    impliedTopmark(feature);
   return assemble(name, feature, topmark);
+}
+
+/** A cardinal mark charted with neither colours nor topmark must still show its safe side. */
+function impliedTopmark(feature: Feature): Feature | undefined {
+  const TOPSHP = TOPSHP_BY_CATCAM[codesOf(feature, "CATCAM")[0]];
+  if (!TOPSHP || feature.attributes.COLOUR) return undefined;
+  return { ...feature, class: "TOPMAR", attributes: { TOPSHP } };
 }
 
 /** Nothing where a structure carries it. Alone, it stands on a stake. */

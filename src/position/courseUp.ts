@@ -3,7 +3,7 @@ import { proxy } from "valtio/vanilla";
 import { wrap180, wrap360 } from "@/geo/position";
 import { centreOn, currentProjection, lastView, mapView } from "@/map/store";
 import { following, toggleFollowing } from "@/position/follow";
-import type { Readings } from "@/position/readings";
+import type { Readings } from "@/position/feed";
 import { boatData, onFix } from "@/position/store";
 import { sheetCover } from "@/ui/sheetCover";
 

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { useSnapshot } from "valtio";
 
 import type { ChartInfo } from "@/charts/chart";
-import { ChartRow } from "@/charts/components/ChartRow";
+import { ChartEntry } from "@/charts/components/ChartEntry";
 import { useChartsOf } from "@/charts/hooks/useChartsOf";
 import { chartLibrary } from "@/charts/library/store";
 import { troubledFirst } from "@/charts/summary";
@@ -16,7 +16,7 @@ import { spacing } from "@/ui/theme";
 /** Fewer than this are found sooner by eye. */
 const SEARCHED_FROM = 10;
 
-const rowOf = ({ item }: { item: ChartInfo }) => <ChartRow chart={item} />;
+const rowOf = ({ item }: { item: ChartInfo }) => <ChartEntry chart={item} />;
 
 /** The charts of one set. Only the rows near the screen exist, since there can be thousands. */
 export function ChartSetSheet() {
@@ -45,7 +45,7 @@ export function ChartSetSheet() {
               value={search}
               onChange={setSearch}
             />
-          ) : null
+          ) : undefined
         }
         ListEmptyComponent={
           wanted ? (

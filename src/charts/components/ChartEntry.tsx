@@ -10,7 +10,7 @@ import { IconButton } from "@/ui/IconButton";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 
-export const ChartRow = memo(function ChartRow({ chart }: { chart: ChartInfo }) {
+export const ChartEntry = memo(function ChartEntry({ chart }: { chart: ChartInfo }) {
   const { colors } = useAppearance();
   const format = useFormat();
   const { name, title, bbox, files, error, warnings } = chart;

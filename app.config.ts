@@ -11,6 +11,11 @@ const OWN_FILE_TYPES = [
     name: "GRIB weather file",
     extensions: ["grb", "grb1", "grb2", "grib", "grib1", "grib2"],
   },
+  {
+    id: "s57",
+    name: "S-57 chart cell or update",
+    extensions: Array.from({ length: 100 }, (_, update) => String(update).padStart(3, "0")),
+  },
   { id: "polar", name: "Boat polar", extensions: ["pol"] },
 ];
 const SYSTEM_FILE_TYPES = [
@@ -58,7 +63,7 @@ const config: ExpoConfig = {
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
         {
-          CFBundleTypeName: "Weather files, polars and archives",
+          CFBundleTypeName: "Weather files, charts, polars and archives",
           LSHandlerRank: "Alternate",
           LSItemContentTypes: [
             ...OWN_FILE_TYPES.map(({ id }) => `${APP_ID}.${id}`),

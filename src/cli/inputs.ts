@@ -4,7 +4,7 @@ import { basename, join, relative, resolve, sep } from "node:path";
 import { InputError, messageOf } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
 import type { FileReader } from "@/files/reader";
-import { type Delivery, isClutter, noteFault, unwrap } from "@/files/unwrap";
+import { type Delivery, type FoundFile, isClutter, noteFault, unwrap } from "@/files/unwrap";
 import { Workspace } from "@/files/workspace";
 import { runJob } from "@/jobs/runner";
 import { newId } from "@/platform/ids";
@@ -18,20 +18,36 @@ export async function openInputs(
   path: string,
   checkSize?: FileReader["checkSize"],
 ): Promise<{ name: string; source: ByteSource }[]> {
-  const workspace = new Workspace(`inputs/${newId()}`);
   const inputs: { name: string; source: ByteSource }[] = [];
   const problems: string[] = [];
+  await findInputs(path, problems, async (found) => {
+    checkSize?.(found.head, found.size ?? 0);
+    await runJob(found.extract()).then(
+      (stored) => inputs.push({ name: found.name, source: stored.source }),
+      (error) => noteFault(found, error),
+    );
+  });
+  if (inputs.length === 0) throw new InputError(problems[0] ?? `${basename(path)} holds no files.`);
+  for (const problem of problems) process.stderr.write(`warning: ${problem}\n`);
+  return inputs;
+}
+
+/** The same files, not yet extracted. What could not be recovered is added to `problems`. */
+export async function findInputs(
+  path: string,
+  problems: string[],
+  onFound?: (file: FoundFile) => Promise<void>,
+): Promise<FoundFile[]> {
+  const workspace = new Workspace(`inputs/${newId()}`);
+  const files: FoundFile[] = [];
   for (const file of await filesAt(path)) {
     const name = relative(resolve(path, ".."), file).split(sep).join("/");
     const source = diskSource(file);
     const delivery: Delivery = { name, size: source.size, notes: new Set() };
     try {
       for (const found of await runJob(unwrap(delivery, { source }, workspace))) {
-        checkSize?.(found.head, found.size ?? 0);
-        await runJob(found.extract()).then(
-          (stored) => inputs.push({ name: found.name, source: stored.source }),
-          (error) => noteFault(found, error),
-        );
+        await onFound?.(found);
+        files.push(found);
       }
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
@@ -39,9 +55,7 @@ export async function openInputs(
     }
     for (const note of delivery.notes) problems.push(`${name}: ${note}`);
   }
-  if (inputs.length === 0) throw new InputError(problems[0] ?? `${basename(path)} holds no files.`);
-  for (const problem of problems) process.stderr.write(`warning: ${problem}\n`);
-  return inputs;
+  return files;
 }
 
 async function filesAt(path: string): Promise<string[]> {

@@ -2,11 +2,14 @@ import { InputError, messageOf } from "@/bytes/errors";
 import { type ByteStream, streamOf } from "@/files/archive/stream";
 import type { FileReader, NewEntry, Outcome } from "@/files/reader";
 import { describeStranger } from "@/files/strangers";
-import { type Delivery, type FoundFile, unwrap } from "@/files/unwrap";
+import { takeTurn } from "@/files/turns";
+import { type Delivery, type FoundFile, outermost, unwrap } from "@/files/unwrap";
 import type { StoredFile, Workspace } from "@/files/workspace";
 import { type Job, JobCancelled, stage } from "@/jobs/job";
 import { newId } from "@/platform/ids";
 import { log } from "@/platform/log";
+
+const NOTHING_IN_FOLDER = "The folder holds no file of a kind that Fairlead reads.";
 
 export interface Problem {
   id: string;
@@ -24,7 +27,7 @@ export class Dispatch {
 
   constructor(
     private readonly readers: readonly FileReader[],
-    private readonly kind: string | null,
+    private readonly ticket: { id: string; kind: string | null },
     private readonly workspace: Workspace,
   ) {}
 
@@ -46,16 +49,26 @@ export class Dispatch {
 
     let left = [...contents.values()].flat();
     const sets: { reader: FileReader; set: FoundFile[] }[] = [];
+    const folders = new Set<string>();
     for (const reader of this.readers) {
       const claimed = yield* stage(0.5, 0.5, reader.claim(left));
       const taken = new Set(claimed.flat());
       left = left.filter((file) => !taken.has(file));
       for (const set of claimed) sets.push({ reader, set });
-      for (const { delivery } of taken) contents.delete(delivery);
+      for (const { delivery } of taken) {
+        contents.delete(delivery);
+        folders.add(outermost(delivery.name));
+      }
     }
 
-    // The rest of an archive that a reader took from is its small print. Others have to be told.
+    // The rest of an archive or folder that a reader took from is its small print.
     for (const [delivery, set] of contents) {
+      const folder = outermost(delivery.name);
+      if (folder !== delivery.name && delivery.notes.size === 0) {
+        if (!folders.has(folder)) this.refuse({ name: folder, size: 0 }, NOTHING_IN_FOLDER);
+        folders.add(folder);
+        continue;
+      }
       const reader = this.meantFor(delivery.name, set);
       if (reader && set.length > 0) sets.push({ reader, set });
       else this.refuse(delivery, whyUnclaimed(delivery, set));
@@ -79,8 +92,8 @@ export class Dispatch {
     reader = this.meantFor(name),
   ): void {
     const id = newId();
-    this.problems.push({ id, kind: reader?.kind, name, message });
-    if (!reader) return;
+    this.problems.push({ id, kind: reader?.refuse && reader.kind, name, message });
+    if (!reader?.refuse) return;
     const outcome = reader.refuse({ id, name, sizeBytes: size, message });
     this.entries.push({ reader, id, paths: new Set(), outcome });
   }
@@ -89,7 +102,7 @@ export class Dispatch {
     const names = [name, ...inside.map((file) => file.name)];
     return (
       this.readers.find((reader) => names.some((each) => reader.isNamedLike(each))) ??
-      this.readers.find((reader) => reader.kind === this.kind)
+      this.readers.find((reader) => reader.kind === this.ticket.kind)
     );
   }
 
@@ -108,7 +121,9 @@ export class Dispatch {
           files.reduce((sum, { source }) => sum + source.size, 0),
         ),
     };
+    if (reader.buildsOnStored) yield* takeTurn(this.ticket.id);
     const outcome = yield* reader.read(set, entry);
+    for (const problem of outcome.problems ?? []) this.problems.push({ id: newId(), ...problem });
     this.entries.push({ reader, id: entry.id, paths, outcome });
   }
 }

@@ -2,7 +2,7 @@ import { proxy } from "valtio/vanilla";
 
 import { isAllowed, whenAllowed } from "@/account/gate";
 import { messageOf } from "@/bytes/errors";
-import type { Problem } from "@/files/dispatch";
+import type { Dispatch, Problem } from "@/files/dispatch";
 import {
   closeImport,
   type ImportTicket,
@@ -11,13 +11,15 @@ import {
 } from "@/files/library";
 import { commitImport, type ImportResult, readImport } from "@/files/pipeline";
 import type { FileReader } from "@/files/reader";
+import { endTurn } from "@/files/turns";
+import { isClutter, outermost } from "@/files/unwrap";
 import { JobCancelled } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
 import { newId } from "@/platform/ids";
 import { incomingFiles } from "@/platform/incoming";
 import { log } from "@/platform/log";
-import { pickFiles } from "@/platform/picker";
-import type { OutsideFile } from "@/platform/types";
+import { pickFiles, pickFolder } from "@/platform/picker";
+import type { OutsideFile, PickFiles } from "@/platform/types";
 
 export interface RunningImport {
   id: string;
@@ -58,9 +60,10 @@ export async function startImports(readers: readonly FileReader[]): Promise<void
 
 /** Never rejects: failures go to `importQueue.problems`. `kind` names the reader they are for. */
 export async function importFiles(
-  files: readonly OutsideFile[],
+  given: readonly OutsideFile[],
   kind?: string,
 ): Promise<ImportResult> {
+  const files = given.filter(({ name }) => !name.includes("/") || !isClutter(name));
   if (files.length === 0) return { entries: [], problems: [] };
   // Sooner, it would find no readers, and be taken for an import that the last run left.
   await started;
@@ -68,8 +71,13 @@ export async function importFiles(
   return runImport({ id: newId(), kind: kind ?? null, names, state: "copying" }, files);
 }
 
-export async function pickAndImport(kind?: string): Promise<ImportResult> {
-  const files = await pickFiles().catch((error) => {
+export const pickAndImport = (kind?: string) => importPicked(pickFiles, kind);
+
+/** Imports all that is in a folder, at any depth. */
+export const pickFolderAndImport = (kind?: string) => importPicked(pickFolder, kind);
+
+async function importPicked(pick: PickFiles, kind?: string): Promise<ImportResult> {
+  const files = await pick().catch((error) => {
     reportProblem("File picker", messageOf(error));
     return [];
   });
@@ -94,7 +102,8 @@ async function runImport(
   record: ImportTicket,
   files?: readonly OutsideFile[],
 ): Promise<ImportResult> {
-  const { id, names } = record;
+  const { id } = record;
+  const names = [...new Set(record.names.map(outermost))];
   const name = names.length === 1 ? names[0] : `${names.length} files`;
   const running = proxy({ id, name, progress: 0 });
   const canceller = new AbortController();
@@ -111,28 +120,31 @@ async function runImport(
       },
     });
     result = await commitImport(record, dispatch);
+    offerLockedFeature(dispatch);
   } catch (error) {
     if (!(error instanceof JobCancelled))
       result.problems.push({ id, name, message: messageOf(error) });
   }
+  endTurn(id);
   importQueue.problems.push(...result.problems);
   importQueue.running = importQueue.running.filter((other) => other.id !== id);
   cancellers.delete(id);
-  offerLockedFeature(result);
   await tidy(id);
   return result;
 }
 
 /** Only for a file that could be read, since buying would not mend a broken one. */
-function offerLockedFeature({ entries, problems }: ImportResult): void {
+function offerLockedFeature({ entries, problems }: Dispatch): void {
   const locked = entries
     .filter((entry) => !problems.some(({ id }) => id === entry.id))
-    .map(({ kind }) => registered.find((reader) => reader.kind === kind)?.feature)
-    .find((feature) => feature && !isAllowed(feature));
+    .flatMap(({ reader, outcome }) => outcome.features ?? reader.feature ?? [])
+    .find((feature) => !isAllowed(feature));
   if (locked) whenAllowed(locked);
 }
 
 /** If this fails the record stays, and the next start tries again. */
 function tidy(importId: string): Promise<void> {
-  return closeImport(importId).catch((error) => log.warn("Could not tidy after an import", error));
+  return closeImport(importId)
+    .then(removeDiscarded)
+    .catch((error) => log.warn("Could not tidy after an import", error));
 }

@@ -43,6 +43,11 @@ export async function keepFile(tx: Transaction, importId: string, entryId: strin
   await tx.query("INSERT INTO kept_files VALUES (?, ?, ?)", [path, importId, entryId]);
 }
 
+/** Gives up one kept file, which `removeDiscarded` then removes. */
+export async function discardFile(tx: Transaction, path: string): Promise<void> {
+  await tx.query("UPDATE kept_files SET entryId = NULL WHERE path = ?", [path]);
+}
+
 /** Removes what an import left that no entry keeps, and last its record. */
 export async function closeImport(importId: string): Promise<void> {
   const folder = importFolder(importId);

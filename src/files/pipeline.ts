@@ -8,7 +8,7 @@ import {
   saveImport,
 } from "@/files/library";
 import type { FileReader } from "@/files/reader";
-import { HEAD_BYTES } from "@/files/unwrap";
+import { HEAD_BYTES, outermost } from "@/files/unwrap";
 import { checkRoomFor, type StoredFile, Workspace, writeStream } from "@/files/workspace";
 import { awaited, type Job, stage } from "@/jobs/job";
 import { fileStore } from "@/platform/files";
@@ -32,10 +32,11 @@ export function* readImport(
   files?: readonly OutsideFile[],
 ): Job<Dispatch> {
   const folder = importFolder(record.id);
-  const dispatch = new Dispatch(readers, record.kind, new Workspace(folder));
+  const dispatch = new Dispatch(readers, record, new Workspace(folder));
   if (!files && record.state !== "reading") {
     const message = "The import was interrupted. Import the file again.";
-    for (const name of record.names) dispatch.refuse({ name, size: 0 }, message);
+    for (const name of new Set(record.names.map(outermost)))
+      dispatch.refuse({ name, size: 0 }, message);
     return dispatch;
   }
 
@@ -101,5 +102,10 @@ export async function commitImport(
     await saveImport(tx, { ...record, state: "done" });
   });
   for (const { outcome } of entries) outcome.publish();
-  return { entries: entries.map(({ reader, id }) => ({ kind: reader.kind, id })), problems };
+  return {
+    entries: entries.flatMap(({ reader, id, outcome }) =>
+      (outcome.entryIds ?? [id]).map((each) => ({ kind: reader.kind, id: each })),
+    ),
+    problems,
+  };
 }

@@ -14,6 +14,8 @@ export interface FileReader {
    */
   feature?: Feature;
   tables: Tables;
+  /** Its entries change earlier ones, so each of its imports waits until the last is saved. */
+  buildsOnStored?: boolean;
   /**
    * Sees every file of an import that no earlier reader took, and returns its own, in sets that
    * each become one entry. Files picked together arrive together, loose or from archives.
@@ -25,8 +27,8 @@ export interface FileReader {
   checkSize?(head: Uint8Array, sizeBytes: number): void;
   /** Reads one set, extracting only the files it needs. Throws `InputError` for a bad one. */
   read(set: readonly FoundFile[], entry: NewEntry): Job<Outcome>;
-  /** The entry in status error, for a set that could not be read. */
-  refuse(refusal: Refusal): Outcome;
+  /** The entry in status error, for a set that could not be read. Without it, only the banner tells. */
+  refuse?(refusal: Refusal): Outcome;
 }
 
 export interface NewEntry {
@@ -49,4 +51,10 @@ export interface Outcome {
   save(tx: Transaction): Promise<unknown>;
   /** Called once that is committed. */
   publish(): void;
+  /** The entries that it makes or changes, where that is not just the new one. */
+  entryIds?: readonly string[];
+  /** What its entries need of the tier, where that differs from file to file. */
+  features?: readonly Feature[];
+  /** What the sailor should be told, although the set was read. */
+  problems?: readonly Pick<Refusal, "name" | "message">[];
 }

@@ -37,6 +37,9 @@ export interface FoundFile {
 export const isClutter = (name: string) =>
   /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/.test(name);
 
+/** The picked folder or the archive that a file is in, or else its own name. */
+export const outermost = (name: string) => name.split("/")[0];
+
 /** The plain files in a delivery, through any gzip, bzip2, zip and base64, known by content. */
 export function* unwrap(
   delivery: Delivery,

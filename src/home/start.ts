@@ -3,6 +3,7 @@ import { loadAccount, refreshAccount } from "@/account/store";
 import { restoreWatch } from "@/anchor/store";
 import { loadBoatProfile } from "@/boat/store";
 import { loadChartChoice } from "@/charts/style";
+import { chartReader, loadChartLibrary } from "@/charts/library/store";
 import { startImports } from "@/files/imports";
 import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
@@ -49,9 +50,9 @@ async function start(): Promise<void> {
 }
 
 async function loadLibraries(): Promise<void> {
-  await loadWeatherLibrary();
+  await Promise.all([loadChartLibrary(), loadWeatherLibrary()]);
   followWeatherLibrary();
   await loadDownloadRequests();
   await startTransfers([forecastTransfers]);
-  await startImports([gribReader]);
+  await startImports([gribReader, chartReader]);
 }

@@ -10,7 +10,7 @@ export function blobSource(blob: Blob): ByteSource {
 }
 
 export function outsideFile(file: File): OutsideFile {
-  return { name: file.name, source: blobSource(file) };
+  return { name: file.webkitRelativePath || file.name, source: blobSource(file) };
 }
 
 export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {

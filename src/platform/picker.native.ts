@@ -1,8 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 
 import { targetFile } from "@/platform/phoneStorage";
-import type { PickFiles } from "@/platform/types";
+import type { OutsideFile, PickFiles } from "@/platform/types";
 
 /** Offers every type, since marine files have no registered ones and are recognised by content. */
 export const pickFiles: PickFiles = async () => {
@@ -13,3 +13,23 @@ export const pickFiles: PickFiles = async () => {
     placeAt: (path) => new File(uri).move(targetFile(path), { overwrite: true }),
   }));
 };
+
+export const pickFolder: PickFiles = async () => {
+  try {
+    const folder = await Directory.pickDirectoryAsync();
+    return filesUnder(folder, folder.name);
+  } catch (error) {
+    // Backing out is reported as an error.
+    if (/CANCELLED$/.test((error as { code?: string }).code ?? "")) return [];
+    throw error;
+  }
+};
+
+/** They are the sailor's own, so they are copied and not moved. */
+function filesUnder(item: Directory | File, name: string): OutsideFile[] {
+  if (item instanceof Directory) {
+    return item.list().flatMap((inner) => filesUnder(inner, `${name}/${inner.name}`));
+  }
+  const placeAt = (path: string) => item.copy(targetFile(path), { overwrite: true });
+  return [{ name, size: item.size, placeAt }];
+}

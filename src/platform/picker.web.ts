@@ -10,3 +10,18 @@ export const pickFiles: PickFiles = async () => {
     return file ? [outsideFile(file)] : [];
   });
 };
+
+export const pickFolder: PickFiles = () =>
+  new Promise((resolve) => {
+    const input = Object.assign(document.createElement("input"), {
+      type: "file",
+      webkitdirectory: true,
+      hidden: true,
+    });
+    input.onchange = input.oncancel = () => {
+      resolve(Array.from(input.files ?? [], outsideFile));
+      input.remove();
+    };
+    document.body.append(input);
+    input.click();
+  });

@@ -36,7 +36,10 @@ export interface FileWriter {
   close(): Promise<void>;
 }
 
-/** A file not yet in the app's storage: its bytes, or the system's own way to put it at a path. */
+/**
+ * A file not yet in the app's storage: its bytes, or the system's own way to put it at a path.
+ * One from a folder is named from that folder down, with "/".
+ */
 export type OutsideFile =
   | { name: string; source: ByteSource }
   | { name: string; size: number; placeAt(path: string): Promise<void> };

@@ -1,12 +1,33 @@
 import { type Command, Option } from "commander";
 
 import { numberIn, parseLatLon, parseSize, parseTime } from "@/cli/options";
+import type { PickOptions } from "@/cli/pick";
 import type { RenderOptions } from "@/cli/render";
 import { MAX_ZOOM, MIN_ZOOM } from "@/map/camera";
 import { THEME_NAMES } from "@/ui/themeName";
 
 export function addChartCommands(program: Command): void {
   const chart = program.command("chart").description("draw charts");
+
+  chart
+    .command("pick")
+    .description("tell what the most detailed chart has at a place")
+    .argument("<PATH>", "a file, a folder or an archive")
+    .requiredOption("--at <LAT,LON>", "the place", parseLatLon)
+    .option("--radius <M>", "how far to look, in metres", numberIn(0.1, 100_000), 25)
+    .option("--json", "print one JSON object")
+    .action(async (path: string, options: PickOptions) =>
+      (await import("@/cli/pick")).pick(path, options),
+    );
+
+  chart
+    .command("info")
+    .argument("<PATH>", "a file, folder or archive")
+    .description("list the charts in it, and what is wrong with any")
+    .option("--json", "print one JSON object")
+    .action(async (path: string, options: { json?: boolean }) =>
+      (await import("@/cli/chartInfo")).chartInfo(path, options),
+    );
 
   chart
     .command("render")

@@ -1,0 +1,43 @@
+import type { ChartFormatName } from "@/charts/chart";
+import { closedFormatOf } from "@/charts/library/closedFormats";
+import type { Arrival, ChartImporter, Shelf } from "@/charts/library/importer";
+import { s57Importer } from "@/charts/s57/importer";
+import { type FoundFile, outermost } from "@/files/unwrap";
+import { type Job, stage } from "@/jobs/job";
+
+/** In the order in which they may claim files. */
+export const CHART_IMPORTERS: Record<ChartFormatName, ChartImporter> = {
+  s57: s57Importer,
+};
+
+function shareOut(files: readonly FoundFile[]): [ChartImporter, FoundFile[]][] {
+  let left = files.filter(({ name }) => !closedFormatOf(name));
+  return Object.values(CHART_IMPORTERS).flatMap((importer) => {
+    const taken = new Set(importer.claim(left));
+    left = left.filter((file) => !taken.has(file));
+    return taken.size > 0 ? [[importer, [...taken]]] : [];
+  });
+}
+
+/** The files that are charts or belong to one, also of a format that can only be named. */
+export function claimChartFiles(files: readonly FoundFile[]): FoundFile[] {
+  const closed = files.filter(({ name }) => closedFormatOf(name));
+  return [...shareOut(files).flatMap(([, own]) => own), ...closed];
+}
+
+export function* describeCharts(files: readonly FoundFile[], shelf: Shelf): Job<Arrival[]> {
+  const told = new Set<string>();
+  for (const file of files) {
+    const message = closedFormatOf(file.name);
+    if (!message || told.has(message)) continue;
+    told.add(message);
+    shelf.tell(outermost(file.name), message);
+  }
+  const arrivals: Arrival[][] = [];
+  let done = 0;
+  for (const [importer, own] of shareOut(files)) {
+    const [from, to] = [done / files.length, (done += own.length) / files.length];
+    arrivals.push(yield* stage(from, to, importer.describe(own, shelf)));
+  }
+  return arrivals.flat();
+}

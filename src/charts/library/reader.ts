@@ -1,0 +1,75 @@
+import { InputError } from "@/bytes/errors";
+import type { OpenFile } from "@/charts/chart";
+import { baseName, type Shelf } from "@/charts/library/importer";
+import { CHART_IMPORTERS, claimChartFiles, describeCharts } from "@/charts/library/importers";
+import { placeCharts } from "@/charts/library/placing";
+import { faultsOf, pathsOf, type SetChange, type StoredSet } from "@/charts/library/sets";
+import { chartTables, saveChanges } from "@/charts/library/tables";
+import type { FileReader } from "@/files/reader";
+import type { StoredFile } from "@/files/workspace";
+import { awaited } from "@/jobs/job";
+
+interface Library {
+  current(): Promise<readonly StoredSet[]>;
+  openFile: OpenFile;
+  publish(changes: readonly SetChange[]): void;
+}
+
+export function createChartReader({ current, openFile, publish }: Library): FileReader {
+  return {
+    kind: "charts",
+    tables: chartTables,
+    buildsOnStored: true,
+    isNamedLike: (name) => Object.values(CHART_IMPORTERS).some((each) => each.isNamedLike(name)),
+
+    // All are read together, since a cell's updates may come in another archive.
+    *claim(files) {
+      yield;
+      const own = claimChartFiles(files);
+      return own.length > 0 ? [own] : [];
+    },
+
+    *read(files, entry) {
+      const sets = yield* awaited(current());
+      const taken = new Map<string, StoredFile>();
+      const problems: { name: string; message: string }[] = [];
+      const shelf: Shelf = {
+        installed: sets.flatMap(({ charts }) => charts),
+        openFile,
+        *take(file) {
+          const stored = yield* file.extract();
+          const path = stored.path as string;
+          taken.set(path, stored);
+          return { name: baseName(file.name), path, sizeBytes: stored.source.size };
+        },
+        tell: (name, message) => problems.push({ name, message }),
+      };
+      const arrivals = yield* describeCharts(files, shelf);
+      for (const { name, notes } of new Set(files.map(({ delivery }) => delivery))) {
+        if (notes.size > 0) shelf.tell(name, [...notes].slice(0, 3).join(" "));
+      }
+      if (arrivals.length + problems.length === 0) {
+        throw new InputError("There is no chart here of a kind that Fairlead reads.");
+      }
+
+      const changes = placeCharts(arrivals, sets);
+      const charts = arrivals.map(({ chart }) => chart);
+      const inUse = pathsOf(charts);
+      for (const [path, stored] of taken) if (inUse.has(path)) entry.keep(stored);
+      const filled = changes.filter(({ added }) => added.length > 0);
+      for (const { label, added } of filled) {
+        const faults = faultsOf(added);
+        if (faults) shelf.tell(added.length === 1 ? added[0].name : label.name, faults);
+      }
+      return {
+        save: (tx) => saveChanges(tx, sets, changes),
+        publish: () => publish(changes),
+        entryIds: filled.map(({ label }) => label.id),
+        features: charts.flatMap(({ status, format }) =>
+          status === "ready" ? [CHART_IMPORTERS[format].feature] : [],
+        ),
+        problems,
+      };
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { proxy } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
+
+import { isAllowed } from "@/account/gate";
+import { account } from "@/account/store";
+import { messageOf } from "@/bytes/errors";
+import type { ChartInfo, OpenFile } from "@/charts/chart";
+import { CHART_IMPORTERS } from "@/charts/library/importers";
+import { createChartReader } from "@/charts/library/reader";
+import { type ChartSet, type StoredSet, summariseSet, withChanges } from "@/charts/library/sets";
+import { saveChanges, selectSets, updateVisible } from "@/charts/library/tables";
+import { reportProblem } from "@/files/imports";
+import { libraryTables, removeDiscarded } from "@/files/library";
+import { endTurn, takeTurn } from "@/files/turns";
+import { runJob } from "@/jobs/runner";
+import { fileStore } from "@/platform/files";
+import { newId } from "@/platform/ids";
+
+export type { ChartSet };
+
+/**
+ * The last added comes first. `revision` rises whenever the functions below would answer
+ * differently. `loaded` tells an empty library from one not yet read.
+ */
+export const chartLibrary = proxy({ sets: [] as ChartSet[], revision: 0, loaded: false });
+
+/** With every chart's coverage, which is too large for the proxy. */
+let stored: readonly StoredSet[] = [];
+let everyChart: ChartInfo[] = [];
+let shown: ChartInfo[] = [];
+
+function show(sets: readonly StoredSet[]): void {
+  stored = sets;
+  everyChart = sets.flatMap(({ charts }) => charts.filter(({ status }) => status === "ready"));
+  shown = sets
+    .filter(({ label }) => label.visible && isAllowed(CHART_IMPORTERS[label.kind].feature))
+    .flatMap(({ charts }) => charts.filter(({ status }) => status === "ready"));
+  chartLibrary.sets = sets.map(summariseSet);
+  chartLibrary.revision++;
+}
+
+subscribeKey(account, "fullUnlocked", () => show(stored), true);
+
+/** By name, those in error included. */
+export function chartsOf(setId: string): readonly ChartInfo[] {
+  return stored.find(({ label }) => label.id === setId)?.charts ?? [];
+}
+
+/** The charts to draw: ready, not hidden, and allowed by the tier. */
+export const visibleCharts = (): ChartInfo[] => shown;
+
+/** Every chart that is ready, hidden or not. */
+export const allCharts = (): ChartInfo[] => everyChart;
+
+export const openChartFile: OpenFile = ({ path }) => fileStore.open(path);
+
+async function readLibrary(): Promise<void> {
+  show(await selectSets());
+  chartLibrary.loaded = true;
+}
+
+export const chartReader = createChartReader({
+  async current() {
+    if (!chartLibrary.loaded) await readLibrary();
+    return stored;
+  },
+  openFile: openChartFile,
+  publish: (changes) => show(withChanges(stored, changes)),
+});
+
+/** Never rejects: a failure shows in the import banner. */
+export function loadChartLibrary(): Promise<void> {
+  return readLibrary().catch((error) => reportProblem("Storage", messageOf(error)));
+}
+
+export async function setChartSetVisible(id: string, visible: boolean): Promise<void> {
+  await updateVisible(id, visible);
+  show(
+    stored.map((set) => (set.label.id === id ? { ...set, label: { ...set.label, visible } } : set)),
+  );
+}
+
+/** Waits for a chart import under way, which may be adding updates to these very files. */
+export async function deleteChartSet(id: string): Promise<void> {
+  const turn = newId();
+  try {
+    await runJob(takeTurn(turn));
+    const changes = stored
+      .filter(({ label }) => label.id === id)
+      .map(({ label, charts }) => ({ label, added: [], removed: [...charts] }));
+    await libraryTables.transaction((tx) => saveChanges(tx, stored, changes));
+    show(withChanges(stored, changes));
+  } finally {
+    endTurn(turn);
+  }
+  await removeDiscarded();
+}

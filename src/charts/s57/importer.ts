@@ -1,0 +1,178 @@
+import type { ChartFile, ChartInfo } from "@/charts/chart";
+import {
+  type Arrival,
+  baseName,
+  type ChartImporter,
+  failedChart,
+  type Shelf,
+} from "@/charts/library/importer";
+import type { Cell } from "@/charts/s57/cell";
+import { claimCellFiles, ExchangeSet, isNamedLikeCell } from "@/charts/s57/exchangeSet";
+import { type CellPart, openCell, partsOf } from "@/charts/s57/parts";
+import { causeOf } from "@/files/dispatch";
+import type { FoundFile } from "@/files/unwrap";
+import { type Job, stage } from "@/jobs/job";
+import { newId } from "@/platform/ids";
+
+const NOTE_ATTRIBUTES = ["TXTDSC", "NTXTDS", "PICREP"];
+const NO_BASE = "These are only updates. Import the cell's .000 file, and they will be applied.";
+const CANCELLED = "This cell has been cancelled by its producer, and is no longer drawn.";
+
+/** All that one import holds for one cell. */
+interface Offer {
+  name: string;
+  from: FoundFile;
+  parts: CellPart[];
+  faults: string[];
+}
+
+export const s57Importer: ChartImporter = {
+  label: "S-57",
+  feature: "s57Charts",
+  isNamedLike: isNamedLikeCell,
+  claim: claimCellFiles,
+
+  *describe(files, shelf) {
+    const exchange = new ExchangeSet(files, shelf);
+    yield* exchange.readCatalogues();
+    const offers = yield* stage(0, 0.3, gather(exchange));
+    const installed = new Map(
+      shelf.installed.filter(({ format }) => format === "s57").map((chart) => [chart.name, chart]),
+    );
+    const arrivals: Arrival[] = [];
+    for (const [i, offer] of offers.entries()) {
+      const [from, to] = [i, i + 1].map((done) => 0.3 + (0.7 * done) / offers.length);
+      const replaces = installed.get(offer.name);
+      const chart = yield* stage(from, to, merge(offer, replaces, exchange, shelf));
+      if (chart) arrivals.push({ chart, from: offer.from, replaces });
+    }
+    return arrivals;
+  },
+};
+
+/** By the name inside each file, since downloads and phones rename them. */
+function* gather(exchange: ExchangeSet): Job<Offer[]> {
+  const offers = new Map<string, Offer>();
+  const offerFor = (name: string, from: FoundFile) => {
+    const offer = offers.get(name) ?? { name, from, parts: [], faults: [] };
+    offers.set(name, offer);
+    return offer;
+  };
+  for (const [i, found] of exchange.cellFiles.entries()) {
+    const [from, to] = [i, i + 1].map((done) => done / exchange.cellFiles.length);
+    try {
+      const part = yield* stage(from, to, exchange.takeCellFile(found));
+      offerFor(part.cell, found).parts.push(part);
+    } catch (error) {
+      const name = baseName(found.name);
+      const fault = `${name} was not read. ${causeOf(error)}`;
+      offerFor(name.replace(/\.[^.]*$/, "").toUpperCase(), found).faults.push(fault);
+    }
+    yield to;
+  }
+  return [...offers.values()];
+}
+
+/** The cell with what is offered for it, or nothing if the installed one stands as it is. */
+function* merge(
+  offer: Offer,
+  old: ChartInfo | undefined,
+  exchange: ExchangeSet,
+  shelf: Shelf,
+): Job<ChartInfo | undefined> {
+  const faults = [...offer.faults];
+  const held = yield* partsOf(old?.files ?? [], shelf.openFile);
+  // Where two are equal the offered one goes first, so importing again mends a damaged copy.
+  const parts = [...offer.parts, ...held];
+  const bases = parts.filter(({ isBase }) => isBase).sort(newestFirst);
+  const standing = old?.bbox && held.some(({ isBase }) => isBase) ? old : undefined;
+
+  for (const base of bases) {
+    const used = [base, ...updatesFor(base, parts, held, standing)];
+    if (standing && used.every((part) => held.includes(part))) break;
+    try {
+      const cell = yield* openCell(
+        used.map(({ file }) => file),
+        shelf.openFile,
+      );
+      // A re-issue may be older than the installed cell with its updates.
+      if (standing && isBehind(cell, standing)) continue;
+      const notes = yield* exchange.takeNotes(notesOf(cell), offer.from, old?.files ?? []);
+      const files = [...used.map(({ file }) => file), ...notes];
+      return describe(offer.name, cell, files, faults);
+    } catch (error) {
+      faults.push(`${base.file.name} was not read. ${causeOf(error)}`);
+    }
+  }
+
+  if (standing) {
+    const kept = `Edition ${standing.edition}, update ${standing.updateNumber}, stays installed.`;
+    shelf.tell(offer.name, `${faults.join(" ") || "Nothing newer was in these files."} ${kept}`);
+    return undefined;
+  }
+  // Updates wait for a base that reads.
+  const files = onePerNumber(parts.filter(({ isBase }) => !isBase)).map(({ file }) => file);
+  return { ...failedChart("s57", offer.name, faults.join(" ") || NO_BASE), files };
+}
+
+const newestFirst = (a: CellPart, b: CellPart) => b.edition - a.edition || b.update - a.update;
+
+function isBehind({ edition, updateNumber }: Cell, old: ChartInfo): boolean {
+  return (edition - (old.edition ?? 0) || updateNumber - (old.updateNumber ?? 0)) < 0;
+}
+
+/** In order, with those beyond a gap or of a later edition, which wait for what is missing. */
+function updatesFor(
+  base: CellPart,
+  parts: readonly CellPart[],
+  held: readonly CellPart[],
+  standing: ChartInfo | undefined,
+): CellPart[] {
+  const isSameEdition = base.edition === standing?.edition;
+  const wasApplied = (part: CellPart) =>
+    isSameEdition && held.includes(part) && part.update <= (standing.updateNumber ?? 0);
+  const updates = parts.filter((part) => {
+    if (part.isBase) return false;
+    if (part.edition !== 0) return newestFirst(part, base) < 0;
+    // A cancellation names no edition, so only its date says that a later one overtook it.
+    return part.date >= base.date && (isSameEdition || !standing || !held.includes(part));
+  });
+  return onePerNumber([...updates.filter(wasApplied), ...updates]);
+}
+
+function onePerNumber(updates: readonly CellPart[]): CellPart[] {
+  const firsts = new Map<string, CellPart>();
+  for (const part of updates) {
+    const key = `${part.edition}.${part.update}`;
+    if (!firsts.has(key)) firsts.set(key, part);
+  }
+  return [...firsts.values()].sort((a, b) => a.update - b.update);
+}
+
+function notesOf({ features }: Cell): Set<string> {
+  const names = new Set<string>();
+  for (const { attributes } of features) {
+    for (const key of NOTE_ATTRIBUTES)
+      if (attributes[key]) names.add(attributes[key].toUpperCase());
+  }
+  return names;
+}
+
+function describe(name: string, cell: Cell, files: ChartFile[], faults: string[]): ChartInfo {
+  return {
+    id: newId(),
+    format: "s57",
+    name,
+    title: null,
+    status: cell.cancelled ? "error" : "ready",
+    error: cell.cancelled ? CANCELLED : null,
+    warnings: [...faults, ...cell.warnings],
+    bbox: cell.bbox,
+    scale: cell.scale,
+    coverage: cell.coverage.map((ring) => Array.from(ring)),
+    edition: cell.edition,
+    updateNumber: cell.updateNumber,
+    date: cell.date,
+    files,
+  };
+}

@@ -1,0 +1,51 @@
+import type { ChartFormatName, ChartInfo, OpenFile } from "@/charts/chart";
+import { openCell } from "@/charts/s57/parts";
+import { loadCharts } from "@/cli/charts";
+import { columns, printResult } from "@/cli/output";
+import type { Job } from "@/jobs/job";
+import { runJob } from "@/jobs/runner";
+
+type Details = (chart: ChartInfo, openFile: OpenFile) => Job<object>;
+
+/** What each format adds for programs, which takes opening the chart. */
+const DETAILS: Record<ChartFormatName, Details> = {
+  *s57({ files }, openFile) {
+    const featuresByClass: Record<string, number> = {};
+    let soundings = 0;
+    for (const { class: name, geometry } of (yield* openCell(files, openFile)).features) {
+      const key = name.replace("#", "OBJL_");
+      featuresByClass[key] = (featuresByClass[key] ?? 0) + 1;
+      if (geometry.kind === "soundings") soundings += geometry.points.length / 3;
+    }
+    return { featuresByClass, soundings };
+  },
+};
+
+export async function chartInfo(path: string, options: { json?: boolean }): Promise<void> {
+  const { charts, openFile } = await loadCharts([path]);
+  const listed = [];
+  for (const chart of charts) {
+    const { name, format, status, error, warnings, bbox, edition, updateNumber, scale, date } =
+      chart;
+    const isWanted = options.json && status === "ready";
+    const details = isWanted ? await runJob(DETAILS[format](chart, openFile)) : {};
+    const facts = { bbox, edition, updateNumber, scale, date };
+    listed.push({ name, kind: format, status, error, warnings, ...facts, ...details });
+  }
+  printResult(options, { charts: listed }, () => columns(charts.map(rowOf)));
+}
+
+function rowOf(chart: ChartInfo): string[] {
+  const { name, format, status, error, warnings, bbox, edition, updateNumber, scale } = chart;
+  const cells = [
+    name,
+    format,
+    status,
+    scale ? `1:${scale}` : "",
+    edition === null ? "" : `edition ${edition}, update ${updateNumber}`,
+    bbox?.map((degrees) => degrees.toFixed(4)).join(",") ?? "",
+    [error ?? "", ...warnings].join(" ").trim(),
+  ];
+  // Control characters from a file's name or content must not reach the terminal.
+  return cells.map((cell) => cell.replace(/\p{Cc}/gu, " "));
+}

@@ -1,0 +1,38 @@
+import { InputError } from "@/bytes/errors";
+import type { ByteSource } from "@/bytes/source";
+import type { ChartInfo, OpenFile } from "@/charts/chart";
+import { baseName, type Shelf } from "@/charts/library/importer";
+import { describeCharts } from "@/charts/library/importers";
+import { byName } from "@/charts/library/sets";
+import { findInputs } from "@/cli/inputs";
+import { runWithProgress } from "@/cli/output";
+import type { FoundFile } from "@/files/unwrap";
+import { newId } from "@/platform/ids";
+
+/** The charts in some files, folders and archives, read as one import. Some may be in error. */
+export async function loadCharts(
+  paths: readonly string[],
+): Promise<{ charts: ChartInfo[]; openFile: OpenFile }> {
+  const problems: string[] = [];
+  const files: FoundFile[][] = [];
+  for (const path of paths) files.push(await findInputs(path, problems));
+
+  const sources = new Map<string, ByteSource>();
+  const openFile: OpenFile = async ({ path }) => sources.get(path) as ByteSource;
+  const shelf: Shelf = {
+    installed: [],
+    openFile,
+    *take(file) {
+      const [{ source }, path] = [yield* file.extract(), newId()];
+      sources.set(path, source);
+      return { name: baseName(file.name), path, sizeBytes: source.size };
+    },
+    tell: (name, message) => problems.push(`${name}: ${message}`),
+  };
+  const arrivals = await runWithProgress("Reading", describeCharts(files.flat(), shelf));
+  if (paths.length > 0 && arrivals.length === 0) {
+    throw new InputError(problems[0] ?? `${paths.join(", ")}: no chart that Fairlead reads.`);
+  }
+  for (const problem of problems) process.stderr.write(`warning: ${problem}\n`);
+  return { charts: arrivals.map(({ chart }) => chart).sort(byName), openFile };
+}

@@ -1,0 +1,1 @@
+export { FindingSheet as default } from "@/charts/components/pick/FindingSheet";

@@ -1,0 +1,37 @@
+import { InputError } from "@/bytes/errors";
+
+import { askChart } from "@/charts/pick/ask";
+import { chartStyle } from "@/charts/style";
+import { loadCharts } from "@/cli/charts";
+import { aboutFile, printResult, runWithProgress } from "@/cli/output";
+import type { GeoPoint } from "@/geo/position";
+import { createFormatters } from "@/units/format";
+
+export interface PickOptions {
+  at: GeoPoint;
+  radius: number;
+  json?: boolean;
+}
+
+export async function pick(path: string, options: PickOptions): Promise<void> {
+  const { charts, openFile } = await loadCharts([path]);
+  const answer = await aboutFile(path, async () => {
+    // At 1:1 the most detailed chart answers, and leaves nothing out for being too small.
+    const view = { style: chartStyle("day"), scale: 1, format: createFormatters() };
+    const query = { ...view, at: options.at, radiusM: options.radius };
+    const found = await runWithProgress("Reading", askChart(charts, openFile, query));
+    const failed = charts.find(({ error }) => error);
+    if (!found && failed) throw new InputError(`${failed.name}: ${failed.error}`);
+    return found;
+  });
+  const findings = answer?.findings ?? [];
+  const features = findings
+    .flatMap((finding) => [finding, ...(finding.parts ?? [])])
+    .map(({ class: kind, summary, attributes }) => ({ class: kind, summary, attributes }));
+  printResult(options, { chart: answer?.chart.name ?? null, features }, ({ chart }) =>
+    // A chart's own text must not steer the terminal.
+    [chart ?? "No chart covers this place.", ...findings.map(({ summary }) => `  ${summary}`)].map(
+      (line) => line.replace(/\p{Cc}/gu, " "),
+    ),
+  );
+}

@@ -2,6 +2,7 @@ import type { SkCanvas, SkImage, SkImageFilter } from "@shopify/react-native-ski
 
 import type { Scene } from "@/map/layer";
 import { BASE_PALETTES } from "@/charts/base/palette";
+import { s52Colour } from "@/charts/s52/palette";
 import type { ThemeName } from "@/ui/themeName";
 import {
   channelsOf,
@@ -78,20 +79,31 @@ export function drawColourField(canvas: SkCanvas, scene: Scene, field: ColourFie
   canvas.restoreToCount(saved);
 }
 
+const DEPTH_SHADES = ["DEPDW", "DEPMD", "DEPMS", "DEPVS"] as const;
+
 const seaFilters: Partial<Record<ThemeName, SkImageFilter>> = {};
 
 /**
- * Makes the chart beneath opaque on water and clear on land, which is redder against its blue in
+ * Makes the chart beneath opaque on water and clear on land, which is warmer against its blue in
  * every theme. The colour then stops at exactly the coast that is drawn.
  */
 function seaFilter({ graphics: { skia }, theme }: Scene): SkImageFilter {
   return (seaFilters[theme] ??= (() => {
     const { sea, land } = BASE_PALETTES[theme];
-    const [cool, warm] = [sea, land].map(channelsOf).map(([red, , blue]) => (red - blue) / 255);
+    // At night shoals are dark red, so there land is told by its green.
+    const channel = theme === "night" ? 1 : 0;
+    const warmthOf = (colour: string) =>
+      (channelsOf(colour)[channel] - channelsOf(colour)[2]) / 255;
+    const cool = Math.max(
+      ...[sea, ...DEPTH_SHADES.map((token) => s52Colour(token, theme))].map(warmthOf),
+    );
+    const warm = Math.min(warmthOf(land), warmthOf(s52Colour("LANDA", theme)));
     const gain = 2 / (warm - cool);
     // Where the image does not reach, the mask keeps the colour that the blend leaves alone.
     const neutral = [0, 0, 0, 0, theme === "day" ? 1 : 0];
-    const matrix = [...neutral, ...neutral, ...neutral, -gain, 0, gain, 0, 1.7 + gain * cool];
+    const alpha = [0, 0, gain, 0, 1.7 + gain * cool];
+    alpha[channel] = -gain;
+    const matrix = [...neutral, ...neutral, ...neutral, ...alpha];
     return skia.ImageFilter.MakeColorFilter(skia.ColorFilter.MakeMatrix(matrix), null);
   })());
 }

@@ -100,7 +100,7 @@ export function boxAround({ x, y }: ScreenPoint, width: number, height = width):
 }
 
 /** Not `getTextWidth`, which on the phone rounds down at every letter. */
-function widthOf(text: string, font: SkFont): number {
+export function widthOf(text: string, font: SkFont): number {
   return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
 }
 

@@ -1,6 +1,6 @@
 import { KNOTS_PER_MPS, METRES_PER_NM } from "@/units/measures";
 
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
 
 export interface Unit {

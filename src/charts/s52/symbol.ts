@@ -11,6 +11,8 @@ export interface ChartSymbol {
   key: string;
   /** The side of the square, centred on the pivot, that holds all that is painted. */
   sizePoints: number;
+  /** For a symbol that is wider than tall, which then packs closer. */
+  heightPoints?: number;
   /** Clockwise from true north, so it turns with the chart. Without it the symbol stays upright. */
   turnDeg?: number;
   /** In points, with the charted position at 0, 0. */

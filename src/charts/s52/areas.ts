@@ -135,6 +135,7 @@ const TABLE: Record<string, Rule> = {
   "CTNARE DMPGRD OSPARE PILBOP": { priority: 3, line: "caution" },
   "SPLARE SUBTLN CTSARE ICNARE ARCSLN RADRNG LOCMAG trnbsn": { priority: 3, line: "zone" },
   "HRBFAC SMCFAC hrbfac": { priority: 3, line: "zone" },
+  NEWOBJ: { priority: 6, line: "caution" },
   CBLSUB: { priority: 3, line: "cable" },
   CBLARE: { priority: 3, line: "cableArea" },
   PIPSOL: (feature) => ({

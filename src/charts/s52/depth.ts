@@ -38,6 +38,8 @@ export interface Safety {
   limitM: number;
   /** Those with safe water on one side, and anything shallower or unsurveyed on the other. */
   edges: EdgeUse[];
+  /** 1 for each edge of the cell that bounds land. */
+  shore: Uint8Array;
 }
 
 const latest = new WeakMap<Cell, Safety>();
@@ -55,7 +57,7 @@ export function safetyOf(cell: Cell, settingM: number): Safety {
   }
   if (contourM === Infinity) contourM = settingM;
   const limitM = Math.min(settingM, contourM);
-  const safety = { settingM, contourM, limitM, edges: edgesBetween(cell, limitM) };
+  const safety = { settingM, contourM, limitM, ...edgesBetween(cell, limitM) };
   latest.set(cell, safety);
   return safety;
 }
@@ -66,7 +68,8 @@ function uncutM(depthM: number): number {
   return Math.floor(exact * 10) / 10 === depthM ? exact : depthM;
 }
 
-function edgesBetween(cell: Cell, limitM: number): EdgeUse[] {
+function edgesBetween(cell: Cell, limitM: number): Pick<Safety, "edges" | "shore"> {
+  const shore = new Uint8Array(cell.edges.length);
   const sides = new Uint8Array(cell.edges.length);
   const safeUses: EdgeUse[] = [];
   const unmasked = new Uint8Array(cell.edges.length);
@@ -79,11 +82,13 @@ function edgesBetween(cell: Cell, limitM: number): EdgeUse[] {
       for (const use of ring) {
         sides[use.edge.index] |= side;
         if (!use.hidden) unmasked[use.edge.index] = 1;
+        if (feature.class === "LNDARE") shore[use.edge.index] = 1;
         if (side === SAFE) safeUses.push(use);
       }
     }
   }
-  return safeUses
+  const edges = safeUses
     .filter(({ edge }) => sides[edge.index] === (SAFE | UNSAFE) && unmasked[edge.index])
     .map((use) => ({ ...use, hidden: false }));
+  return { edges, shore };
 }

@@ -43,7 +43,7 @@ export function* paintCell(
 /** The paths of a tile, in the order of drawing. */
 export function* traceCell(cell: Cell, tile: TileAddress, view: ChartView): Job<Batch[]> {
   const safety = safetyOf(cell, view.style.safetyDepthM);
-  const strokes = new TileStrokes(new TileEdges(cell, tile));
+  const strokes = new TileStrokes(new TileEdges(cell, tile), safety.shore);
   for (const feature of featuresOver(cell, tile)) {
     if (addFeature(strokes, feature, view, safety.limitM)) yield;
   }
@@ -95,7 +95,7 @@ function addFeature(strokes: TileStrokes, feature: Feature, view: ChartView, saf
   if (fill) strokes.addArea(rings, priority, { kind: "fill", colour: fill });
   if (tint) strokes.addArea(rings, priority, { kind: "tint", colour: tint });
   if (pattern) strokes.addArea(rings, priority, { kind: "pattern", pattern: PATTERNS[pattern] });
-  if (line) for (const ring of rings) strokes.addLine(ring, priority, LINES[line]);
+  if (line) strokes.addOutline(rings, priority, LINES[line]);
   return true;
 }
 

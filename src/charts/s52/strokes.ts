@@ -28,11 +28,23 @@ export class TileStrokes {
   private readonly open = new Map<string, Batch>();
   private readonly stroked = new Map<LineStyle, Set<Edge>>();
 
-  constructor(private readonly edges: TileEdges) {}
+  constructor(
+    private readonly edges: TileEdges,
+    private readonly shore: Uint8Array,
+  ) {}
 
   addArea(rings: EdgeUse[][], priority: number, ink: Ink): void {
     const { commands } = this.batchOf(priority, ink);
     rings.forEach((ring, i) => traceRing(ring, i > 0, this.edges, commands));
+  }
+
+  /** A magenta limit that follows the shore would only bury the coastline and its piers. */
+  addOutline(rings: EdgeUse[][], priority: number, style: LineStyle): void {
+    const stopsAtShore = style.colour === "CHMGD" || style.colour === "CHMGF";
+    for (const ring of rings) {
+      const atSea = stopsAtShore ? ring.filter(({ edge }) => !this.shore[edge.index]) : ring;
+      this.addLine(atSea.length > 0 ? atSea : ring, priority, style);
+    }
   }
 
   addLine(uses: EdgeUse[], priority: number, style: LineStyle): void {

@@ -11,7 +11,12 @@ const MOVE = 0;
 const LINE = 1;
 
 /** Adds a ring, turned so that holes cancel their own area and overlapping areas add up. */
-export function traceRing(ring: EdgeUse[], isHole: boolean, edges: TileEdges, into: Commands): void {
+export function traceRing(
+  ring: EdgeUse[],
+  isHole: boolean,
+  edges: TileEdges,
+  into: Commands,
+): void {
   let points: number[] = [];
   for (const { edge, reversed } of ring) {
     const part = edges.pointsOf(edge);

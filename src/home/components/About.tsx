@@ -22,6 +22,7 @@ const SOURCES = [
     url: "https://www.soest.hawaii.edu/pwessel/gshhg/",
   },
   { title: "Place names", credit: "GeoNames, CC BY 4.0", url: "https://www.geonames.org" },
+  { title: "S-57 object names", credit: "GDAL, MIT licence", url: "https://gdal.org" },
   {
     title: "World Magnetic Model",
     credit: "NOAA and the British Geological Survey, public domain",

@@ -3,7 +3,8 @@ import { classOf, codesOf, hasAny, numberOf } from "@/charts/s52/aids/attributes
 import { aidLabel, lightDescription } from "@/charts/s52/aids/description";
 import { className } from "@/charts/s57/catalogue";
 import type { Feature } from "@/charts/s57/cell";
-import { capitalised, choicesOf } from "@/charts/s57/describeAttributes";
+import { capitalised } from "@/charts/s57/describeAttributes";
+import { choicesOf } from "@/charts/s57/describeChoices";
 import { cutLength, depthRangeWords, depthWords } from "@/charts/s57/describeMeasures";
 
 type Wording = Pick<PickQuery, "style" | "format">;
@@ -51,9 +52,12 @@ const CLEARANCES: Record<string, string> = {
   VERCLR: "clearance", VERCSA: "safe clearance", VERCCL: "clearance closed",
   VERCOP: "clearance open", HORCLR: "width",
 };
+const HEADROOMS = ["VERCLR", "VERCSA", "VERCCL", "VERCOP"];
 const LONGEST_REMARK = 80;
 
 export const isDanger = (feature: Feature) => /^(UWTROC|WRECKS|OBSTRN)$/.test(classOf(feature));
+
+export const isOverhead = (feature: Feature) => /^(BRIDGE|CBLOHD|PIPOHD)$/.test(classOf(feature));
 
 /** One thing on the chart with all that it carries, such as "Red can buoy 4, Fl R 4s". */
 export function summaryOf(feature: Feature, parts: Feature[], wording: Wording): string {
@@ -95,6 +99,9 @@ function ownWords(feature: Feature, wording: Wording): (string | null | undefine
     name,
     depth || null,
     ...clearances,
+    isOverhead(feature) && HEADROOMS.every((each) => measure(each) === null)
+      ? "no clearance given"
+      : null,
     heading === null ? null : wording.format.bearing(heading),
     ...(kind === "SBDARE" ? choicesOf(attributes, "NATSUR") : []),
     ...choicesOf(attributes, "RESTRN"),
@@ -124,7 +131,7 @@ function markWords(mark: Feature): (string | null)[] {
 }
 
 function coloursOf({ attributes }: Feature): string {
-  const colours = choicesOf(attributes, "COLOUR");
+  const colours = [...new Set(choicesOf(attributes, "COLOUR"))];
   return colours.join(colours.length === 2 ? " and " : "-");
 }
 

@@ -1,6 +1,7 @@
 import type { Finding } from "@/charts/chart";
-import { attributeName, attributeType, choiceName } from "@/charts/s57/catalogue";
+import { attributeName, attributeType } from "@/charts/s57/catalogue";
 import type { Attributes } from "@/charts/s57/cell";
+import { choicesOf } from "@/charts/s57/describeChoices";
 import { cutLength } from "@/charts/s57/describeMeasures";
 import type { Formatters } from "@/units/format";
 
@@ -29,12 +30,6 @@ const PLAIN_NAMES: Record<string, string> = {
 
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** The chosen values of an attribute, in words and in the chart's order. */
-export function choicesOf(attributes: Attributes, acronym: string): string[] {
-  const codes = (attributes[acronym] ?? "").split(",").filter(Boolean);
-  return codes.map((code) => choiceName(acronym, Number(code)) ?? `code ${code}`);
 }
 
 export function detailsOf(attributes: Attributes, format: Formatters): Finding["details"] {

@@ -3,7 +3,7 @@ import { classOf, partsAt } from "@/charts/s52/aids/attributes";
 import { isDoubtful } from "@/charts/s52/soundings";
 import { isInForce } from "@/charts/s52/visibility";
 import type { Cell, Feature } from "@/charts/s57/cell";
-import { isDanger, summaryOf } from "@/charts/s57/describe";
+import { isDanger, isOverhead, summaryOf } from "@/charts/s57/describe";
 import {
   attachmentsOf,
   capitalised,
@@ -17,7 +17,6 @@ import type { Job } from "@/jobs/job";
 const EQUIPMENT = ["LIGHTS", "FOGSIG", "RTPBCN", "TOPMAR", "DAYMAR", "RADRFL", "RETRFL"];
 /** What can carry equipment, likeliest first. */
 const CARRIERS = [/^(BOY|BCN|LITFLT|LITVES)/, /^(LNDMRK|PILPNT|OFSPLF|MORFAC|BUISGL|SILTNK)$/];
-const OVERHEAD = /^(BRIDGE|CBLOHD|PIPOHD|CONVYR)$/;
 const WARNINGS =
   /^(RESARE|CTNARE|MIPARE|UNSARE|MARCUL|FSHFAC|DMPGRD|CBL|PIP|TS[SE]|PRCARE|ACHARE|FAIRWY)/;
 const BACKGROUND = /^(M_|C_|\$|(ADMARE|CONZNE|COSARE|EXEZNE|FSHZNE|TESARE|MAGVAR|COALNE)$)/;
@@ -39,8 +38,7 @@ export function* pickCell(cell: Cell, query: PickQuery): Job<Finding[]> {
     yield;
     const distanceM = reach.to(feature.geometry);
     // An area counts only under the finger itself, unless it is one that a sailor aims at.
-    const isAimedAt =
-      feature.geometry.kind !== "area" || isDanger(feature) || OVERHEAD.test(classOf(feature));
+    const isAimedAt = feature.geometry.kind !== "area" || isDanger(feature) || isOverhead(feature);
     if (distanceM > (isAimedAt ? query.radiusM : 0)) continue;
     const [first, ...parts] = assemblyOf(feature, cell);
     if (first !== feature || [first, ...parts].every((each) => isTooSmall(each, query))) continue;
@@ -82,7 +80,7 @@ function standingOf(feature: Feature, parts: Feature[]): [Finding["role"], numbe
   if (parts.length > 0 || CARRIERS[0].test(kind) || EQUIPMENT.includes(kind)) {
     return ["mark", RANKS.hazardOrAid];
   }
-  if (OVERHEAD.test(kind)) return ["mark", RANKS.overhead];
+  if (isOverhead(feature)) return ["mark", RANKS.overhead];
   if (kind === "M_QUAL") return ["survey", RANKS.survey];
   if (BACKGROUND.test(kind)) return ["background", RANKS.background];
   if (shape === "point") return ["mark", RANKS.point];
@@ -95,7 +93,11 @@ function findingOf(feature: Feature, parts: Feature[], query: PickQuery): Findin
   const [role, importance] = standingOf(feature, parts);
   const isInSeason = isInForce(feature, query.style.today);
   const { geometry } = feature;
-  const isRough = geometry.kind === "point" && isApproximate(geometry.quality);
+  // Every buoy swings, so offices mark them all approximate.
+  const isRough =
+    geometry.kind === "point" &&
+    !classOf(feature).startsWith("BOY") &&
+    isApproximate(geometry.quality);
   return {
     summary:
       summaryOf(feature, parts, query) +

@@ -81,6 +81,14 @@ test("depths and clearances are in the sailor's units, cut down", async () => {
   ]);
 });
 
+test("a restriction is in words, and a missing clearance is said", async () => {
+  const list = [area("RESARE", { RESTRN: "1,27" }, 1), area("BRIDGE", { VERCLR: "" }, 1)];
+  expect(await summaries(list)).toEqual([
+    "Bridge, no clearance given",
+    "Restricted area, anchoring prohibited, speed restricted",
+  ]);
+});
+
 test("a length is never rounded up, nor cut by more than a tenth", () => {
   const units = fc.constantFrom(LENGTH_UNITS.m, LENGTH_UNITS.ft, LENGTH_UNITS.fathom);
   const isCut = (cm, unit) => {

@@ -4,6 +4,7 @@ import { Fragment, useState } from "react";
 import type { ChartInfo, Finding } from "@/charts/chart";
 import { AttachmentView } from "@/charts/components/pick/AttachmentView";
 import { openedFindings } from "@/charts/pick/opened";
+import { scaleWords } from "@/charts/summary";
 import { toLinkParam } from "@/geo/link";
 import { useLinkedPlace } from "@/map/hooks/useLinkedPlace";
 import { Banner } from "@/ui/Banner";
@@ -52,7 +53,7 @@ function Detail({ label, value }: Finding["details"][number]) {
 }
 
 function ChartSource({ chart, survey }: { chart: ChartInfo; survey?: Finding }) {
-  const { name, edition, updateNumber, date, scale, warnings } = chart;
+  const { name, edition, updateNumber, date, warnings } = chart;
   const update = updateNumber ? `, update ${updateNumber}` : "";
   return (
     <>
@@ -60,7 +61,7 @@ function ChartSource({ chart, survey }: { chart: ChartInfo; survey?: Finding }) 
         <Detail label="Name" value={name} />
         <Detail label="Edition" value={edition === null ? DASH : `${edition}${update}`} />
         <Detail label="Date" value={date ?? DASH} />
-        <Detail label="Scale" value={scale ? `1:${scale.toLocaleString("en")}` : DASH} />
+        <Detail label="Scale" value={scaleWords([chart]) || DASH} />
       </Section>
       {warnings.map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />

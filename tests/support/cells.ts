@@ -18,7 +18,12 @@ export function corpusCellFiles(place) {
   const root = place.startsWith("s57/") ? place : `s57/${place}`;
   const isFolder = !root.endsWith(".000");
   const inside = () => readdirSync(corpusPath(root), { recursive: true }).sort();
-  const base = isFolder ? path.join(root, inside().find((name) => name.endsWith(".000"))) : root;
+  const base = isFolder
+    ? path.join(
+        root,
+        inside().find((name) => name.endsWith(".000")),
+      )
+    : root;
   const { dir, name: stem } = path.parse(base);
   const updates = readdirSync(corpusPath(dir))
     .filter((name) => name.startsWith(stem) && /\.(?!000)\d{3}$/.test(name))

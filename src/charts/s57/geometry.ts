@@ -10,7 +10,8 @@ export function pointsOf(uses: readonly EdgeUse[]): Coordinates {
     const { points } = edge;
     const step = reversed ? -2 : 2;
     let at = reversed ? points.length - 2 : 0;
-    if (size > 0 && joined[size - 2] === points[at] && joined[size - 1] === points[at + 1]) at += step;
+    if (size > 0 && joined[size - 2] === points[at] && joined[size - 1] === points[at + 1])
+      at += step;
     for (; at >= 0 && at < points.length; at += step) {
       joined[size++] = points[at];
       joined[size++] = points[at + 1];

@@ -53,7 +53,8 @@ export class RecordCursor {
       if (end > bytes.length) throw cutShort();
       const last = bytes[end - 1] === 0 ? end - 2 : end - 1;
       if (last < start || bytes[last] !== FIELD_END) throw this.damaged();
-      tags[field] = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
+      tags[field] =
+        (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
       starts[field] = start;
       ends[field] = last;
       if (end > recordEnd) recordEnd = end;

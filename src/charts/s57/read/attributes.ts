@@ -7,10 +7,14 @@ import { uint16, UNIT_END } from "@/charts/s57/iso8211/subfields";
 export const REMOVED = "\x7f";
 
 /** Adds the values of an ATTF, NATF or ATTV field. `wide` text is UCS-2, the rest Latin-1. */
-export function readAttributes(field: Uint8Array, wide: boolean, into: Record<string, string>): void {
+export function readAttributes(
+  field: Uint8Array,
+  wide: boolean,
+  into: Record<string, string>,
+): void {
   if (wide) return readWide(field, into);
   const text = strFromU8(field, true);
-  for (let at = 0; at + 2 < field.length; ) {
+  for (let at = 0; at + 2 < field.length;) {
     let end = text.indexOf("\x1f", at + 2);
     if (end < 0) end = text.length;
     into[attributeAcronym(uint16(field, at))] = text.slice(at + 2, end);

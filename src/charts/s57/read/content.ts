@@ -10,7 +10,10 @@ import { type Bounds, emptyBounds, include, Topology } from "@/charts/s57/read/t
 import { bboxFromSpan } from "@/geo/bbox";
 import type { Job } from "@/jobs/job";
 
-export interface Content extends Pick<Cell, "features" | "edges" | "bbox" | "coverage" | "bytes" | "search"> {
+export interface Content extends Pick<
+  Cell,
+  "features" | "edges" | "bbox" | "coverage" | "bytes" | "search"
+> {
   /** How many features have broken geometry. */
   broken: number;
 }
@@ -49,7 +52,13 @@ export function* buildContent(records: Records, parameters: Parameters): Job<Con
 const widthOf = (bounds: Bounds) => bounds[2] - bounds[0];
 
 function* buildFeatures(sources: CellRecord[], topology: Topology) {
-  const built = { features: [] as Feature[], boxes: [] as Bounds[], extent: emptyBounds(), topology, broken: 0 };
+  const built = {
+    features: [] as Feature[],
+    boxes: [] as Bounds[],
+    extent: emptyBounds(),
+    topology,
+    broken: 0,
+  };
   const { features, boxes, extent } = built;
   const buildSome = () => {
     const stop = Math.min(sources.length, features.length + 256);
@@ -122,7 +131,8 @@ function indexOf(placed: Feature[], boxes: Bounds[]): Flatbush {
 function searchIn(tree: Flatbush, placed: Feature[], extent: Bounds): Cell["search"] {
   return (west, south, east, north) => {
     const width = Math.min(360, east >= west ? east - west : east - west + 360);
-    const first = width === 360 ? extent[0] : west + 360 * Math.ceil((extent[0] - west - width) / 360);
+    const first =
+      width === 360 ? extent[0] : west + 360 * Math.ceil((extent[0] - west - width) / 360);
     let found: number[] = [];
     for (let left = first; left <= extent[2]; left += 360) {
       const more = tree.search(left, south, left + width, north);

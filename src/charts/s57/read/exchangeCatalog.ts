@@ -29,7 +29,12 @@ export function readExchangeCatalog(bytes: Uint8Array): CatalogEntry[] {
     if (!field) continue;
     const next = textSubfields(field.subarray(12));
     const [path, title, , kind] = [next().replace(/\\/g, "/"), next(), next(), next(3)];
-    const box = [parseFloat(next()), parseFloat(next()), parseFloat(next()), parseFloat(next())] as const;
+    const box = [
+      parseFloat(next()),
+      parseFloat(next()),
+      parseFloat(next()),
+      parseFloat(next()),
+    ] as const;
     const bbox = box.every(Number.isFinite) ? box : null;
     entries.push({ path, title, kind, bbox, crc: next().toUpperCase(), comment: next() });
   }

@@ -11,7 +11,9 @@ export function foreignChartMessage(fileName: string): string | undefined {
 /** S-63 cells are whole Blowfish blocks, in which nearly every byte value soon turns up. */
 export function looksEncrypted(bytes: Uint8Array): boolean {
   const sample = bytes.subarray(0, 256);
-  return bytes.length % 8 === 0 && sample.length >= 64 && new Set(sample).size > sample.length * 0.55;
+  return (
+    bytes.length % 8 === 0 && sample.length >= 64 && new Set(sample).size > sample.length * 0.55
+  );
 }
 
 export function whyNotACell(bytes: Uint8Array): string {

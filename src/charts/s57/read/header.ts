@@ -77,7 +77,8 @@ export interface Parameters {
 /** Reads the record that follows a base file's header. */
 export function readParameters({ cursor }: CellFile): Parameters {
   const field = cursor.next() && cursor.find(tagOf("DSPM"));
-  if (!field || field.length < 24) throw new InputError("The cell does not give its scale and units.");
+  if (!field || field.length < 24)
+    throw new InputError("The cell does not give its scale and units.");
   const [scale, perDegree, perMetre] = [8, 16, 20].map((at) => int32(field, at));
   if (scale <= 0 || perDegree <= 0 || perMetre <= 0) {
     throw new InputError("The cell's scale or units are damaged.");

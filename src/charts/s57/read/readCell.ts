@@ -1,7 +1,12 @@
 import { InputError } from "@/bytes/errors";
 import type { Cell } from "@/charts/s57/cell";
 import { buildContent } from "@/charts/s57/read/content";
-import { type CellFile, type CellHeader, openCellFile, readParameters } from "@/charts/s57/read/header";
+import {
+  type CellFile,
+  type CellHeader,
+  openCellFile,
+  readParameters,
+} from "@/charts/s57/read/header";
 import { keyOf, readRecords, type Records } from "@/charts/s57/read/records";
 import { applyUpdate } from "@/charts/s57/read/update";
 import { type Job, stage } from "@/jobs/job";
@@ -29,7 +34,11 @@ function* assemble(base: Uint8Array, updates: Uint8Array[], checkEach: boolean) 
   }
   const parameters = readParameters(file);
   let records: Records = new Map();
-  yield* stage(0, 0.55, readRecords(file, (record) => records.set(keyOf(record.kind, record.id), record)));
+  yield* stage(
+    0,
+    0.55,
+    readRecords(file, (record) => records.set(keyOf(record.kind, record.id), record)),
+  );
 
   const { chain, cancelled, warnings } = sortUpdates(file, updates);
   let content = checkEach ? yield* stage(0.55, 0.55, buildContent(records, parameters)) : undefined;
@@ -46,7 +55,8 @@ function* assemble(base: Uint8Array, updates: Uint8Array[], checkEach: boolean) 
       yield* stage(0.55, 0.55, applyUpdate(next, update));
       if (content) {
         const updated = yield* stage(0.55, 0.55, buildContent(next, parameters));
-        if (updated.broken > content.broken) throw new InputError("It breaks the chart's outlines.");
+        if (updated.broken > content.broken)
+          throw new InputError("It breaks the chart's outlines.");
         content = updated;
       }
       [records, last, failure] = [next, update, undefined];
@@ -57,10 +67,13 @@ function* assemble(base: Uint8Array, updates: Uint8Array[], checkEach: boolean) 
   }
   if (failure) warnings.push(failure);
 
-  const { broken, ...parts } = content ?? (yield* stage(0.55, 1, buildContent(records, parameters)));
+  const { broken, ...parts } =
+    content ?? (yield* stage(0.55, 1, buildContent(records, parameters)));
   if (broken > 0) {
     const subject = broken === 1 ? "1 object has" : `${broken} objects have`;
-    warnings.push(`${subject} a damaged outline or position, and may be drawn wrongly or not at all.`);
+    warnings.push(
+      `${subject} a damaged outline or position, and may be drawn wrongly or not at all.`,
+    );
   }
   const cell: Cell = {
     name: file.name,
@@ -96,7 +109,9 @@ function sortUpdates(base: CellHeader, updates: Uint8Array[]) {
     }
   }
   if (newestEdition > base.edition) {
-    warnings.push(`Edition ${newestEdition} has been issued. This chart is edition ${base.edition}.`);
+    warnings.push(
+      `Edition ${newestEdition} has been issued. This chart is edition ${base.edition}.`,
+    );
   }
   return { chain: chain.sort((a, b) => a.update - b.update), cancelled, warnings };
 }

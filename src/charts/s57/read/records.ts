@@ -54,14 +54,16 @@ export const pointerKey = (rows: Uint8Array, at: number) => keyOf(rows[at], int3
 const NO_ROWS = new Uint8Array();
 const YIELD_BYTES = 16_384;
 const [FRID, FOID, ATTF, NATF, FFPC, FFPT, FSPC, FSPT, VRID, ATTV, VRPC, VRPT, SGCC, SG2D, SG3D] =
-  "FRID FOID ATTF NATF FFPC FFPT FSPC FSPT VRID ATTV VRPC VRPT SGCC SG2D SG3D".split(" ").map(tagOf);
+  "FRID FOID ATTF NATF FFPC FFPT FSPC FSPT VRID ATTV VRPC VRPT SGCC SG2D SG3D"
+    .split(" ")
+    .map(tagOf);
 
 /** Hands each of a file's records to `take`, in order. */
 export function* readRecords(file: CellFile, take: (record: CellRecord) => void): Job<void> {
   const { cursor } = file;
   let count = 0;
   const readSome = () => {
-    for (const stop = cursor.offset + YIELD_BYTES; cursor.offset < stop; ) {
+    for (const stop = cursor.offset + YIELD_BYTES; cursor.offset < stop;) {
       if (!cursor.next()) return false;
       const record = readRecord(file);
       if (record) take(record);
@@ -144,11 +146,16 @@ export function joinRows(parts: Uint8Array[]): Uint8Array {
 }
 
 function objectName(field: Uint8Array, at: number): string {
-  return String.fromCharCode(uint16(field, at), uint16(field, at + 2), uint16(field, at + 4), uint16(field, at + 6));
+  return String.fromCharCode(
+    uint16(field, at),
+    uint16(field, at + 2),
+    uint16(field, at + 4),
+    uint16(field, at + 6),
+  );
 }
 
 function readRelated(field: Uint8Array, into: string[]): void {
-  for (let at = 0; at + 9 <= field.length; ) {
+  for (let at = 0; at + 9 <= field.length;) {
     into.push(objectName(field, at));
     const commentEnd = field.indexOf(UNIT_END, at + 9);
     at = commentEnd < 0 ? field.length : commentEnd + 1;

@@ -3,7 +3,13 @@ import type { Edge, EdgeUse, Geometry } from "@/charts/s57/cell";
 import { continues } from "@/charts/s57/geometry";
 import { int32 } from "@/charts/s57/iso8211/subfields";
 import { MAX_CELL_BYTES, type Parameters } from "@/charts/s57/read/header";
-import { type CellRecord, FEATURE_POINTER_BYTES, pointerKey, type Records, VECTOR_POINTER_BYTES } from "@/charts/s57/read/records";
+import {
+  type CellRecord,
+  FEATURE_POINTER_BYTES,
+  pointerKey,
+  type Records,
+  VECTOR_POINTER_BYTES,
+} from "@/charts/s57/read/records";
 
 const POINT = 1;
 const LINE = 2;
@@ -59,8 +65,13 @@ export class Topology {
       const box = this.edgeBounds[edge.index];
       include(bounds, box[0], box[1], box[2], box[3]);
       const usage = pointers[at + 6];
-      const use = { edge, reversed: pointers[at + 5] === 2, hidden: usage === 3 || pointers[at + 7] === 1 };
-      if (primitive === AREA && uses.length > 0 && !continues(uses[uses.length - 1], use)) this.faults++;
+      const use = {
+        edge,
+        reversed: pointers[at + 5] === 2,
+        hidden: usage === 3 || pointers[at + 7] === 1,
+      };
+      if (primitive === AREA && uses.length > 0 && !continues(uses[uses.length - 1], use))
+        this.faults++;
       uses.push(use);
       if (primitive === AREA && continues(use, uses[0])) {
         if (usage === 2) rings.push(uses);
@@ -114,7 +125,8 @@ export class Topology {
     const known = this.edgesByKey.get(key);
     if (known) return known;
     const record = this.records.get(key);
-    if (!record || record.hasDepths || record.pointers.length !== 2 * VECTOR_POINTER_BYTES) return undefined;
+    if (!record || record.hasDepths || record.pointers.length !== 2 * VECTOR_POINTER_BYTES)
+      return undefined;
     const { pointers, coordinates } = record;
     const startAt = pointers[7] === 2 ? VECTOR_POINTER_BYTES : 0;
     const start = this.node(pointerKey(pointers, startAt));
@@ -134,7 +146,14 @@ export class Topology {
   }
 
   /** Writes the first `length` bytes of rows from `out[size]` on, and gives the new size. */
-  private decode(rows: Uint8Array, length: number, out: Float64Array | number[], size: number, bounds: Bounds, withDepths = false): number {
+  private decode(
+    rows: Uint8Array,
+    length: number,
+    out: Float64Array | number[],
+    size: number,
+    bounds: Bounds,
+    withDepths = false,
+  ): number {
     const { perDegree, perMetre } = this.parameters;
     const { westShift } = this;
     for (let at = 0; at < length; at += withDepths ? 12 : 8) {

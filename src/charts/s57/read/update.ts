@@ -1,7 +1,16 @@
 import { InputError } from "@/bytes/errors";
 import { REMOVED } from "@/charts/s57/read/attributes";
 import type { CellFile } from "@/charts/s57/read/header";
-import { type CellRecord, coordinateBytes, type Edit, joinRows, keyOf, pointerBytes, readRecords, type Records } from "@/charts/s57/read/records";
+import {
+  type CellRecord,
+  coordinateBytes,
+  type Edit,
+  joinRows,
+  keyOf,
+  pointerBytes,
+  readRecords,
+  type Records,
+} from "@/charts/s57/read/records";
 import type { Job } from "@/jobs/job";
 
 const INSERT = 1;
@@ -41,7 +50,12 @@ function changed(target: CellRecord | undefined, change: CellRecord): CellRecord
   }
   if (coordinates) {
     if (change.coordinates.length > 0 && change.hasDepths !== target.hasDepths) throw badEdit();
-    record.coordinates = editRows(target.coordinates, change.coordinates, coordinates, coordinateBytes(target));
+    record.coordinates = editRows(
+      target.coordinates,
+      change.coordinates,
+      coordinates,
+      coordinateBytes(target),
+    );
   }
   if (related) {
     const [old, added] = [target.related ?? [], change.related ?? []];

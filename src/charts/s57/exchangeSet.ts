@@ -1,32 +1,34 @@
-import CRC32 from "crc-32";
-
 import { InputError } from "@/bytes/errors";
 import type { ChartFile } from "@/charts/chart";
 import { baseName, type Shelf } from "@/charts/library/importer";
+import { isIso8211 } from "@/charts/s57/iso8211/records";
 import { bytesOf, type CellPart, partOf } from "@/charts/s57/parts";
-import { readExchangeCatalog } from "@/charts/s57/read/exchangeCatalog";
+import {
+  type CatalogEntry,
+  matchesCrc,
+  readExchangeCatalog,
+} from "@/charts/s57/read/exchangeCatalog";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import type { Job } from "@/jobs/job";
 
-const ENCRYPTED = "It is encrypted (S-63). Permit required.";
 const BAD_CRC = "It does not match the CRC in CATALOG.031, so it is damaged. Download it again.";
-const CIPHER_BLOCK_BYTES = 8;
 
 const startOf = ({ head }: FoundFile) => String.fromCharCode(...head);
 const folderOf = (name: string) => name.slice(0, name.lastIndexOf("/") + 1);
-const isIso8211 = (file: FoundFile) => /^\d{5}[123]L/.test(startOf(file));
+const hasField = (file: FoundFile, tag: string) =>
+  isIso8211(file.head) && startOf(file).includes(tag);
 const isSignature = (file: FoundFile) => startOf(file).startsWith("// Signature part");
 
 const isCatalogue = (file: FoundFile) =>
-  /(^|\/)catalog\.031$/i.test(file.name) || (isIso8211(file) && startOf(file).includes("CATD"));
+  /(^|\/)catalog\.031$/i.test(file.name) || hasField(file, "CATD");
 
 export const isNamedLikeCell = (name: string) => /(\.000|(^|\/)\w{8}\.\d{3})$/.test(name);
 
 const isCellFile = (file: FoundFile) =>
   !isCatalogue(file) &&
   !isSignature(file) &&
-  (isNamedLikeCell(file.name) || (isIso8211(file) && startOf(file).includes("DSID")));
+  (isNamedLikeCell(file.name) || hasField(file, "DSID"));
 
 /** Loose, only an exchange set's own kind of name counts, or a polar beside it would be swallowed. */
 const isSideFile = ({ name }: FoundFile) =>
@@ -41,18 +43,12 @@ export function claimCellFiles(files: readonly FoundFile[]): FoundFile[] {
   );
 }
 
-/** Cipher text comes in whole blocks and uses nearly every byte value, as no cell's header does. */
-function looksEncrypted(file: FoundFile, size: number): boolean {
-  const isScrambled = new Set(file.head).size > Math.min(200, file.head.length / 2);
-  return !isIso8211(file) && size % CIPHER_BLOCK_BYTES === 0 && isScrambled;
-}
-
 /** The cells, updates and notes of one import, with any catalogues that vouch for them. */
 export class ExchangeSet {
   readonly cellFiles: FoundFile[];
   private readonly sideFiles = new Map<string, FoundFile[]>();
   /** By path in capitals. */
-  private readonly crcs = new Map<string, string>();
+  private readonly listed = new Map<string, CatalogEntry>();
 
   constructor(
     private readonly files: readonly FoundFile[],
@@ -69,9 +65,8 @@ export class ExchangeSet {
     for (const found of this.files.filter(isCatalogue)) {
       try {
         const bytes = yield* bytesOf(yield* this.shelf.take(found), this.shelf.openFile);
-        for (const { file, crc } of readExchangeCatalog(bytes)) {
-          const path = folderOf(found.name) + file.replaceAll("\\", "/");
-          if (crc) this.crcs.set(path.toUpperCase(), crc);
+        for (const entry of readExchangeCatalog(bytes)) {
+          this.listed.set((folderOf(found.name) + entry.path).toUpperCase(), entry);
         }
       } catch (error) {
         this.shelf.tell(found.name, `${causeOf(error)} The cells were read without its CRCs.`);
@@ -82,11 +77,12 @@ export class ExchangeSet {
   *takeCellFile(found: FoundFile): Job<CellPart> {
     const file = yield* this.shelf.take(found);
     if (file.sizeBytes === 0) throw new InputError("The file is empty.");
-    // Before the CRC, which an encrypted set states for the plain cell.
-    if (looksEncrypted(found, file.sizeBytes)) throw new InputError(ENCRYPTED);
     const bytes = yield* bytesOf(file, this.shelf.openFile);
-    if (!this.matchesCrc(found, bytes)) throw new InputError(BAD_CRC);
-    return partOf(file, bytes);
+    // Before the CRC, which an encrypted set states for the plain cell.
+    const part = partOf(file, bytes);
+    const entry = this.listed.get(found.name.toUpperCase());
+    if (entry && !matchesCrc(entry, bytes)) throw new InputError(BAD_CRC);
+    return part;
   }
 
   /** The named notes and pictures: from this import, nearest the cell first, or as installed. */
@@ -107,13 +103,10 @@ export class ExchangeSet {
     return notes;
   }
 
-  /** The standard puts the low byte first, but most producers write an ordinary number. */
-  private matchesCrc({ name }: FoundFile, bytes: Uint8Array): boolean {
-    const stated = this.crcs.get(name.toUpperCase());
-    if (!stated) return true;
-    const crc = new DataView(new ArrayBuffer(4));
-    crc.setInt32(0, CRC32.buf(bytes));
-    return [crc.getUint32(0), crc.getUint32(0, true)].includes(parseInt(stated, 16));
+  /** Some offices give a cell's title where the standard asks for a long file name. */
+  titleOf(found: FoundFile): string | null {
+    const title = this.listed.get(found.name.toUpperCase())?.title.trim();
+    return title && !/\.\d{3}$/.test(title) ? title : null;
   }
 }
 

@@ -21,6 +21,7 @@ const CANCELLED = "This cell has been cancelled by its producer, and is no longe
 /** All that one import holds for one cell. */
 interface Offer {
   name: string;
+  title: string | null;
   from: FoundFile;
   parts: CellPart[];
   faults: string[];
@@ -54,7 +55,7 @@ export const s57Importer: ChartImporter = {
 function* gather(exchange: ExchangeSet): Job<Offer[]> {
   const offers = new Map<string, Offer>();
   const offerFor = (name: string, from: FoundFile) => {
-    const offer = offers.get(name) ?? { name, from, parts: [], faults: [] };
+    const offer = offers.get(name) ?? { name, title: null, from, parts: [], faults: [] };
     offers.set(name, offer);
     return offer;
   };
@@ -62,7 +63,9 @@ function* gather(exchange: ExchangeSet): Job<Offer[]> {
     const [from, to] = [i, i + 1].map((done) => done / exchange.cellFiles.length);
     try {
       const part = yield* stage(from, to, exchange.takeCellFile(found));
-      offerFor(part.cell, found).parts.push(part);
+      const offer = offerFor(part.cell, found);
+      offer.parts.push(part);
+      offer.title ??= exchange.titleOf(found);
     } catch (error) {
       const name = baseName(found.name);
       const fault = `${name} was not read. ${causeOf(error)}`;
@@ -99,7 +102,8 @@ function* merge(
       if (standing && isBehind(cell, standing)) continue;
       const notes = yield* exchange.takeNotes(notesOf(cell), offer.from, old?.files ?? []);
       const files = [...used.map(({ file }) => file), ...notes];
-      return describe(offer.name, cell, files, faults);
+      const title = offer.title ?? old?.title ?? null;
+      return { ...describe(cell, files, faults), title };
     } catch (error) {
       faults.push(`${base.file.name} was not read. ${causeOf(error)}`);
     }
@@ -158,11 +162,11 @@ function notesOf({ features }: Cell): Set<string> {
   return names;
 }
 
-function describe(name: string, cell: Cell, files: ChartFile[], faults: string[]): ChartInfo {
+function describe(cell: Cell, files: ChartFile[], faults: string[]): ChartInfo {
   return {
     id: newId(),
     format: "s57",
-    name,
+    name: cell.name,
     title: null,
     status: cell.cancelled ? "error" : "ready",
     error: cell.cancelled ? CANCELLED : null,

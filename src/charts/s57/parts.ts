@@ -1,6 +1,7 @@
 import type { ChartFile, OpenFile } from "@/charts/chart";
 import type { Cell } from "@/charts/s57/cell";
-import { cellHeader, readCell } from "@/charts/s57/read/readCell";
+import { cellHeader, MAX_CELL_BYTES } from "@/charts/s57/read/header";
+import { readCell } from "@/charts/s57/read/readCell";
 import { awaited, type Job, JobCancelled } from "@/jobs/job";
 
 /** A cell's base file or one of its updates. */
@@ -17,13 +18,13 @@ export interface CellPart {
 /** A chart lists its base file first, then its updates, then its notes. */
 const isPart = ({ name }: ChartFile) => /\.\d{3}$/.test(name);
 
+/** Stops just past the limit for a cell, which is enough for the reader to refuse it. */
 export function* bytesOf(file: ChartFile, openFile: OpenFile): Job<Uint8Array> {
-  return yield* awaited(openFile(file).then((source) => source.read(0, source.size)));
+  return yield* awaited(openFile(file).then((source) => source.read(0, MAX_CELL_BYTES + 1)));
 }
 
 export function partOf(file: ChartFile, bytes: Uint8Array): CellPart {
-  const { name, edition, update, purpose, date } = cellHeader(bytes);
-  const cell = (name || file.name).replace(/\.[^.]*$/, "").toUpperCase();
+  const { name: cell, edition, update, purpose, date } = cellHeader(bytes);
   const isBase = purpose === "base";
   const ending = String(isBase ? 0 : update).padStart(3, "0");
   return { file: { ...file, name: `${cell}.${ending}` }, cell, isBase, edition, update, date };

@@ -1,9 +1,14 @@
-import { proxy } from "valtio/vanilla";
-
 import type { Finding } from "@/charts/chart";
 import type { ChartAnswer } from "@/charts/pick/ask";
 
-/** The findings whose details were asked for. They are kept, as a new zoom would find others. */
-export const openedFindings = proxy({
-  answer: null as (ChartAnswer & { shown: Finding[] }) | null,
-});
+type Opened = ChartAnswer & { shown: Finding[] };
+
+/** Kept, not asked for again, since the chart has other findings at another zoom. */
+let opened: Opened | null = null;
+
+export function openFindings(answer: ChartAnswer, shown: Finding[]): void {
+  opened = { ...answer, shown };
+}
+
+/** The findings whose details were last asked for. */
+export const openedFindings = (): Opened | null => opened;

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
-import { ref } from "valtio";
 
 import type { Finding } from "@/charts/chart";
 import type { ChartAnswer } from "@/charts/pick/ask";
-import { openedFindings } from "@/charts/pick/opened";
+import { openFindings } from "@/charts/pick/opened";
 import { Banner } from "@/ui/Banner";
 import type { IconName } from "@/ui/icons";
 import { Row } from "@/ui/Row";
@@ -29,7 +28,7 @@ export function ChartAtPlace({ at, value, error }: Props) {
   const ground = main.filter(({ role }) => role === "place").slice(0, 2);
   const listed = main.filter((finding, i) => i < MOST_ROWS || ground.includes(finding));
   const open = (shown: Finding[]) => {
-    openedFindings.answer = ref({ ...value, shown });
+    openFindings(value, shown);
     router.push({ pathname: "/finding", params: { at: toLinkParam(at) } });
   };
   return (

@@ -19,7 +19,7 @@ const LONGEST_BESIDE = 24;
 /** All that the chart knows of a finding, and how far the chart can be trusted there. */
 export function FindingSheet() {
   const at = useLinkedPlace();
-  const [answer] = useState(openedFindings.answer);
+  const [answer] = useState(openedFindings);
   if (!answer) return <Redirect href={at ? `/place?at=${toLinkParam(at)}` : "/"} />;
   const { chart, findings, shown } = answer;
   const only = shown.length === 1 ? shown[0] : null;

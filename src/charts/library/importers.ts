@@ -1,7 +1,7 @@
 import type { ChartFormatName } from "@/charts/chart";
-import { closedFormatOf } from "@/charts/library/closedFormats";
 import type { Arrival, ChartImporter, Shelf } from "@/charts/library/importer";
 import { s57Importer } from "@/charts/s57/importer";
+import { foreignChartMessage } from "@/charts/s57/read/foreign";
 import { type FoundFile, outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
 
@@ -11,7 +11,7 @@ export const CHART_IMPORTERS: Record<ChartFormatName, ChartImporter> = {
 };
 
 function shareOut(files: readonly FoundFile[]): [ChartImporter, FoundFile[]][] {
-  let left = files.filter(({ name }) => !closedFormatOf(name));
+  let left = files.filter(({ name }) => !foreignChartMessage(name));
   return Object.values(CHART_IMPORTERS).flatMap((importer) => {
     const taken = new Set(importer.claim(left));
     left = left.filter((file) => !taken.has(file));
@@ -21,14 +21,14 @@ function shareOut(files: readonly FoundFile[]): [ChartImporter, FoundFile[]][] {
 
 /** The files that are charts or belong to one, also of a format that can only be named. */
 export function claimChartFiles(files: readonly FoundFile[]): FoundFile[] {
-  const closed = files.filter(({ name }) => closedFormatOf(name));
+  const closed = files.filter(({ name }) => foreignChartMessage(name));
   return [...shareOut(files).flatMap(([, own]) => own), ...closed];
 }
 
 export function* describeCharts(files: readonly FoundFile[], shelf: Shelf): Job<Arrival[]> {
   const told = new Set<string>();
   for (const file of files) {
-    const message = closedFormatOf(file.name);
+    const message = foreignChartMessage(file.name);
     if (!message || told.has(message)) continue;
     told.add(message);
     shelf.tell(outermost(file.name), message);

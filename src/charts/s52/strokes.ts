@@ -3,7 +3,7 @@ import type { ColourToken } from "@/charts/s52/palette";
 import type { Pattern } from "@/charts/s52/patterns";
 import type { TileEdges } from "@/charts/s52/tileEdges";
 import { type Commands, traceLine, traceRing } from "@/charts/s52/trace";
-import type { Edge, EdgeUse } from "@/charts/s57/cell";
+import type { EdgeUse } from "@/charts/s57/cell";
 
 export type Ink =
   | { kind: "fill" | "tint"; colour: ColourToken }
@@ -26,7 +26,7 @@ const ACCURATE = [0, 1, 10, 11];
 export class TileStrokes {
   private readonly batches: Batch[] = [];
   private readonly open = new Map<string, Batch>();
-  private readonly stroked = new Map<LineStyle, Set<Edge>>();
+  private readonly stroked = new Map<LineStyle, Uint8Array>();
 
   constructor(
     private readonly edges: TileEdges,
@@ -50,17 +50,21 @@ export class TileStrokes {
   addLine(uses: EdgeUse[], priority: number, style: LineStyle): void {
     const { edges } = this;
     let done = this.stroked.get(style);
-    if (!done) this.stroked.set(style, (done = new Set()));
+    if (!done) this.stroked.set(style, (done = new Uint8Array(this.shore.length)));
     let along = 0;
+    // A doubtful edge keeps its colour and width, and so its path.
+    let batch: Batch | undefined;
     for (const { edge, reversed, hidden } of uses) {
       // Two areas' dashes on one edge would fill each other's gaps.
-      if (!hidden && edges.isNear(edge) && !done.has(edge)) {
-        done.add(edge);
+      if (!hidden && !done[edge.index] && edges.isNear(edge)) {
+        done[edge.index] = 1;
         const drawn = style.doubtful && !ACCURATE.includes(edge.quality) ? style.doubtful : style;
-        const { commands } = this.batchOf(priority, { kind: "line", style: drawn });
-        traceLine(edges.pointsOf(edge), reversed, along, drawn, commands);
+        if (!batch || batch.commands.length > BATCH_COMMANDS) {
+          batch = this.batchOf(priority, { kind: "line", style });
+        }
+        traceLine(edges.pointsOf(edge), reversed, along, drawn, batch.commands);
       }
-      along += edges.lengthOf(edge);
+      if (style.repeat || style.doubtful) along += edges.lengthOf(edge);
     }
   }
 

@@ -24,7 +24,7 @@ const projections = new WeakMap<Cell, (Projected | undefined)[]>();
 /** A cell's edges in the points of one tile. Each is thinned once, so neighbours stay together. */
 export class TileEdges {
   private readonly projected: (Projected | undefined)[];
-  private readonly placed = new Map<Edge, number[]>();
+  private readonly placed: (number[] | undefined)[];
   private readonly scale: number;
   private readonly left: number;
   private readonly top: number;
@@ -33,6 +33,7 @@ export class TileEdges {
   constructor(cell: Cell, tile: TileAddress) {
     this.projected = projections.get(cell) ?? new Array(cell.edges.length);
     projections.set(cell, this.projected);
+    this.placed = new Array(cell.edges.length);
     this.scale = TILE_POINTS * 2 ** tile.zoom;
     this.left = tile.x * TILE_POINTS;
     this.top = tile.y * TILE_POINTS;
@@ -56,7 +57,7 @@ export class TileEdges {
 
   /** Pairs of x and y. An edge that stays away from the tile gives only its ends. */
   pointsOf(edge: Edge): number[] {
-    let placed = this.placed.get(edge);
+    let placed = this.placed[edge.index];
     if (placed) return placed;
     const { scale, left, top } = this;
     const { points } = edge;
@@ -74,7 +75,7 @@ export class TileEdges {
       if (i < last && dx * dx + dy * dy < LEAST_STEP * LEAST_STEP) continue;
       placed.push((keptX = x), (keptY = y));
     }
-    this.placed.set(edge, placed);
+    this.placed[edge.index] = placed;
     return placed;
   }
 

@@ -23,9 +23,10 @@ export function traceRing(
     if (reversed) for (let i = part.length - 2; i > 0; i -= 2) points.push(part[i], part[i + 1]);
     else for (let i = 0; i < part.length - 2; i += 2) points.push(part[i], part[i + 1]);
   }
-  if (points.some((value) => value < LOW || value > HIGH)) {
+  let outside = 0;
+  while (outside < points.length && points[outside] >= LOW && points[outside] <= HIGH) outside++;
+  if (outside < points.length)
     points = cut(cut(cut(cut(points, 0, LOW), 0, HIGH), 1, LOW), 1, HIGH);
-  }
   const count = points.length;
   let area = 0;
   for (let i = 0, j = count - 2; i < count; j = i, i += 2) {

@@ -32,7 +32,7 @@ function quiltOf(charts, buoy = ORIGIN) {
       return {
         bytes: 1,
         *paint(canvas, _tile, _view, graphics) {
-          canvas.drawPaint(graphics.fill(name));
+          canvas.drawPaint(graphics.fill(name.startsWith("#") ? name : RED));
         },
         *marks() {
           return {
@@ -119,6 +119,17 @@ describeCorpus("real cells", () => {
     const at = middleOf(charts.find(({ name }) => name.startsWith("GB5X01NW")));
     expect(namesAt(charts, at, 25_000)).toEqual(["GB5X01NW", "GB4X0000"]);
     expect(namesAt(charts, at, 300_000)[0]).toBe("GB4X0000");
+  });
+
+  test.each([
+    ["iho-s64/power-up", "GB5X01NW"],
+    ["west-coast", "US5WA22M"],
+  ])("in %s only %s has its symbols at its middle", async (folder, cell) => {
+    const { charts } = await load(folder);
+    const middle = middleOf(charts.find(({ name }) => name.startsWith(cell)));
+    const { seen, draw } = quiltOf(charts, middle);
+    await draw(middle, 15);
+    expect(seen.buoys).toEqual([cell]);
   });
 
   test("us1wc01m covers Tacoma, but not all of its box", async () => {

@@ -17,6 +17,11 @@ const MARGIN_POINTS = 2 * SECTOR_REACH_POINTS;
 const MIN_AREA_POINTS = 28;
 const MIN_CONTOUR_POINTS = 120;
 const LABEL_SPACING_POINTS = 300;
+/**
+ * SCAMIN is set for a ship's monitor at arm's length. On a phone's finer points it would leave a
+ * harbour with no buoys or depths, so what a yacht steers by stays this much longer.
+ */
+const SCAMIN_GRACE = 2.5;
 const LATTICE_POINTS = 64;
 /** The share of a scene that is sure to be on the screen, clear of the controls. */
 const WINDOW_SHARE = 0.6;
@@ -39,7 +44,7 @@ function planFor(cell: Cell, style: ChartStyle): Plan {
   let plan = plans.get(cell);
   if (plan?.key !== key) {
     const { safetyDepthM } = style;
-    const safeWaterM = Math.min(safetyDepthM, safetyContourM(cell, safetyDepthM) ?? Infinity);
+    const safeWaterM = Math.min(safetyDepthM, safetyContourM(cell, safetyDepthM));
     plans.set(cell, (plan = { key, safeWaterM, marks: new Map() }));
   }
   return plan;
@@ -52,7 +57,7 @@ function showings(mark: FeatureMark, projection: Projection): Spot[][] {
   const { camera, size, worldPoints } = projection;
   const across = worldPoints * Math.max(extent.right - extent.left, extent.bottom - extent.top);
   const isVital = mark.role === "danger" || mark.captions.some(({ rank }) => rank >= 9);
-  const least = feature.class === "DEPCNT" ? MIN_CONTOUR_POINTS : MIN_AREA_POINTS;
+  const least = /^(DEPCNT|DRGARE)/.test(feature.class) ? MIN_CONTOUR_POINTS : MIN_AREA_POINTS;
   if (across < least && !isVital && !feature.class.startsWith("#")) return [];
   const steadyPoints = TILE_POINTS * 2 ** Math.floor(camera.zoom);
   const edges = edgesOf(feature.geometry);
@@ -98,6 +103,7 @@ export function* drawListOf(cell: Cell, { projection }: Scene, view: ChartView):
   const [west, east] = [lonAtX(left - margin), lonAtX(right + margin)];
   const nearby = cell.search(west, latAtY(bottom + margin), east, latAtY(top - margin));
   const closest = { ...view, scale: 1 };
+  const closer = { ...view, scale: view.scale / SCAMIN_GRACE };
   const marks: ListedMark[] = [];
   for (let i = 0; i < nearby.length; i++) {
     if (i % 32 === 31) yield;
@@ -106,7 +112,9 @@ export function* drawListOf(cell: Cell, { projection }: Scene, view: ChartView):
     if (mark === undefined) {
       plan.marks.set(feature, (mark = planMark(feature, cell, view.style, plan.safeWaterM)));
     }
-    if (!mark || !isShownAt(feature, mark.atEveryScale ? closest : view)) continue;
+    if (!mark) continue;
+    const judgedAt = mark.atEveryScale ? closest : mark.role === "other" ? view : closer;
+    if (!isShownAt(feature, judgedAt)) continue;
     for (const spots of showings(mark, projection)) marks.push({ mark, spots });
   }
   // The index gives features in an order that depends on the view.
@@ -114,7 +122,7 @@ export function* drawListOf(cell: Cell, { projection }: Scene, view: ChartView):
     ({ mark: a }, { mark: b }) => a.priority - b.priority || a.feature.index - b.feature.index,
   );
   const { zoom } = projection.camera;
-  const soundings = view.style.soundings ? yield* shownSoundings(cell, plan, zoom, view) : [];
+  const soundings = view.style.soundings ? yield* shownSoundings(cell, plan, zoom, closer) : [];
   return { marks, soundings, safetyDepthM: view.style.safetyDepthM };
 }
 

@@ -101,7 +101,7 @@ export function marksOf(list: DrawList): ChartMarks {
     },
 
     drawText(_canvas, { theme }, labels) {
-      const halo = `${s52Colour("DEPDW", theme)}B0`;
+      const halo = s52Colour("HALO", theme);
       const written = new Map<string, ScreenPoint[]>();
       const queue = standing.flatMap(({ mark, places }) =>
         mark.captions.map((caption) => ({ mark, places, caption })),

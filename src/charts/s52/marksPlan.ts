@@ -54,8 +54,9 @@ type Look = Pick<FeatureMark, "role" | "priority" | "symbols" | "captions"> & Pa
 
 function lookOf(feature: Feature, cell: Cell, style: ChartStyle): Look | null {
   if (DANGER_CLASSES.has(feature.class)) {
-    // Above other points and below the aids that mark it.
-    return { role: "danger", priority: 7, symbols: dangerSymbols(feature, style), captions: [] };
+    // Above other points and below the aids that mark it, with the shoalest on top.
+    const priority = 7.5 - Math.atan(numberOf(feature, "VALSOU") ?? 0) / 4;
+    return { role: "danger", priority, symbols: dangerSymbols(feature, style), captions: [] };
   }
   const symbols = aidSymbols(feature, cell);
   if (symbols && feature.class === "LIGHTS") {

@@ -38,6 +38,9 @@ const restrictionOr = (symbol: ChartSymbol) => (feature: Feature) => restriction
 const byProminence = (plain: ChartSymbol, conspicuous: ChartSymbol) => (feature: Feature) =>
   hasAny(feature, "CONVIS", [1]) ? conspicuous : plain;
 
+/** A new object's own drawing instruction, where all it asks for is words. */
+const ONLY_TEXT = /^TX\('[^;]*;?$/;
+
 const FACILITIES: Record<string, ChartSymbol> = {
   1: badge("V"),
   12: badge("Water"),
@@ -94,7 +97,10 @@ const RULES: [classes: string, rule: PointRule][] = [
       return hasAny(feature, "CATMOR", [3, 5]) ? ART.pile : ART.dolphin;
     }),
   ],
-  ["NEWOBJ", anywhere(6, ART.caution)],
+  [
+    "NEWOBJ",
+    anywhere(6, ({ attributes }) => (ONLY_TEXT.test(attributes.SYMINS) ? null : ART.caution)),
+  ],
   ["OFSPLF", point(5, ART.platform)],
   ["PILBOP", anywhere(6, ART.pilot)],
   ["PILPNT", point(5, ART.pile)],

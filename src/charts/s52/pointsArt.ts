@@ -1,3 +1,4 @@
+import type { ColourToken } from "@/charts/s52/palette";
 import { type Ink, letters, oval, pen, sketch, solid, square } from "@/charts/s52/symbolPen";
 
 const MAGENTA = "CHMGD";
@@ -9,11 +10,11 @@ const STRUCK = pen("M-8 8L8-8", MAGENTA, 1.4);
 const BOAT = "M-5.5 2.5H5.5L3.5 5H-3.5zM0.5-6.5L5 1.5H0.5zM-0.7-4.5V1.5H-4.5z";
 
 const ringed = (key: string, ...inks: Ink[]) => sketch(key, 20, pen(oval(8.5), MAGENTA), ...inks);
-const built = (key: string, path: string, token = "CHBRN") =>
+const built = (key: string, path: string, token: ColourToken = "CHBRN") =>
   sketch(key, 16, solid(path, token), pen(path, "CHBLK", 0.9));
 
 /** A short word in a frame, for services that have no picture of their own. */
-export function badge(word: string, token = MAGENTA) {
+export function badge(word: string, token: ColourToken = MAGENTA) {
   const half = 3.5 + word.length * 2.9;
   const frame = pen(`M${-half}-6H${half}V6H${-half}z`, token, 0.9);
   const symbol = sketch(`badge ${word}`, 2 * half + 2, frame, letters(word, token, 8));

@@ -49,8 +49,7 @@ export function isDoubtful(feature: Feature, positionQuality: number): boolean {
 export function soundingSymbol(depthM: number, style: ChartStyle, doubtful: boolean): ChartSymbol {
   const { whole, subscript, drying } = depthFigure(depthM, style.depthUnit);
   const strong = depthM <= style.safetyDepthM + 1e-6;
-  // S-52's own grey for deep soundings is too faint to read on a phone in the sun.
-  const token = strong ? "SNDG2" : "CHGRD";
+  const token = strong ? "SNDG2" : "SNDG1";
   const wholeWidth = whole.length * SIZE * DIGIT_WIDTH;
   const subscriptWidth = subscript.length * SUBSCRIPT_SIZE * DIGIT_WIDTH;
   const half = (wholeWidth + subscriptWidth) / 2;

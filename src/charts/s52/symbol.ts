@@ -1,9 +1,10 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
+import type { ColourToken } from "@/charts/s52/palette";
 import type { Graphics } from "@/map/graphics";
 
 /** Gives the theme's colour for an S-52 token, such as "CHBLK". */
-export type ColourOf = (token: string) => string;
+export type ColourOf = (token: ColourToken) => string;
 
 /** A picture of a fixed size on the screen. It is painted once for its key, and then reused. */
 export interface ChartSymbol {

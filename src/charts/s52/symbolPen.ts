@@ -1,3 +1,4 @@
+import type { ColourToken } from "@/charts/s52/palette";
 import type { ChartSymbol } from "@/charts/s52/symbol";
 import { widthOf } from "@/map/labels";
 
@@ -7,7 +8,7 @@ export type Ink = ChartSymbol["paint"];
 /** A digit's width in Inter, as a fraction of the font's size. */
 export const DIGIT_WIDTH = 0.62;
 
-function shape(path: string, token: string, width?: number, dash?: readonly number[]): Ink {
+function shape(path: string, token: ColourToken, width?: number, dash?: readonly number[]): Ink {
   return (canvas, graphics, colour) => {
     const outline = graphics.skia.Path.MakeFromSVGString(path);
     if (!outline) throw new Error(`A symbol has a bad outline: ${path}`);
@@ -17,13 +18,24 @@ function shape(path: string, token: string, width?: number, dash?: readonly numb
   };
 }
 
-export const solid = (path: string, token = "CHBLK"): Ink => shape(path, token);
+export const solid = (path: string, token: ColourToken = "CHBLK"): Ink => shape(path, token);
 
-export const pen = (path: string, token = "CHBLK", width = 1.1, dash?: readonly number[]): Ink =>
-  shape(path, token, width, dash);
+export const pen = (
+  path: string,
+  token: ColourToken = "CHBLK",
+  width = 1.1,
+  dash?: readonly number[],
+): Ink => shape(path, token, width, dash);
 
 /** Text centred on a point. */
-export function letters(text: string, token: string, size: number, x = 0, y = 0, bold = true): Ink {
+export function letters(
+  text: string,
+  token: ColourToken,
+  size: number,
+  x = 0,
+  y = 0,
+  bold = true,
+): Ink {
   return (canvas, graphics, colour) => {
     const font = graphics.font(size, bold ? "bold" : "regular");
     const left = x - widthOf(text, font) / 2;

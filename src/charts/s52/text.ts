@@ -1,6 +1,7 @@
 import type { ChartStyle } from "@/charts/chart";
 import { numberOf } from "@/charts/s52/aids/attributes";
 import { aidLabel, lightDescription } from "@/charts/s52/aids/description";
+import type { ColourToken } from "@/charts/s52/palette";
 import { cutDown } from "@/charts/s52/soundings";
 import type { Feature } from "@/charts/s57/cell";
 import type { LabelSide } from "@/map/labels";
@@ -11,7 +12,7 @@ export interface Caption {
   /** Higher is placed first. */
   rank: number;
   size: number;
-  token: string;
+  token: ColourToken;
   weight?: "bold";
   /** Best first, where it stands beside a symbol. */
   sides?: readonly LabelSide[];
@@ -23,9 +24,9 @@ const NAME_LETTERS = 32;
 const SEABEDS = ",M,Cy,Si,S,St,G,P,Cb,R,,Lava,,,Co,,,Sh,Bo".split(",");
 const SEABED_QUALITIES = ",f,m,c,bk,sy,so,sf,v,ca,h".split(",");
 
-const place = { rank: 5, size: 11, token: "CHBLK" };
-const minor = { rank: 2, size: 10, token: "CHGRD" };
-const regulated = { rank: 4, size: 10, token: "CHMGD" };
+const place = { rank: 5, size: 11, token: "CHBLK" } as const;
+const minor = { rank: 2, size: 10, token: "CHGRD" } as const;
+const regulated = { rank: 4, size: 10, token: "CHMGD" } as const;
 
 /** The classes whose names are printed. */
 const NAMES: Record<string, Omit<Caption, "text">> = {
@@ -93,7 +94,7 @@ function measure(acronym: string, write: (value: number, style: ChartStyle) => s
 }
 
 const headroom = { rank: 9, size: 11, token: "CHBLK", weight: "bold" } as const;
-const course = { rank: 6, size: 10, token: "CHBLK" };
+const course = { rank: 6, size: 10, token: "CHBLK" } as const;
 const rate = measure("CURVEL", (knots) => `${knots} kn`);
 
 /** Figures that show whether or not names do. */
@@ -106,6 +107,7 @@ const FIGURES: Record<string, [Writer, Omit<Caption, "text">]> = {
   RECTRC: [bearing, course],
   RCRTCL: [bearing, course],
   DWRTCL: [bearing, course],
+  NEWOBJ: [({ attributes }) => /TX\('([^']+)'/.exec(attributes.SYMINS)?.[1] ?? "", minor],
   CURENT: [rate, minor],
   TS_FEB: [rate, minor],
   DRGARE: [

@@ -4,9 +4,10 @@ import { InputError } from "@/bytes/errors";
 import { classAcronym } from "@/charts/s57/catalogue";
 import type { Cell, Coordinates, Feature } from "@/charts/s57/cell";
 import { pointsOf } from "@/charts/s57/geometry";
+import { type Bounds, emptyBounds, include } from "@/charts/s57/read/bounds";
 import type { Parameters } from "@/charts/s57/read/header";
 import { type CellRecord, FEATURE, type Records } from "@/charts/s57/read/records";
-import { type Bounds, emptyBounds, include, Topology } from "@/charts/s57/read/topology";
+import { Topology } from "@/charts/s57/read/topology";
 import { bboxFromSpan } from "@/geo/bbox";
 import type { Job } from "@/jobs/job";
 

@@ -3,6 +3,7 @@ import { cutShort, tagOf } from "@/charts/s57/iso8211/records";
 import { int32, uint16, UNIT_END } from "@/charts/s57/iso8211/subfields";
 import { readAttributes } from "@/charts/s57/read/attributes";
 import type { CellFile } from "@/charts/s57/read/header";
+import { NO_ROWS, type Rows, spliceRows } from "@/charts/s57/read/rows";
 import type { Job } from "@/jobs/job";
 
 export const FEATURE = 100;
@@ -27,9 +28,9 @@ export interface CellRecord {
   objectName: string;
   attributes: Record<string, string> | undefined;
   /** FSPT or VRPT. */
-  pointers: Uint8Array;
+  pointers: Rows;
   /** SG2D, or SG3D if `hasDepths`. */
-  coordinates: Uint8Array;
+  coordinates: Rows;
   hasDepths: boolean;
   /** The object names of FFPT. */
   related: string[] | undefined;
@@ -49,9 +50,9 @@ export type Records = Map<number, CellRecord>;
 
 /** An id is unique only within its kind. Ordinary ids give small integers, which are quick keys. */
 export const keyOf = (kind: number, id: number) => id * 256 + kind;
-export const pointerKey = (rows: Uint8Array, at: number) => keyOf(rows[at], int32(rows, at + 1));
+export const pointerKey = ({ bytes, start }: Rows, at: number) =>
+  keyOf(bytes[start + at], int32(bytes, start + at + 1));
 
-const NO_ROWS = new Uint8Array();
 const YIELD_BYTES = 16_384;
 const [FRID, FOID, ATTF, NATF, FFPC, FFPT, FSPC, FSPT, VRID, ATTV, VRPC, VRPT, SGCC, SG2D, SG3D] =
   "FRID FOID ATTF NATF FFPC FFPT FSPC FSPT VRID ATTV VRPC VRPT SGCC SG2D SG3D"
@@ -87,20 +88,25 @@ function readRecord({ cursor, wideText, wideNationalText }: CellFile): CellRecor
       continue;
     }
     if (!record) continue;
-    const field = bytes.subarray(start, ends[index]);
+    const length = ends[index] - start;
     if (tag === SG2D || tag === SG3D) {
       record.hasDepths = tag === SG3D;
-      record.coordinates = withRows(record.coordinates, field, coordinateBytes(record));
+      record.coordinates = withRows(
+        record.coordinates,
+        { bytes, start, length },
+        coordinateBytes(record),
+      );
     } else if (tag === VRPT || tag === FSPT) {
-      record.pointers = withRows(record.pointers, field, pointerBytes(record));
+      record.pointers = withRows(record.pointers, { bytes, start, length }, pointerBytes(record));
     } else if (tag === ATTF || tag === ATTV || tag === NATF) {
       const wide = tag === NATF ? wideNationalText : tag === ATTF && wideText;
-      readAttributes(field, wide, (record.attributes ??= {}));
-    } else if (tag === FOID) record.objectName = objectName(field, 0);
-    else if (tag === FFPT) readRelated(field, (record.related ??= []));
-    else if (tag === VRPC || tag === FSPC) (record.edits ??= {}).pointers = readEdit(field);
-    else if (tag === SGCC) (record.edits ??= {}).coordinates = readEdit(field);
-    else if (tag === FFPC) (record.edits ??= {}).related = readEdit(field);
+      readAttributes(cursor.field(index), wide, (record.attributes ??= {}));
+    } else if (tag === FOID) record.objectName = objectName(bytes, start);
+    else if (tag === FFPT) readRelated(cursor.field(index), (record.related ??= []));
+    else if (tag === VRPC || tag === FSPC)
+      (record.edits ??= {}).pointers = readEdit(cursor.field(index));
+    else if (tag === SGCC) (record.edits ??= {}).coordinates = readEdit(cursor.field(index));
+    else if (tag === FFPC) (record.edits ??= {}).related = readEdit(cursor.field(index));
   }
   return record;
 }
@@ -130,19 +136,9 @@ function newRecord(bytes: Uint8Array, at: number, isFeature: boolean): CellRecor
 }
 
 /** A field may come in several parts. */
-function withRows(rows: Uint8Array, more: Uint8Array, rowBytes: number): Uint8Array {
+function withRows(rows: Rows, more: Rows, rowBytes: number): Rows {
   if (more.length % rowBytes !== 0) throw damagedField();
-  return rows.length === 0 ? more : joinRows([rows, more]);
-}
-
-export function joinRows(parts: Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    joined.set(part, at);
-    at += part.length;
-  }
-  return joined;
+  return rows.length === 0 ? more : spliceRows(rows, rows.length, rows.length, more);
 }
 
 function objectName(field: Uint8Array, at: number): string {

@@ -2,6 +2,7 @@ import { InputError } from "@/bytes/errors";
 import type { Edge, EdgeUse, Geometry } from "@/charts/s57/cell";
 import { continues } from "@/charts/s57/geometry";
 import { int32 } from "@/charts/s57/iso8211/subfields";
+import { type Bounds, emptyBounds, include } from "@/charts/s57/read/bounds";
 import { MAX_CELL_BYTES, type Parameters } from "@/charts/s57/read/header";
 import {
   type CellRecord,
@@ -10,6 +11,7 @@ import {
   type Records,
   VECTOR_POINTER_BYTES,
 } from "@/charts/s57/read/records";
+import type { Rows } from "@/charts/s57/read/rows";
 
 const POINT = 1;
 const LINE = 2;
@@ -17,17 +19,6 @@ const AREA = 3;
 const NONE: Geometry = { kind: "none" };
 /** Edges share buffers, since making thousands of small ones is slow. */
 const POOL_NUMBERS = 8192;
-
-/** West, south, east, north. */
-export type Bounds = [number, number, number, number];
-export const emptyBounds = (): Bounds => [Infinity, Infinity, -Infinity, -Infinity];
-
-export function include(bounds: Bounds, west: number, south: number, east: number, north: number) {
-  if (west < bounds[0]) bounds[0] = west;
-  if (south < bounds[1]) bounds[1] = south;
-  if (east > bounds[2]) bounds[2] = east;
-  if (north > bounds[3]) bounds[3] = north;
-}
 
 /** Turns the records' pointers and integers into geometry in degrees. */
 export class Topology {
@@ -39,6 +30,7 @@ export class Topology {
   private readonly edgeBounds: Bounds[] = [];
   private pool = new Float64Array(0);
   private poolUsed = 0;
+  private readonly point = new Float64Array(2);
 
   constructor(
     private readonly records: Records,
@@ -64,11 +56,11 @@ export class Topology {
       }
       const box = this.edgeBounds[edge.index];
       include(bounds, box[0], box[1], box[2], box[3]);
-      const usage = pointers[at + 6];
+      const usage = pointers.bytes[pointers.start + at + 6];
       const use = {
         edge,
-        reversed: pointers[at + 5] === 2,
-        hidden: usage === 3 || pointers[at + 7] === 1,
+        reversed: pointers.bytes[pointers.start + at + 5] === 2,
+        hidden: usage === 3 || pointers.bytes[pointers.start + at + 7] === 1,
       };
       if (primitive === AREA && uses.length > 0 && !continues(uses[uses.length - 1], use))
         this.faults++;
@@ -88,7 +80,7 @@ export class Topology {
     return rings.length > 0 ? { kind: "area", rings } : NONE;
   }
 
-  private pointsAt(pointers: Uint8Array, bounds: Bounds): Geometry {
+  private pointsAt(pointers: Rows, bounds: Bounds): Geometry {
     const nodes: CellRecord[] = [];
     let count = 0;
     for (let at = 0; at < pointers.length; at += FEATURE_POINTER_BYTES) {
@@ -101,7 +93,7 @@ export class Topology {
     }
     if (nodes.length === 0) return NONE;
     if (!nodes[0].hasDepths) {
-      const point = [0, 0];
+      const { point } = this;
       this.decode(nodes[0].coordinates, 8, point, 0, bounds);
       return { kind: "point", lon: point[0], lat: point[1], quality: qualityOf(nodes[0]) };
     }
@@ -128,7 +120,7 @@ export class Topology {
     if (!record || record.hasDepths || record.pointers.length !== 2 * VECTOR_POINTER_BYTES)
       return undefined;
     const { pointers, coordinates } = record;
-    const startAt = pointers[7] === 2 ? VECTOR_POINTER_BYTES : 0;
+    const startAt = pointers.bytes[pointers.start + 7] === 2 ? VECTOR_POINTER_BYTES : 0;
     const start = this.node(pointerKey(pointers, startAt));
     const end = this.node(pointerKey(pointers, VECTOR_POINTER_BYTES - startAt));
     if (!start || !end) return undefined;
@@ -147,27 +139,36 @@ export class Topology {
 
   /** Writes the first `length` bytes of rows from `out[size]` on, and gives the new size. */
   private decode(
-    rows: Uint8Array,
+    rows: Rows,
     length: number,
-    out: Float64Array | number[],
+    out: Float64Array,
     size: number,
     bounds: Bounds,
     withDepths = false,
   ): number {
     const { perDegree, perMetre } = this.parameters;
     const { westShift } = this;
-    for (let at = 0; at < length; at += withDepths ? 12 : 8) {
-      const lat = int32(rows, at) / perDegree;
-      let lon = int32(rows, at + 4) / perDegree;
-      if (lat > 90 || lat < -90 || lon > 360 || lon < -360) {
-        throw new InputError("The file is damaged: it has a position off the globe.");
-      }
+    const { bytes, start } = rows;
+    let west = Infinity;
+    let south = Infinity;
+    let east = -Infinity;
+    let north = -Infinity;
+    for (let at = start, end = start + length; at < end; at += withDepths ? 12 : 8) {
+      const lat = int32(bytes, at) / perDegree;
+      let lon = int32(bytes, at + 4) / perDegree;
       if (lon < 0) lon += westShift;
-      include(bounds, lon, lat, lon, lat);
+      if (lon < west) west = lon;
+      if (lon > east) east = lon;
+      if (lat < south) south = lat;
+      if (lat > north) north = lat;
       out[size++] = lon;
       out[size++] = lat;
-      if (withDepths) out[size++] = int32(rows, at + 8) / perMetre;
+      if (withDepths) out[size++] = int32(bytes, at + 8) / perMetre;
     }
+    if (north > 90 || south < -90 || east > 360 || west < -360) {
+      throw new InputError("The file is damaged: it has a position off the globe.");
+    }
+    include(bounds, west, south, east, north);
     return size;
   }
 

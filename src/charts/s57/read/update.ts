@@ -5,12 +5,12 @@ import {
   type CellRecord,
   coordinateBytes,
   type Edit,
-  joinRows,
   keyOf,
   pointerBytes,
   readRecords,
   type Records,
 } from "@/charts/s57/read/records";
+import { type Rows, spliceRows } from "@/charts/s57/read/rows";
 import type { Job } from "@/jobs/job";
 
 const INSERT = 1;
@@ -72,9 +72,9 @@ function impliedEdit(target: CellRecord, change: CellRecord): Edit | undefined {
   return { instruction: target.coordinates.length === 0 ? INSERT : MODIFY, index: 1, count };
 }
 
-function editRows(rows: Uint8Array, added: Uint8Array, edit: Edit, rowBytes: number): Uint8Array {
+function editRows(rows: Rows, added: Rows, edit: Edit, rowBytes: number): Rows {
   const [from, to] = replacedSpan(edit, rows.length / rowBytes, added.length / rowBytes);
-  return joinRows([rows.subarray(0, from * rowBytes), added, rows.subarray(to * rowBytes)]);
+  return spliceRows(rows, from * rowBytes, to * rowBytes, added);
 }
 
 /** The stretch of a list that gives way to the update's items. */

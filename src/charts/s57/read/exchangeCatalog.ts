@@ -5,7 +5,7 @@ import { isIso8211, RecordCursor, tagOf } from "@/charts/s57/iso8211/records";
 import { textSubfields } from "@/charts/s57/iso8211/subfields";
 import type { Bbox } from "@/geo/bbox";
 
-export interface CatalogEntry {
+export interface ExchangeEntry {
   /** From the catalogue's folder, with forward slashes. Match it without regard to case. */
   path: string;
   /** The long name, which some offices use for the chart's title. */
@@ -21,8 +21,8 @@ export interface CatalogEntry {
 const CATD = tagOf("CATD");
 
 /** The files that a CATALOG.031 lists, in its order. */
-export function readExchangeCatalog(bytes: Uint8Array): CatalogEntry[] {
-  const entries: CatalogEntry[] = [];
+export function readExchangeCatalog(bytes: Uint8Array): ExchangeEntry[] {
+  const entries: ExchangeEntry[] = [];
   const cursor = isIso8211(bytes) ? new RecordCursor(bytes) : undefined;
   while (cursor?.next()) {
     const field = cursor.find(CATD);
@@ -43,7 +43,7 @@ export function readExchangeCatalog(bytes: Uint8Array): CatalogEntry[] {
 }
 
 /** True also where the catalogue gives none. Offices write the bytes in either order. */
-export function matchesCrc({ crc }: Pick<CatalogEntry, "crc">, file: Uint8Array): boolean {
+export function matchesCrc({ crc }: Pick<ExchangeEntry, "crc">, file: Uint8Array): boolean {
   if (!crc) return true;
   const actual = (crc32(file) >>> 0).toString(16).toUpperCase().padStart(8, "0");
   return [actual, actual.replace(/(..)(..)(..)(..)/, "$4$3$2$1")].includes(crc.padStart(8, "0"));

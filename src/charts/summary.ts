@@ -28,9 +28,9 @@ export function scaleWords(charts: readonly ChartInfo[]): string {
   return [...ends].map((scale) => `1:${scale.toLocaleString("en-GB")}`).join(" to ");
 }
 
-export function editionWords({ edition, updateNumber, date }: ChartInfo): string {
+export function editionWords({ edition, updateNumber }: ChartInfo): string {
   const update = updateNumber ? `, update ${updateNumber}` : "";
-  return dotted(edition !== null && `Edition ${edition}${update}`, date);
+  return edition === null ? "" : `Edition ${edition}${update}`;
 }
 
 export function dotted(...facts: (string | false | null | undefined)[]): string {

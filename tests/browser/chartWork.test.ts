@@ -11,7 +11,6 @@ describeCorpus("chart work", () => {
       const shot = (name) => app.screenshot(`chart-work-${theme}-${name}`);
       // A browser's stand-in position has no speed or course of its own.
       await app.context.grantPermissions(["geolocation"]);
-      await app.context.setGeolocation({ latitude: 42.34, longitude: -70.99 });
       await app.context.addInitScript(() => {
         Object.defineProperties(GeolocationCoordinates.prototype, {
           speed: { value: 3 },
@@ -58,6 +57,7 @@ describeCorpus("chart work", () => {
 
       await page.goto("/position");
       await button("Connect").click();
+      await app.context.setGeolocation({ latitude: 42.34, longitude: -70.99 });
       await button("Close").click();
       await button("Turn the chart course-up").click();
       await chartSettled(app);

@@ -18,7 +18,7 @@ export const ChartEntry = memo(function ChartEntry({ chart }: { chart: ChartInfo
   const facts = [
     title ?? "",
     dotted(scaleWords([chart]), format.fileSize(sizeBytes)),
-    editionWords(chart),
+    dotted(editionWords(chart), chart.date),
     bbox ? format.area(bbox) : "",
   ];
   return (

@@ -5,7 +5,7 @@ import { edgesOf, type Spot, spotsAlong, spotsInWindow } from "@/charts/s52/mark
 import { type DrawList, type ListedMark, marksOf } from "@/charts/s52/marksDraw";
 import { type FeatureMark, planMark } from "@/charts/s52/marksPlan";
 import { cellSoundings, type Sounding, thinSoundings } from "@/charts/s52/soundings";
-import { isShownAt } from "@/charts/s52/visibility";
+import { isShownAt, SCAMIN_GRACE } from "@/charts/s52/visibility";
 import type { Cell, Feature } from "@/charts/s57/cell";
 import { latAtY, lonAtX } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
@@ -17,11 +17,6 @@ const MARGIN_POINTS = 2 * SECTOR_REACH_POINTS;
 const MIN_AREA_POINTS = 28;
 const MIN_CONTOUR_POINTS = 120;
 const LABEL_SPACING_POINTS = 300;
-/**
- * SCAMIN is set for a ship's monitor at arm's length. On a phone's finer points it would leave a
- * harbour with no buoys or depths, so what a yacht steers by stays this much longer.
- */
-const SCAMIN_GRACE = 2.5;
 const LATTICE_POINTS = 64;
 /** The share of a scene that is sure to be on the screen, clear of the controls. */
 const WINDOW_SHARE = 0.6;

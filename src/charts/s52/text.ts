@@ -136,7 +136,9 @@ export function aidCaptions(feature: Feature, style: ChartStyle): Caption[] {
   const look = /^(BOY|BCN|LIT)/i.test(feature.class)
     ? ({ rank: 8, size: 11, token: "CHBLK", weight: "bold" } as const)
     : { ...minor, rank: 4 };
-  return [{ ...look, text: shortened(text), sides: LEFT_FIRST }];
+  // In quotes, as on a paper chart, or a buoy's number would read as a depth.
+  const printed = /^\d+$/.test(text) ? `"${text}"` : shortened(text);
+  return [{ ...look, text: printed, sides: LEFT_FIRST }];
 }
 
 /** What is printed on or beside anything but an aid. */

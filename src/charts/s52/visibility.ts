@@ -27,3 +27,9 @@ export function isInForce({ attributes }: Feature, today: string): boolean {
 const FIXED_DATE = /^\d{4}(\d\d){0,2}$/;
 /** A season comes round every year, whether or not the cell names one. */
 const SEASON_DATE = /^(?:--|\d{4})(\d\d)(\d\d)?$/;
+
+/**
+ * SCAMIN is set for a ship's monitor at arm's length. On a phone's finer points it would leave a
+ * harbour with no buoys or depths, so what a yacht steers by stays this much longer.
+ */
+export const SCAMIN_GRACE = 2.5;

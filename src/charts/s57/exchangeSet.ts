@@ -4,7 +4,7 @@ import { baseName, type Shelf } from "@/charts/library/importer";
 import { isIso8211 } from "@/charts/s57/iso8211/records";
 import { bytesOf, type CellPart, partOf } from "@/charts/s57/parts";
 import {
-  type CatalogEntry,
+  type ExchangeEntry,
   matchesCrc,
   readExchangeCatalog,
 } from "@/charts/s57/read/exchangeCatalog";
@@ -48,7 +48,7 @@ export class ExchangeSet {
   readonly cellFiles: FoundFile[];
   private readonly sideFiles = new Map<string, FoundFile[]>();
   /** By path in capitals. */
-  private readonly listed = new Map<string, CatalogEntry>();
+  private readonly listed = new Map<string, ExchangeEntry>();
 
   constructor(
     private readonly files: readonly FoundFile[],

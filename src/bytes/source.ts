@@ -44,3 +44,8 @@ export function endToEnd(sources: ByteSource[]): ByteSource {
     },
   };
 }
+
+/** Node's buffers are a subclass, which is slow to slice and makes hot loops polymorphic. */
+export function plainBytes(bytes: Uint8Array): Uint8Array {
+  return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+}

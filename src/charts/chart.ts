@@ -58,7 +58,7 @@ export interface ChartStyle {
   today: string;
 }
 
-export interface ChartView {
+export interface ChartDisplay {
   style: ChartStyle;
   /** The N of 1:N at which the chart is being shown. */
   scale: number;
@@ -94,7 +94,7 @@ export interface Finding {
   parts?: Finding[];
 }
 
-export interface PickQuery extends ChartView {
+export interface PickQuery extends ChartDisplay {
   at: GeoPoint;
   /** How far a finger reaches. */
   radiusM: number;
@@ -106,8 +106,8 @@ export interface OpenChart {
   /** What it holds, for the cache. */
   readonly bytes: number;
   /** Paints areas and lines from 0 to `TILE_POINTS`. The quilt has clipped the canvas. */
-  paint(canvas: SkCanvas, tile: Tile, view: ChartView, graphics: Scene["graphics"]): Job<void>;
-  marks?(scene: Scene, view: ChartView): Job<ChartMarks>;
+  paint(canvas: SkCanvas, tile: Tile, view: ChartDisplay, graphics: Scene["graphics"]): Job<void>;
+  marks?(scene: Scene, view: ChartDisplay): Job<ChartMarks>;
   pick(query: PickQuery): Job<Finding[]>;
   land?(box: Bbox): Job<LandShape[]>;
 }

@@ -1,4 +1,4 @@
-import type { ChartMarks, ChartStyle, ChartView } from "@/charts/chart";
+import type { ChartMarks, ChartStyle, ChartDisplay } from "@/charts/chart";
 import { SECTOR_REACH_POINTS } from "@/charts/s52/aids/sectors";
 import { safetyContourM } from "@/charts/s52/depth";
 import { edgesOf, type Spot, spotsAlong, spotsInWindow } from "@/charts/s52/marksAnchors";
@@ -76,7 +76,12 @@ function showings(mark: FeatureMark, projection: Projection): Spot[][] {
   return [isInWindow ? [anchor, ...spots] : [...spots, anchor]];
 }
 
-function* shownSoundings(cell: Cell, plan: Plan, zoom: number, view: ChartView): Job<Sounding[]> {
+function* shownSoundings(
+  cell: Cell,
+  plan: Plan,
+  zoom: number,
+  view: ChartDisplay,
+): Job<Sounding[]> {
   const all = (plan.soundings ??= yield* cellSoundings(cell, view.style));
   const features = new Set(
     cell.features.filter((each) => each.geometry.kind === "soundings" && isShownAt(each, view)),
@@ -91,7 +96,7 @@ function* shownSoundings(cell: Cell, plan: Plan, zoom: number, view: ChartView):
 }
 
 /** What a cell shows in and around a scene, lowest priority first. */
-export function* drawListOf(cell: Cell, { projection }: Scene, view: ChartView): Job<DrawList> {
+export function* drawListOf(cell: Cell, { projection }: Scene, view: ChartDisplay): Job<DrawList> {
   const plan = planFor(cell, view.style);
   const margin = MARGIN_POINTS / projection.worldPoints;
   const { left, top, right, bottom } = projection.worldRect;
@@ -121,6 +126,6 @@ export function* drawListOf(cell: Cell, { projection }: Scene, view: ChartView):
   return { marks, soundings, safetyDepthM: view.style.safetyDepthM };
 }
 
-export function* cellMarks(cell: Cell, scene: Scene, view: ChartView): Job<ChartMarks> {
+export function* cellMarks(cell: Cell, scene: Scene, view: ChartDisplay): Job<ChartMarks> {
   return marksOf(yield* drawListOf(cell, scene, view));
 }

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 
-import type { ChartView } from "@/charts/chart";
+import type { ChartDisplay } from "@/charts/chart";
 import { lookOf } from "@/charts/s52/areas";
 import { safetyOf } from "@/charts/s52/depth";
 import { LINES } from "@/charts/s52/lines";
@@ -29,7 +29,7 @@ export function* paintCell(
   canvas: SkCanvas,
   cell: Cell,
   tile: TileAddress,
-  view: ChartView,
+  view: ChartDisplay,
   graphics: Graphics,
 ): Job<void> {
   for (const copy of copiesOver(cell, tile)) {
@@ -41,7 +41,7 @@ export function* paintCell(
 }
 
 /** The paths of a tile, in the order of drawing. */
-export function* traceCell(cell: Cell, tile: TileAddress, view: ChartView): Job<Batch[]> {
+export function* traceCell(cell: Cell, tile: TileAddress, view: ChartDisplay): Job<Batch[]> {
   const safety = safetyOf(cell, view.style.safetyDepthM);
   const strokes = new TileStrokes(new TileEdges(cell, tile), safety.shore);
   for (const feature of featuresOver(cell, tile)) {
@@ -80,7 +80,7 @@ function featuresOver(cell: Cell, { zoom, x, y }: TileAddress): Feature[] {
 }
 
 /** Gives whether the feature is shown. */
-function addFeature(strokes: TileStrokes, feature: Feature, view: ChartView, safeFromM: number) {
+function addFeature(strokes: TileStrokes, feature: Feature, view: ChartDisplay, safeFromM: number) {
   // A danger that could stop the boat keeps its extent at every scale.
   const isHazard =
     DANGERS.has(feature.class) && !(parseFloat(feature.attributes.VALSOU) > safeFromM);

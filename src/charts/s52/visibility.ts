@@ -1,8 +1,8 @@
-import type { ChartView } from "@/charts/chart";
+import type { ChartDisplay } from "@/charts/chart";
 import type { Feature } from "@/charts/s57/cell";
 
 /** Whether a feature belongs on the chart at this scale and date. */
-export function isShownAt(feature: Feature, view: ChartView): boolean {
+export function isShownAt(feature: Feature, view: ChartDisplay): boolean {
   // The areas that tile the cell would leave holes.
   if (feature.group === 1) return true;
   const smallest = Number(feature.attributes.SCAMIN);

@@ -16,7 +16,7 @@ import { lastView, mapView } from "@/map/store";
 
 /** Layers are drawn this far beyond each edge, so that a drag has something to show. */
 export const OVERSCAN_POINTS = 120;
-const REDRAW_DRIFT_POINTS = 80;
+const REDRAW_DRIFT_POINTS = 104;
 const REDRAW_ZOOM_LEVELS = 0.3;
 const REDRAW_TURN_DEG = 8;
 const MOVE_MS = 320;

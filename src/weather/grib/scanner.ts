@@ -1,5 +1,5 @@
 import { InputError } from "@/bytes/errors";
-import type { ByteSource } from "@/bytes/source";
+import { type ByteSource, plainBytes } from "@/bytes/source";
 import { awaited, type Job } from "@/jobs/job";
 
 export const BLOCK_BYTES = 256 * 1024;
@@ -60,11 +60,6 @@ export class Scanner {
     }
     return -1;
   }
-}
-
-/** Node's buffers are a subclass, which is slow to slice and makes hot loops polymorphic. */
-export function plainBytes(bytes: Uint8Array): Uint8Array {
-  return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
 /** Finds "GRIB" with an edition that we know in its eighth octet, or gives -1. */

@@ -1,11 +1,12 @@
 import { boundedCache } from "@/bytes/cache";
 import { InputError } from "@/bytes/errors";
+import { plainBytes } from "@/bytes/source";
 import { awaited, type Job } from "@/jobs/job";
 import { type GribField, type GribIndex, isUsable } from "@/weather/grib/field";
 import { damagedValues, SPARE_BYTES } from "@/weather/grib/packings/packing";
 import { straightenRows } from "@/weather/grib/packings/secondOrderRows";
 import { packingOf } from "@/weather/grib/packings/table";
-import { BLOCK_BYTES, CutOffError, plainBytes } from "@/weather/grib/scanner";
+import { BLOCK_BYTES, CutOffError } from "@/weather/grib/scanner";
 
 /** What an entry costs beyond its bytes, so that many tiny fields stay bounded too. */
 const ENTRY_BYTES = 256;

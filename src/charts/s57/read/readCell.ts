@@ -1,4 +1,5 @@
 import { InputError } from "@/bytes/errors";
+import { plainBytes } from "@/bytes/source";
 import type { Cell } from "@/charts/s57/cell";
 import { buildContent } from "@/charts/s57/read/content";
 import {
@@ -28,7 +29,7 @@ export function* readCell(base: Uint8Array, updates: Uint8Array[]): Job<Cell> {
 }
 
 function* assemble(base: Uint8Array, updates: Uint8Array[], checkEach: boolean) {
-  const file = openCellFile(base);
+  const file = openCellFile(plainBytes(base));
   if (file.purpose === "update") {
     throw new InputError(`This is an update. It needs its base cell, ${file.name}.000.`);
   }
@@ -97,7 +98,7 @@ function sortUpdates(base: CellHeader, updates: Uint8Array[]) {
   let newestEdition = base.edition;
   for (const bytes of updates) {
     try {
-      const file = openCellFile(bytes);
+      const file = openCellFile(plainBytes(bytes));
       if (file.name !== base.name) throw new InputError(`It belongs to ${file.name}.`);
       // A cancellation names no edition, so its date tells whether it was meant for an older one.
       if (file.edition === 0) cancelled ||= !file.date || file.date >= base.date;

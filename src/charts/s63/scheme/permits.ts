@@ -1,12 +1,11 @@
 import { hexToBytes } from "@noble/hashes/utils";
 import CRC32 from "crc-32";
 
-import { InputError } from "@/bytes/errors";
 import { type Blowfish, blowfish } from "@/charts/s63/scheme/blowfish";
 import { SseError } from "@/charts/s63/scheme/sse";
 import { asciiBytes, fieldsOf, isDate, linesOf, upperHex } from "@/charts/s63/scheme/text";
 
-const FIVE_HEX = /^[0-9A-F]{5}$/;
+export const FIVE_HEX = /^[0-9A-F]{5}$/;
 const CELL_PERMIT = /^[A-Z0-9_]{8}\d{8}[0-9A-F]{48}$/;
 const KEY_BYTES = 5;
 
@@ -26,18 +25,6 @@ export type CellKeys = [Uint8Array, Uint8Array];
 
 export const crcHex = (text: string) =>
   (CRC32.bstr(text) >>> 0).toString(16).toUpperCase().padStart(8, "0");
-
-/** The 28 characters that a sailor gives to a chart supplier. */
-export function userPermit(hwId: string, mKey: string, mId: string): string {
-  if (!FIVE_HEX.test(hwId)) throw new SseError(18);
-  if (!FIVE_HEX.test(mKey) || !/^[0-9A-Za-z]{2}$/.test(mId)) {
-    throw new InputError(
-      "A manufacturer's key is five upper-case hex digits, and its ID is two letters or digits.",
-    );
-  }
-  const hidden = upperHex(blowfish(asciiBytes(mKey)).encrypt(asciiBytes(hwId)));
-  return hidden + crcHex(hidden) + upperHex(asciiBytes(mId));
-}
 
 /** A bad line spoils only itself. Whether a permit is this device's is for `cellKeys` to say. */
 export function readPermitFile(bytes: Uint8Array): { permits: CellPermit[]; errors: SseError[] } {

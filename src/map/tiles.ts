@@ -32,6 +32,8 @@ const MAX_PIXEL_RATIO = 2;
 const VIEW_PIXELS = 9_000_000;
 const BLANK_BYTES = 1024;
 const STAND_IN_LEVELS = 6;
+/** Showing a tile records its whole layer again, symbols and all, so tiles are shown in batches. */
+const SHOW_EVERY_MS = 120;
 
 interface Painted {
   /** Absent where the tile is blank. */
@@ -75,7 +77,7 @@ export function wrapTile({ zoom, x, y }: TileAddress): TileAddress {
   return { zoom, x: ((x % side) + side) % side, y };
 }
 
-/** Paints the tiles that the scene lacks, and shows each as it is done. */
+/** Paints the tiles that the scene lacks, and shows them as they are done. */
 export function* prepareTiles(
   content: TileContent,
   scene: Scene,
@@ -83,6 +85,7 @@ export function* prepareTiles(
 ): Job<void> {
   const pixels = tilePixelsOf(scene);
   const tiles = tilesInView(scene.projection).map(wrapTile);
+  let shownMs = performance.now();
   // Marks what is in view as recent, before new tiles push anything out.
   for (const tile of tiles) cache.get(keyOf(content, tile));
   for (const tile of tiles) {
@@ -92,7 +95,10 @@ export function* prepareTiles(
     const covered = content.covers?.(tile) ?? true;
     const image = covered ? yield* paintTile(content, { ...tile, pixels }, scene) : undefined;
     cache.set(key, { image, pixels });
-    if (covered) preparation.show();
+    if (covered && performance.now() - shownMs > SHOW_EVERY_MS) {
+      shownMs = performance.now();
+      preparation.show();
+    }
     yield;
   }
 }

@@ -61,7 +61,12 @@ test("parents and children stand in for tiles that are not painted yet", async (
 test("stops when a newer scene waits, and skips what the content does not cover", async () => {
   const scene = await sceneOf({ x: 0.5, y: 0.5, zoom: 6, upDeg: 0 });
   const { tiles, painted } = content(scene);
-  const preparation = { superseded: false, show: () => (preparation.superseded = true) };
+  const preparation = {
+    show() {},
+    get superseded() {
+      return painted.length > 0;
+    },
+  };
   await runJob(prepareTiles({ ...tiles, covers: ({ x }) => x === 32 }, scene, preparation));
   expect(painted.map(({ x }) => x)).toEqual([32]);
 });

@@ -2,6 +2,7 @@ import { accountsModule } from "@/server/accounts/module";
 import type { ServerModule } from "@/server/core/module";
 import { entitlementsModule } from "@/server/entitlements/module";
 import { forecastsModule } from "@/server/forecasts/module";
+import { s63Module } from "@/server/s63/module";
 
 /** The backend's features. Migrations run in this order, so a module follows those it refers to. */
 export const serverModules: ServerModule[] = [
@@ -9,4 +10,5 @@ export const serverModules: ServerModule[] = [
   entitlementsModule,
   // One line a module.
   forecastsModule,
+  s63Module,
 ];

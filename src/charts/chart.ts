@@ -1,6 +1,8 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
 import type { ByteSource } from "@/bytes/source";
+import type { Protection } from "@/charts/s63/protection";
+import type { SseCode } from "@/charts/s63/scheme/sse";
 import type { Bbox } from "@/geo/bbox";
 import type { LandShape } from "@/geo/land";
 import type { GeoPoint } from "@/geo/position";
@@ -11,7 +13,7 @@ import type { Tile } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 import type { Formatters } from "@/units/format";
 
-export type ChartFormatName = "s57";
+export type ChartFormatName = "s57" | "s63";
 
 /** One file of a chart, as it was delivered. */
 export interface ChartFile {
@@ -42,6 +44,9 @@ export interface ChartInfo {
   /** ISO date of the edition or of its last update. */
   date: string | null;
   files: ChartFile[];
+  /** The S-63 codes that apply to a protected chart. */
+  sse?: SseCode[];
+  protection?: Protection;
 }
 
 /** Everything the sailor has chosen that changes how a chart looks. */

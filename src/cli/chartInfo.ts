@@ -1,6 +1,8 @@
 import type { ChartFormatName, ChartInfo, OpenFile } from "@/charts/chart";
+import type { Cell } from "@/charts/s57/cell";
 import { openCell } from "@/charts/s57/parts";
-import { loadCharts } from "@/cli/charts";
+import { openProtectedCell } from "@/charts/s63/format";
+import { loadCharts, type ProtectionOptions } from "@/cli/charts";
 import { columns, printResult } from "@/cli/output";
 import type { Job } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
@@ -10,26 +12,37 @@ type Details = (chart: ChartInfo, openFile: OpenFile) => Job<object>;
 /** What each format adds for programs, which takes opening the chart. */
 const DETAILS: Record<ChartFormatName, Details> = {
   *s57({ files }, openFile) {
-    const featuresByClass: Record<string, number> = {};
-    let soundings = 0;
-    for (const { class: name, geometry } of (yield* openCell(files, openFile)).features) {
-      const key = name.replace("#", "OBJL_");
-      featuresByClass[key] = (featuresByClass[key] ?? 0) + 1;
-      if (geometry.kind === "soundings") soundings += geometry.points.length / 3;
-    }
-    return { featuresByClass, soundings };
+    return countsOf(yield* openCell(files, openFile));
+  },
+  *s63(chart, openFile) {
+    return countsOf(yield* openProtectedCell(chart, openFile));
   },
 };
 
-export async function chartInfo(path: string, options: { json?: boolean }): Promise<void> {
-  const { charts, openFile } = await loadCharts([path]);
+function countsOf({ features }: Cell) {
+  const featuresByClass: Record<string, number> = {};
+  let soundings = 0;
+  for (const { class: name, geometry } of features) {
+    const key = name.replace("#", "OBJL_");
+    featuresByClass[key] = (featuresByClass[key] ?? 0) + 1;
+    if (geometry.kind === "soundings") soundings += geometry.points.length / 3;
+  }
+  return { featuresByClass, soundings };
+}
+
+export interface InfoOptions extends ProtectionOptions {
+  json?: boolean;
+}
+
+export async function chartInfo(path: string, options: InfoOptions): Promise<void> {
+  const { charts, openFile } = await loadCharts([path], options);
   const listed = [];
   for (const chart of charts) {
     const { name, format, status, error, warnings, bbox, edition, updateNumber, scale, date } =
       chart;
     const isWanted = options.json && status === "ready";
     const details = isWanted ? await runJob(DETAILS[format](chart, openFile)) : {};
-    const facts = { bbox, edition, updateNumber, scale, date };
+    const facts = { bbox, edition, updateNumber, scale, date, sse: chart.sse };
     listed.push({ name, kind: format, status, error, warnings, ...facts, ...details });
   }
   printResult(options, { charts: listed }, () => columns(charts.map(rowOf)));

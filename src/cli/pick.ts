@@ -2,19 +2,19 @@ import { InputError } from "@/bytes/errors";
 
 import { askChart } from "@/charts/pick/ask";
 import { chartStyle } from "@/charts/style";
-import { loadCharts } from "@/cli/charts";
+import { loadCharts, type ProtectionOptions } from "@/cli/charts";
 import { aboutFile, printResult, runWithProgress } from "@/cli/output";
 import type { GeoPoint } from "@/geo/position";
 import { createFormatters } from "@/units/format";
 
-export interface PickOptions {
+export interface PickOptions extends ProtectionOptions {
   at: GeoPoint;
   radius: number;
   json?: boolean;
 }
 
 export async function pick(path: string, options: PickOptions): Promise<void> {
-  const { charts, openFile } = await loadCharts([path]);
+  const { charts, openFile } = await loadCharts([path], options);
   const answer = await aboutFile(path, async () => {
     // At 1:1 the most detailed chart answers, and leaves nothing out for being too small.
     const view = { style: chartStyle("day"), scale: 1, format: createFormatters() };

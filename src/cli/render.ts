@@ -4,7 +4,7 @@ import { InputError } from "@/bytes/errors";
 import { baseChartLayer } from "@/charts/base/layer";
 import { chartsLayer } from "@/charts/quilt/layer";
 import { chartStyle } from "@/charts/style";
-import { loadCharts } from "@/cli/charts";
+import { loadCharts, type ProtectionOptions } from "@/cli/charts";
 import { nodeGraphics } from "@/cli/graphics";
 import { openInputs } from "@/cli/inputs";
 import { aboutFile, runWithProgress } from "@/cli/output";
@@ -18,7 +18,7 @@ import { indexGrib } from "@/weather/grib/gribIndex";
 import { DEFAULT_LAYERS, firstLayers, layersFor } from "@/weather/layers/choice";
 import { weatherLayer } from "@/weather/layers/weatherLayer";
 
-export interface RenderOptions {
+export interface RenderOptions extends ProtectionOptions {
   at: GeoPoint;
   zoom: number;
   out: string;
@@ -33,7 +33,7 @@ export async function render(paths: string[], options: RenderOptions): Promise<v
   const layers = [baseChartLayer(() => openAsset("baseChart"))];
   if (options.time !== undefined && !options.grib) throw new InputError("--time needs --grib.");
   if (options.layer && !options.grib) throw new InputError("--layer needs --grib.");
-  if (paths.length > 0) layers.push(await quiltOf(paths));
+  if (paths.length > 0) layers.push(await quiltOf(paths, options));
   const weather = options.grib ? await weatherOf(options.grib, options) : undefined;
   if (weather) layers.push(weather.layer);
   const scene = {
@@ -47,8 +47,8 @@ export async function render(paths: string[], options: RenderOptions): Promise<v
   await writeFile(options.out, image.encodeToBytes());
 }
 
-async function quiltOf(paths: string[]) {
-  const { charts, openFile } = await loadCharts(paths);
+async function quiltOf(paths: string[], options: ProtectionOptions) {
+  const { charts, openFile } = await loadCharts(paths, options);
   const report = (problems: string[]) => {
     for (const problem of problems) process.stderr.write(`warning: ${problem}\n`);
   };

@@ -4,12 +4,16 @@ import { restoreWatch } from "@/anchor/store";
 import { loadBoatProfile } from "@/boat/store";
 import { loadChartChoice } from "@/charts/style";
 import { chartReader, loadChartLibrary } from "@/charts/library/store";
+import { startIdentity } from "@/charts/s63/identity";
+import { checkClock } from "@/charts/s63/notices";
+import { startProtectedCharts } from "@/charts/s63/start";
 import { startImports } from "@/files/imports";
 import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
 import { advanceChartClock } from "@/map/time";
 import { restoreSource } from "@/position/sources/store";
 import { startBoatOnChart } from "@/position/onChart";
+import { onFix } from "@/position/store";
 import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
@@ -45,6 +49,7 @@ async function start(): Promise<void> {
   ]);
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
   void refreshAccount().then(startPurchases);
+  void startIdentity();
   // The libraries load behind the chart, so that a slow disk does not hold it up.
   void loadLibraries();
 }
@@ -52,6 +57,8 @@ async function start(): Promise<void> {
 async function loadLibraries(): Promise<void> {
   await Promise.all([loadChartLibrary(), loadWeatherLibrary()]);
   followWeatherLibrary();
+  onFix(({ timeMs }) => checkClock(timeMs, Date.now()));
+  await startProtectedCharts();
   await loadDownloadRequests();
   await startTransfers([forecastTransfers]);
   await startImports([gribReader, chartReader]);

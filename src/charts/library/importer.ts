@@ -1,5 +1,6 @@
 import type { Feature } from "@/account/tiers";
 import type { ChartFile, ChartFormatName, ChartInfo, OpenFile } from "@/charts/chart";
+import type { Outcome } from "@/files/reader";
 import type { FoundFile } from "@/files/unwrap";
 import type { Job } from "@/jobs/job";
 import { newId } from "@/platform/ids";
@@ -25,6 +26,8 @@ export interface Shelf {
   take(file: FoundFile): Job<ChartFile>;
   /** Tells the sailor of something that leaves no trace on a chart, such as an edition not taken. */
   tell(name: string, message: string): void;
+  /** Saves something that is no chart, such as permits, with the import or not at all. */
+  alsoSave(extra: Pick<Outcome, "save" | "publish">): void;
 }
 
 export interface Arrival {

@@ -2,11 +2,13 @@ import type { ChartFormatName } from "@/charts/chart";
 import type { Arrival, ChartImporter, Shelf } from "@/charts/library/importer";
 import { s57Importer } from "@/charts/s57/importer";
 import { foreignChartMessage } from "@/charts/s57/read/foreign";
+import { s63Importer } from "@/charts/s63/importer";
 import { type FoundFile, outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
 
 /** In the order in which they may claim files. */
 export const CHART_IMPORTERS: Record<ChartFormatName, ChartImporter> = {
+  s63: s63Importer,
   s57: s57Importer,
 };
 

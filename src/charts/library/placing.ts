@@ -33,7 +33,8 @@ export function placeCharts(arrivals: readonly Arrival[], sets: readonly StoredS
     const home = replaces && homes.get(replaces);
     if (home) changeOf(home).removed.push(replaces);
     if (home?.name === name && home.kind === chart.format) group.home = home;
-    if (home?.kind === chart.format && replaces?.bbox) changeOf(home).added.push(chart);
+    const staysPut = replaces?.bbox || replaces?.protection;
+    if (home?.kind === chart.format && staysPut) changeOf(home).added.push(chart);
     else group.fresh.push(arrival);
   }
 

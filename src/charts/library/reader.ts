@@ -5,7 +5,8 @@ import { CHART_IMPORTERS, claimChartFiles, describeCharts } from "@/charts/libra
 import { placeCharts } from "@/charts/library/placing";
 import { faultsOf, pathsOf, type SetChange, type StoredSet } from "@/charts/library/sets";
 import { chartTables, saveChanges } from "@/charts/library/tables";
-import type { FileReader } from "@/files/reader";
+import { asOf } from "@/charts/s63/expiry";
+import type { FileReader, Outcome } from "@/files/reader";
 import type { StoredFile } from "@/files/workspace";
 import { awaited } from "@/jobs/job";
 
@@ -33,6 +34,7 @@ export function createChartReader({ current, openFile, publish }: Library): File
       const sets = yield* awaited(current());
       const taken = new Map<string, StoredFile>();
       const problems: { name: string; message: string }[] = [];
+      const extras: Pick<Outcome, "save" | "publish">[] = [];
       const shelf: Shelf = {
         installed: sets.flatMap(({ charts }) => charts),
         openFile,
@@ -43,12 +45,13 @@ export function createChartReader({ current, openFile, publish }: Library): File
           return { name: baseName(file.name), path, sizeBytes: stored.source.size };
         },
         tell: (name, message) => problems.push({ name, message }),
+        alsoSave: (extra) => extras.push(extra),
       };
       const arrivals = yield* describeCharts(files, shelf);
       for (const { name, notes } of new Set(files.map(({ delivery }) => delivery))) {
         if (notes.size > 0) shelf.tell(name, [...notes].slice(0, 3).join(" "));
       }
-      if (arrivals.length + problems.length === 0) {
+      if (arrivals.length + problems.length + extras.length === 0) {
         throw new InputError("There is no chart here of a kind that Fairlead reads.");
       }
 
@@ -58,15 +61,21 @@ export function createChartReader({ current, openFile, publish }: Library): File
       for (const [path, stored] of taken) if (inUse.has(path)) entry.keep(stored);
       const filled = changes.filter(({ added }) => added.length > 0);
       for (const { label, added } of filled) {
-        const faults = faultsOf(added);
+        const faults = faultsOf(added.map((chart) => asOf(chart, Date.now())));
         if (faults) shelf.tell(added.length === 1 ? added[0].name : label.name, faults);
       }
       return {
-        save: (tx) => saveChanges(tx, sets, changes),
-        publish: () => publish(changes),
+        async save(tx) {
+          for (const extra of extras) await extra.save(tx);
+          await saveChanges(tx, sets, changes);
+        },
+        publish() {
+          for (const extra of extras) extra.publish();
+          publish(changes);
+        },
         entryIds: filled.map(({ label }) => label.id),
-        features: charts.flatMap(({ status, format }) =>
-          status === "ready" ? [CHART_IMPORTERS[format].feature] : [],
+        features: charts.flatMap(({ status, format, protection }) =>
+          status === "ready" || protection?.needsIdentity ? [CHART_IMPORTERS[format].feature] : [],
         ),
         problems,
       };

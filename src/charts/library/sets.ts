@@ -6,6 +6,7 @@ export interface ChartSet extends SetLabel {
   bbox: Bbox | null;
   /** The folder in the app's storage that its first chart is in. */
   path: string | null;
+  /** False only when no permit opens any of its cells. Null where none is needed. */
   permitValid: boolean | null;
   /** An import under way is in `importQueue` until it is saved. */
   status: "ready" | "error";
@@ -41,12 +42,13 @@ export function summariseSet({ label, charts }: StoredSet): ChartSet {
   const ready = charts.filter(({ status }) => status === "ready");
   const boxes = ready.flatMap(({ bbox }) => (bbox ? [bbox] : [])).sort((a, b) => a[1] - b[1]);
   const sizes = new Map(charts.flatMap(({ files }) => files.map((f) => [f.path, f.sizeBytes])));
+  const permitted = charts.flatMap(({ protection }) => protection?.permitValid ?? []);
   const [firstPath] = sizes.keys();
   return {
     ...label,
     bbox: boxes.length > 0 ? boxes.reduce(bboxUnion) : null,
     path: firstPath?.slice(0, firstPath.lastIndexOf("/")) ?? null,
-    permitValid: null,
+    permitValid: permitted.length > 0 ? permitted.includes(true) : null,
     status: ready.length > 0 ? "ready" : "error",
     sizeBytes: [...sizes.values()].reduce((sum, size) => sum + size, 0),
     chartCount: charts.length,

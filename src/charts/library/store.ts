@@ -7,11 +7,20 @@ import { messageOf } from "@/bytes/errors";
 import type { ChartInfo, OpenFile } from "@/charts/chart";
 import { CHART_IMPORTERS } from "@/charts/library/importers";
 import { createChartReader } from "@/charts/library/reader";
-import { type ChartSet, type StoredSet, summariseSet, withChanges } from "@/charts/library/sets";
+import {
+  type ChartSet,
+  type SetChange,
+  type StoredSet,
+  summariseSet,
+  withChanges,
+} from "@/charts/library/sets";
 import { saveChanges, selectSets, updateVisible } from "@/charts/library/tables";
+import { asOf } from "@/charts/s63/expiry";
+import { loadPermits } from "@/charts/s63/store";
 import { reportProblem } from "@/files/imports";
 import { libraryTables, removeDiscarded } from "@/files/library";
 import { endTurn, takeTurn } from "@/files/turns";
+import { type Job } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
 import { fileStore } from "@/platform/files";
 import { newId } from "@/platform/ids";
@@ -35,15 +44,16 @@ function show(sets: readonly StoredSet[]): void {
   shown = sets
     .filter(({ label }) => label.visible && isAllowed(CHART_IMPORTERS[label.kind].feature))
     .flatMap(({ charts }) => charts.filter(({ status }) => status === "ready"));
-  chartLibrary.sets = sets.map(summariseSet);
+  chartLibrary.sets = sets.map(({ label }) => summariseSet({ label, charts: chartsOf(label.id) }));
   chartLibrary.revision++;
 }
 
 subscribeKey(account, "fullUnlocked", () => show(stored), true);
 
-/** By name, those in error included. */
+/** By name, those in error included, each with the warnings that hold today. */
 export function chartsOf(setId: string): readonly ChartInfo[] {
-  return stored.find(({ label }) => label.id === setId)?.charts ?? [];
+  const charts = stored.find(({ label }) => label.id === setId)?.charts ?? [];
+  return charts.map((chart) => asOf(chart, Date.now()));
 }
 
 /** The charts to draw: ready, not hidden, and allowed by the tier. */
@@ -55,6 +65,7 @@ export const allCharts = (): ChartInfo[] => everyChart;
 export const openChartFile: OpenFile = ({ path }) => fileStore.open(path);
 
 async function readLibrary(): Promise<void> {
+  await loadPermits();
   show(await selectSets());
   chartLibrary.loaded = true;
 }
@@ -81,13 +92,37 @@ export async function setChartSetVisible(id: string, visible: boolean): Promise<
 }
 
 /** Waits for a chart import under way, which may be adding updates to these very files. */
-export async function deleteChartSet(id: string): Promise<void> {
+export function deleteChartSet(id: string): Promise<void> {
+  return changeLibrary(async () =>
+    stored
+      .filter(({ label }) => label.id === id)
+      .map(({ label, charts }) => ({ label, added: [], removed: [...charts] })),
+  );
+}
+
+/** Puts what `revise` gives in the place of each chart, if it gives anything. */
+export function reviseCharts(revise: (chart: ChartInfo) => Job<ChartInfo | null>): Promise<void> {
+  return changeLibrary(async () => {
+    const changes: SetChange[] = [];
+    for (const { label, charts } of stored) {
+      const change: SetChange = { label, added: [], removed: [] };
+      for (const chart of charts) {
+        const revised = await runJob(revise(chart));
+        if (!revised) continue;
+        change.removed.push(chart);
+        change.added.push(revised);
+      }
+      if (change.added.length > 0) changes.push(change);
+    }
+    return changes;
+  });
+}
+
+async function changeLibrary(decide: () => Promise<SetChange[]>): Promise<void> {
   const turn = newId();
   try {
     await runJob(takeTurn(turn));
-    const changes = stored
-      .filter(({ label }) => label.id === id)
-      .map(({ label, charts }) => ({ label, added: [], removed: [...charts] }));
+    const changes = await decide();
     await libraryTables.transaction((tx) => saveChanges(tx, stored, changes));
     show(withChanges(stored, changes));
   } finally {

@@ -16,6 +16,7 @@ export const chartTables = featureTables("charts", [
    CREATE TABLE charts (
      id TEXT PRIMARY KEY, setId TEXT NOT NULL REFERENCES chart_sets, info TEXT NOT NULL);
    CREATE INDEX charts_by_set ON charts (setId)`,
+  "CREATE TABLE s63_records (key TEXT PRIMARY KEY, record TEXT NOT NULL)",
 ]);
 
 export async function selectSets(): Promise<StoredSet[]> {

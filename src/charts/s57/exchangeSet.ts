@@ -15,23 +15,23 @@ import type { Job } from "@/jobs/job";
 const BAD_CRC = "It does not match the CRC in CATALOG.031, so it is damaged. Download it again.";
 
 const startOf = ({ head }: FoundFile) => String.fromCharCode(...head);
-const folderOf = (name: string) => name.slice(0, name.lastIndexOf("/") + 1);
+export const folderOf = (name: string) => name.slice(0, name.lastIndexOf("/") + 1);
 const hasField = (file: FoundFile, tag: string) =>
   isIso8211(file.head) && startOf(file).includes(tag);
-const isSignature = (file: FoundFile) => startOf(file).startsWith("// Signature part");
+export const isSignature = (file: FoundFile) => startOf(file).startsWith("// Signature part");
 
-const isCatalogue = (file: FoundFile) =>
+export const isCatalogue = (file: FoundFile) =>
   /(^|\/)catalog\.031$/i.test(file.name) || hasField(file, "CATD");
 
 export const isNamedLikeCell = (name: string) => /(\.000|(^|\/)\w{8}\.\d{3})$/.test(name);
 
-const isCellFile = (file: FoundFile) =>
+export const isCellFile = (file: FoundFile) =>
   !isCatalogue(file) &&
   !isSignature(file) &&
   (isNamedLikeCell(file.name) || hasField(file, "DSID"));
 
 /** Loose, only an exchange set's own kind of name counts, or a polar beside it would be swallowed. */
-const isSideFile = ({ name }: FoundFile) =>
+export const isSideFile = ({ name }: FoundFile) =>
   name.includes("/")
     ? /\.(txt|tiff?|jpe?g|png|xml)$/i.test(name)
     : /^([a-z0-9]{2}\w{6}|readme|useragreement)\.(txt|tif|jpg)$/i.test(name);
@@ -80,7 +80,7 @@ export class ExchangeSet {
     const bytes = yield* bytesOf(file, this.shelf.openFile);
     // Before the CRC, which an encrypted set states for the plain cell.
     const part = partOf(file, bytes);
-    const entry = this.listed.get(found.name.toUpperCase());
+    const entry = this.entryOf(found);
     if (entry && !matchesCrc(entry, bytes)) throw new InputError(BAD_CRC);
     return part;
   }
@@ -103,9 +103,13 @@ export class ExchangeSet {
     return notes;
   }
 
+  entryOf(found: FoundFile): ExchangeEntry | undefined {
+    return this.listed.get(found.name.toUpperCase());
+  }
+
   /** Some offices give a cell's title where the standard asks for a long file name. */
   titleOf(found: FoundFile): string | null {
-    const title = this.listed.get(found.name.toUpperCase())?.title.trim();
+    const title = this.entryOf(found)?.title.trim();
     return title && !/\.\d{3}$/.test(title) ? title : null;
   }
 }

@@ -15,7 +15,8 @@ import { type Job, stage } from "@/jobs/job";
 import { newId } from "@/platform/ids";
 
 const NOTE_ATTRIBUTES = ["TXTDSC", "NTXTDS", "PICREP"];
-const NO_BASE = "These are only updates. Import the cell's .000 file, and they will be applied.";
+export const NO_BASE =
+  "These are only updates. Import the cell's .000 file, and they will be applied.";
 const CANCELLED = "This cell has been cancelled by its producer, and is no longer drawn.";
 
 /** All that one import holds for one cell. */
@@ -103,7 +104,7 @@ function* merge(
       const notes = yield* exchange.takeNotes(notesOf(cell), offer.from, old?.files ?? []);
       const files = [...used.map(({ file }) => file), ...notes];
       const title = offer.title ?? old?.title ?? null;
-      return { ...describe(cell, files, faults), title };
+      return { ...describeCell(cell, files, faults), title };
     } catch (error) {
       faults.push(`${base.file.name} was not read. ${causeOf(error)}`);
     }
@@ -119,14 +120,18 @@ function* merge(
   return { ...failedChart("s57", offer.name, faults.join(" ") || NO_BASE), files };
 }
 
-const newestFirst = (a: CellPart, b: CellPart) => b.edition - a.edition || b.update - a.update;
+export const newestFirst = (a: CellPart, b: CellPart) =>
+  b.edition - a.edition || b.update - a.update;
 
-function isBehind({ edition, updateNumber }: Cell, old: ChartInfo): boolean {
+export function isBehind(
+  { edition, updateNumber }: Cell,
+  old: Pick<ChartInfo, "edition" | "updateNumber">,
+): boolean {
   return (edition - (old.edition ?? 0) || updateNumber - (old.updateNumber ?? 0)) < 0;
 }
 
 /** In order, with those beyond a gap or of a later edition, which wait for what is missing. */
-function updatesFor(
+export function updatesFor(
   base: CellPart,
   parts: readonly CellPart[],
   held: readonly CellPart[],
@@ -153,7 +158,7 @@ function onePerNumber(updates: readonly CellPart[]): CellPart[] {
   return [...firsts.values()].sort((a, b) => a.update - b.update);
 }
 
-function notesOf({ features }: Cell): Set<string> {
+export function notesOf({ features }: Cell): Set<string> {
   const names = new Set<string>();
   for (const { attributes } of features) {
     for (const key of NOTE_ATTRIBUTES)
@@ -162,7 +167,7 @@ function notesOf({ features }: Cell): Set<string> {
   return names;
 }
 
-function describe(cell: Cell, files: ChartFile[], faults: string[]): ChartInfo {
+export function describeCell(cell: Cell, files: ChartFile[], faults: string[]): ChartInfo {
   return {
     id: newId(),
     format: "s57",

@@ -1,16 +1,28 @@
-import { type Command, Option } from "commander";
+import { type Command, InvalidArgumentError, Option } from "commander";
 
+import type { InfoOptions } from "@/cli/chartInfo";
 import { numberIn, parseLatLon, parseSize, parseTime } from "@/cli/options";
 import type { PickOptions } from "@/cli/pick";
 import type { RenderOptions } from "@/cli/render";
 import { MAX_ZOOM, MIN_ZOOM } from "@/map/camera";
 import { THEME_NAMES } from "@/ui/themeName";
 
+function parseHwId(text: string): string {
+  if (!/^[0-9A-F]{5}$/i.test(text)) throw new InvalidArgumentError("Expected five hex digits.");
+  return text.toUpperCase();
+}
+
+const withProtection = (command: Command) =>
+  command
+    .option("--permit <FILE>", "the PERMIT.TXT of S-63 charts")
+    .option("--hw-id <ID>", "the HW_ID that the permits were issued for", parseHwId)
+    .option("--admin-key <FILE>", "the S-63 administrator's key; the IHO's by default")
+    .option("--today <DATE>", "the day to judge expiry by", parseTime);
+
 export function addChartCommands(program: Command): void {
   const chart = program.command("chart").description("draw charts");
 
-  chart
-    .command("pick")
+  withProtection(chart.command("pick"))
     .description("tell what the most detailed chart has at a place")
     .argument("<PATH>", "a file, a folder or an archive")
     .requiredOption("--at <LAT,LON>", "the place", parseLatLon)
@@ -20,17 +32,15 @@ export function addChartCommands(program: Command): void {
       (await import("@/cli/pick")).pick(path, options),
     );
 
-  chart
-    .command("info")
+  withProtection(chart.command("info"))
     .argument("<PATH>", "a file, folder or archive")
     .description("list the charts in it, and what is wrong with any")
     .option("--json", "print one JSON object")
-    .action(async (path: string, options: { json?: boolean }) =>
+    .action(async (path: string, options: InfoOptions) =>
       (await import("@/cli/chartInfo")).chartInfo(path, options),
     );
 
-  chart
-    .command("render")
+  withProtection(chart.command("render"))
     .argument("[PATH...]", "charts to draw: files, folders or archives")
     .description("draw the chart to a PNG file, as the app does")
     .requiredOption("--at <LAT,LON>", "the centre", parseLatLon)

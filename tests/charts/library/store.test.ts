@@ -143,11 +143,11 @@ describeCorpus("the chart library", () => {
     expect(chartLibrary.sets).toMatchObject([{ chartCount: 14, message: null }]);
   });
 
-  test("encrypted cells are named as such", async () => {
+  test("encrypted cells ask for their permit", async () => {
     await importFiles(folder("s63/generated/sets/valid"));
     const errors = chartsOf(chartLibrary.sets[0].id).map(({ error }) => error);
     expect(errors.length).toBeGreaterThan(0);
-    for (const error of errors) expect(error).toMatch(/encrypted/);
+    for (const error of errors) expect(error).toMatch(/Permit required/);
   });
 
   test("a cancelled import leaves nothing", async () => {

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
@@ -8,6 +9,7 @@ import { boatProfile } from "@/boat/store";
 import { ChartSetCard } from "@/charts/components/ChartSetCard";
 import { SafetyDepthSection } from "@/charts/components/SafetyDepthSection";
 import { chartLibrary, chartReader } from "@/charts/library/store";
+import { LostIdentityBanner } from "@/charts/s63/components/LostIdentityBanner";
 import { followsSafetyDepth } from "@/charts/summary";
 import { ImportBanner } from "@/files/components/ImportBanner";
 import { importQueue, pickAndImport, pickFolderAndImport } from "@/files/imports";
@@ -44,6 +46,7 @@ export function ChartLibrarySheet() {
       }
     >
       <ImportBanner listedKind={chartReader.kind} />
+      <LostIdentityBanner />
       {allowed && hasDepths && lackedDraught && (
         <SafetyDepthSection title="What does your boat draw?" />
       )}
@@ -54,9 +57,19 @@ export function ChartLibrarySheet() {
         <EmptyState
           icon="chart"
           title="Import your charts"
-          message="The base map has no depths or rocks. Add S-57 cells with their updates, as files, a zip or a whole ENC_ROOT folder."
+          message="The base map has no depths or rocks. Add S-57 or S-63 cells with their updates, as files, a zip or a whole ENC_ROOT folder."
         />
       )}
+      <Section>
+        <FeatureRow
+          feature="s63Charts"
+          icon="file"
+          title="Chart permits"
+          subtitle="For protected S-63 charts"
+          chevron
+          onPress={() => router.push("/charts/permits")}
+        />
+      </Section>
       {!allowed && (
         <Section>
           <FeatureRow

@@ -1,11 +1,13 @@
 import { router } from "expo-router";
 import { Pressable, StyleSheet, View } from "react-native";
 
+import type { ChartInfo } from "@/charts/chart";
 import { ChartFacts } from "@/charts/components/ChartFacts";
 import { ChartSetActions } from "@/charts/components/ChartSetActions";
 import { LocatorMap } from "@/charts/components/LocatorMap";
-import { useChartsOf } from "@/charts/hooks/useChartsOf";
+import { useChartsToday } from "@/charts/hooks/useChartsToday";
 import type { ChartSet } from "@/charts/library/store";
+import { SetProtection } from "@/charts/s63/components/SetProtection";
 import {
   CHART_KINDS,
   countOf,
@@ -20,12 +22,19 @@ import { Section } from "@/ui/Section";
 import { spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 
+const needsPermit = ({ status, sse }: ChartInfo) =>
+  status === "error" && sse?.some((code) => code === 10 || code === 11);
+
 export function ChartSetCard({ set }: { set: ChartSet }) {
   const { colors } = useAppearance();
   const format = useFormat();
-  const charts = useChartsOf(set.id);
+  const charts = useChartsToday(set.id);
   const box = set.status === "ready" ? set.bbox : null;
   const { error, warning } = troublesOf(charts);
+  // A protected set's codes have rows of their own below.
+  const hasCodes = charts.some(({ sse }) => sse?.length);
+  const lacksPermits = charts.length > 0 && charts.every(needsPermit);
+  const fault = set.status === "error" && !hasCodes ? (set.message ?? error) : error;
   const facts = [
     dotted(
       CHART_KINDS[set.kind].title,
@@ -52,12 +61,13 @@ export function ChartSetCard({ set }: { set: ChartSet }) {
           <ChartFacts
             name={set.name}
             facts={facts}
-            error={set.status === "error" ? (set.message ?? error) : error}
+            error={lacksPermits ? "Permit required" : fault}
             warning={warning}
           />
         </View>
         {charts.length > 0 && <Icon name="chevron" size={18} tone="secondary" />}
       </Pressable>
+      {hasCodes && <SetProtection charts={charts} />}
       <ChartSetActions set={set} box={box} />
     </Section>
   );

@@ -5,7 +5,7 @@ import { useSnapshot } from "valtio";
 
 import type { ChartInfo } from "@/charts/chart";
 import { ChartEntry } from "@/charts/components/ChartEntry";
-import { useChartsOf } from "@/charts/hooks/useChartsOf";
+import { useChartsToday } from "@/charts/hooks/useChartsToday";
 import { chartLibrary } from "@/charts/library/store";
 import { troubledFirst } from "@/charts/summary";
 import { EmptyState } from "@/ui/EmptyState";
@@ -22,7 +22,7 @@ const rowOf = ({ item }: { item: ChartInfo }) => <ChartEntry chart={item} />;
 export function ChartSetSheet() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const set = useSnapshot(chartLibrary).sets.find((one) => one.id === id);
-  const charts = useChartsOf(id);
+  const charts = useChartsToday(id);
   const [search, setSearch] = useState("");
   const sorted = useMemo(() => troubledFirst(charts), [charts]);
   const wanted = search.trim().toLowerCase();

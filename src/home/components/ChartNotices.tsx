@@ -3,6 +3,7 @@ import { useSnapshot } from "valtio";
 import { AnchorNotices } from "@/anchor/components/AnchorNotices";
 import { QuiltNotices } from "@/charts/components/QuiltNotices";
 import { SafetyDepthNotice } from "@/charts/components/SafetyDepthNotice";
+import { ProtectionNotices } from "@/charts/s63/components/ProtectionNotices";
 import { ImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
@@ -20,6 +21,7 @@ export function ChartNotices() {
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />
       ))}
       <QuiltNotices />
+      <ProtectionNotices onOpen={openSheet} />
       <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />
       <WeatherNotices />
       <ImportBanner />

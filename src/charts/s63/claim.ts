@@ -15,8 +15,6 @@ const named = (pattern: RegExp) => (file: FoundFile) => pattern.test(baseName(fi
 export const isSerial = named(/^serial\.enc$/i);
 export const isProducts = named(/^products\.txt$/i);
 const isMedia = named(/^media\.txt$/i);
-/** By name alone, so that a damaged one is reported as a signature and never taken for a cell. */
-const isNamedLikeSignature = named(/^\w\w[I-N]\w{5}\.\d{3}$/i);
 
 export const isNamedLikePermits = (name: string) => /(^|\/)permit[^/]*\.txt$/i.test(name);
 
@@ -60,7 +58,7 @@ export function claimProtectedFiles(files: readonly FoundFile[]): FoundFile[] {
   if (encrypted.length === 0 && !files.some(isSerial)) return [...own];
 
   const signatures = new Set(encrypted.map(signatureNameOf));
-  const plain = files.filter((f) => isCellFile(f) && !own.has(f) && !isNamedLikeSignature(f));
+  const plain = files.filter((f) => isCellFile(f) && isIso8211(f.head));
   const withPlain = new Set(plain.flatMap(({ name }) => foldersOf(name)));
   const withEncrypted = new Set(encrypted.flatMap(({ name }) => foldersOf(name)));
   // Catalogues and notes go with the kind of cell that lies nearest.

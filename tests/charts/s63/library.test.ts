@@ -27,7 +27,7 @@ import { secrets } from "@/platform/secrets";
 import { noise, outside } from "@tests/support/archives";
 import { corpusBytes, corpusPath, describeCorpus } from "@tests/support/corpus";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
-import { permitFile, permitLine } from "@tests/support/s63";
+import { encryptCell, permitFile, permitLine } from "@tests/support/s63";
 
 const TODAY = Date.parse("2026-07-01");
 const filesIn = (root) =>
@@ -173,7 +173,10 @@ describeCorpus("protected charts", () => {
   });
 
   test("only the permitted cells of a large set are copied", async () => {
-    const others = [...Array(30).keys()].map((i) => [`ENC_ROOT/XX5CEL${10 + i}.000`, noise(4000)]);
+    const others = [...Array(30).keys()].map((i) => [
+      `ENC_ROOT/XX5CEL${10 + i}.000`,
+      encryptCell(noise(4000)),
+    ]);
     const large = zip({ ...setFiles("valid"), ...Object.fromEntries(others) }, "world.zip");
     expect(await told(large, permit())).toMatch("Copied 3 cells. Left out 30 other cells");
     expect(updates()).toEqual([1, 5, 0]);
@@ -197,6 +200,7 @@ describeCorpus("protected charts", () => {
         charts: () => own,
         revision: () => 0,
         style: chartStyle,
+        report: (problems) => expect(problems).toEqual([]),
         openFile: openChartFile,
       });
       return (await pictureOf([layer], await sceneOf(cameraAt({ lat: 42.34, lon: -70.99 }, 13))))

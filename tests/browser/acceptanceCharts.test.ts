@@ -37,6 +37,7 @@ describeBrowser("acceptance", () => {
       await app.screenshot("s63-permits");
       await page.goBack();
       await page.getByText(/S-63 · Ready/).waitFor();
+      expect(await page.getByText(/Permit required/).count()).toBe(0);
       await app.screenshot("s63-ready");
 
       await viewChart(app, BUOY, 15);

@@ -56,8 +56,12 @@ export function summariseSet({ label, charts }: StoredSet): ChartSet {
   };
 }
 
-/** Errors come before warnings, each with its chart's name if there are several charts. */
+/** Errors come before warnings, each with its chart's name unless all fail alike. */
 export function faultsOf(charts: readonly ChartInfo[]): string | null {
+  const shared = charts[0]?.error;
+  if (shared && charts.every(({ error, warnings }) => error === shared && !warnings.length)) {
+    return shared;
+  }
   const named = (name: string, text: string) => (charts.length > 1 ? `${name}: ${text}` : text);
   const faults = [
     ...charts.flatMap(({ name, error }) => (error ? [named(name, error)] : [])),

@@ -6,6 +6,7 @@ import { openChartFile, reviseCharts } from "@/charts/library/store";
 import { assessCell, isOutdated } from "@/charts/s63/assess";
 import { onIdentityChange } from "@/charts/s63/identity";
 import { Keyring } from "@/charts/s63/keyring";
+import { dismissSettledProblems } from "@/charts/s63/settledProblems";
 import { adminKey, cellRecords, listPermits, loadAdminKey } from "@/charts/s63/store";
 import { reportProblem } from "@/files/imports";
 import type { Job } from "@/jobs/job";
@@ -37,6 +38,7 @@ export async function recheckProtectedCharts(): Promise<void> {
 export async function startProtectedCharts(): Promise<void> {
   await loadAdminKey();
   subscribe(adminKey, () => void recheckProtectedCharts());
+  dismissSettledProblems();
   onIdentityChange(() => void recheckProtectedCharts());
   void recheckProtectedCharts();
 }

@@ -15,7 +15,7 @@ const BRIEFLY: Record<number, string> = {
   14: "This device's date disagrees with the GPS. Correct it",
   20: "Chart subscription ends within 30 days. Renew it",
   23: "A chart update is missing. Import the latest set",
-  25: "Permit expired. Not for primary navigation",
+  25: "Permit expired. Chart may be out of date: not for primary navigation",
   27: "Chart out of date. Not for primary navigation",
 };
 

@@ -23,6 +23,18 @@ export interface ChartFile {
   sizeBytes: number;
 }
 
+/** Plain text, never markup. */
+export interface ChartFact {
+  label: string;
+  value: string;
+}
+
+export const FACT_LABELS = {
+  depthUnits: "Depth units",
+  datum: "Datum",
+  attribution: "Attribution",
+} as const;
+
 /** What the library knows of one chart without opening it. */
 export interface ChartInfo {
   id: string;
@@ -44,6 +56,12 @@ export interface ChartInfo {
   /** ISO date of the edition or of its last update. */
   date: string | null;
   files: ChartFile[];
+  /** Drawn above the quilt, which shows wherever it paints nothing. */
+  isOverlay?: boolean;
+  /** A raster's whole image, which stands for `bbox` and `coverage` while margins show. */
+  sheet?: { bbox: Bbox; coverage: number[][] };
+  /** What it says of itself. Those with a label of `FACT_LABELS` also show on the chart. */
+  facts?: ChartFact[];
   /** The S-63 codes that apply to a protected chart. */
   sse?: SseCode[];
   protection?: Protection;
@@ -59,6 +77,8 @@ export interface ChartStyle {
   soundings: boolean;
   lights: boolean;
   names: boolean;
+  /** Whether a raster shows what lies outside its border, such as its title and notes. */
+  margins: boolean;
   /** ISO date, for seasonal features. */
   today: string;
 }

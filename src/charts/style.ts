@@ -17,6 +17,7 @@ export const chartChoice = proxy({
   lights: true,
   names: true,
   outlines: true,
+  margins: false,
 });
 
 export type ChartChoice = typeof chartChoice;
@@ -35,7 +36,7 @@ export function safetyDepthOf(draughtM: number | null, marginM: number): number 
 }
 
 export function chartStyle(theme: ThemeName): ChartStyle {
-  const { marginM, soundings, lights, names } = chartChoice;
+  const { marginM, soundings, lights, names, margins } = chartChoice;
   return {
     theme,
     depthUnit: settings.depth,
@@ -44,6 +45,7 @@ export function chartStyle(theme: ThemeName): ChartStyle {
     soundings,
     lights,
     names,
+    margins,
     today: new Date().toISOString().slice(0, 10),
   };
 }

@@ -11,7 +11,7 @@ afterAll(() => rmSync(folder, { recursive: true }));
 async function png(options = {}) {
   const out = path.join(folder, "chart.png");
   const size = { width: 300, height: 200 };
-  await render({ at: { lat: 43, lon: -10 }, zoom: 6, out, size, theme: "day", ...options });
+  await render([], { at: { lat: 43, lon: -10 }, zoom: 6, out, size, theme: "day", ...options });
   return readFileSync(out);
 }
 

@@ -28,7 +28,8 @@ export async function pick(path: string, options: PickOptions): Promise<void> {
   const features = findings
     .flatMap((finding) => [finding, ...(finding.parts ?? [])])
     .map(({ class: kind, summary, attributes }) => ({ class: kind, summary, attributes }));
-  printResult(options, { chart: answer?.chart.name ?? null, features }, ({ chart }) =>
+  const raster = findings.find((finding) => finding.class === "raster")?.attributes;
+  printResult(options, { chart: answer?.chart.name ?? null, features, ...raster }, ({ chart }) =>
     // A chart's own text must not steer the terminal.
     [chart ?? "No chart covers this place.", ...findings.map(({ summary }) => `  ${summary}`)].map(
       (line) => line.replace(/\p{Cc}/gu, " "),

@@ -4,6 +4,7 @@ import { restoreWatch } from "@/anchor/store";
 import { loadBoatProfile } from "@/boat/store";
 import { loadChartChoice } from "@/charts/style";
 import { chartReader, loadChartLibrary } from "@/charts/library/store";
+import { startOverviews } from "@/charts/raster/start";
 import { startIdentity } from "@/charts/s63/identity";
 import { checkClock } from "@/charts/s63/notices";
 import { startProtectedCharts } from "@/charts/s63/start";
@@ -56,6 +57,7 @@ async function start(): Promise<void> {
 
 async function loadLibraries(): Promise<void> {
   await Promise.all([loadChartLibrary(), loadWeatherLibrary()]);
+  startOverviews();
   followWeatherLibrary();
   onFix(({ timeMs }) => checkClock(timeMs, Date.now()));
   await startProtectedCharts();

@@ -1,0 +1,38 @@
+import { InputError } from "@/bytes/errors";
+import type { ChartInfo } from "@/charts/chart";
+import type { PixelPoint, RasterImage } from "@/charts/raster/image";
+import { type Bbox, bboxOfTrack } from "@/geo/bbox";
+import { type GeoPoint, wrap180 } from "@/geo/position";
+
+/** A side of the picture may be a curve on the chart. */
+const STEPS = 32;
+
+/** Where the whole picture lies, margins included. */
+export function sheetOf(image: RasterImage): { bbox: Bbox; coverage: number[][] } {
+  const { width, height } = image;
+  const side = (at: (share: number) => PixelPoint) =>
+    Array.from({ length: STEPS }, (_, i) => at(i / STEPS));
+  const places = [
+    ...side((share) => ({ x: share * width, y: 0 })),
+    ...side((share) => ({ x: width, y: share * height })),
+    ...side((share) => ({ x: (1 - share) * width, y: height })),
+    ...side((share) => ({ x: 0, y: (1 - share) * height })),
+  ]
+    .map(({ x, y }) => image.toPlace(x, y))
+    .filter(({ lat, lon }) => Number.isFinite(lat + lon));
+  if (places.length < 3) throw new InputError("Its georeference puts it nowhere on the earth.");
+  return outlineOf(places);
+}
+
+function outlineOf(places: readonly GeoPoint[]) {
+  const bbox = bboxOfTrack(places);
+  const isAllRound = bbox[3] - bbox[1] > 360 - 1e-6;
+  const ring = places.flatMap(({ lat, lon }) => [wrap180(lon), lat]);
+  return { bbox, coverage: isAllRound ? [] : [ring] };
+}
+
+/** The quilt clips a chart to its `coverage`, or to its `sheet` while margins show. */
+export function rasterOutline(image: RasterImage): Pick<ChartInfo, "bbox" | "coverage" | "sheet"> {
+  const sheet = sheetOf(image);
+  return image.border && image.border.length >= 3 ? { ...outlineOf(image.border), sheet } : sheet;
+}

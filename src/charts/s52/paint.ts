@@ -1,7 +1,7 @@
 import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 
 import type { ChartDisplay } from "@/charts/chart";
-import { lookOf } from "@/charts/s52/areas";
+import { type Look, lookOf } from "@/charts/s52/areas";
 import { safetyOf } from "@/charts/s52/depth";
 import { LINES } from "@/charts/s52/lines";
 import { s52Colour } from "@/charts/s52/palette";
@@ -10,7 +10,7 @@ import { type Batch, TileStrokes } from "@/charts/s52/strokes";
 import { MARGIN, TileEdges } from "@/charts/s52/tileEdges";
 import { tracePattern } from "@/charts/s52/trace";
 import { isInForce, isShownAt } from "@/charts/s52/visibility";
-import type { Cell, Feature } from "@/charts/s57/cell";
+import type { Cell, Feature, Geometry } from "@/charts/s57/cell";
 import { latAtY, lonAtX, worldX } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
 import { TILE_POINTS } from "@/map/camera";
@@ -68,7 +68,7 @@ function copiesOver({ bbox, edges }: Cell, tile: TileAddress): TileAddress[] {
     .filter(({ x }) => Math.abs(x + 0.5 - middle * side) <= reach);
 }
 
-function featuresOver(cell: Cell, { zoom, x, y }: TileAddress): Feature[] {
+export function featuresOver(cell: Cell, { zoom, x, y }: TileAddress): Feature[] {
   const side = 2 ** zoom;
   const margin = MARGIN / TILE_POINTS;
   const [west, east] = [lonAtX((x - margin) / side), lonAtX((x + 1 + margin) / side)];
@@ -86,20 +86,27 @@ function addFeature(strokes: TileStrokes, feature: Feature, view: ChartDisplay, 
     DANGERS.has(feature.class) && !(parseFloat(feature.attributes.VALSOU) > safeFromM);
   const isShown = isHazard ? isInForce(feature, view.style.today) : isShownAt(feature, view);
   const look = isShown && lookOf(feature, safeFromM);
-  if (!look) return false;
+  if (look) addLook(strokes, feature.geometry, look);
+  return Boolean(look);
+}
+
+export function addLook(strokes: TileStrokes, geometry: Geometry, look: Look): void {
   const { priority, fill, tint, pattern, line } = look;
-  const { geometry } = feature;
   if (geometry.kind === "line" && line) strokes.addLine(geometry.edges, priority, LINES[line]);
-  if (geometry.kind !== "area") return true;
+  if (geometry.kind !== "area") return;
   const { rings } = geometry;
   if (fill) strokes.addArea(rings, priority, { kind: "fill", colour: fill });
   if (tint) strokes.addArea(rings, priority, { kind: "tint", colour: tint });
   if (pattern) strokes.addArea(rings, priority, { kind: "pattern", pattern: PATTERNS[pattern] });
   if (line) strokes.addOutline(rings, priority, LINES[line]);
-  return true;
 }
 
-function drawBatch(canvas: SkCanvas, batch: Batch, theme: ThemeName, graphics: Graphics): void {
+export function drawBatch(
+  canvas: SkCanvas,
+  batch: Batch,
+  theme: ThemeName,
+  graphics: Graphics,
+): void {
   const { ink } = batch;
   const path = graphics.skia.Path.MakeFromCmds(batch.commands);
   if (!path) throw new Error("No memory to draw a chart");

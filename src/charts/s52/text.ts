@@ -123,7 +123,7 @@ const FIGURES: Record<string, [Writer, Omit<Caption, "text">]> = {
   ],
 };
 
-function shortened(name: string): string {
+export function shortened(name: string): string {
   return name.length > NAME_LETTERS ? `${name.slice(0, NAME_LETTERS - 1).trimEnd()}…` : name;
 }
 

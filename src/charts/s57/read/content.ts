@@ -113,7 +113,7 @@ function coverageOf(features: Feature[], boxes: Bounds[], extent: Bounds) {
   return { coverage, bbox: bboxFromSpan(south, west, north, east - west) };
 }
 
-function searchOf(features: Feature[], boxes: Bounds[], extent: Bounds): Cell["search"] {
+export function searchOf(features: Feature[], boxes: Bounds[], extent: Bounds): Cell["search"] {
   const placed = features.filter((feature) => feature.geometry.kind !== "none");
   return searchIn(indexOf(placed, boxes), placed, extent);
 }

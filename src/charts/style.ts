@@ -18,6 +18,13 @@ export const chartChoice = proxy({
   names: true,
   outlines: true,
   margins: false,
+  prefer: "scale" as "scale" | "vector" | "raster",
+  /** The chart that stays on top whatever the zoom. */
+  pinnedId: null as string | null,
+  /** Ids, top first. An overlay that is not listed lies above those that are. */
+  overlayOrder: [] as readonly string[],
+  /** From 0 to 1 by id. An overlay that is not listed is opaque. */
+  overlayOpacity: {} as Readonly<Record<string, number>>,
 });
 
 export type ChartChoice = typeof chartChoice;

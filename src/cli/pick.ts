@@ -24,7 +24,7 @@ export async function pick(path: string, options: PickOptions): Promise<void> {
     if (!found && failed) throw new InputError(`${failed.name}: ${failed.error}`);
     return found;
   });
-  const findings = answer?.findings ?? [];
+  const findings = [answer, ...(answer?.overlays ?? [])].flatMap((each) => each?.findings ?? []);
   const features = findings
     .flatMap((finding) => [finding, ...(finding.parts ?? [])])
     .map(({ class: kind, summary, attributes }) => ({ class: kind, summary, attributes }));

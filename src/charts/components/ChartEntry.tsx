@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ChartInfo } from "@/charts/chart";
 import { ChartFacts } from "@/charts/components/ChartFacts";
 import { goToChart } from "@/charts/components/goToChart";
+import { factLines } from "@/charts/quilt/facts";
 import { dotted, editionWords, scaleWords } from "@/charts/summary";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { IconButton } from "@/ui/IconButton";
@@ -19,6 +20,7 @@ export const ChartEntry = memo(function ChartEntry({ chart }: { chart: ChartInfo
     title ?? "",
     dotted(scaleWords([chart]), format.fileSize(sizeBytes)),
     dotted(editionWords(chart), chart.date),
+    ...factLines(chart),
     bbox ? format.area(bbox) : "",
   ];
   return (

@@ -57,7 +57,7 @@ export function ChartLibrarySheet() {
         <EmptyState
           icon="chart"
           title="Import your charts"
-          message="The base map has no depths or rocks. Add S-57 or S-63 cells with their updates, as files, a zip or a whole ENC_ROOT folder."
+          message="The base map has no depths or rocks. Add S-57 or S-63 cells, KAP or GeoTIFF rasters, MBTiles or shapefiles, as files, a zip or a whole folder."
         />
       )}
       <Section>

@@ -7,6 +7,7 @@ import { ChartSetActions } from "@/charts/components/ChartSetActions";
 import { LocatorMap } from "@/charts/components/LocatorMap";
 import { useChartsToday } from "@/charts/hooks/useChartsToday";
 import type { ChartSet } from "@/charts/library/store";
+import { soundingWords } from "@/charts/quilt/facts";
 import { SetProtection } from "@/charts/s63/components/SetProtection";
 import {
   CHART_KINDS,
@@ -47,6 +48,7 @@ export function ChartSetCard({ set }: { set: ChartSet }) {
       : charts.length > 1
         ? countOf(charts.length, "chart")
         : "",
+    charts.length === 1 && box ? soundingWords(charts[0]) : "",
   ];
   return (
     <Section>

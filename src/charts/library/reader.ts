@@ -33,7 +33,7 @@ export function createChartReader({ current, openFile, publish }: Library): File
     *read(files, entry) {
       const sets = yield* awaited(current());
       const taken = new Map<string, StoredFile>();
-      const problems: { name: string; message: string }[] = [];
+      const problems: { name: string; message: string; kind?: string }[] = [];
       const extras: Pick<Outcome, "save" | "publish">[] = [];
       const shelf: Shelf = {
         installed: sets.flatMap(({ charts }) => charts),
@@ -62,7 +62,12 @@ export function createChartReader({ current, openFile, publish }: Library): File
       const filled = changes.filter(({ added }) => added.length > 0);
       for (const { label, added } of filled) {
         const faults = faultsOf(added.map((chart) => asOf(chart, Date.now())));
-        if (faults) shelf.tell(added.length === 1 ? added[0].name : label.name, faults);
+        if (!faults) continue;
+        // With the reader's kind, the library leaves it to the set's card, which has the same words.
+        const isNew = !sets.some((set) => set.label.id === label.id);
+        const isOnCard = isNew && (added.length === 1 || added.every(({ error }) => error));
+        const name = added.length === 1 ? added[0].name : label.name;
+        problems.push({ name, message: faults, ...(isOnCard && { kind: "charts" }) });
       }
       return {
         async save(tx) {

@@ -19,10 +19,11 @@ export interface Coverage {
   rings: Float64Array[];
 }
 
-const known = new WeakMap<ChartInfo, Coverage>();
+const known = new WeakMap<object, Coverage>();
 
 /** A chart that gives no outline covers its box. */
-export function coverageOf(chart: ChartInfo): Coverage {
+export function coverageOf(info: ChartInfo, margins = false): Coverage {
+  const chart = (margins && info.sheet) || info;
   let coverage = known.get(chart);
   if (coverage) return coverage;
   const box = chart.bbox ?? [0, 0, 0, 0];
@@ -48,6 +49,18 @@ export function coversPoint(coverage: Coverage, anyX: number, y: number): boolea
   const x = anyX - Math.floor(anyX - coverage.left);
   if (x > coverage.right || y < coverage.top || y > coverage.bottom) return false;
   return encloses(coverage.rings, x, y);
+}
+
+/** Whether a place is within `reach` of a coverage's box, which may be a single point. */
+export function isNear(
+  { left, top, right, bottom }: Coverage,
+  x: number,
+  y: number,
+  reach: number,
+): boolean {
+  const across = x - (left + right) / 2;
+  const isBeside = Math.abs(across - Math.round(across)) <= (right - left) / 2 + reach;
+  return isBeside && y >= top - reach && y <= bottom + reach;
 }
 
 /** The part of a coverage in one tile, in the tile's points. */

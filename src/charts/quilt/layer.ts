@@ -9,20 +9,17 @@ import type {
 } from "@/charts/chart";
 import { clipToPatch } from "@/charts/quilt/clip";
 import { coverageOf, coversPoint } from "@/charts/quilt/coverage";
+import { chartsInView, type Lineup, lineupOf } from "@/charts/quilt/lineup";
 import { OPEN_CHART_BYTES, openChart } from "@/charts/quilt/open";
-import { rankCharts, shownScale, stackOf } from "@/charts/quilt/order";
+import { shownScale, stackOf } from "@/charts/quilt/order";
+import { opacityOf, overlaysInTile } from "@/charts/quilt/overlays";
+import { repaints } from "@/charts/repaint";
 import { s52Colour } from "@/charts/s52/palette";
+import { chartChoice } from "@/charts/style";
 import { type Job, JobCancelled } from "@/jobs/job";
 import { Labels } from "@/map/labels";
 import type { MapLayer, Preparation, Scene } from "@/map/layer";
-import {
-  drawTiles,
-  prepareTiles,
-  type TileContent,
-  tilesInView,
-  tileZoomOf,
-  wrapTile,
-} from "@/map/tiles";
+import { drawTiles, prepareTiles, type TileContent, tileZoomOf } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 
 export interface ChartsFeed {
@@ -54,8 +51,17 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
   let failureCount = 0;
   let shown: { key: string; charts: ShownMarks[] } | undefined;
 
-  const keyOf = ({ theme }: Scene) =>
-    `${name} ${feed.revision()} ${failureCount} ${JSON.stringify(feed.style(theme))}`;
+  function keyOf({ theme }: Scene): string {
+    const { prefer, pinnedId, overlayOrder, overlayOpacity } = chartChoice;
+    const chosen = JSON.stringify([
+      feed.style(theme),
+      prefer,
+      pinnedId,
+      overlayOrder,
+      overlayOpacity,
+    ]);
+    return `${name} ${feed.revision()} ${repaints.count} ${failureCount} ${chosen}`;
+  }
 
   /** A chart that fails leaves the quilt, and the others take its place. */
   function* withChart(info: ChartInfo, work: (chart: OpenChart) => Job<void>): Job<void> {
@@ -69,18 +75,27 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
     }
   }
 
-  function tilesOf(ranked: ChartInfo[], scene: Scene): TileContent {
+  function tilesOf({ ranked, overlays }: Lineup, scene: Scene): TileContent {
     const { graphics, theme } = scene;
     const style = feed.style(theme);
     return {
       key: keyOf(scene),
-      covers: (tile) => stackOf(ranked, tile).length > 0,
+      covers: (tile) =>
+        stackOf(ranked, tile, style.margins).length + overlaysInTile(overlays, tile).length > 0,
       *paint(canvas, tile) {
-        for (const { chart: info, patch } of stackOf(ranked, tile).reverse()) {
+        for (const { chart: info, patch } of stackOf(ranked, tile, style.margins).reverse()) {
           const saved = canvas.save();
           clipToPatch(canvas, graphics, patch);
           // Nothing beneath may show through a gap in the data and pass for charted.
           canvas.drawPaint(graphics.fill(s52Colour("NODTA", theme)));
+          const view = { style, scale: shownScale(info, tile.zoom) };
+          yield* withChart(info, (chart) => chart.paint(canvas, tile, view, graphics));
+          canvas.restoreToCount(saved);
+        }
+        for (const info of overlaysInTile(overlays, tile).reverse()) {
+          const saved = canvas.save();
+          const opacity = opacityOf(info);
+          if (opacity < 1) canvas.saveLayer(graphics.fill(`rgba(0, 0, 0, ${opacity})`));
           const view = { style, scale: shownScale(info, tile.zoom) };
           yield* withChart(info, (chart) => chart.paint(canvas, tile, view, graphics));
           canvas.restoreToCount(saved);
@@ -90,20 +105,18 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
   }
 
   /** Gives false if the charts in view are too large to hold together. */
-  function* prepareMarks(
-    ranked: ChartInfo[],
-    scene: Scene,
-    preparation: Preparation,
-  ): Job<boolean> {
+  function* prepareMarks(lineup: Lineup, scene: Scene, preparation: Preparation): Job<boolean> {
     const key = keyOf(scene);
     const view = { style: feed.style(scene.theme), scale: scene.projection.scaleDenominator };
-    const inView = chartsInView(ranked, scene);
+    const inView = chartsInView(lineup, scene, view.style.margins);
     const charts: ShownMarks[] = [];
     let bytes = 0;
     for (const [place, info] of inView.entries()) {
       if (preparation.superseded) return true;
       if (bytes > OPEN_CHART_BYTES) break;
-      const better = inView.slice(0, place).map(coverageOf);
+      const better = info.isOverlay
+        ? []
+        : inView.slice(0, place).map((each) => coverageOf(each, view.style.margins));
       const isShown: IsShown = (x, y) => !better.some((other) => coversPoint(other, x, y));
       yield* withChart(info, function* (chart) {
         if (!chart.marks) return;
@@ -128,12 +141,13 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
       do {
         countBefore = failureCount;
         const sound = feed.charts().filter((chart) => !failures.has(chart));
-        const ranked = rankCharts(sound, zoom);
-        yield* prepareTiles(tilesOf(ranked, scene), scene, preparation);
-        isWhole = yield* prepareMarks(ranked, scene, preparation);
+        const lineup = lineupOf(sound, zoom);
+        yield* prepareTiles(tilesOf(lineup, scene), scene, preparation);
+        isWhole = yield* prepareMarks(lineup, scene, preparation);
         if (preparation.superseded) return;
       } while (countBefore !== failureCount);
-      const problems = chartsInView(rankCharts([...failures.keys()], zoom), scene).map(
+      const failed = lineupOf([...failures.keys()], zoom);
+      const problems = chartsInView(failed, scene, feed.style(scene.theme).margins).map(
         (chart) => `Chart ${chart.name} could not be drawn: ${failures.get(chart)}`,
       );
       if (!isWhole) problems.push("Too many charts in view to show every symbol. Zoom in.");
@@ -149,10 +163,4 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
       for (const { marks, isShown } of shown.charts) marks.drawText(canvas, scene, labels, isShown);
     },
   };
-}
-
-function chartsInView(ranked: readonly ChartInfo[], { projection }: Scene): ChartInfo[] {
-  const stacks = tilesInView(projection).flatMap((tile) => stackOf(ranked, wrapTile(tile)));
-  const seen = new Set(stacks.map(({ chart }) => chart));
-  return ranked.filter((chart) => seen.has(chart));
 }

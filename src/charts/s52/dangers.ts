@@ -73,6 +73,12 @@ function assumedDepthM(feature: Feature, beneath: number[]): number {
   return hasAny(feature, "WATLEV", [5]) ? 0 : -15;
 }
 
+/** Of dangers that crowd each other, the one with the least of this is drawn. */
+export function worstDepthM(feature: Feature): number {
+  const isFoulGround = hasAny(feature, "CATOBS", [7]);
+  return numberOf(feature, "VALSOU") ?? (isFoulGround ? Infinity : assumedDepthM(feature, []));
+}
+
 /** Whether it is a hazard in water that the depth shades call safe. It then shows at any scale. */
 export function liesInSafeWater(
   feature: Feature,

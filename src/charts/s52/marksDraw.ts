@@ -2,6 +2,13 @@ import type { ChartMarks, IsShown } from "@/charts/chart";
 import { drawLightSectors, SECTOR_REACH_POINTS } from "@/charts/s52/aids/sectors";
 import type { Spot } from "@/charts/s52/marksAnchors";
 import type { FeatureMark } from "@/charts/s52/marksPlan";
+import {
+  AID_WIDTH,
+  footprint,
+  type Standing,
+  thinDangers,
+  topmarkRoom,
+} from "@/charts/s52/marksRoom";
 import { s52Colour } from "@/charts/s52/palette";
 import type { Sounding } from "@/charts/s52/soundings";
 import { type PlacedSymbol, symbolAtlas } from "@/charts/s52/symbolAtlas";
@@ -21,17 +28,12 @@ export interface DrawList {
   safetyDepthM: number;
 }
 
-interface Standing {
-  mark: FeatureMark;
-  /** One place for a symbol, or the choices for text that stands alone. */
-  places: ScreenPoint[];
-}
-
 const BESIDE = ["right", "left", "below", "above"] as const;
 const ON_THE_SPOT = ["centre", "above", "below", "right", "left"] as const;
 /** The same words are not repeated within this distance. */
 const REPEAT_POINTS = 140;
-const AID_WIDTH = 14;
+/** Light descriptions, buoy numbers and clearances, which come before a safe sounding. */
+const VITAL_RANK = 7;
 
 function locator(projection: Projection, isShown: IsShown, margin: number) {
   return ({ x, y }: Spot): ScreenPoint | null => {
@@ -40,52 +42,52 @@ function locator(projection: Projection, isShown: IsShown, margin: number) {
   };
 }
 
-/** The room that text must leave. An aid stands on its position, and its flare may be overprinted. */
-function footprint({ role, symbols }: FeatureMark, at: ScreenPoint): Box {
-  if (role === "aid") return boxAround({ x: at.x, y: at.y - 7 }, AID_WIDTH, 20);
-  if (role === "light") return boxAround(at, AID_WIDTH, 6);
-  const [{ sizePoints, heightPoints = sizePoints }] = symbols;
-  return boxAround(at, sizePoints - 2, heightPoints - 2);
-}
-
 /** An area's mark has no exact position, so it gives way to whatever has one. */
 function givesWay({ role, extent }: FeatureMark): boolean {
   return role === "other" && extent !== null;
 }
 
 function placeSoundings(
-  list: DrawList,
+  soundings: Sounding[],
   locate: (spot: Spot) => ScreenPoint | null,
-  grid: CollisionGrid,
+  take: (box: Box) => boolean,
 ) {
   const placed: PlacedSymbol[] = [];
-  for (const sounding of list.soundings) {
+  for (const sounding of soundings) {
     const at = locate(sounding);
     if (!at) continue;
-    const { symbol, depthM } = sounding;
-    const box = boxAround(at, symbol.sizePoints - 2, 10);
-    // A symbol may push out a safe depth, but never an unsafe one.
-    if (depthM > list.safetyDepthM && !grid.isFree(box)) continue;
-    grid.reserve(box);
-    placed.push({ symbol, x: at.x, y: at.y });
+    const { symbol } = sounding;
+    if (take(boxAround(at, symbol.sizePoints - 2, 10))) placed.push({ symbol, x: at.x, y: at.y });
   }
   return placed;
 }
 
 export function marksOf(list: DrawList): ChartMarks {
   let standing: Standing[] = [];
+  const unsafe = list.soundings.filter(({ depthM }) => depthM <= list.safetyDepthM);
+  const safe = list.soundings.filter(({ depthM }) => depthM > list.safetyDepthM);
   return {
     drawSymbols(canvas, scene, { grid }, isShown) {
       const locate = locator(scene.projection, isShown, SECTOR_REACH_POINTS);
-      standing = [];
-      for (const { mark, spots } of list.marks) {
-        const places = spots.map(locate).filter((at) => at !== null);
-        if (places.length === 0) continue;
-        standing.push({ mark, places });
+      standing = thinDangers(
+        list.marks
+          .map(({ mark, spots }) => ({
+            mark,
+            places: spots.map(locate).filter((at) => at !== null),
+          }))
+          .filter(({ places }) => places.length > 0),
+      );
+      for (const { mark, places } of standing) {
+        const topmark = topmarkRoom(mark, places[0]);
+        if (topmark) grid.reserve(topmark);
         const isFirm = mark.role === "light" || (mark.symbols.length > 0 && !givesWay(mark));
         if (isFirm) grid.reserve(footprint(mark, places[0]));
       }
-      const soundings = placeSoundings(list, locate, grid);
+      // Nothing may push out an unsafe depth.
+      const soundings = placeSoundings(unsafe, locate, (box) => {
+        grid.reserve(box);
+        return true;
+      });
       const symbols: PlacedSymbol[] = [];
       for (const entry of standing) {
         const { mark, places } = entry;
@@ -100,14 +102,15 @@ export function marksOf(list: DrawList): ChartMarks {
       atlas.draw(canvas, scene, symbols);
     },
 
-    drawText(_canvas, { theme }, labels) {
+    drawText(canvas, scene, labels, isShown) {
+      const { theme } = scene;
       const halo = s52Colour("HALO", theme);
       const written = new Map<string, ScreenPoint[]>();
       const queue = standing.flatMap(({ mark, places }) =>
         mark.captions.map((caption) => ({ mark, places, caption })),
       );
       queue.sort((a, b) => b.caption.rank - a.caption.rank);
-      for (const { mark, places, caption } of queue) {
+      const write = ({ mark, places, caption }: (typeof queue)[number]) => {
         const { text, size, weight } = caption;
         const isAid = mark.role === "aid" || mark.role === "light";
         const isBeside = isAid || mark.symbols.length > 0;
@@ -120,12 +123,18 @@ export function marksOf(list: DrawList): ChartMarks {
         const repeats = (at: ScreenPoint) =>
           mark.role === "other" &&
           others.some(({ x, y }) => Math.hypot(x - at.x, y - at.y) < REPEAT_POINTS);
-        if (places.length > 0 && repeats(places[0])) continue;
+        if (places.length > 0 && repeats(places[0])) return;
         // A buoy's number or a clearance is worth a second try, farther out.
-        const styles = caption.rank >= 7 ? [style, { ...style, gap: style.gap + 11 }] : [style];
+        const styles =
+          caption.rank >= VITAL_RANK ? [style, { ...style, gap: style.gap + 11 }] : [style];
         const at = places.find((place) => styles.some((each) => labels.place(text, place, each)));
         if (at) written.set(text, [...others, at]);
-      }
+      };
+      queue.filter(({ caption }) => caption.rank >= VITAL_RANK).forEach(write);
+      const locate = locator(scene.projection, isShown, SECTOR_REACH_POINTS);
+      const soundings = placeSoundings(safe, locate, (box) => labels.grid.claim(box));
+      symbolAtlas(scene.graphics).draw(canvas, scene, soundings, true);
+      queue.filter(({ caption }) => caption.rank < VITAL_RANK).forEach(write);
     },
   };
 }

@@ -8,6 +8,7 @@ import {
   isAlwaysDry,
   ISOLATED_DANGER,
   liesInSafeWater,
+  worstDepthM,
 } from "@/charts/s52/dangers";
 import {
   edgesOf,
@@ -55,7 +56,7 @@ type Look = Pick<FeatureMark, "role" | "priority" | "symbols" | "captions"> & Pa
 function lookOf(feature: Feature, cell: Cell, style: ChartStyle): Look | null {
   if (DANGER_CLASSES.has(feature.class)) {
     // Above other points and below the aids that mark it, with the shoalest on top.
-    const priority = 7.5 - Math.atan(numberOf(feature, "VALSOU") ?? 0) / 4;
+    const priority = 7.5 - Math.atan(worstDepthM(feature)) / 4;
     return { role: "danger", priority, symbols: dangerSymbols(feature, style), captions: [] };
   }
   const symbols = aidSymbols(feature, cell);

@@ -20,7 +20,7 @@ export function ChartNotices() {
       {Object.entries(failures).map(([layer, cause]) => (
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />
       ))}
-      <QuiltNotices />
+      <QuiltNotices onOpen={() => openSheet("/charts/here")} />
       <ProtectionNotices onOpen={openSheet} />
       <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />
       <WeatherNotices />

@@ -1,8 +1,12 @@
+import { snapshot } from "valtio/vanilla";
+
 import { chartCaution } from "@/charts/quilt/caution";
+import { chartLegend } from "@/charts/quilt/facts";
 import { chartLand } from "@/charts/quilt/land";
 import { chartsLayer } from "@/charts/quilt/layer";
 import { chartsAt } from "@/charts/quilt/order";
-import { chartStyle } from "@/charts/style";
+import { overlaysAt, raiseOverlay, setOpacity } from "@/charts/quilt/overlays";
+import { chartChoice, chartStyle } from "@/charts/style";
 import { loadCharts } from "@/cli/charts";
 import { worldX, worldY } from "@/geo/mercator";
 import { runJob } from "@/jobs/runner";
@@ -146,5 +150,85 @@ describeCorpus("real cells", () => {
     await runJob(coast.load());
     expect(coast.blocksLeg(38.975, -76.465, 38.9787, -76.491)).toBe(true);
     expect(coast.blocksLeg(38.975, -76.465, 38.965, -76.455)).toBe(false);
+  });
+});
+
+describe("the sailor's choices", () => {
+  const defaults = { ...snapshot(chartChoice) };
+  afterEach(() => Object.assign(chartChoice, defaults));
+  const raster = (name, scale) => ({ ...flat(name, scale, [-1, -1, 1, 1]), isRaster: true });
+  const overlay = (name, bbox = [-1, -1, 1, 1]) => ({ ...flat(name, null, bbox), isOverlay: true });
+  const order = (charts, scale) => chartsAt(charts, ORIGIN, scale).map(({ name }) => name);
+  const mixed = [harbour, coastal, raster("plan", 40_000), raster("ocean", 3_000_000)];
+
+  test.each([
+    ["scale", 20_000, [RED, "plan", BLUE, "ocean"]],
+    ["scale", 120_000, ["plan", BLUE, RED, "ocean"]],
+    ["scale", 600_000, [BLUE, "ocean", "plan"]],
+    ["raster", 20_000, ["plan", RED, "ocean", BLUE]],
+    ["vector", 80_000, [RED, BLUE, "plan", "ocean"]],
+  ])("preferring %s at 1:%d", (prefer, scale, expected) => {
+    chartChoice.prefer = prefer;
+    expect(order(mixed, scale)).toEqual(expected);
+  });
+
+  test("a tile set shows out to its coarsest level", () => {
+    const tiles = raster("tiles", 5_000);
+    expect(order([tiles], 2_000_000)).toEqual([]);
+    expect(order([{ ...tiles, coarsestScale: 1_000_000 }], 2_000_000)).toEqual(["tiles"]);
+  });
+
+  test("a pinned chart is on top at any zoom until it is unpinned", async () => {
+    const { draw } = quiltOf([coastal, harbour]);
+    chartChoice.pinnedId = BLUE;
+    expect((await draw(ORIGIN, 15)).at(200, 200)).toBe(BLUE);
+    chartChoice.pinnedId = null;
+    expect((await draw(ORIGIN, 15)).at(200, 200)).toBe(RED);
+    chartChoice.pinnedId = RED;
+    expect(order(mixed, 5_000_000)[0]).toBe(RED);
+  });
+
+  test("margins widen a raster to its sheet", async () => {
+    const { draw } = quiltOf([
+      coastal,
+      { ...harbour, sheet: { bbox: coastal.bbox, coverage: [] } },
+    ]);
+    expect((await draw(ORIGIN, 15)).at(10, 10)).toBe(BLUE);
+    chartChoice.margins = true;
+    expect((await draw(ORIGIN, 15)).at(10, 10)).toBe(RED);
+  });
+
+  test("overlays lie on the quilt in order and at their opacity, and hide no buoy", async () => {
+    const charts = [coastal, overlay(GREEN), overlay(RED)];
+    const { seen, draw } = quiltOf(charts);
+    const centre = async () => (await draw(ORIGIN, 12)).at(200, 200);
+    expect(await centre()).toBe(GREEN);
+    expect(seen.buoys).toContain(BLUE);
+    raiseOverlay(charts, charts[2]);
+    expect(await centre()).toBe(RED);
+    setOpacity(charts[2], 0.5);
+    expect(await centre()).toMatch(/^#(7F|80)(7F|80)00$/);
+  });
+
+  test("an overlay has no grey, and one of a single point is drawn and asked", async () => {
+    const point = overlay("#00000000", [0, 0, 0, 0]);
+    const { seen, draw } = quiltOf([point]);
+    expect((await draw(ORIGIN, 12)).at(200, 200)).toBe("clear");
+    expect(seen.opened.size).toBe(1);
+    const near = (lon) => overlaysAt([point], { lat: 0, lon }, 10_000, 50);
+    expect([near(0.0003), near(0.001)]).toEqual([[point], []]);
+  });
+
+  test("a raster always says what its soundings are in", () => {
+    const bare = { ...raster("plan", 1), warnings: [] };
+    const facts = [
+      { label: "Depth units", value: "Feet" },
+      { label: "Datum", value: "NAD83" },
+    ];
+    expect(chartLegend(bare)).toBe("Depth units not stated");
+    expect(chartLegend({ ...bare, facts, date: "2012-03-01", warnings: ["Cut off."] })).toBe(
+      "Depth units: Feet · NAD83 · 2012-03-01 · 1 warning",
+    );
+    expect(chartLegend({ ...harbour, warnings: [] })).toBe("");
   });
 });

@@ -22,13 +22,19 @@ interface Props extends JobAnswer<ChartAnswer | null> {
 export function ChartAtPlace({ at, value, error }: Props) {
   if (error) return <Banner tone="danger" message={error} />;
   if (!value) return null;
-  const { chart, findings } = value;
+  return [value, ...(value.overlays ?? [])].map((answer) => (
+    <Findings key={answer.chart.id} at={at} answer={answer} />
+  ));
+}
+
+function Findings({ at, answer }: { at: GeoPoint; answer: ChartAnswer }) {
+  const { chart, findings } = answer;
   const main = findings.filter(({ role }) => role !== "survey" && role !== "background");
   // The depth under the finger stays in the list however many marks crowd it.
   const ground = main.filter(({ role }) => role === "place").slice(0, 2);
   const listed = main.filter((finding, i) => i < MOST_ROWS || ground.includes(finding));
   const open = (shown: Finding[]) => {
-    openFindings(value, shown);
+    openFindings(answer, shown);
     router.push({ pathname: "/finding", params: { at: toLinkParam(at) } });
   };
   return (

@@ -62,6 +62,9 @@ function ChartSource({ chart, survey }: { chart: ChartInfo; survey?: Finding }) 
         <Detail label="Edition" value={edition === null ? DASH : `${edition}${update}`} />
         <Detail label="Date" value={date ?? DASH} />
         <Detail label="Scale" value={scaleWords([chart]) || DASH} />
+        {chart.facts?.map((fact) => (
+          <Detail key={fact.label} {...fact} />
+        ))}
       </Section>
       {warnings.map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />

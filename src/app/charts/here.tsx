@@ -1,0 +1,1 @@
+export { ChartsHereSheet as default } from "@/charts/components/ChartsHereSheet";

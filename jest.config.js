@@ -19,6 +19,8 @@ const onNode = {
 
 /** Packages that the phone gets as ES modules, beyond those that jest-expo knows. */
 const PHONE_MODULES = [
+  "@mapbox/point-geometry",
+  "@mapbox/vector-tile",
   "@shopify/react-native-skia",
   "coordinate-format",
   "fflate",

@@ -16,8 +16,7 @@ import { s52Colour } from "@/charts/s52/palette";
 import { chartStyle } from "@/charts/style";
 import { latAtY, lonAtX } from "@/geo/mercator";
 import { runJob } from "@/jobs/runner";
-import { formatters } from "@/units/format";
-import { settings } from "@/settings/store";
+import { createFormatters } from "@/units/format";
 import { corpusJson, corpusPath, describeCorpus } from "@tests/support/corpus";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
 
@@ -85,9 +84,7 @@ const placeAt = (x, y) => ({
 const scene = () =>
   sceneOf({ x: (TILE.x + 0.5) / 4096, y: (TILE.y + 0.5) / 4096, zoom: 12, upDeg: 0 });
 const pick = (chart, at) =>
-  runJob(
-    chart.pick({ ...viewOf(), at, radiusM: 100, format: formatters({ ...settings, depth: "m" }) }),
-  );
+  runJob(chart.pick({ ...viewOf(), at, radiusM: 100, format: createFormatters() }));
 
 async function painted(bytes, tile = TILE, view = viewOf()) {
   const draw = (canvas, { graphics }) => [...chartOf(bytes).paint(canvas, tile, view, graphics)];

@@ -1,6 +1,7 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
 import type { ByteSource } from "@/bytes/source";
+import type { TileLayout } from "@/charts/mbtiles/tileFile";
 import type { Protection } from "@/charts/s63/protection";
 import type { SseCode } from "@/charts/s63/scheme/sse";
 import type { Bbox } from "@/geo/bbox";
@@ -13,7 +14,7 @@ import type { Tile } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 import type { Formatters } from "@/units/format";
 
-export type ChartFormatName = "s57" | "s63";
+export type ChartFormatName = "s57" | "s63" | "mbtiles";
 
 /** One file of a chart, as it was delivered. */
 export interface ChartFile {
@@ -60,8 +61,6 @@ export interface ChartInfo {
   isOverlay?: boolean;
   /** A picture, whose soundings and colours do not follow the sailor's settings. */
   isRaster?: boolean;
-  /** The N of 1:N of a tile set's coarsest level. `scale` is that of its finest. */
-  coarsestScale?: number;
   /** A raster's whole image, which stands for `bbox` and `coverage` while margins show. */
   sheet?: { bbox: Bbox; coverage: number[][] };
   /** What it says of itself. Those with a label of `FACT_LABELS` also show on the chart. */
@@ -69,6 +68,7 @@ export interface ChartInfo {
   /** The S-63 codes that apply to a protected chart. */
   sse?: SseCode[];
   protection?: Protection;
+  tiles?: TileLayout;
 }
 
 /** Everything the sailor has chosen that changes how a chart looks. */

@@ -33,18 +33,25 @@ export function topmarkRoom({ role, symbols }: FeatureMark, { x, y }: ScreenPoin
   return { x: x - AID_WIDTH / 2, y: y - height, width, height: height - SHOULDER_POINTS };
 }
 
-/** Leaves out each rock, wreck or obstruction that would overprint a worse one. */
+const isDanger = ({ role }: FeatureMark) => role === "danger";
+const isIslet = ({ feature }: FeatureMark) => feature.class === "LNDARE";
+
+/** All dangers in safe water have one priority, above the rest. */
+function worstFirst({ mark: a }: Standing, { mark: b }: Standing): number {
+  return b.priority - a.priority || worstDepthM(a.feature) - worstDepthM(b.feature) || 0;
+}
+
+/** Leaves out each danger that would overprint a worse one, and each islet that would another. */
 export function thinDangers(standing: Standing[]): Standing[] {
-  const grid = new CollisionGrid();
+  const points = standing.filter(({ mark }) => !mark.extent && mark.symbols.length > 0);
   const crowded = new Set(
-    standing
-      .filter(({ mark }) => mark.role === "danger" && !mark.extent && mark.symbols.length > 0)
-      // All dangers in safe water have one priority, above the rest.
-      .sort(
-        ({ mark: a }, { mark: b }) =>
-          b.priority - a.priority || worstDepthM(a.feature) - worstDepthM(b.feature) || 0,
-      )
-      .filter(({ mark, places }) => !grid.claim(footprint(mark, places[0]))),
+    [isDanger, isIslet].flatMap((isOfKind) => {
+      const grid = new CollisionGrid();
+      return points
+        .filter(({ mark }) => isOfKind(mark))
+        .sort(worstFirst)
+        .filter(({ mark, places }) => !grid.claim(footprint(mark, places[0])));
+    }),
   );
   return standing.filter((each) => !crowded.has(each));
 }

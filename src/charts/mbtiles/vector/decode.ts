@@ -40,7 +40,10 @@ export function* decodeTile(stored: Uint8Array, tile: TileAddress): Job<TileFeat
   for (const [name, layer] of Object.entries(layers)) {
     for (let i = 0; i < layer.length; i++) {
       checked(() => {
-        const { type, properties, _geometry: start } = layer.feature(i);
+        const feature = layer.feature(i);
+        const { type, properties } = feature;
+        // Private, but the only way to the outline without `loadGeometry`: see `readPaths`.
+        const start: number = feature["_geometry"];
         const kind = KINDS[type];
         if (!kind || start < 0) return;
         insist(!Object.values<unknown>(properties).includes(undefined), "a value is missing");

@@ -16,6 +16,7 @@ const OWN_FILE_TYPES = [
     name: "S-57 chart cell or update",
     extensions: Array.from({ length: 100 }, (_, update) => String(update).padStart(3, "0")),
   },
+  { id: "mbtiles", name: "MBTiles chart", extensions: ["mbtiles"] },
   { id: "polar", name: "Boat polar", extensions: ["pol"] },
 ];
 const SYSTEM_FILE_TYPES = [

@@ -1,6 +1,8 @@
 /** Random access to a file of any size, so that no reader needs it whole in memory. */
 export interface ByteSource {
   readonly size: number;
+  /** A whole file's path, URI or blob, for a library that must open it by itself. */
+  readonly origin?: string | Blob;
   /** Gives fewer bytes than asked only at the end. The caller must not change them. */
   read(offset: number, length: number): Promise<Uint8Array>;
 }

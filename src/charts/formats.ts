@@ -1,8 +1,10 @@
 import type { ChartFormat, ChartFormatName } from "@/charts/chart";
+import { mbtilesFormat } from "@/charts/mbtiles/format";
 import { s57Format } from "@/charts/s57/format";
 import { s63Format } from "@/charts/s63/format";
 
 export const CHART_FORMATS: Record<ChartFormatName, ChartFormat> = {
   s57: s57Format,
   s63: s63Format,
+  mbtiles: mbtilesFormat,
 };

@@ -14,6 +14,9 @@ const DETAILS: Record<ChartFormatName, Details> = {
   *s57({ files }, openFile) {
     return countsOf(yield* openCell(files, openFile));
   },
+  *mbtiles({ tiles }) {
+    return { ...tiles };
+  },
   *s63(chart, openFile) {
     return countsOf(yield* openProtectedCell(chart, openFile));
   },

@@ -4,6 +4,7 @@ import type { OutsideFile } from "@/platform/types";
 export function blobSource(blob: Blob): ByteSource {
   return {
     size: blob.size,
+    origin: blob,
     read: async (offset, length) =>
       new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
   };

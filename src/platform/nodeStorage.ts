@@ -26,6 +26,7 @@ export function diskSource(file: string): ByteSource {
   const { size } = statSync(file);
   return {
     size,
+    origin: file,
     async read(offset, length) {
       const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
       const handle = openSync(file, "r");

@@ -17,6 +17,7 @@ export function phoneSource(file: File): ByteSource {
   const { size } = file;
   return {
     size,
+    origin: file.uri,
     async read(offset, length) {
       const count = Math.min(length, size - offset);
       if (count <= 0) return new Uint8Array(0);

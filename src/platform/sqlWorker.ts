@@ -3,6 +3,8 @@ import loadSqlite from "@sqlite.org/sqlite-wasm";
 
 import { messageOf } from "@/bytes/errors";
 import { handleAt, namesIn, unlessMissing } from "@/platform/browserStorage";
+import { blobDatabases } from "@/platform/sqlBlobs";
+import type { FileRequest } from "@/platform/sqlFileQueue";
 import type { SqlValue } from "@/platform/types";
 
 export interface SqlRequest {
@@ -44,25 +46,39 @@ async function awaitPoolFiles(): Promise<void> {
   }
 }
 
+// The other OPFS drivers need cross-origin isolation, and warn without it.
+const sqlite3ApiConfig = { disable: { vfs: { opfs: true, "opfs-wl": true } } };
+Object.assign(globalThis, { sqlite3ApiConfig });
+const loaded = loadSqlite();
+
 async function openPool() {
   if (!navigator.storage || !navigator.locks) {
     throw new Error("This browser stores files only for pages on localhost or HTTPS.");
   }
-  // The other OPFS drivers need cross-origin isolation, and warn without it.
-  const sqlite3ApiConfig = { disable: { vfs: { opfs: true, "opfs-wl": true } } };
-  Object.assign(globalThis, { sqlite3ApiConfig });
-  const [sqlite] = await Promise.all([loadSqlite(), holdLock().then(awaitPoolFiles)]);
+  const [sqlite] = await Promise.all([loaded, holdLock().then(awaitPoolFiles)]);
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_FOLDER });
   return new pool.OpfsSAHPoolDb("/fairlead.db");
 }
 
-const opened = openPool();
+let own: ReturnType<typeof openPool> | undefined;
+let others: Promise<ReturnType<typeof blobDatabases>> | undefined;
 
-async function answer({ sql, values }: SqlRequest): Promise<SqlAnswer> {
+/** The app's own database, unless the request names a file. */
+async function databaseFor(request: SqlRequest | FileRequest) {
+  if (!("file" in request)) return (own ??= openPool());
+  return (await (others ??= loaded.then(blobDatabases)))(request.file);
+}
+
+async function answer(request: SqlRequest): Promise<SqlAnswer> {
+  const { sql, values } = request;
   try {
     const bind = values?.length ? values : undefined;
     return {
-      rows: (await opened).exec(sql, { bind, rowMode: "object", returnValue: "resultRows" }),
+      rows: (await databaseFor(request)).exec(sql, {
+        bind,
+        rowMode: "object",
+        returnValue: "resultRows",
+      }),
     };
   } catch (error) {
     return { error: messageOf(error) };

@@ -1,5 +1,6 @@
 import type { ChartFormatName } from "@/charts/chart";
 import type { Arrival, ChartImporter, Shelf } from "@/charts/library/importer";
+import { mbtilesImporter } from "@/charts/mbtiles/importer";
 import { s57Importer } from "@/charts/s57/importer";
 import { foreignChartMessage } from "@/charts/s57/read/foreign";
 import { s63Importer } from "@/charts/s63/importer";
@@ -8,6 +9,7 @@ import { type Job, stage } from "@/jobs/job";
 
 /** In the order in which they may claim files. */
 export const CHART_IMPORTERS: Record<ChartFormatName, ChartImporter> = {
+  mbtiles: mbtilesImporter,
   s63: s63Importer,
   s57: s57Importer,
 };

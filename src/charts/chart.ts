@@ -61,6 +61,8 @@ export interface ChartInfo {
   isOverlay?: boolean;
   /** A picture, whose soundings and colours do not follow the sailor's settings. */
   isRaster?: boolean;
+  /** The N of 1:N of a tile set's coarsest level. `scale` is that of its finest. */
+  coarsestScale?: number;
   /** A raster's whole image, which stands for `bbox` and `coverage` while margins show. */
   sheet?: { bbox: Bbox; coverage: number[][] };
   /** What it says of itself. Those with a label of `FACT_LABELS` also show on the chart. */

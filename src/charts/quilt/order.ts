@@ -67,7 +67,7 @@ function reductionOf(chart: ChartInfo, zoom: number): number {
   if (!chart.scale) return best;
   const shown = shownScale(chart, zoom);
   // A tile set has a level that fits every scale from its finest to its coarsest.
-  const madeFor = Math.max(chart.scale, Math.min(shown / best, chart.overviewScale ?? 0));
+  const madeFor = Math.max(chart.scale, Math.min(shown / best, chart.coarsestScale ?? 0));
   return shown / madeFor;
 }
 

@@ -175,7 +175,7 @@ describe("the sailor's choices", () => {
   test("a tile set shows out to its coarsest level", () => {
     const tiles = raster("tiles", 5_000);
     expect(order([tiles], 2_000_000)).toEqual([]);
-    expect(order([{ ...tiles, overviewScale: 1_000_000 }], 2_000_000)).toEqual(["tiles"]);
+    expect(order([{ ...tiles, coarsestScale: 1_000_000 }], 2_000_000)).toEqual(["tiles"]);
   });
 
   test("a pinned chart is on top at any zoom until it is unpinned", async () => {

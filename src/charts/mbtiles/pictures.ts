@@ -4,6 +4,7 @@ import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
 import type { OpenChart } from "@/charts/chart";
 import { readTile, type TileLayout, tilesWithin } from "@/charts/mbtiles/tileFile";
+import { dimmed } from "@/charts/raster/chart";
 import { TILE_POINTS } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
 import type { TileAddress } from "@/map/tiles";
@@ -15,7 +16,6 @@ const MAX_SIDE = 4096;
 const PAGE_CACHE_BYTES = 2 * 1024 * 1024;
 const LINEAR = 1;
 const [NO_MIPMAPS, LINEAR_MIPMAPS] = [0, 2];
-const BRIGHTNESS: Record<ThemeName, number> = { day: 1, dusk: 0.5, night: 0.25 };
 
 /** A file of PNG, JPEG or WebP tiles. It keeps nothing, since the map caches what is painted. */
 export function pictureChart(source: ByteSource, { zooms, rowOrder }: TileLayout): OpenChart {
@@ -62,20 +62,13 @@ function draw(
     }
     const side = TILE_POINTS * 2 ** (onto.zoom - from.zoom);
     const [x, y] = [from.x * side - onto.x * TILE_POINTS, from.y * side - onto.y * TILE_POINTS];
-    const paint = graphics.paint(`tile picture ${theme}`, "#000000", (made) => {
-      // Smoothed edges would show as seams between neighbours.
-      made.setAntiAlias(false);
-      const k = BRIGHTNESS[theme];
-      const dimming = [k, 0, 0, 0, 0, 0, k, 0, 0, 0, 0, 0, k, 0, 0, 0, 0, 0, 1, 0];
-      if (k < 1) made.setColorFilter(skia.ColorFilter.MakeMatrix(dimming));
-    });
     canvas.drawImageRectOptions(
       image,
       { x: 0, y: 0, width: image.width(), height: image.height() },
       { x, y, width: side, height: side },
       LINEAR,
       side < TILE_POINTS ? LINEAR_MIPMAPS : NO_MIPMAPS,
-      paint,
+      dimmed(graphics, theme),
     );
   } finally {
     image?.dispose();

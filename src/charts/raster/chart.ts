@@ -52,7 +52,7 @@ export function rasterChart(image: RasterImage, info: ChartInfo): OpenChart {
   };
 }
 
-function dimmed(graphics: Graphics, theme: ThemeName) {
+export function dimmed(graphics: Graphics, theme: ThemeName) {
   return graphics.paint(`raster ${theme}`, "black", (paint) => {
     paint.setAntiAlias(false);
     if (theme === "day") return;

@@ -23,6 +23,7 @@ const SYSTEM_FILE_TYPES = [
   "org.gnu.gnu-zip-archive",
   "public.bzip2-archive",
   "public.zip-archive",
+  "public.tiff",
   "public.comma-separated-values-text",
 ];
 /** Android knows no type for a GRIB file, so mail and file apps call it an octet stream. */
@@ -34,6 +35,7 @@ const MIME_TYPES = [
   "application/x-gzip",
   "application/x-bzip2",
   "application/zip",
+  "image/tiff",
   "text/csv",
   "text/comma-separated-values",
 ];

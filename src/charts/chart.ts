@@ -14,7 +14,7 @@ import type { Tile } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 import type { Formatters } from "@/units/format";
 
-export type ChartFormatName = "s57" | "s63" | "mbtiles";
+export type ChartFormatName = "s57" | "s63" | "mbtiles" | "geotiff";
 
 /** One file of a chart, as it was delivered. */
 export interface ChartFile {

@@ -1,4 +1,5 @@
 import type { ChartFormat, ChartFormatName } from "@/charts/chart";
+import { geotiffFormat } from "@/charts/geotiff/format";
 import { mbtilesFormat } from "@/charts/mbtiles/format";
 import { s57Format } from "@/charts/s57/format";
 import { s63Format } from "@/charts/s63/format";
@@ -7,4 +8,5 @@ export const CHART_FORMATS: Record<ChartFormatName, ChartFormat> = {
   s57: s57Format,
   s63: s63Format,
   mbtiles: mbtilesFormat,
+  geotiff: geotiffFormat,
 };

@@ -1,4 +1,5 @@
 import type { ChartFormatName, ChartInfo, OpenFile } from "@/charts/chart";
+import { openStoredTiff } from "@/charts/geotiff/format";
 import type { Cell } from "@/charts/s57/cell";
 import { openCell } from "@/charts/s57/parts";
 import { openProtectedCell } from "@/charts/s63/format";
@@ -11,6 +12,10 @@ type Details = (chart: ChartInfo, openFile: OpenFile) => Job<object>;
 
 /** What each format adds for programs, which takes opening the chart. */
 const DETAILS: Record<ChartFormatName, Details> = {
+  *geotiff({ files }, openFile) {
+    const { width, height } = yield* openStoredTiff(files[0], openFile);
+    return { width, height };
+  },
   *s57({ files }, openFile) {
     return countsOf(yield* openCell(files, openFile));
   },

@@ -1,4 +1,5 @@
 import type { ChartFormatName } from "@/charts/chart";
+import { chartsAmongPictures, geotiffImporter } from "@/charts/geotiff/importer";
 import type { Arrival, ChartImporter, Shelf } from "@/charts/library/importer";
 import { mbtilesImporter } from "@/charts/mbtiles/importer";
 import { s57Importer } from "@/charts/s57/importer";
@@ -12,6 +13,7 @@ export const CHART_IMPORTERS: Record<ChartFormatName, ChartImporter> = {
   mbtiles: mbtilesImporter,
   s63: s63Importer,
   s57: s57Importer,
+  geotiff: geotiffImporter,
 };
 
 function shareOut(files: readonly FoundFile[]): [ChartImporter, FoundFile[]][] {
@@ -42,6 +44,9 @@ export function* describeCharts(files: readonly FoundFile[], shelf: Shelf): Job<
   for (const [importer, own] of shareOut(files)) {
     const [from, to] = [done / files.length, (done += own.length) / files.length];
     arrivals.push(yield* stage(from, to, importer.describe(own, shelf)));
+    if (importer === s57Importer || importer === s63Importer) {
+      arrivals.push(yield* stage(to, to, chartsAmongPictures(own, arrivals.flat(), shelf)));
+    }
   }
   return arrivals.flat();
 }

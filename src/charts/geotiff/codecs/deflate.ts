@@ -1,0 +1,23 @@
+import { Unzlib } from "fflate";
+
+import { type Decoder, piecewise } from "@/charts/geotiff/codecs/decoder";
+
+/** Fed in small pieces, a damaged stream cannot swell by more than 4 MB at a time. */
+const PIECE_BYTES = 4096;
+
+export function deflateDecoder(input: Uint8Array): Decoder {
+  const pieces: Uint8Array[] = [];
+  const inflater = new Unzlib((piece) => pieces.push(piece));
+  let at = 0;
+  return piecewise(() => {
+    try {
+      while (pieces.length === 0 && at < input.length) {
+        inflater.push(input.subarray(at, (at += PIECE_BYTES)), at >= input.length);
+      }
+    } catch {
+      // The caller reports a block that ends early.
+      at = input.length;
+    }
+    return pieces.shift();
+  });
+}

@@ -26,7 +26,9 @@ export function placeCharts(arrivals: readonly Arrival[], sets: readonly StoredS
   for (const arrival of arrivals) {
     const { chart, from, replaces } = arrival;
     const name = packageOf(from);
-    const key = `${chart.format}/${name}`;
+    // Loose cells belong together, but a loose raster is shown, hidden and deleted by itself.
+    const isAlone = !name && CHART_IMPORTERS[chart.format].feature === "rasterCharts";
+    const key = isAlone ? chart.id : `${chart.format}/${name}`;
     const group = packages.get(key) ?? { name, fresh: [] };
     packages.set(key, group);
 

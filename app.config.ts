@@ -17,6 +17,7 @@ const OWN_FILE_TYPES = [
     extensions: Array.from({ length: 100 }, (_, update) => String(update).padStart(3, "0")),
   },
   { id: "mbtiles", name: "MBTiles chart", extensions: ["mbtiles"] },
+  { id: "shapefile", name: "Shapefile", extensions: ["shp", "shx", "dbf", "prj", "cpg"] },
   { id: "polar", name: "Boat polar", extensions: ["pol"] },
 ];
 const SYSTEM_FILE_TYPES = [

@@ -4,6 +4,7 @@ import type { ByteSource } from "@/bytes/source";
 import type { TileLayout } from "@/charts/mbtiles/tileFile";
 import type { Protection } from "@/charts/s63/protection";
 import type { SseCode } from "@/charts/s63/scheme/sse";
+import type { ShapeLayer } from "@/charts/shapefile/layer";
 import type { Bbox } from "@/geo/bbox";
 import type { LandShape } from "@/geo/land";
 import type { GeoPoint } from "@/geo/position";
@@ -14,7 +15,7 @@ import type { Tile } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 import type { Formatters } from "@/units/format";
 
-export type ChartFormatName = "s57" | "s63" | "mbtiles" | "geotiff";
+export type ChartFormatName = "s57" | "s63" | "mbtiles" | "geotiff" | "shapefile";
 
 /** One file of a chart, as it was delivered. */
 export interface ChartFile {
@@ -70,6 +71,7 @@ export interface ChartInfo {
   /** The S-63 codes that apply to a protected chart. */
   sse?: SseCode[];
   protection?: Protection;
+  shapefile?: ShapeLayer;
   tiles?: TileLayout;
 }
 

@@ -22,6 +22,10 @@ const DETAILS: Record<ChartFormatName, Details> = {
   *mbtiles({ tiles }) {
     return { ...tiles };
   },
+  *shapefile({ shapefile }) {
+    yield;
+    return { featureCount: shapefile?.featureCount, vertexCount: shapefile?.vertexCount };
+  },
   *s63(chart, openFile) {
     return countsOf(yield* openProtectedCell(chart, openFile));
   },

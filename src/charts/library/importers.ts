@@ -5,6 +5,7 @@ import { mbtilesImporter } from "@/charts/mbtiles/importer";
 import { s57Importer } from "@/charts/s57/importer";
 import { foreignChartMessage } from "@/charts/s57/read/foreign";
 import { s63Importer } from "@/charts/s63/importer";
+import { shapefileImporter } from "@/charts/shapefile/importer";
 import { type FoundFile, outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
 
@@ -13,6 +14,7 @@ export const CHART_IMPORTERS: Record<ChartFormatName, ChartImporter> = {
   mbtiles: mbtilesImporter,
   s63: s63Importer,
   s57: s57Importer,
+  shapefile: shapefileImporter,
   geotiff: geotiffImporter,
 };
 

@@ -12,7 +12,7 @@ export function isDepthArea(feature: Feature): boolean {
 }
 
 /** An area of unknown depth counts as drying. */
-export function leastDepthM({ attributes }: Feature): number {
+export function leastDepthM({ attributes }: Pick<Feature, "attributes">): number {
   const depth = parseFloat(attributes.DRVAL1);
   return Number.isNaN(depth) ? -1 : depth;
 }
@@ -22,7 +22,7 @@ export function safetyContourM(cell: Cell, safetyDepthM: number): number {
   return safetyOf(cell, safetyDepthM).contourM;
 }
 
-export function depthShade(feature: Feature, limitM: number): ColourToken {
+export function depthShade(feature: Pick<Feature, "attributes">, limitM: number): ColourToken {
   const least = leastDepthM(feature);
   const most = parseFloat(feature.attributes.DRVAL2);
   const clears = (depth: number) => least >= depth && !(most <= depth);

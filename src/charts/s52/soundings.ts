@@ -100,9 +100,12 @@ export function* cellSoundings(cell: Cell, style: ChartStyle): Job<Sounding[]> {
  * Keeps each sounding that has room beside the shoaler ones. It looks at the whole cell and leaves
  * the same room in every direction, so neither panning nor turning changes which ones show.
  */
-export function* thinSoundings(shoalestFirst: Sounding[], worldPoints: number): Job<Sounding[]> {
+export function* thinSoundings<T extends Omit<Sounding, "feature">>(
+  shoalestFirst: T[],
+  worldPoints: number,
+): Job<T[]> {
   const grid = new CollisionGrid();
-  const kept: Sounding[] = [];
+  const kept: T[] = [];
   for (let i = 0; i < shoalestFirst.length; i++) {
     const { x, y, symbol } = shoalestFirst[i];
     const origin = shoalestFirst[0];

@@ -23,10 +23,7 @@ export function traceRing(
     if (reversed) for (let i = part.length - 2; i > 0; i -= 2) points.push(part[i], part[i + 1]);
     else for (let i = 0; i < part.length - 2; i += 2) points.push(part[i], part[i + 1]);
   }
-  let outside = 0;
-  while (outside < points.length && points[outside] >= LOW && points[outside] <= HIGH) outside++;
-  if (outside < points.length)
-    points = cut(cut(cut(cut(points, 0, LOW), 0, HIGH), 1, LOW), 1, HIGH);
+  points = clipRing(points);
   const count = points.length;
   let area = 0;
   for (let i = 0, j = count - 2; i < count; j = i, i += 2) {
@@ -37,6 +34,14 @@ export function traceRing(
     const at = area > 0 !== isHole ? i : count - 2 - i;
     into.push([i === 0 ? MOVE : LINE, points[at], points[at + 1]]);
   }
+}
+
+/** The part of a ring that is in the tile or just outside it. */
+export function clipRing(points: number[]): number[] {
+  let outside = 0;
+  while (outside < points.length && points[outside] >= LOW && points[outside] <= HIGH) outside++;
+  if (outside === points.length) return points;
+  return cut(cut(cut(cut(points, 0, LOW), 0, HIGH), 1, LOW), 1, HIGH);
 }
 
 /** The part of a ring on the tile's side of one limit. Axis 0 is x. */
@@ -63,7 +68,7 @@ export function traceLine(
   points: number[],
   reversed: boolean,
   startAt: number,
-  { repeat }: LineStyle,
+  { repeat }: Pick<LineStyle, "repeat">,
   into: Commands,
 ): void {
   const step = reversed ? -2 : 2;

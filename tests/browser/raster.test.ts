@@ -1,0 +1,27 @@
+import { describeBrowser, openApp } from "@tests/support/browser";
+import { countPixels, viewChart } from "@tests/support/chart";
+import { corpusPath, describeCorpus } from "@tests/support/corpus";
+
+const CHARTS = [
+  ["13283_2.KAP", /13283_2|PORTSMOUTH/i, { lat: 43.078, lon: -70.725 }, 14],
+  ["derived_utm_deflate.tif", /derived_utm/, { lat: 20.7417, lon: -156.883 }, 16],
+];
+
+describeBrowser("raster charts", () => {
+  describeCorpus("with real files", () => {
+    test("a KAP and a GeoTIFF are imported and drawn", async () => {
+      const app = await openApp({ at: "/charts", tier: "full" });
+      const isInk = (r, g, b) => r + g + b < 330;
+      for (const [file, name, centre, zoom] of CHARTS) {
+        await viewChart(app, centre, zoom);
+        const before = await countPixels(app, isInk);
+        await app.page.goto("/charts");
+        await app.importFile(corpusPath(`raster/${file}`));
+        await app.button(name).first().waitFor();
+        await viewChart(app, centre, zoom);
+        await app.screenshot(`raster-${file}`);
+        expect(await countPixels(app, isInk)).toBeGreaterThan(before + 500);
+      }
+    });
+  });
+});

@@ -18,6 +18,7 @@ const OWN_FILE_TYPES = [
   },
   { id: "mbtiles", name: "MBTiles chart", extensions: ["mbtiles"] },
   { id: "shapefile", name: "Shapefile", extensions: ["shp", "shx", "dbf", "prj", "cpg"] },
+  { id: "kap", name: "BSB/KAP raster chart", extensions: ["kap", "bsb", "no1"] },
   { id: "polar", name: "Boat polar", extensions: ["pol"] },
 ];
 const SYSTEM_FILE_TYPES = [

@@ -15,7 +15,7 @@ import type { Tile } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 import type { Formatters } from "@/units/format";
 
-export type ChartFormatName = "s57" | "s63" | "mbtiles" | "geotiff" | "shapefile";
+export type ChartFormatName = "s57" | "s63" | "kap" | "mbtiles" | "geotiff" | "shapefile";
 
 /** One file of a chart, as it was delivered. */
 export interface ChartFile {

@@ -1,5 +1,6 @@
 import type { ChartFormatName, ChartInfo, OpenFile } from "@/charts/chart";
 import { openStoredTiff } from "@/charts/geotiff/format";
+import { openStoredKap } from "@/charts/kap/format";
 import type { Cell } from "@/charts/s57/cell";
 import { openCell } from "@/charts/s57/parts";
 import { openProtectedCell } from "@/charts/s63/format";
@@ -25,6 +26,10 @@ const DETAILS: Record<ChartFormatName, Details> = {
   *shapefile({ shapefile }) {
     yield;
     return { featureCount: shapefile?.featureCount, vertexCount: shapefile?.vertexCount };
+  },
+  *kap(chart, openFile) {
+    const { width, height } = yield* openStoredKap(chart, openFile);
+    return { width, height };
   },
   *s63(chart, openFile) {
     return countsOf(yield* openProtectedCell(chart, openFile));

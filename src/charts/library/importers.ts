@@ -1,5 +1,6 @@
 import type { ChartFormatName } from "@/charts/chart";
 import { chartsAmongPictures, geotiffImporter } from "@/charts/geotiff/importer";
+import { kapImporter } from "@/charts/kap/importer";
 import type { Arrival, ChartImporter, Shelf } from "@/charts/library/importer";
 import { mbtilesImporter } from "@/charts/mbtiles/importer";
 import { s57Importer } from "@/charts/s57/importer";
@@ -12,6 +13,7 @@ import { type Job, stage } from "@/jobs/job";
 /** In the order in which they may claim files. */
 export const CHART_IMPORTERS: Record<ChartFormatName, ChartImporter> = {
   mbtiles: mbtilesImporter,
+  kap: kapImporter,
   s63: s63Importer,
   s57: s57Importer,
   shapefile: shapefileImporter,

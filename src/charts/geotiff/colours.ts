@@ -54,12 +54,12 @@ function byTable(layout: Layout, levels: Uint8Array, noData: number): Colourer {
   const { photometric, tags } = layout;
   const palette = photometric === PHOTOMETRIC.palette ? tags.colourMap : undefined;
   // Palettes are 16-bit, but some programs fill them with 8-bit values.
-  const shift = palette?.some((value) => value > 255) ? 8 : 0;
+  const divisor = palette?.some((value) => value > 255) ? 257 : 1;
   const bytes = new Uint8Array(4 * levels.length);
   levels.forEach((level, i) => {
     const grey = photometric === PHOTOMETRIC.whiteIsZero ? 255 - level : level;
     for (let c = 0; c < 3; c++)
-      bytes[4 * i + c] = palette ? palette[c * levels.length + i] >> shift : grey;
+      bytes[4 * i + c] = palette ? palette[c * levels.length + i] / divisor : grey;
     bytes[4 * i + 3] = i === noData ? 0 : 255;
   });
   const table = new Int32Array(bytes.buffer);

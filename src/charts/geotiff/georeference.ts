@@ -3,6 +3,7 @@ import { type Crs, crsFromEpsg } from "@/charts/crs";
 import type { Tags } from "@/charts/geotiff/directory";
 import { geoKeysOf } from "@/charts/geotiff/geoKeys";
 import { systemOf } from "@/charts/geotiff/system";
+import { fitAffine } from "@/charts/kap/affine";
 import type { RasterImage } from "@/charts/raster/image";
 import { wrap180 } from "@/geo/position";
 
@@ -65,7 +66,7 @@ export function georeferenceOf(tags: Tags, width: number, height: number): Geore
     toPixel(lat, lon) {
       const { x, y } = crs.forward(lat, wrap180(lon));
       // A picture may run on past its projection's seam.
-      const pixel = invert(affine, lap ? x - lap * Math.round((x - middle) / lap) : x, y);
+      const pixel = invert(affine, nearestCopy(x, middle, lap), y);
       return { x: pixel.x + half, y: pixel.y + half };
     },
     toPlace(x, y) {
@@ -122,41 +123,24 @@ function bestFit(ties: TiePoint[], crs: Crs) {
   return onMercator.missPx < plain.missPx - 0.5 ? onMercator : plain;
 }
 
-/** Least squares, about the points' mean. */
-function fit(given: TiePoint[], crs: Crs) {
+function fit(ties: TiePoint[], crs: Crs) {
   const lap = lapOf(crs);
-  const ties = given.map((tie) => ({
-    ...tie,
-    x: lap ? tie.x - lap * Math.round((tie.x - given[0].x) / lap) : tie.x,
-  }));
-  const [mean, spread] = [
-    (key: keyof TiePoint) => ties.reduce((sum, tie) => sum + tie[key], 0) / ties.length,
-    (a: keyof TiePoint, b: keyof TiePoint): number => {
-      const [meanA, meanB] = [mean(a), mean(b)];
-      return ties.reduce((sum, tie) => sum + (tie[a] - meanA) * (tie[b] - meanB), 0);
-    },
-  ];
-  const [columns, both, rows] = [
-    spread("column", "column"),
-    spread("column", "row"),
-    spread("row", "row"),
-  ];
-  const area = columns * rows - both * both;
-  if (!(area > 1e-9 * columns * rows))
-    throw new InputError("Its tie points lie on one line, so it cannot be placed.");
-  const solve = (key: "x" | "y") => {
-    const perColumn = (spread("column", key) * rows - spread("row", key) * both) / area;
-    const perRow = (spread("row", key) * columns - spread("column", key) * both) / area;
-    return [
-      mean(key) - perColumn * mean("column") - perRow * mean("row"),
-      perColumn,
-      perRow,
-    ] as const;
-  };
-  const affine: Affine = [...solve("x"), ...solve("y")];
-  const missPx = ties.reduce((worst, tie) => {
-    const { x, y } = invert(affine, tie.x, tie.y);
-    return Math.max(worst, Math.hypot(x - tie.column, y - tie.row));
-  }, 0);
+  const plane = ties.map(({ x, y }) => ({ x: nearestCopy(x, ties[0].x, lap), y }));
+  const pixels = ties.map(({ column, row }) => ({ x: column, y: row }));
+  const fitted = fitAffine(plane, pixels, false);
+  if (!fitted) throw new InputError("Its tie points lie on one line, so it cannot be placed.");
+  const [origin, right, below] = [fitted.toPlane(0, 0), fitted.toPlane(1, 0), fitted.toPlane(0, 1)];
+  const along = (key: "x" | "y") =>
+    [origin[key], right[key] - origin[key], below[key] - origin[key]] as const;
+  const affine: Affine = [...along("x"), ...along("y")];
+  const missPx = plane
+    .map(fitted.toPixel)
+    .reduce(
+      (worst, { x, y }, i) => Math.max(worst, Math.hypot(x - pixels[i].x, y - pixels[i].y)),
+      0,
+    );
   return { crs, affine, missPx };
 }
+
+const nearestCopy = (x: number, near: number, lap: number) =>
+  lap ? x - lap * Math.round((x - near) / lap) : x;

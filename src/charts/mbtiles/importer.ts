@@ -77,7 +77,6 @@ function chartsOf(name: string, file: ChartFile, survey: Survey): ChartInfo[] {
       files: [file],
       isOverlay,
       isRaster: layout.format !== "pbf",
-      isRaster: layout.format !== "pbf",
       facts,
       tiles: layout,
     };

@@ -58,15 +58,25 @@ export async function findInputs(
   return files;
 }
 
-async function filesAt(path: string): Promise<string[]> {
+async function filesAt(path: string, isNamed = true): Promise<string[]> {
   const found = await stat(path).catch((error: NodeJS.ErrnoException) => {
     const cause = error.code === "ENOENT" ? "no such file or folder" : messageOf(error);
     throw new InputError(`Cannot read ${path}: ${cause}.`);
   });
-  if (!found.isDirectory()) return [path];
+  if (!found.isDirectory()) return isNamed ? withSideFiles(path) : [path];
   const files: string[] = [];
   for (const name of (await readdir(path)).sort()) {
-    if (!isClutter(name) && name !== "__MACOSX") files.push(...(await filesAt(join(path, name))));
+    if (!isClutter(name) && name !== "__MACOSX")
+      files.push(...(await filesAt(join(path, name), false)));
   }
   return files;
+}
+
+/** A shapefile is named by its .shp, and its other files lie beside it. */
+async function withSideFiles(path: string): Promise<string[]> {
+  if (!/\.shp$/i.test(path)) return [path];
+  const [folder, stem] = [resolve(path, ".."), basename(path).slice(0, -3).toLowerCase()];
+  const sides = ["shx", "dbf", "prj", "cpg"].map((extension) => stem + extension);
+  const names = (await readdir(folder)).filter((name) => sides.includes(name.toLowerCase()));
+  return [path, ...names.map((name) => join(folder, name))];
 }

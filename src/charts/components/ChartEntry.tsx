@@ -5,6 +5,7 @@ import type { ChartInfo } from "@/charts/chart";
 import { ChartFacts } from "@/charts/components/ChartFacts";
 import { goToChart } from "@/charts/components/goToChart";
 import { factLines } from "@/charts/quilt/facts";
+import { LayerLookRows } from "@/charts/shapefile/components/LayerLookRows";
 import { dotted, editionWords, scaleWords } from "@/charts/summary";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { IconButton } from "@/ui/IconButton";
@@ -25,27 +26,26 @@ export const ChartEntry = memo(function ChartEntry({ chart }: { chart: ChartInfo
   ];
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
-      <View style={styles.words}>
-        <ChartFacts name={name} facts={facts} error={error} warning={warnings.join("\n")} />
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <ChartFacts name={name} facts={facts} error={error} warning={warnings.join("\n")} />
+        </View>
+        {bbox && (
+          <IconButton
+            icon="pin"
+            tone="accent"
+            label={`Go to ${name}`}
+            onPress={() => goToChart(bbox)}
+          />
+        )}
       </View>
-      {bbox && (
-        <IconButton
-          icon="pin"
-          tone="accent"
-          label={`Go to ${name}`}
-          onPress={() => goToChart(bbox)}
-        />
-      )}
+      <LayerLookRows chart={chart} />{" "}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    borderRadius: radii.lg,
-    paddingRight: spacing.sm,
-  },
+  card: { borderRadius: radii.lg, overflow: "hidden" },
+  line: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm },
   words: { flex: 1, gap: 1, paddingLeft: spacing.lg, paddingVertical: spacing.md },
 });

@@ -17,7 +17,10 @@ export function SafetyDepthNotice({ onAsk }: { onAsk: () => void }) {
   const { marginM } = useSnapshot(chartChoice);
   const view = useProjection().bbox;
   const isInView = useChartsOf().some(
-    (chart) => followsSafetyDepth(chart.format) && chart.bbox && bboxesMeet(chart.bbox, view),
+    (chart) =>
+      (followsSafetyDepth(chart.format) || chart.shapefile?.look.depths) &&
+      chart.bbox &&
+      bboxesMeet(chart.bbox, view),
   );
   if (!useAllowed("s57Charts") || !isInView) return null;
   const text = `Safety depth ${format.depth(safetyDepthOf(draughtM, marginM))}`;

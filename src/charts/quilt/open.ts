@@ -12,7 +12,13 @@ export const OPEN_CHART_BYTES = cache.maxSize;
 
 /** Reads a chart, or gives the one in memory. An update or a new edition is read afresh. */
 export function* openChart(info: ChartInfo, openFile: OpenFile): Job<OpenChart> {
-  const key = JSON.stringify([info.id, info.edition, info.updateNumber, info.files]);
+  const key = JSON.stringify([
+    info.id,
+    info.edition,
+    info.updateNumber,
+    info.files,
+    info.shapefile?.look,
+  ]);
   let chart = cache.get(key);
   if (!chart) cache.set(key, (chart = yield* CHART_FORMATS[info.format].open(info, openFile)));
   return chart;

@@ -69,7 +69,8 @@ function ChartRow({
   const kind = chart.isRaster ? "Raster" : "Vector";
   const facts = [
     chart.title ?? "",
-    dotted(isOnTop && "On top", kind, scaleWords([chart]), chart.date),
+    dotted(isOnTop && "On top", kind, scaleWords([chart])),
+    chart.date ?? "",
     ...factLines(chart),
   ];
   return (

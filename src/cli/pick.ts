@@ -19,7 +19,10 @@ export async function pick(path: string, options: PickOptions): Promise<void> {
     // At 1:1 the most detailed chart answers, and leaves nothing out for being too small.
     const view = { style: chartStyle("day"), scale: 1, format: createFormatters() };
     const query = { ...view, at: options.at, radiusM: options.radius };
-    const found = await runWithProgress("Reading", askChart(charts, openFile, query));
+    const ask = (among: typeof charts) =>
+      runWithProgress("Reading", askChart(among, openFile, query));
+    // A raster's margin answers only where no chart does.
+    const found = (await ask(charts)) ?? (await ask(charts.map((it) => ({ ...it, ...it.sheet }))));
     const failed = charts.find(({ error }) => error);
     if (!found && failed) throw new InputError(`${failed.name}: ${failed.error}`);
     return found;

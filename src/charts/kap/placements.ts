@@ -38,7 +38,8 @@ export function fitsIn(name: ProjectionName, header: KapHeader, refs: Reference[
       const toPixel = (lat: number, lon: number) => {
         // A chart of the whole world has both -180 and 180 on it.
         const east = lon - meridian;
-        return fit.toPixel(crs.forward(lat, Math.abs(east) <= 180 ? east : wrap180(east)));
+        const isAtEdge = Math.abs(Math.abs(east) - 180) < 1e-9;
+        return fit.toPixel(crs.forward(lat, isAtEdge ? 180 * Math.sign(east) : wrap180(east)));
       };
       const toPlace = (x: number, y: number) => {
         const point = fit.toPlane(x, y);

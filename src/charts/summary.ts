@@ -6,6 +6,8 @@ export const CHART_KINDS = {
   s57: { title: "S-57", feature: "s57Charts" },
   s63: { title: "S-63", feature: "s63Charts" },
   raster: { title: "Raster", feature: "rasterCharts" },
+  kap: { title: "KAP raster", feature: "rasterCharts" },
+  geotiff: { title: "GeoTIFF", feature: "rasterCharts" },
   mbtiles: { title: "MBTiles", feature: "mbtiles" },
   shapefile: { title: "Shapefile", feature: "shapefiles" },
   harbour: { title: "Harbour chart", feature: "harbourCharts" },

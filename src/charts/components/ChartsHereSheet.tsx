@@ -30,7 +30,7 @@ export function ChartsHereSheet() {
   const left = charts.filter((chart) => chart.id === choice.pinnedId && !here.includes(chart));
   const overlays = overlaysAt(charts, centre, scale);
   const rowOf = (chart: ChartInfo) => (
-    <ChartRow
+    <PinnableChart
       key={chart.id}
       chart={chart}
       isOnTop={chart === top}
@@ -57,7 +57,7 @@ export function ChartsHereSheet() {
   );
 }
 
-function ChartRow({
+function PinnableChart({
   chart,
   isOnTop,
   isPinned,

@@ -32,7 +32,9 @@ function outlineOf(places: readonly GeoPoint[]) {
 }
 
 /** The quilt clips a chart to its `coverage`, or to its `sheet` while margins show. */
-export function rasterOutline(image: RasterImage): Pick<ChartInfo, "bbox" | "coverage" | "sheet" | "isRaster"> {
+export function rasterOutline(
+  image: RasterImage,
+): Pick<ChartInfo, "bbox" | "coverage" | "sheet" | "isRaster"> {
   const sheet = sheetOf(image);
   const outline =
     image.border && image.border.length >= 3 ? { ...outlineOf(image.border), sheet } : sheet;

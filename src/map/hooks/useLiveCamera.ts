@@ -99,7 +99,6 @@ export function useLiveCamera(size: Size): LiveCamera {
       const path = glide.get();
       if (path) place(between(path.from, path.to, fraction));
     },
-    [place],
   );
 
   useEffect(() => {

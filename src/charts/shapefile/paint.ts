@@ -43,11 +43,9 @@ export function* paintShapes(
       }
     }
     if (commands.length === 0) return;
-    const path = graphics.skia.Path.MakeFromCmds(commands);
-    if (!path) throw new Error("No memory to draw a chart");
+    const path = pathOf(commands, graphics);
     const [least = NaN, most] = source.depths(shape, rows);
     if (kind === "area") {
-      path.setFillType(EVEN_ODD);
       const attributes = { DRVAL1: `${least}`, DRVAL2: `${most}` };
       const shade = look.depths && s52Colour(depthShade({ attributes }, safetyDepthM), theme);
       canvas.drawPath(path, graphics.fill(shade ?? own + TINT_ALPHA));
@@ -77,4 +75,17 @@ function inTile({ xy, parts }: Shape, part: number, left: number, top: number, s
 function addRing(points: number[], into: Commands): void {
   for (let i = 0; i < points.length; i += 2) into.push([i ? LINE : MOVE, points[i], points[i + 1]]);
   if (points.length > 0) into.push([CLOSE]);
+}
+
+function pathOf(commands: Commands, { skia }: Graphics) {
+  const builder = skia.PathBuilder.Make();
+  builder.setFillType(EVEN_ODD);
+  for (const [verb, x, y] of commands) {
+    if (verb === MOVE) builder.moveTo(x, y);
+    else if (verb === LINE) builder.lineTo(x, y);
+    else builder.close();
+  }
+  const path = builder.build();
+  builder.dispose();
+  return path;
 }

@@ -11,6 +11,9 @@ const EQUATOR_M = 40_075_017;
 /** How far a symbol reaches outside an overlay's box, in tiles. */
 const REACH = 32 / TILE_POINTS;
 
+/** Until the sailor orders them, filled areas lie beneath the lines that they would hide. */
+const groundOf = ({ shapefile }: ChartInfo) => Number(shapefile?.kind === "area");
+
 /** The overlays among some charts, top first. */
 export function overlaysOf(
   charts: readonly ChartInfo[],
@@ -18,7 +21,7 @@ export function overlaysOf(
 ): ChartInfo[] {
   return charts
     .filter((chart) => chart.isOverlay && isDrawable(chart))
-    .sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
+    .sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id) || groundOf(a) - groundOf(b));
 }
 
 export function overlaysAtZoom(charts: readonly ChartInfo[], zoom: number): ChartInfo[] {

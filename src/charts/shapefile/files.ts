@@ -1,10 +1,11 @@
 import { InputError } from "@/bytes/errors";
 import { type ByteSource, viewOf } from "@/bytes/source";
 import type { ChartFile, OpenFile } from "@/charts/chart";
-import { type Crs, crsFromWkt } from "@/charts/crs";
+import type { Crs } from "@/charts/crs";
 import { readRows, readTable, Rows, type Table } from "@/charts/shapefile/dbf";
 import { encodingNamed } from "@/charts/shapefile/encoding";
 import { type Block, emptyExtent, type Extent, widen } from "@/charts/shapefile/layer";
+import { readPrj } from "@/charts/shapefile/prj";
 import {
   type Geometry,
   HEADER_BYTES,
@@ -64,7 +65,8 @@ export function* openLayerFiles(files: readonly ChartFile[], openFile: OpenFile)
   if (!shp) throw new InputError("Its .shp file is missing. Import all its files together.");
   const header = readHeader(yield* awaited(shp.read(0, HEADER_BYTES)));
   const [prj, cpg] = [yield* textIn("prj"), yield* textIn("cpg")];
-  const warnings: string[] = [];
+  const placing = prj ? readPrj(prj) : null;
+  const warnings: string[] = placing?.warning ? [placing.warning] : [];
   if (cpg && !encodingNamed(cpg)) {
     warnings.push("Its .cpg file names no known encoding, so some letters may be wrong.");
   }
@@ -79,7 +81,7 @@ export function* openLayerFiles(files: readonly ChartFile[], openFile: OpenFile)
   function* rows(first: number, count: number): Job<Rows> {
     return dbf && table ? yield* readRows(dbf, table, first, count) : new Rows();
   }
-  return { shp, shx, header, table, crs: prj ? crsFromWkt(prj) : null, warnings, rows };
+  return { shp, shx, header, table, crs: placing?.crs ?? null, warnings, rows };
 }
 
 export function* readBlock(files: LayerFiles, block: Block): Job<BlockContent> {

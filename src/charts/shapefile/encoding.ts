@@ -1,4 +1,3 @@
-import { Buffer } from "buffer";
 import iconv from "iconv-lite";
 
 /** Code pages by the language driver byte of a dBASE header. */
@@ -24,4 +23,4 @@ export function encodingOf(cpg: string, driver: number): string {
 }
 
 export const decodeText = (bytes: Uint8Array, encoding: string): string =>
-  iconv.decode(Buffer.from(bytes), encoding);
+  iconv.decode(bytes, encoding);

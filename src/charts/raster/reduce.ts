@@ -96,23 +96,19 @@ export function* averaged(
 }
 
 /** The same at a small part of the cost: one row of the source stands for two of the result. */
-export function* sketched(
-  source: RasterLevel,
-  halvings: number,
-  box: Box,
-  theme: ThemeName,
-): Job<Picture> {
+export const sketched: typeof averaged = function* (source, halvings, box, theme) {
   const step = 2 ** halvings;
-  const left = box.x * step;
-  const width = Math.min(box.width * step, source.width - left);
   const whole = blank(box.width, box.height);
   for (let row = 0; row < box.height; row += 2) {
     const y = Math.min((box.y + row + 1) * step, source.height - 1);
-    let line = pictureOf(yield* source.readWindow(left, y, width, 1, theme), width, 1);
-    for (let i = 0; i < halvings; i++) line = halve(line);
+    const oneRow: RasterLevel = {
+      width: source.width,
+      height: 1,
+      readWindow: (x, _, w) => source.readWindow(x, y, w, 1, theme),
+    };
+    const line = yield* averaged(oneRow, halvings, { ...box, y: 0, height: 1 }, theme);
     paste(whole, line, 0, row);
     paste(whole, line, 0, row + 1);
-    yield;
   }
   return whole;
-}
+};

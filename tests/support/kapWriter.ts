@@ -1,6 +1,6 @@
 import { joinBytes } from "@/bytes/source";
 
-const latin1 = (text) => Uint8Array.from(text, (letter) => letter.charCodeAt(0));
+const latin1 = (text: string) => Uint8Array.from(text, (letter) => letter.charCodeAt(0));
 
 /** Index 1 is black, 2 white, 3 blue and 4 buff. */
 export const KAP_COLOURS = [
@@ -11,13 +11,30 @@ export const KAP_COLOURS = [
 ];
 
 /** Seven bits a byte, the first byte sharing its top `depth` of them with a palette index. */
-function packed(value, index = 0, depth = 0) {
+function packed(value: number, index = 0, depth = 0) {
   const bytes = [];
   for (; value >= 1 << (7 - depth); value >>= 7) bytes.unshift(value & 127);
   bytes.unshift((index << (7 - depth)) | value);
   // A lone zero would end the row.
   if (bytes.length === 1 && bytes[0] === 0) bytes.push(0);
   return bytes.map((byte, i) => (i < bytes.length - 1 ? byte | 128 : byte));
+}
+
+interface KapRecipe {
+  width?: number;
+  height?: number;
+  bbox?: number[];
+  name?: string | null;
+  version?: string;
+  knp?: string;
+  refs?: number[][];
+  border?: number[][];
+  colours?: number[][];
+  lines?: string[];
+  depth?: number;
+  firstRow?: number;
+  hasIndex?: boolean;
+  runs?: (y: number) => number[][];
 }
 
 /**
@@ -47,8 +64,9 @@ export function writeKap({
     [1 + (y % 4), width >> 1],
     [3, width - (width >> 1)],
   ],
-} = {}) {
-  const numbered = (tag, list) => list.map((values, i) => `${tag}/${i + 1},${values.join(",")}`);
+}: KapRecipe = {}) {
+  const numbered = (tag: string, list: number[][]) =>
+    list.map((values, i) => `${tag}/${i + 1},${values.join(",")}`);
   const header = [
     `VER/${version}`,
     `BSB/${name === null ? "" : `NA=${name},`}NU=1\r\n    RA=${width},${height},DU=254`,

@@ -23,7 +23,11 @@ export class KapRows {
   ) {}
 
   /** Fills `out` with the window's `colours`, or with the palette indices as stored. */
-  *read(window: PixelWindow, out: Uint8Array | Uint32Array, colours = STORED_INDICES): Job<void> {
+  *read(
+    window: PixelWindow,
+    out: Uint8Array | Uint32Array,
+    colours: Uint32Array = STORED_INDICES,
+  ): Job<void> {
     const { x, y, w, h } = window;
     const { starts } = this.index;
     const { depth } = this.file;

@@ -14,6 +14,8 @@ const BEST_RASTER_REDUCTION = 2;
 const PREFERRED_LEAD = 3.5;
 /** Any smaller and it is not opened at all. */
 const MAX_REDUCTION = 24;
+/** A raster is cheap from its overviews, and a whole large sheet on a phone is this much smaller. */
+const MAX_RASTER_REDUCTION = 64;
 
 function scaleAtZoom(lat: number, zoom: number): number {
   return new Projection(cameraAt({ lat, lon: 0 }, zoom), { width: 1, height: 1 }).scaleDenominator;
@@ -28,7 +30,7 @@ export type QuiltChoice = Pick<ChartChoice, "prefer" | "pinnedId" | "margins">;
 
 /** Whether it has any place at a tile zoom. */
 export function isInScale(chart: ChartInfo, zoom: number): boolean {
-  return reductionOf(chart, zoom) <= MAX_REDUCTION;
+  return reductionOf(chart, zoom) <= (chart.isRaster ? MAX_RASTER_REDUCTION : MAX_REDUCTION);
 }
 
 export function isDrawable({ status, bbox }: ChartInfo): boolean {

@@ -12,18 +12,9 @@ import { loadCharts } from "@/cli/charts";
 import { pick } from "@/cli/pick";
 import { runJob } from "@/jobs/runner";
 import { corpusBytes, corpusJson, corpusPath, describeCorpus } from "@tests/support/corpus";
+import { printed } from "@tests/support/printed";
 
 import { folder, gdal, open, PLACED } from "./gdal";
-
-async function printed(command) {
-  const write = jest.spyOn(process.stdout, "write").mockImplementation(() => true);
-  try {
-    await command();
-    return JSON.parse(write.mock.calls.map(([text]) => text).join(""));
-  } finally {
-    write.mockRestore();
-  }
-}
 
 describeCorpus("GeoTIFFs of the corpus", () => {
   const files = Object.entries<any>(corpusJson("raster/expected.json")).filter(

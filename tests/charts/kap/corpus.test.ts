@@ -3,18 +3,9 @@ import { createHash } from "node:crypto";
 import { chartInfo } from "@/cli/chartInfo";
 import { pick } from "@/cli/pick";
 import { corpusBytes, corpusJson, corpusPath, describeCorpus } from "@tests/support/corpus";
+import { printed } from "@tests/support/printed";
 
 import { colourAt, importFiles, indicesOf, open } from "./support";
-
-async function printed(command) {
-  const write = jest.spyOn(process.stdout, "write").mockImplementation(() => true);
-  try {
-    await command();
-    return JSON.parse(write.mock.calls.map(([text]) => text).join(""));
-  } finally {
-    write.mockRestore();
-  }
-}
 
 describeCorpus("real KAP files", () => {
   const all = Object.entries(corpusJson("raster/expected.json"));

@@ -14,6 +14,7 @@ import { runJob } from "@/jobs/runner";
 import { diskSource } from "@/platform/nodeStorage";
 import { queryFile } from "@/platform/sqlFile";
 import { corpusJson, corpusPath, describeCorpus } from "@tests/support/corpus";
+import { printed } from "@tests/support/printed";
 import { TILES_TABLE, writeMbtiles } from "@tests/support/mbtiles";
 
 jest.setTimeout(60_000);
@@ -42,16 +43,6 @@ async function painted(file, tile, theme = "day", pixels = 256) {
   );
   const one = { width: 1, height: 1, colorType: 4, alphaType: 3 };
   return [...surface.makeImageSnapshot().readPixels(pixels / 2, pixels / 2, one)];
-}
-
-async function printed(command) {
-  const write = jest.spyOn(process.stdout, "write").mockImplementation(() => true);
-  try {
-    await command();
-    return JSON.parse(write.mock.calls.map(([text]) => text).join(""));
-  } finally {
-    write.mockRestore();
-  }
 }
 
 describeCorpus("the MBTiles corpus", () => {

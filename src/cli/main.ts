@@ -4,6 +4,7 @@ import { addForecastCommands } from "@/cli/commands/forecast";
 import { addGribCommands } from "@/cli/commands/grib";
 import { addLaunchCommands } from "@/cli/commands/launch";
 import { addNmeaCommands } from "@/cli/commands/nmea";
+import { addPolarCommands } from "@/cli/commands/polar";
 import { addRouteCommands } from "@/cli/commands/route";
 import { addServeCommands } from "@/cli/commands/serve";
 import { failWith } from "@/cli/output";
@@ -21,6 +22,7 @@ const program = new Command("fairlead")
 addGribCommands(program);
 addChartCommands(program);
 addRouteCommands(program);
+addPolarCommands(program);
 addNmeaCommands(program);
 addServeCommands(program);
 addForecastCommands(program);

@@ -1,12 +1,11 @@
 import { readFile, stat } from "node:fs/promises";
 import { basename } from "node:path";
 
-import type { Polar } from "@/boat/polar/polar";
-import { MAX_POLAR_BYTES, readPolarTable } from "@/boat/polar/table";
 import { InputError } from "@/bytes/errors";
 import { baseLand } from "@/charts/base/land";
 import { openGrib } from "@/cli/gribFile";
 import { aboutFile, columns, printResult, runWithProgress } from "@/cli/output";
+import { openPolar } from "@/cli/polar";
 import type { LandSource } from "@/geo/land";
 import type { GeoPoint } from "@/geo/position";
 import { openAsset } from "@/platform/assets";
@@ -87,14 +86,6 @@ function rowOf(point: SailedPoint): string[] {
     formatDirection(twdDeg),
     `${Math.abs(twaDeg).toFixed(0)}° ${twaDeg < 0 ? "port" : "starboard"}`,
   ];
-}
-
-function openPolar(path: string): Promise<Polar> {
-  return aboutFile(path, async () => ({
-    id: path,
-    name: basename(path),
-    ...readPolarTable(await textOf(path, MAX_POLAR_BYTES)),
-  }));
 }
 
 async function openLand(path: string | undefined): Promise<LandSource> {

@@ -1,6 +1,7 @@
 import { startPurchases } from "@/account/purchase";
 import { loadAccount, refreshAccount } from "@/account/store";
 import { restoreWatch } from "@/anchor/store";
+import { loadPolars, polarReader } from "@/boat/polar/store";
 import { loadBoatProfile } from "@/boat/store";
 import { loadChartChoice } from "@/charts/style";
 import { chartReader, loadChartLibrary } from "@/charts/library/store";
@@ -56,12 +57,12 @@ async function start(): Promise<void> {
 }
 
 async function loadLibraries(): Promise<void> {
-  await Promise.all([loadChartLibrary(), loadWeatherLibrary()]);
+  await Promise.all([loadChartLibrary(), loadWeatherLibrary(), loadPolars()]);
   startOverviews();
   followWeatherLibrary();
   onFix(({ timeMs }) => checkClock(timeMs, Date.now()));
   await startProtectedCharts();
   await loadDownloadRequests();
   await startTransfers([forecastTransfers]);
-  await startImports([gribReader, chartReader]);
+  await startImports([gribReader, chartReader, polarReader]);
 }

@@ -2,6 +2,8 @@ import { proxy, ref, subscribe } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 
 import { GENERIC_POLARS } from "@/boat/polar/generic";
+import type { Polar } from "@/boat/polar/polar";
+import { polarChoice, polarWithId } from "@/boat/polar/store";
 import { messageOf } from "@/bytes/errors";
 import { baseLand } from "@/charts/base/land";
 import { allCharts, openChartFile } from "@/charts/library/store";
@@ -22,7 +24,8 @@ export type RouteEnd = "from" | "to";
 export const routingChoice = proxy({
   from: null as GeoPoint | null,
   to: null as GeoPoint | null,
-  polarId: GENERIC_POLARS[0].id,
+  /** Null takes the boat's. */
+  polarId: null as string | null,
   /** Files left out, so that a new forecast is used without being asked for. */
   skippedGribIds: [] as string[],
   stepMin: 60,
@@ -45,6 +48,11 @@ export const routingRun = proxy({
 });
 
 let canceller: AbortController | undefined;
+
+/** The form's own choice, or else the boat's, or else the first generic one. */
+export function routingPolar(formId: string | null, boatId: string | null): Polar {
+  return polarWithId(formId) ?? polarWithId(boatId) ?? GENERIC_POLARS[0];
+}
 
 export function changeRoutingChoice(change: Partial<typeof routingChoice>): void {
   Object.assign(routingChoice, change);
@@ -96,10 +104,9 @@ export async function startRouting(
 }
 
 function* route(gribIds: readonly string[], departureMs: number): Job<RoutingAnswer> {
-  const { from, to, stepMin, polarId } = routingChoice;
-  const polar = GENERIC_POLARS.find(({ id }) => id === polarId);
+  const { from, to, stepMin } = routingChoice;
+  const polar = routingPolar(routingChoice.polarId, polarChoice.polarId);
   if (!from || !to) throw new Error("Place the start and the destination first.");
-  if (!polar) throw new Error("Choose a boat polar first.");
   const forecast = yield* stage(0, 0.05, openForecast(gribIds));
   const land = [baseLand(() => openAsset("baseChart"))];
   // Hiding a chart does not take its land away.

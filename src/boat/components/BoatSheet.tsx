@@ -1,6 +1,7 @@
 import { useSnapshot } from "valtio";
 
 import { LengthField } from "@/boat/components/LengthField";
+import { PolarSection } from "@/boat/components/PolarSection";
 import { SounderSection } from "@/boat/components/SounderSection";
 import { boatProfile, PROFILE_LIMITS_M } from "@/boat/store";
 import { StorageBanner } from "@/settings/components/StorageBanner";
@@ -31,6 +32,7 @@ export function BoatSheet() {
           onChange={(metres) => (boatProfile.draughtM = metres)}
         />
       </Section>
+      <PolarSection />
       <Section
         title="GPS antenna"
         footer="Places the hull around the position. Starboard of the centreline is positive, port negative."

@@ -9,3 +9,5 @@ export interface Polar {
   /** One row an angle, one column a wind speed: `speeds[twa][tws]`. */
   speeds: number[][];
 }
+
+export type PolarTable = Omit<Polar, "id" | "name">;

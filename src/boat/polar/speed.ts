@@ -1,4 +1,4 @@
-import type { Polar } from "@/boat/polar/polar";
+import type { PolarTable } from "@/boat/polar/polar";
 import { RADIANS, wrap180 } from "@/geo/position";
 
 export type SpeedFunction = (twsKn: number, twaDeg: number) => number;
@@ -20,14 +20,15 @@ export function binAt(bins: readonly number[], value: number): number {
  * the wind than the first row that has any, no better VMG past a last downwind row than gybing on
  * it, no gain above the last wind speed, and a straight fall to zero below the first.
  */
-export function speedFunction({ twsBins, twaBins, speeds }: Polar): SpeedFunction {
+export function speedFunction({ twsBins, twaBins, speeds }: PolarTable): SpeedFunction {
   const closestDeg = twaBins[speeds.findIndex((row) => row.some((kn) => kn > 0))] ?? Infinity;
   const lastRow = twaBins.length - 1;
   const lastColumn = twsBins.length - 1;
   const deepestDeg = twaBins[lastRow];
 
   return (twsKn, twaDeg) => {
-    const signed = wrap180(twaDeg);
+    // Wrapping rounds, which could push a row's own angle into the no-go zone.
+    const signed = twaDeg >= -180 && twaDeg <= 180 ? twaDeg : wrap180(twaDeg);
     const angle = signed < 0 ? -signed : signed;
     if (angle < closestDeg || twsKn <= 0) return 0;
 

@@ -1,11 +1,14 @@
-import type { Polar } from "@/boat/polar/polar";
+import {
+  cellsOf,
+  isTableHeader,
+  linesOf,
+  MAX_BOAT_KN,
+  MAX_WIND_KN,
+  numberIn,
+} from "@/boat/polar/cells";
+import { tableOfCurves } from "@/boat/polar/curves";
+import type { PolarTable } from "@/boat/polar/polar";
 import { InputError } from "@/bytes/errors";
-
-export const MAX_POLAR_BYTES = 64 * 1024 * 1024;
-const MAX_BOAT_KN = 100;
-const MAX_WIND_KN = 200;
-
-export type PolarTable = Omit<Polar, "id" | "name">;
 
 interface Row {
   line: number;
@@ -15,8 +18,8 @@ interface Row {
 
 /** Reads a table with wind speeds across the top and one line for each wind angle. */
 export function readPolarTable(text: string): PolarTable {
-  const lines = text.split(/\r\n|\r|\n/);
-  const headerAt = lines.findIndex(isHeader);
+  const lines = linesOf(text);
+  const headerAt = lines.findIndex(isTableHeader);
   if (headerAt < 0) {
     throw new InputError("Not a polar table: no line has TWA\\TWS followed by wind speeds");
   }
@@ -47,31 +50,24 @@ export function readPolarTable(text: string): PolarTable {
   if (!speeds.some((row) => row.some((kn) => kn > 0))) {
     throw new InputError("Every boat speed in the polar is zero");
   }
+  // ORC tables may give each wind speed's beat and run a row of its own, with zeros for the rest.
+  const loneRows = speeds.filter((row) => row.filter(Boolean).length === 1).length;
+  if (
+    twsBins.length > 2 &&
+    loneRows >= twsBins.length &&
+    speeds.some((row) => row.every(Boolean))
+  ) {
+    return tableOfCurves(
+      twsBins.map((twsKn, i) => ({
+        twsKn,
+        line: headerAt + 1,
+        points: rows.flatMap(({ twaDeg, speeds: own }) =>
+          own[i] ? [{ twaDeg, speedKn: own[i] }] : [],
+        ),
+      })),
+    );
+  }
   return { twsBins, twaBins: rows.map((row) => row.twaDeg), speeds };
-}
-
-function isHeader(line: string): boolean {
-  return /^[\s"',;|]*twa[^\d]*[\s,;|]["']?\d/i.test(line);
-}
-
-/** Each line is split by itself, since real files change separator after the header. */
-function cellsOf(line: string): string[] {
-  const tidy = line
-    .replace(/\s*([\\/])\s*/, "$1")
-    .replace(/ ?(°|º|\uFFFD|(kts?|kn|knots)\b)/gi, "");
-  const spaced = /\d +\d/.test(tidy);
-  const separator = [";", "\t", "|"].find((mark) => tidy.includes(mark));
-  const cells = separator
-    ? tidy.split(separator)
-    : spaced
-      ? tidy.trim().split(/\s+/)
-      : tidy.split(/,(?=(?:[^"]*"[^"]*")*[^"]*$)/);
-  const bare = cells.map((cell) => cell.replace(/["']/g, "").trim());
-  while (bare[bare.length - 1] === "") bare.pop();
-  // A line that closes with its separator has blank cells there, not missing ones.
-  return bare.length > 0 && bare.length < cells.length && /\d/.test(bare[0]) && !isHeader(line)
-    ? cells.map((_, i) => bare[i] ?? "")
-    : bare;
 }
 
 function rowOf([angle, ...cells]: string[], line: number, columns: number): Row {
@@ -83,14 +79,6 @@ function rowOf([angle, ...cells]: string[], line: number, columns: number): Row 
     .slice(0, columns)
     .map((cell) => (cell === "" ? null : numberIn(cell, line, "a boat speed", MAX_BOAT_KN)));
   return { line, twaDeg, speeds };
-}
-
-function numberIn(cell: string, line: number, what: string, max: number): number {
-  const value = /^\+?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i.test(cell)
-    ? Number(cell.replace(",", "."))
-    : NaN;
-  if (value <= max) return value;
-  throw new InputError(`Line ${line}: "${cell.slice(0, 20)}" is not ${what} from 0 to ${max}`);
 }
 
 /** A blank between two speeds lies on the line that joins them. Any other blank is zero. */

@@ -7,7 +7,7 @@ export function addRouteCommands(program: Command): void {
     .command("route")
     .description("Find the quickest route through a forecast")
     .requiredOption("--grib <file...>", "weather files with wind")
-    .requiredOption("--polar <file>", "the boat's polar, as a TWA\\TWS table")
+    .requiredOption("--polar <file>", "the boat's polar, as a table, Expedition pairs or ORC speeds")
     .requiredOption("--from <lat,lon>", "the start", parseLatLon)
     .requiredOption("--to <lat,lon>", "the destination", parseLatLon)
     .requiredOption("--departure <time>", "the time in ISO 8601, UTC", parseTime)

@@ -1,13 +1,15 @@
 import { router } from "expo-router";
 import { useSnapshot } from "valtio";
 
-import { GENERIC_POLARS } from "@/boat/polar/generic";
+import { usePolarOptions } from "@/boat/hooks/usePolarOptions";
+import { polarChoice } from "@/boat/polar/store";
 import { chartTime, showTime } from "@/map/time";
 import { RoutingEnds } from "@/routing/components/RoutingEnds";
 import {
   cancelRouting,
   changeRoutingChoice,
   routingChoice,
+  routingPolar,
   routingRun,
   startRouting,
 } from "@/routing/store";
@@ -25,7 +27,6 @@ import { SwitchRow } from "@/ui/SwitchRow";
 import { HOUR_MS } from "@/units/measures";
 import { weatherLibrary } from "@/weather/store";
 
-const POLARS = GENERIC_POLARS.map(({ id, name }) => ({ value: id, label: name }));
 const STEPS = [15, 30, 60, 180].map((value) => ({
   value,
   label: value < 60 ? `${value} min` : `${value / 60} h`,
@@ -35,6 +36,8 @@ export function RoutingSheet() {
   const format = useFormat();
   const { from, to, polarId, stepMin, skippedGribIds } = useSnapshot(routingChoice);
   const { running, progress, failure, answer } = useSnapshot(routingRun);
+  const polars = usePolarOptions();
+  const boatPolarId = useSnapshot(polarChoice).polarId;
   const { timeMs } = useSnapshot(chartTime);
   const files = useSnapshot(weatherLibrary).files.filter(({ status }) => status === "ready");
 
@@ -91,9 +94,9 @@ export function RoutingSheet() {
       <Section>
         <ChoiceRow
           title="Polar"
-          options={POLARS}
-          value={polarId}
-          onChange={(id) => changeRoutingChoice({ polarId: id })}
+          options={polars}
+          value={routingPolar(polarId, boatPolarId).id}
+          onChange={(id) => changeRoutingChoice({ polarId: id === boatPolarId ? null : id })}
         />
         <ChoiceRow
           title="Time step"

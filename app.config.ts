@@ -19,6 +19,7 @@ const OWN_FILE_TYPES = [
   { id: "mbtiles", name: "MBTiles chart", extensions: ["mbtiles"] },
   { id: "shapefile", name: "Shapefile", extensions: ["shp", "shx", "dbf", "prj", "cpg"] },
   { id: "kap", name: "BSB/KAP raster chart", extensions: ["kap", "bsb", "no1"] },
+  { id: "gpx", name: "GPX waypoints and routes", extensions: ["gpx"] },
   { id: "polar", name: "Boat polar", extensions: ["pol"] },
 ];
 const SYSTEM_FILE_TYPES = [
@@ -26,6 +27,7 @@ const SYSTEM_FILE_TYPES = [
   "public.bzip2-archive",
   "public.zip-archive",
   "public.tiff",
+  "com.topografix.gpx",
   "public.comma-separated-values-text",
 ];
 /** Android knows no type for a GRIB file, so mail and file apps call it an octet stream. */
@@ -37,6 +39,7 @@ const MIME_TYPES = [
   "application/x-gzip",
   "application/x-bzip2",
   "application/zip",
+  "application/gpx+xml",
   "image/tiff",
   "text/csv",
   "text/comma-separated-values",

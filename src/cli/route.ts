@@ -1,4 +1,4 @@
-import { readFile, stat } from "node:fs/promises";
+import { readFile, stat, writeFile } from "node:fs/promises";
 import { basename } from "node:path";
 
 import { InputError } from "@/bytes/errors";
@@ -9,6 +9,7 @@ import { openPolar } from "@/cli/polar";
 import type { LandSource } from "@/geo/land";
 import type { GeoPoint } from "@/geo/position";
 import { openAsset } from "@/platform/assets";
+import { writeGpx } from "@/routes/gpx/write";
 import { findRoute } from "@/routing/engine/findRoute";
 import { forecastWind } from "@/routing/engine/forecastWind";
 import { geoJsonLand } from "@/routing/engine/land/geoJson";
@@ -30,6 +31,7 @@ interface RouteOptions {
   departure: number;
   stepMin: number;
   land?: string;
+  gpx?: string;
   json?: boolean;
 }
 
@@ -61,6 +63,13 @@ export async function printRoute(options: RouteOptions): Promise<void> {
     })),
   };
   printResult(options, answer, () => describe(result, departureMs));
+  if (options.gpx !== undefined) await saveGpx(options.gpx, result);
+}
+
+async function saveGpx(path: string, { points, state }: RoutingResult): Promise<void> {
+  if (points.length === 0) return;
+  const name = state === "done" ? "Weather route" : "Weather route (stops short)";
+  await aboutFile(path, () => writeFile(path, writeGpx({ routes: [{ name, points }] })));
 }
 
 function describe({ points, etaMs, reason, avoided }: RoutingResult, departureMs: number) {

@@ -16,6 +16,9 @@ import { advanceChartClock } from "@/map/time";
 import { restoreSource } from "@/position/sources/store";
 import { startBoatOnChart } from "@/position/onChart";
 import { onFix } from "@/position/store";
+import { startFollowing } from "@/routes/following";
+import { gpxReader } from "@/routes/gpx/reader";
+import { loadRouteLibrary } from "@/routes/library";
 import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
@@ -58,11 +61,13 @@ async function start(): Promise<void> {
 
 async function loadLibraries(): Promise<void> {
   await Promise.all([loadChartLibrary(), loadWeatherLibrary(), loadPolars()]);
+  await loadRouteLibrary();
+  startFollowing();
   startOverviews();
   followWeatherLibrary();
   onFix(({ timeMs }) => checkClock(timeMs, Date.now()));
   await startProtectedCharts();
   await loadDownloadRequests();
   await startTransfers([forecastTransfers]);
-  await startImports([gribReader, chartReader, polarReader]);
+  await startImports([gribReader, gpxReader, chartReader, polarReader]);
 }

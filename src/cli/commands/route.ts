@@ -7,12 +7,16 @@ export function addRouteCommands(program: Command): void {
     .command("route")
     .description("Find the quickest route through a forecast")
     .requiredOption("--grib <file...>", "weather files with wind")
-    .requiredOption("--polar <file>", "the boat's polar, as a table, Expedition pairs or ORC speeds")
+    .requiredOption(
+      "--polar <file>",
+      "the boat's polar, as a table, Expedition pairs or ORC speeds",
+    )
     .requiredOption("--from <lat,lon>", "the start", parseLatLon)
     .requiredOption("--to <lat,lon>", "the destination", parseLatLon)
     .requiredOption("--departure <time>", "the time in ISO 8601, UTC", parseTime)
     .option("--step-min <minutes>", "the time between isochrones", integerIn(1), 60)
     .option("--land <geojson>", "land to avoid, in place of the base chart's coastline")
+    .option("--gpx <file>", "also write the route as GPX")
     .option("--json", "print one JSON object")
     .action(async (options) => (await import("@/cli/route")).printRoute(options));
 }

@@ -1,0 +1,72 @@
+import { proxy, ref } from "valtio/vanilla";
+
+import { messageOf } from "@/bytes/errors";
+import { reportProblem } from "@/files/imports";
+import {
+  NO_RECORDS,
+  type Records,
+  routeTables,
+  saveRecords,
+  selectRecords,
+  type Waypoint,
+} from "@/routes/tables";
+
+/** Shows only what is saved. `revision` rises with each change. */
+export const routeLibrary = proxy({ ...NO_RECORDS, revision: 0, loaded: false });
+
+let stored = NO_RECORDS;
+let points = new Map<string, Waypoint>();
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** A listed waypoint, or a route's own point. */
+export const waypointById = (id: string): Waypoint | undefined => points.get(id);
+
+function show(records: Records): void {
+  stored = records;
+  points = new Map([...records.waypoints, ...records.routePoints].map((one) => [one.id, one]));
+  routeLibrary.waypoints = ref([...records.waypoints]);
+  routeLibrary.routePoints = ref([...records.routePoints]);
+  routeLibrary.routes = ref([...records.routes]);
+  routeLibrary.loaded = true;
+  routeLibrary.revision++;
+}
+
+function inTurn(work: () => Promise<void>): Promise<void> {
+  const result = lastInLine.then(work);
+  lastInLine = result.catch(() => {});
+  return result;
+}
+
+/** Never rejects: a failure shows in the import banner. */
+export function loadRouteLibrary(): Promise<void> {
+  return inTurn(async () => show(await selectRecords())).catch((error) =>
+    reportProblem("Storage", messageOf(error)),
+  );
+}
+
+/** Each change sees the one before. Points that no route needs any more go with it. */
+export function changeRecords(decide: (records: Records) => Partial<Records>): Promise<void> {
+  return inTurn(async () => {
+    if (!routeLibrary.loaded) show(await selectRecords());
+    const next = { ...stored, ...decide(stored) };
+    const inUse = new Set(next.routes.flatMap(({ waypointIds }) => waypointIds));
+    next.routePoints = next.routePoints.filter(({ id }) => inUse.has(id));
+    await routeTables.transaction((tx) => saveRecords(tx, stored, next));
+    show(next);
+  });
+}
+
+/** Shows records that another transaction has saved. */
+export function showAdded(added: Records): void {
+  if (!routeLibrary.loaded) return void loadRouteLibrary();
+  void inTurn(async () => {
+    // A load that was waiting in line may have read them already.
+    const known = new Set([...points.keys(), ...stored.routes.map(({ id }) => id)]);
+    const isNew = ({ id }: { id: string }) => !known.has(id);
+    show({
+      waypoints: [...stored.waypoints, ...added.waypoints.filter(isNew)],
+      routePoints: [...stored.routePoints, ...added.routePoints.filter(isNew)],
+      routes: [...stored.routes, ...added.routes.filter(isNew)],
+    });
+  });
+}

@@ -9,6 +9,7 @@ import type { MapLayer } from "@/map/layer";
 import { openAsset } from "@/platform/assets";
 import { boatLayer } from "@/position/layer";
 import { liveBoatFeed } from "@/position/onChart";
+import { routesLayer } from "@/routes/layer";
 import { routingLayer } from "@/routing/layer";
 import { routingFeed } from "@/routing/store";
 import { activeWeatherFeed } from "@/weather/active";
@@ -22,6 +23,7 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   outlinesLayer(libraryOutlineFeed),
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
+  routesLayer,
   downloadAreaLayer,
   rulerLayer,
   anchorLayer,

@@ -19,6 +19,7 @@ import { onFix } from "@/position/store";
 import { startFollowing } from "@/routes/following";
 import { gpxReader } from "@/routes/gpx/reader";
 import { loadRouteLibrary } from "@/routes/library";
+import { routeDisplay } from "@/routes/onChart";
 import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
@@ -50,6 +51,7 @@ async function start(): Promise<void> {
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("download", downloadChoice),
+    persisted("routeDisplay", routeDisplay),
     persisted("routing", routingChoice),
   ]);
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);

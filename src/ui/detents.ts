@@ -14,7 +14,7 @@ export function detentHeights(
   insets: { top: number; bottom: number },
 ): DetentHeights {
   const full = windowHeight - insets.top - 12;
-  const small = Math.min(full, 200 + insets.bottom);
+  const small = Math.min(full, 236 + insets.bottom);
   return { small, half: Math.max(small, Math.round(windowHeight * 0.52)), full };
 }
 

@@ -40,6 +40,7 @@ export const ICONS = {
   plus: ["plus", "add"],
   previous: ["backward.end.fill", "skip_previous"],
   retry: ["arrow.clockwise", "refresh"],
+  reverse: ["arrow.left.arrow.right", "swap_horiz"],
   route: ["point.topleft.down.curvedto.point.bottomright.up", "route"],
   ruler: ["ruler", "straighten"],
   settings: ["gearshape", "settings"],

@@ -12,6 +12,8 @@ import { ScaleBar } from "@/map/components/ScaleBar";
 import { zoomBy } from "@/map/store";
 import { CompassButton } from "@/position/components/CompassButton";
 import { FollowButton } from "@/position/components/FollowButton";
+import { LegCard } from "@/routes/components/LegCard";
+import { routeLink } from "@/routes/components/links";
 import { RoundButton } from "@/ui/RoundButton";
 import { sheetCover } from "@/ui/sheetCover";
 import { spacing } from "@/ui/theme";
@@ -42,6 +44,7 @@ export function ChartControls() {
     >
       <View style={styles.column}>
         <DataBar />
+        {room >= ROOM_FOR_SLIDER && <LegCard onOpen={(id) => openSheet(routeLink(id))} />}
         <ChartNotices />
       </View>
       <View style={styles.foot}>

@@ -1,4 +1,4 @@
-import { router, useGlobalSearchParams } from "expo-router";
+import { useGlobalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { AnchorPin } from "@/anchor/components/AnchorPin";
@@ -6,6 +6,7 @@ import { RulerPins } from "@/charts/ruler/components/RulerPins";
 import { fromLinkParam, toLinkParam } from "@/geo/link";
 import type { GeoPoint } from "@/geo/position";
 import { ChartControls } from "@/home/components/ChartControls";
+import { openSheet } from "@/home/components/openSheet";
 import { CHART_LAYERS } from "@/home/layers";
 import { cameraAt } from "@/map/camera";
 import { MapView } from "@/map/components/MapView";
@@ -14,17 +15,23 @@ import type { Graphics } from "@/map/graphics";
 import { loadGraphics } from "@/map/hooks/loadGraphics";
 import { offerTap } from "@/map/selection";
 import { moveCamera } from "@/map/store";
+import { linkAt } from "@/routes/components/links";
+import { RoutePins } from "@/routes/components/RoutePins";
 import { RoutingPins } from "@/routing/components/RoutingPins";
 import { AreaPins } from "@/weather/download/components/AreaPins";
 
 /** A sheet about a place takes the stack's place, so that taps do not pile up behind Back. */
 function openAbout(pathname: "/place" | "/create", at: GeoPoint): void {
-  const href = { pathname, params: { at: toLinkParam(at) } };
-  if (router.canDismiss()) router.dismissAll();
-  router.push(href);
+  openSheet({ pathname, params: { at: toLinkParam(at) } });
 }
 
-const tap = (at: GeoPoint) => void (offerTap(at) || openAbout("/place", at));
+function tap(at: GeoPoint): void {
+  if (offerTap(at)) return;
+  const link = linkAt(at);
+  if (link) openSheet(link);
+  else openAbout("/place", at);
+}
+
 const longPress = (at: GeoPoint) => openAbout("/create", at);
 
 /** A link with `at` and `zoom` sets the view. */
@@ -46,6 +53,7 @@ export function ChartScreen() {
       {graphics && (
         <MapView graphics={graphics} layers={CHART_LAYERS} onTap={tap} onLongPress={longPress}>
           <RoutingPins />
+          <RoutePins />
           <AreaPins />
           <AnchorPin />
           <RulerPins />

@@ -1,6 +1,7 @@
 import { useSnapshot } from "valtio";
 
 import { ChartLayerChoices } from "@/charts/components/ChartLayerChoices";
+import { RouteLayerChoices } from "@/routes/components/RouteLayerChoices";
 import { changeRoutingChoice, routingChoice } from "@/routing/store";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
@@ -13,6 +14,7 @@ export function LayersSheet() {
     <Sheet title="Layers">
       <WeatherLayerChoices />
       <ChartLayerChoices />
+      <RouteLayerChoices />
       <Section title="Routing">
         <SwitchRow
           title="Isochrones"

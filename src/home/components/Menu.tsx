@@ -20,6 +20,8 @@ const MENU: MenuEntry[][] = [
   [
     { title: "Weather files", icon: "wind", href: "/weather" },
     { title: "Chart library", icon: "chart", href: "/charts" },
+    { title: "Waypoints", icon: "pin", href: "/waypoints" },
+    { title: "Routes", icon: "flag", href: "/routes", feature: "routes" },
     { title: "Routing", icon: "route", href: "/routing", feature: "routing" },
     { title: "Anchor alarm", icon: "anchor", href: "/anchor" },
     { title: "Instruments", icon: "gauge", href: "/instruments" },

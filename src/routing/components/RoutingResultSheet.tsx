@@ -7,6 +7,7 @@ import { bboxOfTrack } from "@/geo/bbox";
 import { useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
 import { showTime } from "@/map/time";
+import { SaveRouteButton } from "@/routes/components/SaveRouteButton";
 import { distancesToGoM, etaTable } from "@/routing/etaTable";
 import { clearRouting, type RoutingAnswer, routingRun } from "@/routing/store";
 import { useFormat } from "@/settings/hooks/useFormat";
@@ -31,11 +32,17 @@ function Result({ answer }: { answer: RoutingAnswer }) {
   useEffect(() => showArea(bboxOfTrack(points)), [points]);
 
   const sailedMs = points[points.length - 1].timeMs - points[0].timeMs;
+  const kind = `${answer.isSample ? "Sample routing" : "Routing"}${etaMs === null ? " (stops short)" : ""}`;
+  const name = `${kind}, ${format.dateTime(points[0].timeMs)}`;
   const basis =
     `${answer.polarName}, in ${answer.fileNames.join(", ")}. ` +
     `Kept off ${answer.avoided.join(" and ")}. Not checked for depths or rocks.`;
   return (
-    <Sheet title={etaMs === null ? "Route stops short" : "Route"} parent="/routing">
+    <Sheet
+      title={etaMs === null ? "Route stops short" : "Route"}
+      parent="/routing"
+      footer={<SaveRouteButton name={name} points={points} />}
+    >
       {reason && <Banner tone="warning" message={reason} />}
       <Section padded footer={basis}>
         {etaMs !== null && (

@@ -1,0 +1,1 @@
+export { WaypointsSheet as default } from "@/routes/components/WaypointsSheet";

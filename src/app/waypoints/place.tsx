@@ -1,0 +1,1 @@
+export { WaypointFormSheet as default } from "@/routes/components/WaypointFormSheet";

@@ -1,0 +1,1 @@
+export { WaypointSheet as default } from "@/routes/components/WaypointSheet";

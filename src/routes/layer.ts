@@ -1,0 +1,51 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+import { subscribe } from "valtio/vanilla";
+
+import { boxAround, Labels } from "@/map/labels";
+import type { MapLayer, Scene } from "@/map/layer";
+import { drawTracks } from "@/map/polyline";
+import { routeDisplay, routeFocus, shownRoutes, shownWaypoints, trackOf } from "@/routes/onChart";
+import { pointsOf, routeLibrary } from "@/routes/store";
+import { PALETTES } from "@/ui/palettes";
+
+const MARK_RADIUS = 5;
+const LABEL_REACH = 160;
+const LABEL = { size: 12, sides: ["right", "left", "above", "below"], gap: 18 } as const;
+
+export const routesLayer: MapLayer = {
+  title: "Waypoints and routes",
+  watch(changed) {
+    const stops = [routeLibrary, routeDisplay, routeFocus].map((one) => subscribe(one, changed));
+    return () => stops.forEach((stop) => stop());
+  },
+  draw(canvas, scene) {
+    const { graphics } = scene;
+    const { accent, card, danger } = PALETTES[scene.theme];
+    const stroke = (points: Parameters<typeof trackOf>[0], color: string, width: number) => {
+      const paints = [graphics.stroke(card, width + 3), graphics.stroke(color, width)];
+      if (points.length > 1) drawTracks(canvas, scene, [trackOf(points)], ...paints);
+    };
+    for (const route of shownRoutes()) {
+      const { id, activeLeg } = route;
+      const points = pointsOf(route);
+      stroke(points, accent, id === routeFocus.routeId ? 3.5 : 2);
+      if (activeLeg != null) stroke(points.slice(activeLeg, activeLeg + 2), danger, 4);
+    }
+    drawWaypoints(canvas, scene);
+  },
+};
+
+function drawWaypoints(canvas: SkCanvas, { graphics, projection, theme }: Scene): void {
+  const { accent, card, text } = PALETTES[theme];
+  const { width, height } = projection.size;
+  const labels = new Labels(canvas, graphics);
+  const marks = shownWaypoints()
+    .map((waypoint) => ({ name: waypoint.name, ...projection.toScreen(waypoint) }))
+    .filter(({ x, y }) => Math.max(-x, -y, x - width, y - height) < LABEL_REACH);
+  for (const mark of marks) {
+    canvas.drawCircle(mark.x, mark.y, MARK_RADIUS, graphics.fill(card));
+    canvas.drawCircle(mark.x, mark.y, MARK_RADIUS, graphics.stroke(accent, 2.5));
+    labels.grid.reserve(boxAround(mark, 2 * MARK_RADIUS));
+  }
+  for (const mark of marks) labels.place(mark.name, mark, { ...LABEL, color: text, halo: card });
+}

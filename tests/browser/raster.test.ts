@@ -13,7 +13,7 @@ describeBrowser("raster charts", () => {
       const app = await openApp({ at: "/charts", tier: "full" });
       // NOAA prints its lights and cables in magenta, which nothing else on the screen is.
       const isMagenta = (r, g, b) => r > g + 60 && b > g + 30;
-      for (const [file, name, centre, zoom] of CHARTS) {
+      for (const [file, name] of CHARTS) {
         await app.importFile(corpusPath(`raster/${file}`));
         await app.button(name).first().waitFor();
       }

@@ -1,8 +1,7 @@
 import type { Finding, PickQuery } from "@/charts/chart";
 import { classOf, partsAt } from "@/charts/s52/aids/attributes";
 import { isDoubtful } from "@/charts/s52/soundings";
-import { isInForce } from "@/charts/s52/visibility";
-import { SCAMIN_GRACE } from "@/charts/s52/visibility";
+import { isInForce, SCAMIN_GRACE } from "@/charts/s52/visibility";
 import type { Cell, Feature } from "@/charts/s57/cell";
 import { isDanger, isOverhead, summaryOf } from "@/charts/s57/describe";
 import {

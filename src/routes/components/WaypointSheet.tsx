@@ -53,7 +53,7 @@ export function WaypointSheet() {
         <NameField key={id} name={waypoint.name} onName={(name) => changeWaypoint(id, { name })} />
         <Row
           title="Move"
-          value={format.position(waypoint)}
+          subtitle={format.position(waypoint)}
           chevron
           onPress={() => router.push({ pathname: "/waypoints/place", params: { id } })}
         />

@@ -8,9 +8,13 @@ const shows = (app, text) => app.page.getByText(text).last().waitFor();
 
 async function drag(app, label, to) {
   const end = await screenPointOf(app, to);
-  await app.page.getByRole("img", { name: label, exact: true }).hover();
+  const box = await app.page.getByRole("img", { name: label, exact: true }).boundingBox();
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await app.page.mouse.move(x - 4, y);
   await app.page.mouse.down();
-  await app.page.mouse.move(end.x, end.y, { steps: 6 });
+  // The move that starts a drag does not carry the pin.
+  await app.page.mouse.move(x, y);
+  await app.page.mouse.move(end.x, end.y, { steps: 3 });
   await app.page.mouse.up();
 }
 
@@ -43,9 +47,9 @@ describeBrowser("waypoints and routes", () => {
     await shows(app, /^1 leg/);
     await drag(app, "Point 2", { lat: 50.5, lon: -1.1 });
     await drag(app, "Middle of leg 1", { lat: 50.5, lon: -1.3 });
-    await shows(app, /^2 legs · (19|20)\.\d/);
     await chartSettled(app);
     await app.screenshot("routes-edit");
+    await shows(app, /^2 legs · (19|20)\.\d/);
     await app.button("Done").click();
     await chartSettled(app);
     await app.screenshot("routes-legs");

@@ -1,7 +1,7 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { subscribe } from "valtio/vanilla";
 
-import { boxAround, Labels } from "@/map/labels";
+import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
 import { routeDisplay, routeFocus, shownRoutes, shownWaypoints, trackOf } from "@/routes/onChart";
@@ -9,6 +9,7 @@ import { pointsOf, routeLibrary } from "@/routes/store";
 import { PALETTES } from "@/ui/palettes";
 
 const MARK_RADIUS = 5;
+const POINT_GAP = 44;
 const LABEL_REACH = 160;
 const LABEL = { size: 12, sides: ["right", "left", "above", "below"], gap: 18 } as const;
 
@@ -39,9 +40,17 @@ function drawWaypoints(canvas: SkCanvas, { graphics, projection, theme }: Scene)
   const { accent, card, text } = PALETTES[theme];
   const { width, height } = projection.size;
   const labels = new Labels(canvas, graphics);
+  const listed = new Set(routeLibrary.waypoints);
+  const spacing = new CollisionGrid();
   const marks = shownWaypoints()
-    .map((waypoint) => ({ name: waypoint.name, ...projection.toScreen(waypoint) }))
-    .filter(({ x, y }) => Math.max(-x, -y, x - width, y - height) < LABEL_REACH);
+    .map((waypoint) => ({
+      name: waypoint.name,
+      isListed: listed.has(waypoint),
+      ...projection.toScreen(waypoint),
+    }))
+    .filter(({ x, y }) => Math.max(-x, -y, x - width, y - height) < LABEL_REACH)
+    // A dense route would hide its own line, so its points wait for a closer zoom.
+    .filter((mark) => spacing.claim(boxAround(mark, POINT_GAP)) || mark.isListed);
   for (const mark of marks) {
     canvas.drawCircle(mark.x, mark.y, MARK_RADIUS, graphics.fill(card));
     canvas.drawCircle(mark.x, mark.y, MARK_RADIUS, graphics.stroke(accent, 2.5));

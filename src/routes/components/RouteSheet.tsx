@@ -26,6 +26,9 @@ import { Sheet } from "@/ui/Sheet";
 import { Table } from "@/ui/Table";
 import { Text } from "@/ui/Text";
 
+/** Long enough for the sheet to have said how much it covers. */
+const SHEET_RISES_MS = 120;
+
 export function RouteSheet() {
   const route = useRouteFocus(false);
   return route ? <Details key={route.id} route={route} /> : <MissingSheet list="/routes" />;
@@ -41,7 +44,9 @@ function Details({ route }: { route: Route }) {
   useMarkedPlace(chosen === undefined ? null : points[chosen + 1]);
   const [opening] = useState(() => trackOf(points));
   useEffect(() => {
-    if (opening.length > 0) showArea(bboxOfTrack(opening));
+    if (opening.length === 0) return;
+    const frame = setTimeout(() => showArea(bboxOfTrack(opening)), SHEET_RISES_MS);
+    return () => clearTimeout(frame);
   }, [opening]);
 
   const edit = () => router.push({ pathname: "/routes/edit", params: { id } });

@@ -126,5 +126,5 @@ export function reverseRoute(id: string): Promise<void> {
 export const renameRoute = (id: string, name: string): Promise<void> =>
   changeRoute(id, (old) => ({ name: name.trim() || old.name }));
 
-export const deleteRoute = (id: string): Promise<void> =>
+export const discardRoute = (id: string): Promise<void> =>
   changeRecords(({ routes }) => ({ routes: routes.filter((route) => route.id !== id) }));

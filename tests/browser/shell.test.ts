@@ -20,7 +20,7 @@ async function drag(page, handle, down) {
   await page.mouse.up();
 }
 
-const TOPS = { full: 12, half: 405, small: 644, closed: 844 };
+const TOPS = { full: 12, half: 405, small: 608, closed: 844 };
 
 describeBrowser("the shell", () => {
   test("settings and the accepted notice survive a reload", async () => {

@@ -50,7 +50,7 @@ test("a deleted waypoint stays in its route, and goes with it", async () => {
   await store.deleteWaypoint(buoy.id);
   expect(store.pointsOf(route)[0]).toEqual(buoy);
   expect(await selectRecords()).toMatchObject({ waypoints: [], routePoints: [buoy, {}] });
-  await store.deleteRoute(route.id);
+  await store.discardRoute(route.id);
   expect(await selectRecords()).toEqual({ waypoints: [], routePoints: [], routes: [] });
 });
 

@@ -14,7 +14,7 @@ import { useRouteFocus } from "@/routes/hooks/useRouteFocus";
 import { legsOf } from "@/routes/legs";
 import { trackOf } from "@/routes/onChart";
 import type { Route } from "@/routes/tables";
-import { deleteRoute, pointsOf, renameRoute, reverseRoute } from "@/routes/store";
+import { discardRoute, pointsOf, renameRoute, reverseRoute } from "@/routes/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Button } from "@/ui/Button";
 import { closeSheets } from "@/ui/closeSheets";
@@ -58,7 +58,7 @@ function Details({ route }: { route: Route }) {
   const remove = () =>
     attempt(() => {
       router.dismissTo("/routes");
-      return deleteRoute(id);
+      return discardRoute(id);
     });
   const footer =
     legs.length === 0 ? (

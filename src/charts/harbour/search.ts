@@ -1,0 +1,100 @@
+import type { HarbourEntry, HarbourPage, HarbourQuery } from "@/api/harbours";
+import { bboxesMeet } from "@/geo/bbox";
+import { type Target, targetOf, TrackGauge } from "@/geo/trackGauge";
+
+const PAGE_SIZE = 50;
+/** Letters that Unicode does not take apart into a plain one and a mark. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ...{ ø: "o", æ: "ae", œ: "oe", ß: "ss", ł: "l" },
+  ...{ đ: "d", ð: "d", þ: "th", ħ: "h", ı: "i", ς: "σ" },
+};
+
+interface Card {
+  entry: HarbourEntry;
+  name: string;
+  words: string;
+  target: Target | undefined;
+}
+
+const indexes = new WeakMap<readonly HarbourEntry[], Card[]>();
+
+function fold(text: string): string {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'`\u02bb\u02bc\u2018\u2019]/g, "")
+    .replace(/[øæœßłđðþħıς]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/[\s!-/:-@[-_{-~\u2010-\u2015]+/g, " ")
+    .trim();
+}
+
+const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+function indexOf(entries: readonly HarbourEntry[]): Card[] {
+  let cards = indexes.get(entries);
+  if (cards) return cards;
+  cards = entries.map((entry) => {
+    const name = fold(entry.name);
+    const words = entry.country ? `${name} ${fold(entry.country)}` : name;
+    return { entry, name, words, target: entry.bbox ? targetOf(entry.bbox) : undefined };
+  });
+  cards.sort((a, b) => compare(a.name, b.name) || compare(a.entry.id, b.entry.id));
+  indexes.set(entries, cards);
+  return cards;
+}
+
+/**
+ * A page of the entries that meet every part of the query: the nearest first, or else by name with
+ * those that start with the words first. The array is indexed once, so replace it to change it.
+ */
+export function searchCatalogue(
+  entries: readonly HarbourEntry[],
+  query: HarbourQuery,
+): HarbourPage {
+  const { bbox, near, withinM = Infinity, offset = 0, limit = PAGE_SIZE } = query;
+  let cards = named(indexOf(entries), fold(query.name ?? ""));
+  const count = cards.length;
+  if (bbox || near) cards = cards.filter(({ target }) => target);
+  const unplaced = count - cards.length;
+  if (bbox) cards = cards.filter(({ entry }) => entry.bbox && bboxesMeet(entry.bbox, bbox));
+  if (!near) {
+    const page = cards.slice(offset, offset + limit).map(({ entry }) => entry);
+    return { entries: page, total: cards.length, unplaced };
+  }
+  const { first, total } = nearest(cards, new TrackGauge(near), withinM, offset + limit);
+  const page = first.slice(offset).map(({ entry, distanceM }) => ({ ...entry, distanceM }));
+  return { entries: page, total, unplaced };
+}
+
+function named(cards: Card[], phrase: string): Card[] {
+  if (!phrase) return cards;
+  const words = phrase.split(" ");
+  const [leading, others]: Card[][] = [[], []];
+  for (const card of cards) {
+    if (card.name.startsWith(phrase)) leading.push(card);
+    else if (words.every((word) => card.words.includes(word))) others.push(card);
+  }
+  return leading.concat(others);
+}
+
+/** A chart's middle is cheap to measure to, and settles most. Only the rest go by their edges. */
+function nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: number) {
+  const reached: { entry: HarbourEntry; target: Target; middleM: number }[] = [];
+  for (const { entry, target } of cards) {
+    if (!target) continue;
+    const middleM = gauge.toMiddleM(target, withinM + target.radiusM);
+    if (middleM === Infinity) continue;
+    if (middleM <= withinM || gauge.toBoxM(target) <= withinM) {
+      reached.push({ entry, target, middleM });
+    }
+  }
+  const middles = new Float64Array(reached.map(({ middleM }) => middleM)).sort();
+  const furthestM = middles[count - 1] ?? Infinity;
+  const first = reached
+    .filter(({ middleM, target }) => middleM - target.radiusM <= furthestM)
+    .map(({ entry, target }) => ({ entry, target, distanceM: Math.floor(gauge.toBoxM(target)) }))
+    // Of those that the boat is on, the harbour plan comes before the coastal sheet.
+    .sort((a, b) => a.distanceM - b.distanceM || a.target.radiusM - b.target.radiusM)
+    .slice(0, count);
+  return { first, total: reached.length };
+}

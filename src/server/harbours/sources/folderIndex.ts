@@ -1,0 +1,71 @@
+import { randomUUID } from "node:crypto";
+import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import { z } from "zod";
+
+import { harbourEntrySchema } from "@/api/harbours";
+import { describeChartFile } from "@/server/harbours/chartFile";
+import { packItem } from "@/server/harbours/sources/folderPack";
+import type { FolderItem } from "@/server/harbours/sources/folderScan";
+
+const readingSchema = z.object({
+  stamp: z.string(),
+  /** The date that the chart gives itself. */
+  ownDate: z.string().nullable(),
+  /** Its revision is the SHA-256 of what is delivered. */
+  listing: harbourEntrySchema.extend({ editionDate: z.string(), revision: z.string() }),
+});
+
+/** What our readers made of an item. */
+export type Reading = z.infer<typeof readingSchema>;
+
+const INDEX_FILE = "folder-index.json";
+
+/** An index that is missing or damaged costs only the time to read the charts again. */
+export function loadReadings(stateDir: string): Promise<Reading[]> {
+  return readFile(path.join(stateDir, INDEX_FILE), "utf8")
+    .then((text) => z.array(readingSchema).parse(JSON.parse(text)))
+    .catch(() => []);
+}
+
+async function withScratch<T>(stateDir: string, work: (file: string) => Promise<T>): Promise<T> {
+  await mkdir(stateDir, { recursive: true });
+  const file = path.join(stateDir, `${randomUUID()}.part`);
+  return work(file).finally(() => rm(file, { force: true }));
+}
+
+export function saveReadings(stateDir: string, readings: Reading[]): Promise<void> {
+  return withScratch(stateDir, async (file) => {
+    await writeFile(file, JSON.stringify(readings));
+    await rename(file, path.join(stateDir, INDEX_FILE));
+  });
+}
+
+/** The app updates on a later date, so a chart corrected under its old date needs a new one. */
+function editionDateOf(ownDate: string | null, modifiedMs: number, before?: Reading): string {
+  const date = ownDate ?? new Date(modifiedMs).toISOString();
+  if (!before || date > before.listing.editionDate) return date;
+  const isOlderEdition = ownDate && before.ownDate && ownDate < before.ownDate;
+  if (isOlderEdition) return date;
+  return new Date(Math.max(Date.now(), Date.parse(before.listing.editionDate) + 1)).toISOString();
+}
+
+export function readItem(
+  root: string,
+  item: FolderItem,
+  stateDir: string,
+  before?: Reading,
+  signal?: AbortSignal,
+): Promise<Reading> {
+  return withScratch(stateDir, async (scratch) => {
+    const { id, stamp, isCell } = item;
+    const revision = await packItem(root, item, isCell ? scratch : undefined, signal);
+    const file = isCell ? scratch : path.join(root, item.files[0]);
+    if (revision === before?.listing.revision) return { ...before, stamp };
+    const facts = await describeChartFile(file, item.fileName);
+    const editionDate = editionDateOf(facts.editionDate, item.modifiedMs, before);
+    const listing = { ...facts, id, editionDate, revision, country: null, licence: null };
+    return { stamp, ownDate: facts.editionDate, listing };
+  });
+}

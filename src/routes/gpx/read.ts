@@ -1,7 +1,7 @@
 import { XMLParser, XMLValidator } from "fast-xml-parser";
-import iconv from "iconv-lite";
 
 import { InputError } from "@/bytes/errors";
+import { xmlText } from "@/bytes/xmlText";
 import type { GpxContent, GpxPoint } from "@/routes/gpx/write";
 
 type XmlNode = { [child: string]: unknown };
@@ -10,7 +10,7 @@ const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
 /** Throws `InputError` at the first fault, so that a file is read whole or not at all. */
 export function readGpx(bytes: Uint8Array): Required<GpxContent> {
-  const [gpx] = children(parse(decode(bytes).trimStart()), "gpx");
+  const [gpx] = children(parse(xmlText(bytes, "GPX file").trimStart()), "gpx");
   if (!gpx) throw new InputError("This is not a GPX file: it has no <gpx> element.");
   return {
     waypoints: children(gpx, "wpt").map((node, i) => pointOf(node, `Waypoint ${i + 1}`)),
@@ -22,15 +22,6 @@ export function readGpx(bytes: Uint8Array): Required<GpxContent> {
       return lineOf(track, nodes, `track ${i + 1}`);
     }),
   };
-}
-
-/** An XML file states its encoding, by a byte order mark or in its declaration. */
-function decode(bytes: Uint8Array): string {
-  const head = String.fromCharCode(...bytes.subarray(0, 200));
-  const declared = /^\s*<\?xml[^>]*encoding=["']([\w-]+)/.exec(head)?.[1] ?? "utf-8";
-  const encoding = /^(\xff\xfe|\xfe\xff)/.test(head) ? "utf-16" : declared;
-  if (iconv.encodingExists(encoding)) return iconv.decode(bytes, encoding);
-  throw new InputError(`The GPX file is in an unknown encoding, ${declared}.`);
 }
 
 function parse(xml: string): XmlNode {

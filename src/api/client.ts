@@ -8,11 +8,14 @@ const NO_SERVER = "This build of Fairlead has no server address, so it works off
 const UNREACHABLE = "The server cannot be reached. Check your connection and try again.";
 const TOO_SLOW = "The server took too long to answer. Try again.";
 const STRANGE_REPLY = "The reply is not one that Fairlead knows. The Wi-Fi may want a login first.";
+const NOT_BY_SATELLITE = "This is never fetched over the satellite link.";
 
 interface ApiHooks {
   token?: () => string | null | undefined | Promise<string | null | undefined>;
   /** The server has answered 401 to the token that is still in use. */
   onUnauthorised?: () => void;
+  /** Whether calls now go over the satellite link. */
+  isOnSatellite?: () => boolean;
   /** Gives a reason to keep a call off the present link, or nothing to let it go. */
   linkPolicy?: (endpoint: Endpoint) => string | undefined;
 }
@@ -80,6 +83,9 @@ async function exchange<T>(
   read: (response: Response) => Promise<T>,
 ): Promise<T> {
   const url = apiBase() + pathOf(endpoint, input);
+  if (endpoint.neverBySatellite && hooks.isOnSatellite?.()) {
+    throw new ApiError("offline", NOT_BY_SATELLITE);
+  }
   const objection = hooks.linkPolicy?.(endpoint);
   if (objection) throw new ApiError("offline", objection);
   const token = await hooks.token?.();

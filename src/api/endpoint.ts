@@ -21,6 +21,8 @@ export interface Endpoint {
   /** The schema of a JSON reply, or the media type of a file. */
   reply: z.ZodType | string;
   rateLimit?: RateLimit;
+  /** Too costly for the satellite link, on which the app acts as if it were offline. */
+  neverBySatellite?: boolean;
 }
 
 export function endpoint<const E extends Endpoint>(declaration: E): E {

@@ -1,5 +1,6 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
+import type { HarbourEntry } from "@/api/harbours";
 import type { ByteSource } from "@/bytes/source";
 import type { TileLayout } from "@/charts/mbtiles/tileFile";
 import type { Protection } from "@/charts/s63/protection";
@@ -73,6 +74,8 @@ export interface ChartInfo {
   protection?: Protection;
   shapefile?: ShapeLayer;
   tiles?: TileLayout;
+  /** The harbour service's entry that it came as, with the edition that was delivered. */
+  harbour?: HarbourEntry;
 }
 
 /** Everything the sailor has chosen that changes how a chart looks. */

@@ -4,6 +4,8 @@ import { restoreWatch } from "@/anchor/store";
 import { loadPolars, polarReader } from "@/boat/polar/store";
 import { loadBoatProfile } from "@/boat/store";
 import { loadChartChoice } from "@/charts/style";
+import { loadHarbourCatalogue } from "@/charts/harbour/catalogue";
+import { harbourTransfers } from "@/charts/harbour/harbourTransfers";
 import { chartReader, loadChartLibrary } from "@/charts/library/store";
 import { startOverviews } from "@/charts/raster/start";
 import { startIdentity } from "@/charts/s63/identity";
@@ -70,6 +72,7 @@ async function loadLibraries(): Promise<void> {
   onFix(({ timeMs }) => checkClock(timeMs, Date.now()));
   await startProtectedCharts();
   await loadDownloadRequests();
-  await startTransfers([forecastTransfers]);
+  await startTransfers([forecastTransfers, harbourTransfers]);
   await startImports([gribReader, gpxReader, chartReader, polarReader]);
+  await loadHarbourCatalogue();
 }

@@ -3,6 +3,7 @@ import type { ByteSource } from "@/bytes/source";
 import { closeImport, type ImportTicket } from "@/files/library";
 import { commitImport, readImport } from "@/files/pipeline";
 import type { FileReader } from "@/files/reader";
+import { endTurn } from "@/files/turns";
 import { runJob } from "@/jobs/runner";
 import { log } from "@/platform/log";
 import { deleteTransferRow } from "@/transfers/records";
@@ -27,6 +28,7 @@ export async function importTransfer(
     first.outcome = { save: (tx) => save(tx).then(() => deleteTransferRow(tx, id)), publish };
     await commitImport(ticket, dispatch);
   } finally {
+    endTurn(id);
     await closeImport(id).catch((error) => log.warn("Could not tidy after a download", error));
   }
 }

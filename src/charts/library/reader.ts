@@ -1,6 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import type { OpenFile } from "@/charts/chart";
-import { baseName, type Shelf } from "@/charts/library/importer";
+import { type Arrival, baseName, type Shelf } from "@/charts/library/importer";
 import { CHART_IMPORTERS, claimChartFiles, describeCharts } from "@/charts/library/importers";
 import { placeCharts } from "@/charts/library/placing";
 import { faultsOf, pathsOf, type SetChange, type StoredSet } from "@/charts/library/sets";
@@ -16,7 +16,18 @@ interface Library {
   publish(changes: readonly SetChange[]): void;
 }
 
-export function createChartReader({ current, openFile, publish }: Library): FileReader {
+/** Decides the entries of what was read. It may throw, and then nothing changes. */
+export type Placing = (
+  arrivals: readonly Arrival[],
+  sets: readonly StoredSet[],
+  told: readonly string[],
+) => SetChange[];
+
+/** With `placing`, the files are read by themselves and build on no installed chart. */
+export function createChartReader(
+  { current, openFile, publish }: Library,
+  placing?: Placing,
+): FileReader {
   return {
     kind: "charts",
     tables: chartTables,
@@ -35,8 +46,10 @@ export function createChartReader({ current, openFile, publish }: Library): File
       const taken = new Map<string, StoredFile>();
       const problems: { name: string; message: string; kind?: string }[] = [];
       const extras: Pick<Outcome, "save" | "publish">[] = [];
+      // A harbour's charts change only with its editions.
+      const imported = placing ? [] : sets.filter(({ label }) => label.kind !== "harbour");
       const shelf: Shelf = {
-        installed: sets.flatMap(({ charts }) => charts),
+        installed: imported.flatMap(({ charts }) => charts),
         openFile,
         *take(file) {
           const stored = yield* file.extract();
@@ -55,7 +68,8 @@ export function createChartReader({ current, openFile, publish }: Library): File
         throw new InputError("There is no chart here of a kind that Fairlead reads.");
       }
 
-      const changes = placeCharts(arrivals, sets);
+      const told = problems.map(({ message }) => message);
+      const changes = placing ? placing(arrivals, sets, told) : placeCharts(arrivals, sets);
       const charts = arrivals.map(({ chart }) => chart);
       const inUse = pathsOf(charts);
       for (const [path, stored] of taken) if (inUse.has(path)) entry.keep(stored);

@@ -19,7 +19,7 @@ export interface ChartSet extends SetLabel {
 /** The part of an entry that does not follow from its charts. */
 export interface SetLabel {
   id: string;
-  kind: ChartFormatName;
+  kind: ChartFormatName | "harbour";
   name: string;
   visible: boolean;
 }

@@ -5,8 +5,7 @@ import { isAllowed } from "@/account/gate";
 import { account } from "@/account/store";
 import { messageOf } from "@/bytes/errors";
 import type { ChartInfo, OpenFile } from "@/charts/chart";
-import { CHART_IMPORTERS } from "@/charts/library/importers";
-import { createChartReader } from "@/charts/library/reader";
+import { createChartReader, type Placing } from "@/charts/library/reader";
 import {
   type ChartSet,
   type SetChange,
@@ -17,6 +16,7 @@ import {
 import { saveChanges, selectSets, updateVisible } from "@/charts/library/tables";
 import { asOf } from "@/charts/s63/expiry";
 import { loadPermits } from "@/charts/s63/store";
+import { CHART_KINDS } from "@/charts/summary";
 import { reportProblem } from "@/files/imports";
 import { libraryTables, removeDiscarded } from "@/files/library";
 import { endTurn, takeTurn } from "@/files/turns";
@@ -42,7 +42,7 @@ function show(sets: readonly StoredSet[]): void {
   stored = sets;
   everyChart = sets.flatMap(({ charts }) => charts.filter(({ status }) => status === "ready"));
   shown = sets
-    .filter(({ label }) => label.visible && isAllowed(CHART_IMPORTERS[label.kind].feature))
+    .filter(({ label }) => label.visible && isAllowed(CHART_KINDS[label.kind].feature))
     .flatMap(({ charts }) => charts.filter(({ status }) => status === "ready"));
   chartLibrary.sets = sets.map(({ label }) => summariseSet({ label, charts: chartsOf(label.id) }));
   chartLibrary.revision++;
@@ -70,14 +70,18 @@ async function readLibrary(): Promise<void> {
   chartLibrary.loaded = true;
 }
 
-export const chartReader = createChartReader({
+const library = {
   async current() {
     if (!chartLibrary.loaded) await readLibrary();
     return stored;
   },
   openFile: openChartFile,
-  publish: (changes) => show(withChanges(stored, changes)),
-});
+  publish: (changes: readonly SetChange[]) => show(withChanges(stored, changes)),
+};
+
+export const chartReader = createChartReader(library);
+
+export const chartReaderWith = (placing: Placing) => createChartReader(library, placing);
 
 /** Never rejects: a failure shows in the import banner. */
 export function loadChartLibrary(): Promise<void> {
@@ -110,7 +114,7 @@ export function reviseCharts(revise: (chart: ChartInfo) => Job<ChartInfo | null>
         const revised = await runJob(revise(chart));
         if (!revised) continue;
         change.removed.push(chart);
-        change.added.push(revised);
+        change.added.push({ ...revised, harbour: chart.harbour });
       }
       if (change.added.length > 0) changes.push(change);
     }

@@ -11,7 +11,7 @@ import { crcHex } from "@/charts/s63/scheme/permits";
 import { signatureName } from "@/charts/s63/scheme/signature";
 import { asciiBytes, upperHex } from "@/charts/s63/scheme/text";
 
-import { chars, iso8211, u32 } from "./s57Writer";
+import { chars, iso8211, u32 } from "@/charts/s57/write";
 
 export const TEST_HW_ID = "12345";
 export const TEST_KEYS = [hexToBytes("0102030405"), hexToBytes("A1B2C3D4E5")];

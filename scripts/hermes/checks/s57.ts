@@ -1,13 +1,7 @@
 import { readCell } from "@/charts/s57/read/readCell";
 import { runJob } from "@/jobs/runner";
 
-import {
-  attributeField,
-  boxRing,
-  featureId,
-  s57File,
-  writeCell,
-} from "../../../tests/support/s57Writer";
+import { attributeField, boxRing, featureId, s57File, writeCell } from "@/charts/s57/write";
 import { expectSame } from "../expect";
 
 export default async function checkS57(): Promise<void> {

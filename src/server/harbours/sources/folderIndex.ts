@@ -5,6 +5,7 @@ import path from "node:path";
 import { z } from "zod";
 
 import { harbourEntrySchema } from "@/api/harbours";
+import { readExchangeCatalog } from "@/charts/s57/read/exchangeCatalog";
 import { describeChartFile } from "@/server/harbours/chartFile";
 import { packItem } from "@/server/harbours/sources/folderPack";
 import type { FolderItem } from "@/server/harbours/sources/folderScan";
@@ -51,6 +52,17 @@ function editionDateOf(ownDate: string | null, modifiedMs: number, before?: Read
   return new Date(Math.max(Date.now(), Date.parse(before.listing.editionDate) + 1)).toISOString();
 }
 
+/** A cell's own name is a code, by which nobody would search. */
+async function titleOf(root: string, { catalogue, fileName }: FolderItem) {
+  if (!catalogue) return undefined;
+  const entries = await readFile(path.join(root, catalogue))
+    .then(readExchangeCatalog)
+    .catch(() => []);
+  const base = fileName.replace(".zip", ".000");
+  const title = entries.find((entry) => entry.path.toUpperCase().endsWith(base))?.title.trim();
+  return title && !/\.\d{3}$/.test(title) ? title : undefined;
+}
+
 export function readItem(
   root: string,
   item: FolderItem,
@@ -65,7 +77,9 @@ export function readItem(
     if (revision === before?.listing.revision) return { ...before, stamp };
     const facts = await describeChartFile(file, item.fileName);
     const editionDate = editionDateOf(facts.editionDate, item.modifiedMs, before);
-    const listing = { ...facts, id, editionDate, revision, country: null, licence: null };
+    const title = await titleOf(root, item);
+    const name = title ? `${title} (${facts.name})` : facts.name;
+    const listing = { ...facts, id, name, editionDate, revision, country: null, licence: null };
     return { stamp, ownDate: facts.editionDate, listing };
   });
 }

@@ -14,6 +14,8 @@ export interface FolderItem {
   /** From the folder, with forward slashes. A cell's notes come last. */
   files: string[];
   isCell: boolean;
+  /** The `CATALOG.031` above a cell, which may give its title. */
+  catalogue?: string;
   /** Changes when any of its files does. */
   stamp: string;
   modifiedMs: number;
@@ -65,11 +67,15 @@ export async function scanFolder(root: string, onFault: OnFault): Promise<Folder
   );
   // By name alone, since exchange sets keep each update in a folder of its own.
   const byCell = grouped(all.filter(isCellPart), (file) => parse(file).name.toUpperCase());
+  const catalogues = all.filter((file) => /^catalog\.031$/i.test(basename(file)));
   const cells = [...byCell].map(([cell, parts]) => ({
     id: hashOf(`cell:${cell}`),
     fileName: `${cell}.zip`,
     files: [...new Set([...parts, ...parts.flatMap((part) => notes.get(noteKey(part)) ?? [])])],
     isCell: true,
+    catalogue: catalogues.find((file) =>
+      parts[0].startsWith(file.slice(0, -basename(file).length)),
+    ),
   }));
   const taken = new Set(cells.flatMap(({ files }) => files));
   const others = all

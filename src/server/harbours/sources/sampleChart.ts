@@ -209,8 +209,8 @@ function warnings(): Drawn[] {
     { class: "CTNARE", rings: [FRAME], attributes: { OBJNAM: WARNING, INFORM } },
     ...[
       [0, -1120],
-      [-1450, 1450],
-      [1450, -1450],
+      [0, 1520],
+      [0, -1560],
     ].map((spot) => point("SEAARE", spot, { OBJNAM: WARNING })),
   ];
 }

@@ -19,7 +19,7 @@ import {
   u16,
   vectorId,
   writeCell,
-} from "@tests/support/s57Writer";
+} from "@/charts/s57/write";
 
 const base = writeCell([
   {

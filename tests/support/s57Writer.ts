@@ -1,1 +1,0 @@
-export * from "@/charts/s57/write";

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 
-import { nodeGraphics } from "@/cli/graphics";
+import { nodeGraphics } from "@/map/nodeGraphics";
 import type { Graphics } from "@/map/graphics";
 
 const [GROUND, STEEL, ROPE, LAY] = ["#0b2a45", "#f2f6f8", "#ffb02e", "#c9760a"];

@@ -5,7 +5,7 @@ import { baseChartLayer } from "@/charts/base/layer";
 import { chartsLayer } from "@/charts/quilt/layer";
 import { chartStyle } from "@/charts/style";
 import { loadCharts, type ProtectionOptions } from "@/cli/charts";
-import { nodeGraphics } from "@/cli/graphics";
+import { nodeGraphics } from "@/map/nodeGraphics";
 import { openInputs } from "@/cli/inputs";
 import { aboutFile, runWithProgress } from "@/cli/output";
 import type { GeoPoint } from "@/geo/position";

@@ -1,4 +1,4 @@
-import { nodeGraphics } from "@/cli/graphics";
+import { nodeGraphics } from "@/map/nodeGraphics";
 import { runJob } from "@/jobs/runner";
 import { Projection } from "@/map/camera";
 import { snapshot } from "@/map/snapshot";

@@ -8,7 +8,7 @@ import { chartsAt, rankCharts } from "@/charts/quilt/order";
 import { chartStyle } from "@/charts/style";
 import { chartInfo } from "@/cli/chartInfo";
 import { loadCharts } from "@/cli/charts";
-import { nodeGraphics } from "@/cli/graphics";
+import { nodeGraphics } from "@/map/nodeGraphics";
 import { pick } from "@/cli/pick";
 import { runJob } from "@/jobs/runner";
 import { diskSource } from "@/platform/nodeStorage";

@@ -2,7 +2,7 @@ import { isDepthArea, leastDepthM, safetyContourM, safetyOf } from "@/charts/s52
 import { paintCell } from "@/charts/s52/paint";
 import { COLOUR_TOKENS, s52Colour } from "@/charts/s52/palette";
 import { isShownAt } from "@/charts/s52/visibility";
-import { nodeGraphics } from "@/cli/graphics";
+import { nodeGraphics } from "@/map/nodeGraphics";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
 import { corpusCell } from "@tests/support/cells";
 import { describeCorpus } from "@tests/support/corpus";

@@ -1,6 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
-import { closeImport, type ImportTicket } from "@/files/library";
+import { closeImport, type ImportTicket, removeDiscarded } from "@/files/library";
 import { commitImport, readImport } from "@/files/pipeline";
 import type { FileReader } from "@/files/reader";
 import { endTurn } from "@/files/turns";
@@ -29,6 +29,8 @@ export async function importTransfer(
     await commitImport(ticket, dispatch);
   } finally {
     endTurn(id);
-    await closeImport(id).catch((error) => log.warn("Could not tidy after a download", error));
+    await closeImport(id)
+      .then(removeDiscarded)
+      .catch((error) => log.warn("Could not tidy after a download", error));
   }
 }

@@ -26,7 +26,7 @@ export interface HarbourState {
   transfer: Transfer | null;
 }
 
-export interface DownloadPlan {
+export interface HarbourLoad {
   /** Those that are not aboard in their latest edition. */
   entries: HarbourEntry[];
   /** Of those that state a size. */
@@ -88,7 +88,7 @@ const wantedOf = (entries: readonly HarbourEntry[]) =>
 const sumOf = (sizes: number[]) => sizes.reduce((sum, size) => sum + size, 0);
 
 /** What `downloadHarbours` would take, to show first. */
-export async function planDownload(selection: readonly HarbourEntry[]): Promise<DownloadPlan> {
+export async function sizeUpHarbours(selection: readonly HarbourEntry[]): Promise<HarbourLoad> {
   const entries = wantedOf(selection);
   const sizes = entries.flatMap(({ sizeBytes }) => sizeBytes ?? []);
   const ids = new Set(entries.map(({ id }) => id));

@@ -9,8 +9,14 @@ import { memorySource } from "@/bytes/source";
 import { harbourTransfers } from "@/charts/harbour/harbourTransfers";
 import * as store from "@/charts/harbour/store";
 import { harbourTables } from "@/charts/harbour/tables";
-import { chartLibrary, chartReader, deleteChartSet } from "@/charts/library/store";
-import { loadChartLibrary, setChartSetVisible, visibleCharts } from "@/charts/library/store";
+import {
+  chartLibrary,
+  chartReader,
+  deleteChartSet,
+  loadChartLibrary,
+  setChartSetVisible,
+  visibleCharts,
+} from "@/charts/library/store";
 import { creditsOf } from "@/charts/quilt/facts";
 import { backendLink } from "@/platform/backend";
 import { fileStore } from "@/platform/files";
@@ -102,7 +108,7 @@ afterEach(async () => {
 afterAll(() => server.close().closeAllConnections());
 
 test("a selection is sized first, and each becomes a credited set of its own", async () => {
-  const plan = await store.planDownload([A, B, A]);
+  const plan = await store.sizeUpHarbours([A, B, A]);
   expect(plan).toMatchObject({ entries: [A, B], sizeBytes: OLD.length, unsized: 1, fits: true });
   void store.downloadHarbours([A]);
   expect(await download(A, B)).toEqual([]);
@@ -112,7 +118,7 @@ test("a selection is sized first, and each becomes a credited set of its own", a
     set: { kind: "harbour", name: A.name, status: "ready" },
   });
   expect(creditsOf(visibleCharts())).toBe("Sample");
-  expect((await store.planDownload([A, B])).entries).toEqual([]);
+  expect((await store.sizeUpHarbours([A, B])).entries).toEqual([]);
   await loadChartLibrary();
   expect((await store.harbourStorage()).sizeBytes).toBe(2 * OLD.length);
   await store.removeHarbour("a");
@@ -166,7 +172,7 @@ test("a full disk is foreseen, fails the update and keeps the old edition", asyn
   await publishEdition(NEW);
   jest.spyOn(fileStore, "freeBytes").mockResolvedValue(OLD.length);
   jest.spyOn(fileStore, "create").mockRejectedValue(new Error("No space left on device"));
-  expect((await store.planDownload(store.harbourUpdates())).fits).toBe(false);
+  expect((await store.sizeUpHarbours(store.harbourUpdates())).fits).toBe(false);
   expect(await settled(store.updateAllHarbours())).toEqual([expect.stringMatching(/Free some/)]);
   expect(titles()).toEqual(["OLD"]);
   jest.restoreAllMocks();

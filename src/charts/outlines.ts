@@ -43,7 +43,7 @@ export function outlinesLayer(feed: OutlineFeed, widthPoints = 1.25): MapLayer {
   };
 }
 
-function edgesOf(projection: Projection, box: Bbox, coverage: number[][]): ScreenPoint[][] {
+export function edgesOf(projection: Projection, box: Bbox, coverage: number[][]): ScreenPoint[][] {
   const [top, bottom] = [worldY(box[2]), worldY(box[0])];
   const width = bboxWidthDeg(box) / 360;
   if (

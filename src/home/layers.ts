@@ -1,5 +1,6 @@
 import { anchorLayer } from "@/anchor/layer";
 import { baseChartLayer } from "@/charts/base/layer";
+import { harbourCoverageLayer } from "@/charts/harbour/layer";
 import { libraryOutlineFeed } from "@/charts/outlineFeed";
 import { outlinesLayer } from "@/charts/outlines";
 import { libraryFeed } from "@/charts/quilt/feed";
@@ -24,6 +25,7 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   weatherLayer(activeWeatherFeed),
   routingLayer(routingFeed),
   routesLayer,
+  harbourCoverageLayer,
   downloadAreaLayer,
   rulerLayer,
   anchorLayer,

@@ -50,6 +50,16 @@ export function ChartLibrarySheet() {
       {allowed && hasDepths && lackedDraught && (
         <SafetyDepthSection title="What does your boat draw?" />
       )}
+      <Section>
+        <FeatureRow
+          feature="harbourCharts"
+          icon="download"
+          title="Harbour charts"
+          subtitle="Find port plans and take them aboard"
+          chevron
+          onPress={() => router.push("/charts/harbours")}
+        />
+      </Section>
       {sets.map((set) => (
         <ChartSetCard key={set.id} set={set} />
       ))}

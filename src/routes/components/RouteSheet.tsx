@@ -97,6 +97,14 @@ function Details({ route }: { route: Route }) {
       )}
       <Section>
         <NameField name={name} onName={(text) => renameRoute(id, text)} />
+        <Row
+          icon="chart"
+          title="Charts for this route"
+          chevron
+          onPress={() =>
+            router.push({ pathname: "/charts/harbours/aboard", params: { route: id } })
+          }
+        />
         <Row icon="reverse" title="Reverse" onPress={() => attempt(() => reverseRoute(id))} />
         <Row
           icon="share"

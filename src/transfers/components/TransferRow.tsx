@@ -9,7 +9,7 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 import { formatFileSize } from "@/units/quantities";
 
-const STATE_WORDS = {
+export const STATE_WORDS = {
   queued: "Queued",
   running: "Downloading",
   checking: "Checking",

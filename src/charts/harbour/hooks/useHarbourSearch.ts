@@ -1,0 +1,54 @@
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { subscribe } from "valtio/vanilla";
+
+import type { HarbourPage } from "@/api/harbours";
+import { useChosenRoute } from "@/charts/harbour/hooks/useChosenRoute";
+import { useHarbourEntries } from "@/charts/harbour/hooks/useHarbours";
+import { searchCatalogue } from "@/charts/harbour/search";
+import { distanceM } from "@/geo/sphere";
+import { currentProjection, lastView } from "@/map/store";
+import { boatData, onFix } from "@/position/store";
+import { METRES_PER_NM } from "@/units/measures";
+
+export interface HarbourFilter {
+  name: string;
+  scope: "all" | "boat" | "view" | "route";
+  withinM: number;
+  routeId?: string;
+}
+
+const NOTHING: HarbourPage = { entries: [], total: 0, unplaced: 0 };
+/** The list must not shuffle under a finger at every fix. */
+const BOAT_STEP_M = METRES_PER_NM / 2;
+
+function useBoatPlace() {
+  const [at, setAt] = useState(() => boatData.lastFix && { ...boatData.lastFix });
+  useEffect(
+    () => onFix((fix) => setAt((old) => (old && distanceM(old, fix) < BOAT_STEP_M ? old : fix))),
+    [],
+  );
+  return at;
+}
+
+function useViewBox() {
+  const [box, setBox] = useState(() => currentProjection().bbox);
+  useEffect(() => subscribe(lastView, () => setBox(currentProjection().bbox)), []);
+  return box;
+}
+
+/** Every match, for the list and the chart. `lacks` names the place that there is none of. */
+export function useHarbourSearch(filter: HarbourFilter) {
+  const { name, scope, withinM, routeId } = useDeferredValue(filter);
+  const entries = useHarbourEntries();
+  const [boat, view, { points }] = [useBoatPlace(), useViewBox(), useChosenRoute(routeId)];
+  const bbox = scope === "view" ? view : undefined;
+  const from = scope === "boat" ? boat : undefined;
+  const track = scope === "route" ? points : undefined;
+  const lacks = from === null || track?.length === 0 ? scope : undefined;
+  const page = useMemo(() => {
+    if (lacks) return NOTHING;
+    const near = from ? [from] : track;
+    return searchCatalogue(entries, { name, bbox, near, withinM, limit: Infinity });
+  }, [entries, name, bbox, from, track, withinM, lacks]);
+  return { ...page, lacks };
+}

@@ -1,0 +1,39 @@
+import { useMemo } from "react";
+import { useSnapshot } from "valtio";
+
+import { harboursAboard, isLaterEdition } from "@/charts/harbour/aboard";
+import { catalogueEntries, catalogueEntry, harbourCatalogue } from "@/charts/harbour/catalogue";
+import { entryOf, harbourTransfers } from "@/charts/harbour/harbourTransfers";
+import { chartLibrary } from "@/charts/library/store";
+import { transferQueue } from "@/transfers/queue";
+
+/** The entries are kept out of the proxy, so its revision says when to look again. */
+export function useHarbourEntries() {
+  const { revision } = useSnapshot(harbourCatalogue);
+  return useMemo(() => ({ revision, entries: catalogueEntries() }), [revision]).entries;
+}
+
+/** What is aboard, each with the catalogue's entry as `update` if that is a later edition. */
+export function useHarboursAboard() {
+  const library = useSnapshot(chartLibrary).revision;
+  const catalogue = useSnapshot(harbourCatalogue).revision;
+  return useMemo(() => {
+    const aboard = harboursAboard().map(({ entry, set }) => {
+      const offered = catalogueEntry(entry.id);
+      const isLater = offered && isLaterEdition(offered.editionDate, entry.editionDate);
+      return { entry, set, update: isLater ? offered : undefined };
+    });
+    return { library, catalogue, aboard };
+  }, [library, catalogue]).aboard;
+}
+
+export function useHarbourTransfers() {
+  return useSnapshot(transferQueue).transfers.filter(({ kind }) => kind === harbourTransfers.name);
+}
+
+export function useHarbourProgress(id: string) {
+  return {
+    transfer: useHarbourTransfers().find((each) => entryOf(each).id === id),
+    aboard: useHarboursAboard().find(({ entry }) => entry.id === id),
+  };
+}

@@ -2,6 +2,7 @@ import { accountsModule } from "@/server/accounts/module";
 import type { ServerModule } from "@/server/core/module";
 import { entitlementsModule } from "@/server/entitlements/module";
 import { forecastsModule } from "@/server/forecasts/module";
+import { harboursModule } from "@/server/harbours/module";
 import { s63Module } from "@/server/s63/module";
 
 /** The backend's features. Migrations run in this order, so a module follows those it refers to. */
@@ -11,4 +12,5 @@ export const serverModules: ServerModule[] = [
   // One line a module.
   forecastsModule,
   s63Module,
+  harboursModule,
 ];

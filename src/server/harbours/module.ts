@@ -1,0 +1,64 @@
+import { join } from "node:path";
+
+import { serverModule } from "@/server/core/module";
+import type { HarbourCharts, SourceContext } from "@/server/harbours/harbourCharts";
+import { serveHarbours } from "@/server/harbours/service";
+import { type HarbourSettings, harbourSettings } from "@/server/harbours/settings";
+import { CopyShelf } from "@/server/harbours/shelf";
+import { catalogueCharts } from "@/server/harbours/sources/catalogue";
+import { folderCharts } from "@/server/harbours/sources/folder";
+import { sampleCharts } from "@/server/harbours/sources/sample";
+import { tileCharts } from "@/server/harbours/sources/tiles";
+
+const MB = 1024 * 1024;
+/** Well inside the 30 s after which the app, and many a proxy, gives a call up. */
+const PATIENCE_MS = 20_000;
+/** For a source that trickles. One that falls silent fails far sooner. */
+const DEADLINE_MS = 2 * 3_600_000;
+
+export const harboursModule = serverModule({
+  name: "harbours",
+  settings: () => harbourSettings,
+  start(context) {
+    const { settings, dataDir, log } = context;
+    const root = settings.FAIRLEAD_HARBOUR_CACHE ?? join(dataDir, "harbours");
+    const source = openSource(settings, { stateDir: join(root, "source"), log });
+    const shelf = new CopyShelf(join(root, "charts"), settings.FAIRLEAD_HARBOUR_CACHE_MB * MB);
+    serveHarbours(context, source, shelf, {
+      recheckMs: settings.FAIRLEAD_HARBOUR_RECHECK_MINUTES * 60_000,
+      patienceMs: PATIENCE_MS,
+      deadlineMs: DEADLINE_MS,
+    });
+    // The source reads its list now, so that the first sailor to ask does not wait for it.
+    source.list().catch((error) => log.warn({ err: error }, "the chart source is not ready"));
+  },
+});
+
+function openSource(settings: HarbourSettings, context: SourceContext): HarbourCharts {
+  const access = {
+    allowedHosts: settings.FAIRLEAD_HARBOUR_HOSTS,
+    authorization: settings.FAIRLEAD_HARBOUR_AUTHORIZATION,
+  };
+  if (settings.FAIRLEAD_HARBOUR_CATALOGUE_URL) {
+    const surveyMb = settings.FAIRLEAD_HARBOUR_SURVEY_MB;
+    const own = {
+      url: settings.FAIRLEAD_HARBOUR_CATALOGUE_URL,
+      country: settings.FAIRLEAD_HARBOUR_COUNTRY,
+      attribution: settings.FAIRLEAD_HARBOUR_ATTRIBUTION,
+      licence: settings.FAIRLEAD_HARBOUR_LICENCE,
+      mostSurveyBytes: surveyMb && surveyMb * MB,
+    };
+    return catalogueCharts({ ...access, ...own }, context);
+  }
+  if (settings.FAIRLEAD_HARBOUR_TILES_URL && settings.FAIRLEAD_HARBOUR_TILES_LIST) {
+    const own = {
+      url: settings.FAIRLEAD_HARBOUR_TILES_URL,
+      listFile: settings.FAIRLEAD_HARBOUR_TILES_LIST,
+      mostTiles: settings.FAIRLEAD_HARBOUR_TILES_MOST,
+      requestsPerSecond: settings.FAIRLEAD_HARBOUR_TILES_PER_SECOND,
+    };
+    return tileCharts({ ...access, ...own }, context);
+  }
+  const dir = settings.FAIRLEAD_HARBOUR_DIR;
+  return dir ? folderCharts({ dir }, context) : sampleCharts();
+}

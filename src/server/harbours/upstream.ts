@@ -71,7 +71,7 @@ export function upstream(settings: UpstreamSettings) {
   /** One request, which ends in an answer or in the address of the next. */
   async function request<T>(url: URL, ask: Ask, read: Reader<T>) {
     const connection = new AbortController();
-    const silence = `The chart source sent nothing for ${silenceMs / 1000} s.`;
+    const silence = `The chart source was silent for ${silenceMs / 1000} s.`;
     const timer = setTimeout(() => connection.abort(new UpstreamError(silence, true)), silenceMs);
     const tooLarge = new UpstreamError(
       `The chart source's file is over the limit of ${+(ask.mostBytes / 2 ** 20).toPrecision(4)} MB.`,
@@ -80,7 +80,10 @@ export function upstream(settings: UpstreamSettings) {
       if (error instanceof UpstreamError) throw error;
       // fetch's own messages may quote the address or a header, so only the code is kept.
       const code = (error as { cause?: NodeJS.ErrnoException }).cause?.code ?? "no reply";
-      throw new UpstreamError(`The connection to the chart source failed (${code}).`, true);
+      throw new UpstreamError(
+        `The chart source was out of reach, or cut the connection (${code}).`,
+        true,
+      );
     };
     let sizeBytes = 0;
     async function* chunksOf({ body }: Response) {

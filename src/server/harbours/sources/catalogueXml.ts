@@ -15,12 +15,17 @@ export interface Catalogue {
   faults: string[];
 }
 
-const ENTRIES_PER_BREATH = 50;
+const ENTRIES_PER_BREATH = 10;
 const ROOT = /<((?:[\w.-]+:)?([\w.-]+))[\s/>]/;
 const ENTRY_START = /<((?:[\w.-]+:)?(?:chart|cell))[\s/>]/g;
 
 // htmlEntities also turns on numbered characters, such as &#x2013;.
-const parser = new XMLParser({ removeNSPrefix: true, parseTagValue: false, htmlEntities: true });
+const parser = new XMLParser({
+  removeNSPrefix: true,
+  parseTagValue: false,
+  htmlEntities: true,
+  jPath: false,
+});
 
 /**
  * Entries are cut out and parsed one by one, so that bad markup costs only its own entry, and a
@@ -31,6 +36,7 @@ export async function readCatalogue(bytes: Uint8Array): Promise<Catalogue> {
     throw new InputError("The chart catalogue is over the limit of 64 MB.");
   }
   const xml = plainMarkup(xmlText(bytes, "chart catalogue"));
+  if (!xml.trim()) throw new InputError("The chart catalogue is empty.");
   const [, rootTag, root = ""] = ROOT.exec(xml) ?? [];
   if (!/^(Rnc|Enc)ProductCatalog/.test(root)) {
     const found = root.toLowerCase() === "html" ? "a web page" : "another kind of file";
@@ -55,10 +61,10 @@ export async function readCatalogue(bytes: Uint8Array): Promise<Catalogue> {
   if (items.size === 0 && faults.length > 0) {
     throw new InputError(`The chart catalogue has no usable entry. ${faults[0]}`);
   }
-  const title = /<(?:[\w.-]+:)?title>[^<]*<\/[^<]*/.exec(xml.slice(0, starts[0]?.index))?.[0];
+  const title = /<(?:[\w.-]+:)?title>([^<]*)/.exec(xml.slice(0, starts[0]?.index))?.[1];
   return {
     root,
-    title: title ? textOf(parser.parse(title), "title") : null,
+    title: title ? textOf(parser.parse(`<title>${title}</title>`), "title") : null,
     items: [...items.values()],
     faults,
   };

@@ -33,12 +33,14 @@ const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 function indexOf(entries: readonly HarbourEntry[]): Card[] {
   let cards = indexes.get(entries);
   if (cards) return cards;
-  cards = entries.map((entry) => {
-    const name = fold(entry.name);
-    const words = entry.country ? `${name} ${fold(entry.country)}` : name;
-    return { entry, name, words, target: entry.bbox ? targetOf(entry.bbox) : undefined };
-  });
-  cards.sort((a, b) => compare(a.name, b.name) || compare(a.entry.id, b.entry.id));
+  cards = entries
+    .map((entry) => ({ entry, name: fold(entry.name) }))
+    .sort((a, b) => compare(a.name, b.name) || compare(a.entry.id, b.entry.id))
+    // Made after sorting, so that a search walks through memory in order.
+    .map(({ entry, name }) => {
+      const words = entry.country ? `${name} ${fold(entry.country)}` : name;
+      return { entry, name, words, target: entry.bbox ? targetOf([...entry.bbox]) : undefined };
+    });
   indexes.set(entries, cards);
   return cards;
 }
@@ -56,7 +58,7 @@ export function searchCatalogue(
   const count = cards.length;
   if (bbox || near) cards = cards.filter(({ target }) => target);
   const unplaced = count - cards.length;
-  if (bbox) cards = cards.filter(({ entry }) => entry.bbox && bboxesMeet(entry.bbox, bbox));
+  if (bbox) cards = cards.filter(({ target }) => target && bboxesMeet(target.box, bbox));
   if (!near) {
     const page = cards.slice(offset, offset + limit).map(({ entry }) => entry);
     return { entries: page, total: cards.length, unplaced };
@@ -80,21 +82,26 @@ function named(cards: Card[], phrase: string): Card[] {
 /** A chart's middle is cheap to measure to, and settles most. Only the rest go by their edges. */
 function nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: number) {
   const reached: { entry: HarbourEntry; target: Target; middleM: number }[] = [];
+  const lastOfPageM = () =>
+    new Float64Array(reached.map(({ middleM }) => middleM)).sort()[count - 1] ?? Infinity;
+  let [reachM, nextReview] = [withinM, count];
   for (const { entry, target } of cards) {
     if (!target) continue;
-    const middleM = gauge.toMiddleM(target, withinM + target.radiusM);
+    const middleM = gauge.toMiddleM(target, reachM + target.radiusM);
     if (middleM === Infinity) continue;
-    if (middleM <= withinM || gauge.toBoxM(target) <= withinM) {
-      reached.push({ entry, target, middleM });
+    if (middleM > withinM && gauge.toBoxM(target) > withinM) continue;
+    reached.push({ entry, target, middleM });
+    // With no limit all count as found, and only those that may make the page need measuring.
+    if (withinM === Infinity && reached.length >= nextReview) {
+      [reachM, nextReview] = [lastOfPageM(), reached.length * 1.25];
     }
   }
-  const middles = new Float64Array(reached.map(({ middleM }) => middleM)).sort();
-  const furthestM = middles[count - 1] ?? Infinity;
+  const furthestM = lastOfPageM();
   const first = reached
     .filter(({ middleM, target }) => middleM - target.radiusM <= furthestM)
     .map(({ entry, target }) => ({ entry, target, distanceM: Math.floor(gauge.toBoxM(target)) }))
     // Of those that the boat is on, the harbour plan comes before the coastal sheet.
     .sort((a, b) => a.distanceM - b.distanceM || a.target.radiusM - b.target.radiusM)
     .slice(0, count);
-  return { first, total: reached.length };
+  return { first, total: withinM === Infinity ? cards.length : reached.length };
 }

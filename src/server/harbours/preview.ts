@@ -4,10 +4,11 @@ import pLimit from "p-limit";
 
 import { baseChartLayer } from "@/charts/base/layer";
 import { chartsLayer } from "@/charts/quilt/layer";
+import { openChart } from "@/charts/quilt/open";
 import { chartStyle } from "@/charts/style";
-import { nodeGraphics } from "@/map/nodeGraphics";
 import { runJob } from "@/jobs/runner";
 import { cameraFitting, Projection } from "@/map/camera";
+import { nodeGraphics } from "@/map/nodeGraphics";
 import { snapshot } from "@/map/snapshot";
 import { openAsset } from "@/platform/assets";
 import { Refusal } from "@/server/core/refusal";
@@ -25,8 +26,13 @@ function drawPreview(path: string, fileName: string): Promise<Uint8Array> {
     const quilt = chartsLayer({
       charts: () => charts,
       revision: () => 0,
-      style: (theme) => ({ ...chartStyle(theme), soundings: false, lights: false, names: false }),
+      style: chartStyle,
       openFile,
+      // Without its marks, which would bury a picture this small.
+      *open(info) {
+        const chart = yield* openChart(info, openFile);
+        return { bytes: chart.bytes, paint: chart.paint.bind(chart), pick: chart.pick.bind(chart) };
+      },
       report: (reported) => (problems = reported),
     });
     const image = await runJob(

@@ -1,5 +1,6 @@
+import { HARBOUR_HEADERS, packCatalogue } from "@/api/harbours";
 import { describeBrowser, openApp } from "@tests/support/browser";
-import { countPixels, viewChart } from "@tests/support/chart";
+import { chartSettled, countPixels, viewChart } from "@tests/support/chart";
 import { unlock } from "@tests/support/tier";
 
 const HARBOUR = { lat: 33, lon: -41 };
@@ -73,9 +74,9 @@ describeBrowser("harbour charts", () => {
     await app.button(/^Harbour charts/).click();
     await app.button(/^Sample Harbour/).click();
     await app.button("Download").click();
-    await page.getByText(/^Waiting for a connection · /).waitFor();
+    await page.getByRole("progressbar", { name: /^Waiting for a connection · / }).waitFor();
     await app.button(/^Pause Sample/).click();
-    await page.getByText(/^Paused/).waitFor();
+    await page.getByRole("progressbar", { name: /^Paused/ }).waitFor();
     await page.getByLabel(/^Preview of Sample/).waitFor();
     await app.screenshot("harbours-paused");
 
@@ -87,6 +88,59 @@ describeBrowser("harbour charts", () => {
     await app.button(/^Resume Sample/).click();
     await app.button("Go to the harbour").waitFor();
     expect(ranges).toEqual([`bytes=${half}-`]);
+  }, 240_000);
+
+  test("an old edition is updated, and 20,000 charts are listed a few rows at a time", async () => {
+    const app = await openApp({ at: "/charts", device: "tablet", serviceWorkers: "block" });
+    const { page } = app;
+    await unlock(app);
+    const backdate = async (route) => {
+      const response = await route.fetch();
+      const edition = { [HARBOUR_HEADERS.version.toLowerCase()]: "2020-01-01" };
+      await route.fulfill({ response, headers: { ...response.headers(), ...edition } });
+    };
+    await page.route("**/api/harbours/charts/*/file", backdate, { times: 1 });
+    await app.button(/^Harbour charts/).click();
+    await page.getByRole("checkbox").click();
+    await app.button("Download selected").click();
+    await app.button("Charts aboard · 1 to update").click();
+    await app.button("Update all").click();
+    await page.getByText(/^No new editions/).waitFor();
+
+    const entries = Array.from({ length: 20_000 }, (_, i) => {
+      const [lat, lon] = [(i % 200) / 2 - 50, Math.floor(i / 200) - 50];
+      const bbox = i < 19_000 ? [lat, lon, lat + 0.2, lon + 0.3] : null;
+      const unstated = {
+        country: null,
+        editionDate: null,
+        format: null,
+        attribution: null,
+        licence: null,
+      };
+      return {
+        ...unstated,
+        id: `${i}`,
+        name: `Port ${10_000 + i}`,
+        bbox,
+        scale: 10_000,
+        sizeBytes: 2e6,
+      };
+    });
+    const json = packCatalogue(entries, "large");
+    await page.route("**/api/harbours/catalogue*", (route) => route.fulfill({ json }));
+    await viewChart(app, { lat: 38, lon: -9 }, 8, "/charts/harbours");
+    await page.getByText("20,000 charts").waitFor();
+    await app.button(/^Port 10000/).hover();
+    await page.mouse.wheel(0, 2e6);
+    await app.button(/^Port 29999/).waitFor();
+    expect(await page.getByRole("checkbox").count()).toBeLessThan(150);
+    await page.getByRole("radio", { name: "In view" }).click();
+    await page.getByText("1,000 charts not yet placed").waitFor();
+    await page.getByRole("checkbox").nth(3).click();
+    await chartSettled(app);
+    await app.screenshot("harbours-in-view");
+    await app.button("Select all").click();
+    await page.getByText(/^\d\d+ charts · .+ free$/).waitFor();
   }, 240_000);
 
   test("a free account is offered the full tier in place of the list", async () => {

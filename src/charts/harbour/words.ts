@@ -1,4 +1,5 @@
 import type { HarbourEntry } from "@/api/harbours";
+import type { HarbourLoad } from "@/charts/harbour/store";
 import { countOf, dotted } from "@/charts/summary";
 import { formatFileSize } from "@/units/quantities";
 
@@ -12,16 +13,10 @@ export const sizeOf = ({ sizeBytes }: HarbourEntry) =>
   sizeBytes === null ? null : formatFileSize(sizeBytes);
 
 /** What a download will take. A chart of unknown size is never counted as empty. */
-export function downloadCost(entries: readonly HarbourEntry[], freeBytes: number | undefined) {
-  const bytes = entries.reduce((sum, { sizeBytes }) => sum + (sizeBytes ?? 0), 0);
-  const unknown = entries.filter(({ sizeBytes }) => sizeBytes === null).length;
+export function loadWords({ entries, sizeBytes, unsized, freeBytes }: HarbourLoad): string {
   const size =
-    unknown === entries.length
+    unsized > 0 && unsized === entries.length
       ? "size unknown"
-      : formatFileSize(bytes) + (unknown > 0 ? ` and ${unknown} of unknown size` : "");
-  const free = freeBytes !== undefined && `${formatFileSize(freeBytes)} free`;
-  return {
-    words: dotted(countOf(entries.length, "chart"), size, free),
-    fits: bytes <= (freeBytes ?? Infinity),
-  };
+      : formatFileSize(sizeBytes) + (unsized > 0 ? ` and ${unsized} of unknown size` : "");
+  return dotted(countOf(entries.length, "chart"), size, `${formatFileSize(freeBytes)} free`);
 }

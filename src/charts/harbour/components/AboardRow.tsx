@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { messageOf } from "@/bytes/errors";
 import type { HarbourAboard } from "@/charts/harbour/aboard";
 import { openHarbour } from "@/charts/harbour/components/links";
+import { removeHarbour } from "@/charts/harbour/store";
 import { editionOf, sizeOf } from "@/charts/harbour/words";
-import { deleteChartSet } from "@/charts/library/store";
 import { dotted } from "@/charts/summary";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
@@ -16,7 +16,7 @@ import { spacing } from "@/ui/theme";
 export function AboardRow({ entry, set, isOutdated }: HarbourAboard & { isOutdated: boolean }) {
   const [asking, setAsking] = useState(false);
   const [error, setError] = useState<string>();
-  const remove = () => deleteChartSet(set.id).catch((cause) => setError(messageOf(cause)));
+  const remove = () => removeHarbour(entry.id).catch((cause) => setError(messageOf(cause)));
   const facts = dotted(
     isOutdated && "New edition",
     !set.visible && "Hidden",

@@ -5,7 +5,7 @@ import { useSnapshot } from "valtio";
 
 import { account } from "@/account/store";
 import type { HarbourEntry } from "@/api/harbours";
-import { checkEditions, loadHarbourCatalogue } from "@/charts/harbour/catalogue";
+import { checkEditions } from "@/charts/harbour/catalogue";
 import { CatalogueBanner } from "@/charts/harbour/components/CatalogueBanner";
 import { DownloadAction } from "@/charts/harbour/components/DownloadAction";
 import { HarbourFilters, NO_FILTER } from "@/charts/harbour/components/HarbourFilters";
@@ -39,7 +39,9 @@ export function HarbourBrowserSheet() {
   const height = rowHeight(useWindowDimensions().fontScale);
 
   const signedIn = !!useSnapshot(account).user;
-  useEffect(() => void (signedIn ? checkEditions() : loadHarbourCatalogue()), [signedIn]);
+  useEffect(() => {
+    if (signedIn) void checkEditions();
+  }, [signedIn]);
   useHarbourMarks({
     offered: useMemo(() => boxesOf(entries), [entries]),
     chosen: useMemo(() => boxesOf(chosen), [chosen]),

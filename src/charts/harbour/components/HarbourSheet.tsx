@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { useSnapshot } from "valtio";
 
 import type { HarbourEntry } from "@/api/harbours";
 import { ChartSetActions } from "@/charts/components/ChartSetActions";
 import { goToChart } from "@/charts/components/goToChart";
-import { harbourCatalogue, loadHarbourCatalogue } from "@/charts/harbour/catalogue";
+import { harbourCatalogue } from "@/charts/harbour/catalogue";
 import { CatalogueBanner } from "@/charts/harbour/components/CatalogueBanner";
 import { DownloadAction } from "@/charts/harbour/components/DownloadAction";
 import { HarbourPreview } from "@/charts/harbour/components/HarbourPreview";
@@ -31,7 +31,6 @@ export function HarbourSheet() {
   const { aboard } = useHarbourProgress(id);
   const entry =
     useMemo(() => entries.find((each) => each.id === id), [entries, id]) ?? aboard?.entry;
-  useEffect(() => void loadHarbourCatalogue(), []);
   if (entry) return <Details entry={entry} />;
   return (
     <Sheet title="Harbour chart" parent="/charts/harbours">
@@ -51,12 +50,13 @@ function Details({ entry }: { entry: HarbourEntry }) {
   const box = aboard?.entry.bbox ?? entry.bbox;
   useHarbourMarks({ chosen: useMemo(() => (box ? [box] : []), [box]) });
 
+  const alone = useMemo(() => [entry], [entry]);
   const action = transfer ? (
     <Section>
       <TransferRow transfer={transfer} />
     </Section>
   ) : !aboard || aboard.update ? (
-    <DownloadAction title={aboard ? "Update" : "Download"} entries={[entry]} />
+    <DownloadAction title={aboard ? "Update" : "Download"} entries={alone} />
   ) : (
     box && <Button title="Go to the harbour" icon="chart" onPress={() => goToChart(box)} />
   );

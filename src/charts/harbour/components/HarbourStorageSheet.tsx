@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
-import { useEffect } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
-import { checkEditions, harbourCatalogue, loadHarbourCatalogue } from "@/charts/harbour/catalogue";
+import { checkEditions, harbourCatalogue } from "@/charts/harbour/catalogue";
 import { AboardRow } from "@/charts/harbour/components/AboardRow";
 import { CatalogueBanner } from "@/charts/harbour/components/CatalogueBanner";
 import { DownloadAction } from "@/charts/harbour/components/DownloadAction";
@@ -29,11 +29,10 @@ export function HarbourStorageSheet() {
   ];
   const { checking, checkedAtMs } = useSnapshot(harbourCatalogue);
   const format = useFormat();
-  useEffect(() => void loadHarbourCatalogue(), []);
 
   const coming = new Set(transfers.map((transfer) => entryOf(transfer).id));
-  const outdated = aboard.flatMap(({ update }) => update ?? []);
-  const updates = outdated.filter(({ id }) => !coming.has(id));
+  const outdated = useMemo(() => aboard.flatMap(({ update }) => update ?? []), [aboard]);
+  const canUpdate = outdated.some(({ id }) => !coming.has(id));
   const largestFirst = [...aboard].sort((a, b) => b.set.sizeBytes - a.set.sizeBytes);
   const usedBytes = aboard.reduce((sum, { set }) => sum + set.sizeBytes, 0);
   const news = outdated.length > 0 ? countOf(outdated.length, "new edition") : "No new editions";
@@ -43,8 +42,8 @@ export function HarbourStorageSheet() {
       parent="/charts/harbours"
       detent="full"
       footer={
-        updates.length > 0 ? (
-          <DownloadAction title="Update all" entries={updates} />
+        canUpdate ? (
+          <DownloadAction title="Update all" entries={outdated} />
         ) : (
           <Button
             title="Check for new editions"

@@ -81,7 +81,7 @@ test("while the source is down, the cached edition is served under its own date"
   source.listings = [listing("a", "2026-06-01")];
   await service.request("/catalogue");
   source.answer = failing(new InputError("Down."));
-  for (const _ of [1, 2]) {
+  for (let calls = 0; calls < 2; calls++) {
     expect((await file(service)).headers.get("X-Harbour-Edition")).toBe("2026-01-01");
   }
   expect(source.deliver).toHaveBeenCalledTimes(2);

@@ -1,13 +1,13 @@
 import { join } from "node:path";
 
-import { serverModule } from "@/server/core/module";
+import { type Mode, serverModule } from "@/server/core/module";
 import type { HarbourCharts, SourceContext } from "@/server/harbours/harbourCharts";
 import { serveHarbours } from "@/server/harbours/service";
 import { type HarbourSettings, harbourSettings } from "@/server/harbours/settings";
 import { CopyShelf } from "@/server/harbours/shelf";
 import { catalogueCharts } from "@/server/harbours/sources/catalogue";
 import { folderCharts } from "@/server/harbours/sources/folder";
-import { sampleCharts } from "@/server/harbours/sources/sample";
+import { noCharts, sampleCharts } from "@/server/harbours/sources/sample";
 import { tileCharts } from "@/server/harbours/sources/tiles";
 
 const MB = 1024 * 1024;
@@ -22,7 +22,7 @@ export const harboursModule = serverModule({
   start(context) {
     const { settings, dataDir, log } = context;
     const root = settings.FAIRLEAD_HARBOUR_CACHE ?? join(dataDir, "harbours");
-    const source = openSource(settings, { stateDir: join(root, "source"), log });
+    const source = openSource(settings, context.mode, { stateDir: join(root, "source"), log });
     const shelf = new CopyShelf(join(root, "charts"), settings.FAIRLEAD_HARBOUR_CACHE_MB * MB);
     serveHarbours(context, source, shelf, {
       recheckMs: settings.FAIRLEAD_HARBOUR_RECHECK_MINUTES * 60_000,
@@ -34,18 +34,21 @@ export const harboursModule = serverModule({
   },
 });
 
-function openSource(settings: HarbourSettings, context: SourceContext): HarbourCharts {
+function openSource(settings: HarbourSettings, mode: Mode, context: SourceContext): HarbourCharts {
   const access = {
     allowedHosts: settings.FAIRLEAD_HARBOUR_HOSTS,
     authorization: settings.FAIRLEAD_HARBOUR_AUTHORIZATION,
+  };
+  const credits = {
+    country: settings.FAIRLEAD_HARBOUR_COUNTRY,
+    attribution: settings.FAIRLEAD_HARBOUR_ATTRIBUTION,
+    licence: settings.FAIRLEAD_HARBOUR_LICENCE,
   };
   if (settings.FAIRLEAD_HARBOUR_CATALOGUE_URL) {
     const surveyMb = settings.FAIRLEAD_HARBOUR_SURVEY_MB;
     const own = {
       url: settings.FAIRLEAD_HARBOUR_CATALOGUE_URL,
-      country: settings.FAIRLEAD_HARBOUR_COUNTRY,
-      attribution: settings.FAIRLEAD_HARBOUR_ATTRIBUTION,
-      licence: settings.FAIRLEAD_HARBOUR_LICENCE,
+      ...credits,
       mostSurveyBytes: surveyMb && surveyMb * MB,
     };
     return catalogueCharts({ ...access, ...own }, context);
@@ -60,5 +63,6 @@ function openSource(settings: HarbourSettings, context: SourceContext): HarbourC
     return tileCharts({ ...access, ...own }, context);
   }
   const dir = settings.FAIRLEAD_HARBOUR_DIR;
-  return dir ? folderCharts({ dir }, context) : sampleCharts();
+  if (dir) return folderCharts({ dir, ...credits }, context);
+  return mode === "local" ? sampleCharts() : noCharts();
 }

@@ -54,6 +54,13 @@ test("notices added, changed and removed files, and nothing else", async () => {
   expect(await names()).toEqual(["B"]);
 });
 
+test("the operator's country and licence go with every entry", async () => {
+  const { dir, stateDir } = open({ "a.kap": kap("A") });
+  const credits = { country: "Chile", licence: "CC BY 4.0", attribution: "A survey" };
+  const source = folderCharts({ dir, ...credits }, { stateDir, log: console });
+  expect(await source.list()).toMatchObject([{ name: "A", ...credits }]);
+});
+
 test("a corrected chart keeps its later date over a restart", async () => {
   const before = open({ "a.kap": kap("A") });
   await before.source.list();

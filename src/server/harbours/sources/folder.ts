@@ -13,6 +13,10 @@ import { type FolderItem, scanFolder } from "@/server/harbours/sources/folderSca
 
 export interface FolderSettings {
   dir: string;
+  /** Shown with every entry. The attribution takes the place of a chart's own. */
+  country?: string;
+  attribution?: string;
+  licence?: string;
   /** How long one look at the folder stands. At 0, every call waits for a new one. */
   rescanMs?: number;
 }
@@ -24,7 +28,7 @@ const LATER_WAIT_MS = 25;
 
 /** The charts in a folder and its subfolders. */
 export function folderCharts(
-  { dir, rescanMs = 2000 }: FolderSettings,
+  { dir, rescanMs = 2000, country, attribution, licence }: FolderSettings,
   { stateDir, log }: SourceContext,
 ): HarbourCharts {
   const closing = new AbortController();
@@ -35,6 +39,19 @@ export function folderCharts(
   let [broken, faults] = [new Set<string>(), new Set<string>()];
   let looking: Promise<void> | undefined;
   let lookedAt = -Infinity;
+
+  /** Remembered, so that an unchanged chart keeps its object. */
+  const credited = new WeakMap<Listing, Listing>();
+  function withCredits(own: Listing): Listing {
+    const listing = credited.get(own) ?? {
+      ...own,
+      country: country ?? null,
+      attribution: attribution ?? own.attribution,
+      licence: licence ?? null,
+    };
+    credited.set(own, listing);
+    return listing;
+  }
 
   async function look() {
     readings ??= new Map((await loadReadings(stateDir)).map((each) => [each.listing.id, each]));
@@ -59,7 +76,7 @@ export function folderCharts(
           readings.set(item.id, reading);
           hasRead = true;
         }
-        found.set(item.id, { item, listing: reading.listing });
+        found.set(item.id, { item, listing: withCredits(reading.listing) });
       } catch (error) {
         if (closing.signal.aborted) break;
         onFault(item.files[0], error);

@@ -11,6 +11,16 @@ import {
 } from "@/server/harbours/sources/sampleChart";
 import { createHash } from "node:crypto";
 
+/** For a production server that has no source, whose sailors must not meet a made-up harbour. */
+export function noCharts(): HarbourCharts {
+  const listings: Listing[] = [];
+  return {
+    list: async () => listings,
+    describe: async () => undefined,
+    deliver: () => Promise.reject(new InputError("There is no such harbour chart.")),
+  };
+}
+
 /** One made-up harbour, for a local server that has no source. */
 export function sampleCharts(): HarbourCharts {
   const bytes = sampleCell();

@@ -4,7 +4,7 @@ import fc from "fast-check";
 
 import { InputError } from "@/bytes/errors";
 import { loadCharts } from "@/cli/charts";
-import { nodeGraphics } from "@/cli/graphics";
+import { nodeGraphics } from "@/map/nodeGraphics";
 import { storagePath } from "@/platform/nodeStorage";
 import { tileCharts } from "@/server/harbours/sources/tiles";
 import { readHarbourList } from "@/server/harbours/sources/tilesList";

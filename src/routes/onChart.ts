@@ -1,8 +1,7 @@
 import { proxy } from "valtio/vanilla";
 
-import { greatCircleTrack } from "@/charts/ruler/measure";
 import type { GeoPoint } from "@/geo/position";
-import { distanceM } from "@/geo/sphere";
+import { distanceM, greatCircleTrack } from "@/geo/sphere";
 import type { Projection, ScreenPoint } from "@/map/camera";
 import { trackOnScreen } from "@/map/polyline";
 import type { Route, Waypoint } from "@/routes/tables";

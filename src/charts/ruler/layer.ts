@@ -1,7 +1,7 @@
 import { subscribe } from "valtio/vanilla";
 
-import { greatCircleTrack } from "@/charts/ruler/measure";
 import { ruler } from "@/charts/ruler/store";
+import { greatCircleTrack } from "@/geo/sphere";
 import type { MapLayer } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
 import { boatData, onFix } from "@/position/store";

@@ -1,11 +1,10 @@
 import { worldY } from "@/geo/mercator";
 import { directionOf, type GeoPoint, RADIANS, wrap180, wrap360 } from "@/geo/position";
-import { bearingDeg, distanceM, SPHERE_RADIUS_M, travel } from "@/geo/sphere";
+import { bearingDeg, distanceM, SPHERE_RADIUS_M } from "@/geo/sphere";
 import { modelVariationDeg } from "@/position/variation";
 
 /** Ends closer than this have no bearing worth the name. */
 const LEAST_RANGE_M = 0.5;
-const ARC_STEPS = 64;
 
 export interface Measurement {
   /** Along the great circle. */
@@ -40,9 +39,4 @@ function rhumbLine(from: GeoPoint, to: GeoPoint) {
     rangeM: SPHERE_RADIUS_M * Math.hypot(north, shrink * east),
     trueDeg: directionOf(east, stretchedNorth),
   };
-}
-
-export function greatCircleTrack(from: GeoPoint, to: GeoPoint): GeoPoint[] {
-  const [courseDeg, stepM] = [bearingDeg(from, to), distanceM(from, to) / ARC_STEPS];
-  return Array.from({ length: ARC_STEPS + 1 }, (_, i) => travel(from, courseDeg, i * stepM));
 }

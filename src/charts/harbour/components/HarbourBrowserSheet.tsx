@@ -34,7 +34,7 @@ export function HarbourBrowserSheet() {
     route ? { ...NO_FILTER, scope: "route", routeId: route } : NO_FILTER,
   );
   const { entries, total, unplaced, lacks } = useHarbourSearch(filter);
-  const { ids, chosen, choose, toggle } = useSelection();
+  const { ids, chosen, choose, toggle } = useChosenHarbours();
   const [headerHeight, setHeaderHeight] = useState(0);
   const height = rowHeight(useWindowDimensions().fontScale);
 
@@ -122,7 +122,7 @@ export function HarbourBrowserSheet() {
 }
 
 /** It outlives a search, so that ports can be gathered one name at a time. */
-function useSelection() {
+function useChosenHarbours() {
   const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
   const [catalogue, aboard] = [useHarbourEntries(), useHarboursAboard()];
   const chosen = useMemo(() => {

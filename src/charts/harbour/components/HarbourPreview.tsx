@@ -25,9 +25,9 @@ export function HarbourPreview({ id, name }: { id: string; name: string }) {
             aria-label={`Preview of ${name}`}
             source={{ uri }}
             resizeMode="contain"
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, dark && styles.dim]}
           />
-          {/* It is drawn in day colours. In the dark its white is no brighter than a caption. */}
+          {/* It is drawn in day colours. In the dark it is dimmed, and takes the theme's tint. */}
           {dark && (
             <View
               style={[StyleSheet.absoluteFill, styles.shade, { backgroundColor: colors.secondary }]}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     isolation: "isolate",
   },
+  dim: { opacity: 0.45 },
   shade: { mixBlendMode: "multiply" },
 });

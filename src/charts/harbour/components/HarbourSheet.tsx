@@ -29,8 +29,8 @@ export function HarbourSheet() {
   const entries = useHarbourEntries();
   const { loaded } = useSnapshot(harbourCatalogue);
   const { aboard } = useHarbourProgress(id);
-  const entry =
-    useMemo(() => entries.find((each) => each.id === id), [entries, id]) ?? aboard?.entry;
+  const listed = useMemo(() => entries.find((each) => each.id === id), [entries, id]);
+  const entry = listed ?? aboard?.entry;
   if (entry) return <Details entry={entry} />;
   return (
     <Sheet title="Harbour chart" parent="/charts/harbours">

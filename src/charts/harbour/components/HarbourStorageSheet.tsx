@@ -33,7 +33,6 @@ export function HarbourStorageSheet() {
   const coming = new Set(transfers.map((transfer) => entryOf(transfer).id));
   const outdated = useMemo(() => aboard.flatMap(({ update }) => update ?? []), [aboard]);
   const canUpdate = outdated.some(({ id }) => !coming.has(id));
-  const largestFirst = [...aboard].sort((a, b) => b.set.sizeBytes - a.set.sizeBytes);
   const usedBytes = aboard.reduce((sum, { set }) => sum + set.sizeBytes, 0);
   const news = outdated.length > 0 ? countOf(outdated.length, "new edition") : "No new editions";
   return (
@@ -78,7 +77,7 @@ export function HarbourStorageSheet() {
             : undefined
         }
       >
-        {largestFirst.map(({ entry, set, update }) => (
+        {aboard.map(({ entry, set, update }) => (
           <AboardRow key={entry.id} entry={entry} set={set} isOutdated={!!update} />
         ))}
         {aboard.length === 0 && (

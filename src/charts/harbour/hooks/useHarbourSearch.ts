@@ -6,8 +6,11 @@ import { useChosenRoute } from "@/charts/harbour/hooks/useChosenRoute";
 import { useHarbourEntries } from "@/charts/harbour/hooks/useHarbours";
 import { searchCatalogue } from "@/charts/harbour/search";
 import { distanceM } from "@/geo/sphere";
-import { currentProjection, lastView } from "@/map/store";
+import { Projection } from "@/map/camera";
+import { dragged } from "@/map/motion";
+import { currentProjection, lastView, mapView } from "@/map/store";
 import { boatData, onFix } from "@/position/store";
+import { sheetCover } from "@/ui/sheetCover";
 import { METRES_PER_NM } from "@/units/measures";
 
 export interface HarbourFilter {
@@ -30,9 +33,25 @@ function useBoatPlace() {
   return at;
 }
 
+/** What the sheet leaves in sight. Raising it over half the screen to read changes nothing. */
+function boxInSight() {
+  const { camera, size } = currentProjection();
+  const [left, bottom] = [sheetCover.left, Math.min(sheetCover.bottom, size.height / 2)];
+  const clear = { width: size.width - left, height: size.height - bottom };
+  return new Projection(dragged(camera, -left / 2, bottom / 2), clear).bbox;
+}
+
 function useViewBox() {
-  const [box, setBox] = useState(() => currentProjection().bbox);
-  useEffect(() => subscribe(lastView, () => setBox(currentProjection().bbox)), []);
+  const [box, setBox] = useState(boxInSight);
+  useEffect(() => {
+    const look = () => {
+      const next = boxInSight();
+      setBox((old) => (old.every((edge, i) => Object.is(edge, next[i])) ? old : next));
+    };
+    const stops = [lastView, mapView, sheetCover].map((state) => subscribe(state, look));
+    look();
+    return () => stops.forEach((stop) => stop());
+  }, []);
   return box;
 }
 

@@ -13,7 +13,7 @@ export function useHarbourEntries() {
   return useMemo(() => ({ revision, entries: catalogueEntries() }), [revision]).entries;
 }
 
-/** What is aboard, each with the catalogue's entry as `update` if that is a later edition. */
+/** What is aboard, largest first. `update` is the catalogue's entry if that is a later edition. */
 export function useHarboursAboard() {
   const library = useSnapshot(chartLibrary).revision;
   const catalogue = useSnapshot(harbourCatalogue).revision;
@@ -23,6 +23,7 @@ export function useHarboursAboard() {
       const isLater = offered && isLaterEdition(offered.editionDate, entry.editionDate);
       return { entry, set, update: isLater ? offered : undefined };
     });
+    aboard.sort((a, b) => b.set.sizeBytes - a.set.sizeBytes);
     return { library, catalogue, aboard };
   }, [library, catalogue]).aboard;
 }

@@ -22,11 +22,9 @@ import { Stat } from "@/ui/Stat";
 
 export function HarbourStorageSheet() {
   const { route } = useLocalSearchParams<{ route?: string }>();
-  const [aboard, transfers, freeBytes] = [
-    useHarboursAboard(),
-    useHarbourTransfers(),
-    useFreeBytes(),
-  ];
+  const aboard = useHarboursAboard();
+  const transfers = useHarbourTransfers();
+  const freeBytes = useFreeBytes();
   const { checking, checkedAtMs } = useSnapshot(harbourCatalogue);
   const format = useFormat();
 

@@ -12,15 +12,18 @@ const THUMB = 22;
 interface Props {
   /** Where the thumb stands, from 0 to 1. */
   fraction: number;
-  /** Where days begin, from 0 to 1. */
+  /** Marks on the rail, such as where days begin, from 0 to 1. */
   ticks: readonly number[];
+  /** Read by screen readers. */
+  label?: string;
   valueText: string;
   onSlide: (fraction: number) => void;
   onStep: (direction: 1 | -1) => void;
 }
 
 /** The thumb follows the finger on the UI thread, however long the layers take to catch up. */
-export function TimeTrack({ fraction, ticks, valueText, onSlide, onStep }: Props) {
+export function TimeTrack(props: Props) {
+  const { fraction, ticks, label = "Forecast time", valueText, onSlide, onStep } = props;
   const { colors } = useAppearance();
   const [length, setLength] = useState(0);
   const thumb = useSharedValue(fraction);
@@ -53,7 +56,7 @@ export function TimeTrack({ fraction, ticks, valueText, onSlide, onStep }: Props
         accessible
         collapsable={false}
         role="slider"
-        aria-label="Forecast time"
+        aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}

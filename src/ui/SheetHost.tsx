@@ -30,8 +30,8 @@ const CLICK_AFTER_DRAG_MS = 250;
 const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 /**
- * Holds the router's stack over the chart: a bottom sheet, or a side panel in a wide window.
- * Both are the same tree, so turning a tablet loses nothing that was typed.
+ * Holds the router's stack over the chart: a bottom sheet, a side panel in a wide window, or a
+ * whole `Screen`. All are the same tree, so turning a tablet loses nothing that was typed.
  */
 export function SheetHost({ open, children }: { open: boolean; children: ReactNode }) {
   useSunClock();
@@ -40,7 +40,9 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
-  const [detent, setDetent] = useState<Detent>("half");
+  const [asked, setDetent] = useState<Detent | "screen">("half");
+  const screen = open && asked === "screen";
+  const detent = asked === "screen" ? "half" : asked;
 
   const wide = window.width >= PANEL_FROM_WIDTH;
   const heights = detentHeights(window.height, insets);
@@ -72,13 +74,14 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
 
   const panelBottom = Math.max(keyboard, insets.bottom) + spacing.md;
   const panelHeight = window.height - insets.top - spacing.md - panelBottom;
+  const fixedHeight = screen ? window.height : wide ? panelHeight : null;
   // The sheet is resized, not slid, so its body scrolls to the end at every detent.
   const motion = useAnimatedStyle(() => ({
-    height: wide ? panelHeight : Math.max(height.get(), smallHeight),
-    opacity: (wide ? reach.get() : height.get()) > 0 ? 1 : 0,
+    height: fixedHeight ?? Math.max(height.get(), smallHeight),
+    opacity: screen || (wide ? reach.get() : height.get()) > 0 ? 1 : 0,
     transform: [
-      { translateX: wide ? reach.get() - panelRight : 0 },
-      { translateY: wide ? 0 : Math.max(0, smallHeight - height.get()) },
+      { translateX: wide && !screen ? reach.get() - panelRight : 0 },
+      { translateY: wide || screen ? 0 : Math.max(0, smallHeight - height.get()) },
     ],
   }));
 
@@ -102,10 +105,16 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
       <Animated.View
         testID="sheet"
         aria-hidden={!open}
-        style={[styles.frame, place, paint, { pointerEvents: open ? "auto" : "none" }, motion]}
+        style={[
+          styles.frame,
+          screen ? styles.screen : place,
+          paint,
+          { pointerEvents: open ? "auto" : "none" },
+          motion,
+        ]}
       >
         <SheetControlsContext value={controls}>
-          {open && !wide && (
+          {open && !wide && !screen && (
             <SheetDragArea>
               <Pressable
                 role="button"
@@ -131,6 +140,7 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
 const styles = StyleSheet.create({
   window: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "box-none" },
   frame: { position: "absolute", overflow: "hidden", borderWidth: StyleSheet.hairlineWidth },
+  screen: { left: 0, right: 0, bottom: 0, borderWidth: 0 },
   sheet: { bottom: 0, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   panel: { width: PANEL_WIDTH, borderRadius: radii.sheet, paddingTop: spacing.md },
   grip: { alignItems: "center", paddingTop: 7, paddingBottom: spacing.xs },

@@ -6,7 +6,8 @@ import type { Detent } from "@/ui/detents";
 export interface SheetControls {
   /** Room to leave under the content for the home bar. */
   bottomInset: number;
-  setDetent: (detent: Detent) => void;
+  /** "screen" fills the window. */
+  setDetent: (detent: Detent | "screen") => void;
   /** Missing in a side panel, which does not move. */
   drag?: {
     height: SharedValue<number>;

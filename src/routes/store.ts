@@ -13,9 +13,6 @@ export type NewPoint = GeoPoint & { id?: string; name?: string };
 export const pointsOf = (route: Pick<Route, "waypointIds">): Waypoint[] =>
   route.waypointIds.flatMap((id) => waypointById(id) ?? []);
 
-export const routesUsing = (waypointId: string): Route[] =>
-  routeLibrary.routes.filter(({ waypointIds }) => waypointIds.includes(waypointId));
-
 function checked({ lat, lon }: GeoPoint): GeoPoint {
   if (Math.abs(lat) <= 90 && Number.isFinite(lon)) return { lat, lon: wrap180(lon) };
   throw new InputError("This position is not on the globe.");

@@ -1,30 +1,14 @@
-import type { HarbourEntry, HarbourPage, HarbourQuery } from "@/api/harbours";
+import type { HarbourEntry } from "@/api/harbours";
 import { harbourAboard, harboursAboard, isLaterEdition } from "@/charts/harbour/aboard";
-import {
-  catalogueEntries,
-  catalogueEntry,
-  checkEditions,
-  harbourCatalogue,
-  loadHarbourCatalogue,
-} from "@/charts/harbour/catalogue";
+import { catalogueEntry, checkEditions, harbourCatalogue } from "@/charts/harbour/catalogue";
 import { entryOf, harbourTransfers } from "@/charts/harbour/harbourTransfers";
 import { previewOf } from "@/charts/harbour/previews";
-import { searchCatalogue } from "@/charts/harbour/search";
-import { type ChartSet, chartsOf, deleteChartSet } from "@/charts/library/store";
+import { chartsOf, deleteChartSet } from "@/charts/library/store";
 import { fileStore } from "@/platform/files";
 import { addTransfer, cancelTransfer, resumeTransfer, transferQueue } from "@/transfers/queue";
 import type { Transfer } from "@/transfers/types";
 
 export { checkEditions, harbourCatalogue, harboursAboard, previewOf };
-
-export interface HarbourState {
-  /** What is aboard, whatever its transfer is doing. "outdated" has a later edition on offer. */
-  status: "absent" | "aboard" | "outdated";
-  set: ChartSet | null;
-  /** Of the edition aboard. */
-  editionDate: string | null;
-  transfer: Transfer | null;
-}
 
 export interface HarbourLoad {
   /** Those that are not aboard in their latest edition. */
@@ -37,35 +21,11 @@ export interface HarbourLoad {
   fits: boolean;
 }
 
-/** Searches the kept catalogue, so it answers the same with no signal. */
-export function findHarbours(query: HarbourQuery): HarbourPage {
-  return searchCatalogue(catalogueEntries(), query);
-}
-
-/** Also finds a chart that is aboard or queued but no longer on offer. */
-export function harbourEntry(id: string): HarbourEntry | undefined {
-  const transfer = transferOf(id);
-  return catalogueEntry(id) ?? harbourAboard(id)?.entry ?? (transfer && entryOf(transfer));
-}
-
 export function harbourQueue(): Transfer[] {
   return transferQueue.transfers.filter(({ kind }) => kind === harbourTransfers.name);
 }
 
 const transferOf = (id: string) => harbourQueue().find((transfer) => entryOf(transfer).id === id);
-
-/** Changes with `harbourCatalogue`, `chartLibrary` and `transferQueue`. */
-export function harbourState(id: string): HarbourState {
-  const aboard = harbourAboard(id);
-  const editionDate = aboard?.entry.editionDate ?? null;
-  const isOutdated = isLaterEdition(catalogueEntry(id)?.editionDate ?? null, editionDate);
-  return {
-    status: !aboard ? "absent" : isOutdated ? "outdated" : "aboard",
-    set: aboard?.set ?? null,
-    editionDate,
-    transfer: transferOf(id) ?? null,
-  };
-}
 
 /** The later editions of what is aboard, by the kept catalogue. */
 export function harbourUpdates(): HarbourEntry[] {
@@ -124,24 +84,10 @@ async function enqueue(offered: HarbourEntry): Promise<void> {
   await addTransfer(harbourTransfers.name, entry.name, entry);
 }
 
-/** Queues every later edition that the kept catalogue knows of, and gives their count. */
-export async function updateAllHarbours(): Promise<number> {
-  await loadHarbourCatalogue();
-  const updates = harbourUpdates();
-  await downloadHarbours(updates);
-  return updates.length;
-}
-
 /** Frees a chart's space, and stops any download of it. */
 export async function removeHarbour(id: string): Promise<void> {
   const transfer = transferOf(id);
   if (transfer) await cancelTransfer(transfer.id);
   const aboard = harbourAboard(id);
   if (aboard) await deleteChartSet(aboard.set.id);
-}
-
-export async function harbourStorage() {
-  const aboard = harboursAboard();
-  const sizeBytes = sumOf(aboard.map(({ set }) => set.sizeBytes));
-  return { aboard, sizeBytes, freeBytes: await fileStore.freeBytes() };
 }

@@ -9,6 +9,7 @@ import { backendLink } from "@/platform/backend";
 import { startTransfers } from "@/transfers/queue";
 import { tokenFor } from "@tests/support/account";
 import { testBackend } from "@tests/support/backend";
+import { findHarbours, harbourState } from "@tests/support/harbourState";
 
 let backend;
 beforeAll(async () => {
@@ -34,12 +35,12 @@ test("the server refuses a free account", async () => {
 test("the server's sample comes aboard, and says what it is on the chart", async () => {
   await signIn(true);
   await store.checkEditions();
-  const [entry] = store.findHarbours({ name: "sample" }).entries;
+  const [entry] = findHarbours({ name: "sample" }).entries;
   await store.downloadHarbours([entry]);
   while (store.harbourQueue().some(({ state }) => state !== "error")) {
     await new Promise((resolve) => setTimeout(resolve, 5));
   }
-  expect(store.harbourState(entry.id)).toMatchObject({ status: "aboard", transfer: null });
+  expect(harbourState(entry.id)).toMatchObject({ status: "aboard", transfer: null });
   expect(creditsOf(visibleCharts())).toMatch(/^Sample/);
   const [south, west, north, east] = entry.bbox;
   const port = { lat: (south + north) / 2, lon: (west + east) / 2 };

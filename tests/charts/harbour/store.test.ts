@@ -24,6 +24,7 @@ import { importTransfer } from "@/transfers/handOver";
 import * as queue from "@/transfers/queue";
 import { writeKap } from "@tests/support/kapWriter";
 import { boxRing, writeCell } from "@/charts/s57/write";
+import { findHarbours, harbourState } from "@tests/support/harbourState";
 
 const kapOf = (name) => Buffer.from(writeKap({ name }));
 const [OLD, NEW] = [kapOf("OLD"), kapOf("NEW")];
@@ -70,7 +71,8 @@ const server = createServer((incoming, reply) => {
   reply.end(bytes.subarray(start, fault === "cut" ? start + 100 : undefined));
 });
 
-const transfer = () => store.harbourState("a").transfer;
+const updateAll = () => store.downloadHarbours(store.harbourUpdates());
+const transfer = () => harbourState("a").transfer;
 const titles = () => visibleCharts().map(({ title }) => title);
 async function until(holds) {
   while (!holds()) await new Promise((resolve) => setTimeout(resolve, 2));
@@ -113,14 +115,16 @@ test("a selection is sized first, and each becomes a credited set of its own", a
   void store.downloadHarbours([A]);
   expect(await download(A, B)).toEqual([]);
   expect(ranges).toHaveLength(2);
-  expect(store.harbourState("a")).toMatchObject({
+  expect(harbourState("a")).toMatchObject({
     status: "aboard",
     set: { kind: "harbour", name: A.name, status: "ready" },
   });
   expect(creditsOf(visibleCharts())).toBe("Sample");
   expect((await store.sizeUpHarbours([A, B])).entries).toEqual([]);
   await loadChartLibrary();
-  expect((await store.harbourStorage()).sizeBytes).toBe(2 * OLD.length);
+  expect(store.harboursAboard().reduce((sum, { set }) => sum + set.sizeBytes, 0)).toBe(
+    2 * OLD.length,
+  );
   await store.removeHarbour("a");
   expect(store.harboursAboard().map(({ entry }) => entry.id)).toEqual(["b"]);
 });
@@ -145,7 +149,7 @@ test.each([
   expect(await download(A)).toEqual([]);
   expect(ranges).toEqual([undefined, "bytes=100-"]);
   expect(titles()).toEqual([title]);
-  expect(store.harbourState("a")).toMatchObject({ status: "aboard", editionDate });
+  expect(harbourState("a")).toMatchObject({ status: "aboard", editionDate });
 });
 
 test.each([
@@ -164,7 +168,7 @@ test.each([
   expect(chartLibrary.sets.map(({ name }) => name)).toEqual([B.name]);
   files.a.bytes = OLD;
   expect(await download(A)).toEqual([]);
-  expect(store.harbourState("a").status).toBe("aboard");
+  expect(harbourState("a").status).toBe("aboard");
 });
 
 test("a full disk is foreseen, fails the update and keeps the old edition", async () => {
@@ -173,22 +177,23 @@ test("a full disk is foreseen, fails the update and keeps the old edition", asyn
   jest.spyOn(fileStore, "freeBytes").mockResolvedValue(OLD.length);
   jest.spyOn(fileStore, "create").mockRejectedValue(new Error("No space left on device"));
   expect((await store.sizeUpHarbours(store.harbourUpdates())).fits).toBe(false);
-  expect(await settled(store.updateAllHarbours())).toEqual([expect.stringMatching(/Free some/)]);
+  expect(await settled(updateAll())).toEqual([expect.stringMatching(/Free some/)]);
   expect(titles()).toEqual(["OLD"]);
   jest.restoreAllMocks();
-  expect(await settled(store.updateAllHarbours())).toEqual([]);
+  expect(await settled(updateAll())).toEqual([]);
   expect(titles()).toEqual(["NEW"]);
 });
 
 test("a new edition takes the old one's place and frees its files", async () => {
   await download(A, B);
-  const { id, path } = store.harbourState("a").set;
+  const { id, path } = harbourState("a").set;
   await setChartSetVisible(id, false);
   await publishEdition(NEW);
-  expect(store.harbourState("a").status).toBe("outdated");
-  expect(await store.updateAllHarbours()).toBe(1);
+  expect(harbourState("a").status).toBe("outdated");
+  expect(store.harbourUpdates()).toHaveLength(1);
+  await updateAll();
   expect(await settled()).toEqual([]);
-  expect(store.harbourState("a")).toMatchObject({
+  expect(harbourState("a")).toMatchObject({
     status: "aboard",
     set: { id, visible: false, chartCount: 1 },
   });
@@ -203,9 +208,9 @@ test.each([
 ])("the old edition stays if the new one %s", async (_, bytes, words) => {
   await download(A);
   await publishEdition(bytes);
-  expect(await settled(store.updateAllHarbours())).toEqual([expect.stringMatching(words)]);
+  expect(await settled(updateAll())).toEqual([expect.stringMatching(words)]);
   expect(titles()).toEqual(["OLD"]);
-  expect(store.harbourState("a").status).toBe("outdated");
+  expect(harbourState("a").status).toBe("outdated");
 });
 
 test("a harbour's cells and the sailor's own copies leave each other alone", async () => {
@@ -231,7 +236,7 @@ test.each([
 ])("%s, the catalogue is searched and a download waits", async (_, cutOff) => {
   cutOff(true);
   expect(await store.checkEditions()).toBe(false);
-  await store.downloadHarbours(store.findHarbours({ name: "moulin" }).entries);
+  await store.downloadHarbours(findHarbours({ name: "moulin" }).entries);
   await until(() => transfer().state === "waiting");
   expect(ranges).toEqual([]);
   cutOff(false);

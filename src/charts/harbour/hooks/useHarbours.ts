@@ -1,9 +1,10 @@
 import { useMemo } from "react";
 import { useSnapshot } from "valtio";
 
-import { harboursAboard, isLaterEdition } from "@/charts/harbour/aboard";
-import { catalogueEntries, catalogueEntry, harbourCatalogue } from "@/charts/harbour/catalogue";
+import { harboursAboard } from "@/charts/harbour/aboard";
+import { catalogueEntries, harbourCatalogue } from "@/charts/harbour/catalogue";
 import { entryOf, harbourTransfers } from "@/charts/harbour/harbourTransfers";
+import { harbourUpdates } from "@/charts/harbour/store";
 import { chartLibrary } from "@/charts/library/store";
 import { transferQueue } from "@/transfers/queue";
 
@@ -18,11 +19,12 @@ export function useHarboursAboard() {
   const library = useSnapshot(chartLibrary).revision;
   const catalogue = useSnapshot(harbourCatalogue).revision;
   return useMemo(() => {
-    const aboard = harboursAboard().map(({ entry, set }) => {
-      const offered = catalogueEntry(entry.id);
-      const isLater = offered && isLaterEdition(offered.editionDate, entry.editionDate);
-      return { entry, set, update: isLater ? offered : undefined };
-    });
+    const updates = new Map(harbourUpdates().map((entry) => [entry.id, entry]));
+    const aboard = harboursAboard().map(({ entry, set }) => ({
+      entry,
+      set,
+      update: updates.get(entry.id),
+    }));
     aboard.sort((a, b) => b.set.sizeBytes - a.set.sizeBytes);
     return { library, catalogue, aboard };
   }, [library, catalogue]).aboard;

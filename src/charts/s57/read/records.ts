@@ -7,9 +7,6 @@ import { NO_ROWS, type Rows, spliceRows } from "@/charts/s57/read/rows";
 import type { Job } from "@/jobs/job";
 
 export const FEATURE = 100;
-export const ISOLATED_NODE = 110;
-export const CONNECTED_NODE = 120;
-export const EDGE = 130;
 
 export const FEATURE_POINTER_BYTES = 8;
 export const VECTOR_POINTER_BYTES = 9;

@@ -30,13 +30,6 @@ export function readSerial(bytes: Uint8Array): Serial {
   return readHeading(linesOf(bytes).find(Boolean) ?? "", "SERIAL.ENC");
 }
 
-/** MEDIA.TXT heads a disc of several exchange sets, and names the folder of each. */
-export function readMedia(bytes: Uint8Array): Serial & { folders: string[] } {
-  const [heading = "", ...rest] = linesOf(bytes).filter(Boolean);
-  const folders = rest.flatMap((line) => /^(?:M\d+;)?([BU]\d+)[;,]/.exec(line)?.[1] ?? []);
-  return { ...readHeading(heading, "MEDIA.TXT"), folders };
-}
-
 /** The list only advises, so a line that describes no cell is passed over. */
 export function readProducts(bytes: Uint8Array): Product[] {
   return linesOf(bytes).flatMap((line) => {

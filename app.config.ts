@@ -135,7 +135,7 @@ const config: ExpoConfig = {
       },
     ],
     "expo-task-manager",
-    ["expo-notifications", { sounds: ["./assets/alarm.wav"] }],
+    ["expo-notifications", { sounds: ["./assets/alarm.wav", "./assets/start_signal.wav"] }],
     [
       "expo-audio",
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

@@ -1,8 +1,6 @@
 // Writes the alarm's sound: npx tsx scripts/alarmSound.ts
-import { writeFileSync } from "node:fs";
-import path from "node:path";
+import { RATE_HZ, writeSound } from "./wav";
 
-const RATE_HZ = 22_050;
 /** Each second holds five pips and a rest, so the file loops without a seam. */
 const PITCHES_HZ = [520, 1040, 520, 1040, 1560, 0];
 const SECONDS = 5;
@@ -23,15 +21,4 @@ for (let i = 0; i < RATE_HZ * SECONDS; i++) {
   samples.writeInt16LE(Math.round(32_767 * pip(pitchHz, (i % beatLength) / RATE_HZ)), i * 2);
 }
 
-// Mono 16-bit PCM, which both phone systems accept as a notification's sound.
-const header = Buffer.from("RIFF....WAVEfmt ....................data....");
-header.writeUInt32LE(36 + samples.length, 4);
-header.writeUInt32LE(16, 16);
-header.writeUInt16LE(1, 20);
-header.writeUInt16LE(1, 22);
-header.writeUInt32LE(RATE_HZ, 24);
-header.writeUInt32LE(RATE_HZ * 2, 28);
-header.writeUInt16LE(2, 32);
-header.writeUInt16LE(16, 34);
-header.writeUInt32LE(samples.length, 40);
-writeFileSync(path.join(__dirname, "../assets/alarm.wav"), Buffer.concat([header, samples]));
+writeSound("alarm", samples);

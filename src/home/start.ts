@@ -25,6 +25,8 @@ import { routeDisplay } from "@/routes/onChart";
 import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
+import { restoreTimer } from "@/startline/timer/store";
+import { startLive } from "@/startline/live";
 import { startTransfers } from "@/transfers/queue";
 import { MINUTE_MS } from "@/units/measures";
 import { followWeatherLibrary, weatherChoice } from "@/weather/active";
@@ -48,8 +50,10 @@ async function start(): Promise<void> {
     loadBoatProfile(),
     loadChartChoice(),
     restoreWatch(),
+    restoreTimer(),
     restoreSource(),
     startInstruments(),
+    startLive(),
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("download", downloadChoice),

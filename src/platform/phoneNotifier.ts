@@ -4,9 +4,14 @@ import { Platform } from "react-native";
 import { ALARM_VIBRATION_MS } from "@/platform/alarmSound";
 import { LEAST_NOTICE_MS, type Notifier } from "@/platform/noticeQueue";
 
-/** The name under which app.config.ts puts the sound into the native projects. */
-const SOUND_FILE = "alarm.wav";
-const CHANNEL_ID = "alarm";
+/** `sound` is the name under which app.config.ts puts the file into the native projects. */
+const ALARM = { id: "alarm", name: "Alarms", sound: "alarm.wav", vibration: ALARM_VIBRATION_MS };
+const START = {
+  id: "start",
+  name: "Start signals",
+  sound: "start_signal.wav",
+  vibration: [0, 500],
+};
 
 // Without a handler, a notification is dropped while the app is open.
 Notifications.setNotificationHandler({
@@ -19,24 +24,26 @@ Notifications.setNotificationHandler({
 });
 
 /** Makes Android's channel, and answers with it as the user has set it since. Null on iOS. */
-export async function alarmChannel(): Promise<Notifications.NotificationChannel | null> {
+export async function alarmChannel(
+  tone = ALARM,
+): Promise<Notifications.NotificationChannel | null> {
   if (Platform.OS !== "android") return null;
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "Alarms",
+  return Notifications.setNotificationChannelAsync(tone.id, {
+    name: tone.name,
     importance: Notifications.AndroidImportance.MAX,
-    sound: SOUND_FILE,
+    sound: tone.sound,
     audioAttributes: {
       usage: Notifications.AndroidAudioUsage.ALARM,
       contentType: Notifications.AndroidAudioContentType.SONIFICATION,
     },
     bypassDnd: true,
     enableVibrate: true,
-    vibrationPattern: ALARM_VIBRATION_MS,
+    vibrationPattern: tone.vibration,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
   });
 }
 
-let channelMade = false;
+const channelsMade = new Set<string>();
 
 export async function askToNotify(): Promise<void> {
   // Android shows its prompt only to an app that has a channel.
@@ -45,10 +52,10 @@ export async function askToNotify(): Promise<void> {
 }
 
 /** Notifications as loud and as punctual as each system allows. */
-export const alarmNotifier: Notifier = {
+const notifierOf = (tone: typeof ALARM): Notifier => ({
   async post(identifier, { timeMs, title, message }) {
-    if (!channelMade) await alarmChannel();
-    channelMade = true;
+    if (!channelsMade.has(tone.id)) await alarmChannel(tone);
+    channelsMade.add(tone.id);
     const now = timeMs < Date.now() + LEAST_NOTICE_MS;
     if (now) await Notifications.cancelScheduledNotificationAsync(identifier);
     await Notifications.scheduleNotificationAsync({
@@ -56,16 +63,16 @@ export const alarmNotifier: Notifier = {
       content: {
         title,
         body: message,
-        sound: SOUND_FILE,
+        sound: tone.sound,
         priority: Notifications.AndroidNotificationPriority.MAX,
         interruptionLevel: "timeSensitive",
       },
       trigger: now
-        ? { channelId: CHANNEL_ID }
+        ? { channelId: tone.id }
         : {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: timeMs,
-            channelId: CHANNEL_ID,
+            channelId: tone.id,
             delivery: "alarmClock",
           },
     });
@@ -74,4 +81,7 @@ export const alarmNotifier: Notifier = {
     await Notifications.cancelScheduledNotificationAsync(identifier);
     await Notifications.dismissNotificationAsync(identifier);
   },
-};
+});
+
+export const alarmNotifier = notifierOf(ALARM);
+export const startNotifier = notifierOf(START);

@@ -13,6 +13,8 @@ const sound = loopingSound(ALARM_SOUND);
 const notices = noticeQueue("ringing", { count: 12, everyMs: 10_000 }, alarmNotifier);
 let ringing: { timeMs: number; title: string; timer: ReturnType<typeof setInterval> } | null = null;
 
+export const sirenIsRinging = () => ringing !== null;
+
 /**
  * Restarts an interrupted sound and keeps the notifications coming. Timers stop in the
  * background, so each background location calls it too. No part's failure stops another.

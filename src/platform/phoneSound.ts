@@ -8,8 +8,13 @@ export interface PhoneSound {
   isPlaying(): boolean;
 }
 
-/** A sound that loops in silent mode and with the screen off, at the media volume. */
-export function loopingSound(source: number): PhoneSound {
+const BEAT_MS = 100;
+
+/**
+ * A sound that loops in silent mode and with the screen off, at the media volume. `onBeat` hears
+ * the player's reports, which go on in the background.
+ */
+export function loopingSound(source: number, onBeat?: () => void): PhoneSound {
   const android = Platform.OS === "android";
   let player: AudioPlayer | undefined;
   let wanted = false;
@@ -25,7 +30,8 @@ export function loopingSound(source: number): PhoneSound {
       });
       if (!wanted) return;
       const fresh = !player;
-      player ??= createAudioPlayer(source);
+      player ??= createAudioPlayer(source, onBeat && { updateInterval: BEAT_MS });
+      if (fresh && onBeat) player.addListener("playbackStatusUpdate", onBeat);
       player.loop = true;
       player.play();
       // Without lock-screen controls, Android ends background sound after three minutes.

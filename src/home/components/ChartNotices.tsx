@@ -8,6 +8,7 @@ import { ImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
 import { NoPositionNotice } from "@/position/components/NoPositionNotice";
+import { TimerNotice } from "@/startline/components/TimerNotice";
 import { Notice } from "@/ui/Notice";
 import { WeatherNotices } from "@/weather/components/WeatherNotices";
 
@@ -16,6 +17,7 @@ export function ChartNotices() {
   return (
     <>
       <AnchorNotices />
+      <TimerNotice onPress={() => openSheet("/startline")} />
       <NoPositionNotice onPress={() => openSheet("/position")} />
       {Object.entries(failures).map(([layer, cause]) => (
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />

@@ -1,0 +1,100 @@
+import { parseGunTime, parseSequence } from "@/startline/timer/rules";
+
+const NOON = new Date(2026, 6, 1, 12).getTime();
+let timer, cues, state;
+const pass = (seconds) => jest.advanceTimersByTime(seconds * 1000);
+
+beforeEach(() => {
+  jest.resetModules();
+  jest.useFakeTimers({ now: NOON });
+  timer = require("@/startline/timer/store");
+  cues = require("@/platform/startCues").cueRecord;
+  state = timer.startTimer;
+});
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+function feedGps(leadS) {
+  for (let i = 0; i < 3; i++) {
+    pass(1);
+    timer.checkGpsTime((Date.now() + leadS * 1000) % 86_400_000);
+  }
+}
+
+test("shows every second once, with timers early and late", () => {
+  const exact = setTimeout;
+  let calls = 0;
+  const jittery = (run, ms) => exact(run, Math.max(1, ms + [-15, 900, 3, -1, 420][calls++ % 5]));
+  globalThis.setTimeout = Object.assign(jittery, exact);
+  const seen = [];
+  const guns = [];
+  timer.onTimerSecond((second) => seen.push(second));
+  timer.onGun((gunMs) => guns.push(gunMs));
+  timer.startCountdown();
+  pass(305.95);
+  globalThis.setTimeout = exact;
+  expect(seen).toEqual(Array.from({ length: 306 }, (_, i) => 300 - i));
+  expect(guns).toEqual([NOON + 300_000]);
+  expect(cues.given).toEqual([...Array(3).fill("signal"), ...Array(10).fill("pip"), "gun"]);
+});
+
+test("syncs, shifts, recalls and rolls", () => {
+  timer.startCountdown();
+  pass(52);
+  timer.syncTimer();
+  expect(state.second).toBe(240);
+  for (let i = 0; i < 5; i++) timer.shiftGun(-1);
+  expect(state.second).toBe(60);
+  timer.recallStart();
+  expect(timer.secondsToGun()).toBeNull();
+  timer.setTimerOptions({ rolling: true });
+  timer.startCountdown();
+  pass(362);
+  expect(state.second).toBe(298);
+});
+
+test.each([
+  [3600, false, 299],
+  [-3600, true, 299],
+  [100, true, 199],
+])("a wall clock that moves %d s (hidden: %s) leaves %d s", (jumpS, hidden, left) => {
+  timer.startCountdown();
+  cues.hidden = hidden;
+  jest.setSystemTime(NOON + jumpS * 1000);
+  pass(1);
+  expect(state.second).toBe(left);
+  expect(state.gunMs - Date.now()).toBe(left * 1000);
+  expect(/was set/.test(state.message)).toBe(left === 299);
+});
+
+test("only a gun at a time of day follows a believable GPS time", () => {
+  timer.setGunTime("12:10");
+  feedGps(20);
+  expect(state.second).toBe(577);
+  feedGps(7200);
+  expect(state.second).toBe(574);
+  timer.startCountdown();
+  feedGps(-30);
+  expect(state.second).toBe(297);
+  expect(state.message).toMatch("30 s ahead of GPS");
+});
+
+test("carries on after a restart", async () => {
+  const { keyValue } = require("@/platform/keyValue");
+  jest
+    .spyOn(keyValue, "getItem")
+    .mockResolvedValue(JSON.stringify({ gunMs: NOON + 90_000, second: 200 }));
+  jest.spyOn(keyValue, "setItem").mockResolvedValue();
+  await timer.restoreTimer();
+  pass(1);
+  expect(state.second).toBe(89);
+});
+
+test("reads what is typed", () => {
+  expect(parseSequence("1, 6 3")).toEqual([6, 3, 1, 0]);
+  expect(() => parseSequence("0")).toThrow("whole minutes");
+  expect(() => parseGunTime("11:59", NOON)).toThrow("has passed");
+  expect(parseGunTime("0005", NOON + 11 * 3_600_000)).toBe(new Date(2026, 6, 2, 0, 5).getTime());
+});

@@ -27,6 +27,7 @@ import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
 import { restoreTimer } from "@/startline/timer/store";
 import { startLive } from "@/startline/live";
+import { restoreWind } from "@/startline/wind/store";
 import { startTransfers } from "@/transfers/queue";
 import { MINUTE_MS } from "@/units/measures";
 import { followWeatherLibrary, weatherChoice } from "@/weather/active";
@@ -53,6 +54,7 @@ async function start(): Promise<void> {
     restoreTimer(),
     restoreSource(),
     startInstruments(),
+    restoreWind(),
     startLive(),
     persisted("view", lastView),
     persisted("weather", weatherChoice),

@@ -109,7 +109,8 @@ function windInUse() {
   const wind = sensed.wind.value;
   const sensedKn = wind && sensed.hasSpeed ? wind.speed : null;
   const { source, twdDeg, twsKn, takenMs } = windChoice;
-  if (source === "instruments") return { twdDeg: wind?.deg ?? null, twsKn: sensedKn, takenMs: null };
+  if (source === "instruments")
+    return { twdDeg: wind?.deg ?? null, twsKn: sensedKn, takenMs: null };
   if (!stillHolds(takenMs)) return { twdDeg: null, twsKn: null, takenMs };
   return { twdDeg, twsKn: twsKn ?? sensedKn, takenMs };
 }

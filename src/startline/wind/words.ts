@@ -1,4 +1,6 @@
+import type { StartSolution } from "@/startline/engine/solve";
 import type { WindSource } from "@/startline/wind/choice";
+import { formatNumber } from "@/units/quantities";
 import { formatAge } from "@/units/times";
 
 const SOURCE_NAMES: Record<WindSource, string> = {
@@ -22,4 +24,27 @@ export function windSourceText({ twdDeg, source, takenMs }: SourcedWind, nowMs: 
   }
   const text = `${SOURCE_NAMES[source]}, ${formatAge(takenMs, nowMs)}`;
   return twdDeg === null ? `${text}: too old to use` : text;
+}
+
+type Bias = NonNullable<StartSolution["bias"]>;
+
+/** The favoured end in a line, and a warning if the wind and the ends belie the expected start. */
+export function biasWords(
+  bias: Bias | null | undefined,
+  wind: { twdDeg: number | null; start: Bias["start"] },
+): { title: string; warning?: string } {
+  if (wind.twdDeg === null) return { title: "Set the wind for the bias" };
+  if (!bias) return { title: "Set both ends for the bias" };
+  const warning =
+    bias.start === wind.start
+      ? undefined
+      : `This wind makes the start ${bias.start}. Check the wind and the ends.`;
+  if (bias.favoured === "square") return { title: "Square line", warning };
+  const end = bias.favoured === "pin" ? "Pin" : "Boat end";
+  const figures = [
+    `${formatNumber(Math.abs(bias.deg))}°`,
+    `${formatNumber(bias.metres)} m`,
+    `${formatNumber(bias.boatLengths, 1)} lengths`,
+  ];
+  return { title: `${end} by ${figures.join(" · ")}`, warning };
 }

@@ -13,6 +13,8 @@ import { SILENCE, START_SOUNDS } from "@/platform/startSounds";
 
 /** Of the 64 notifications that iOS holds, the anchor alarm may need 42. */
 const MOST_NOTICES = 8;
+/** Clear of the point at which a notice is shown at once. */
+const TAKE_OVER_MS = LEAST_NOTICE_MS + 500;
 const PULSE_MS = { pip: 80, signal: 500, gun: 900 };
 
 let beat = () => {};
@@ -27,7 +29,7 @@ let asking: Promise<void> | undefined;
 
 /** A signal that the app is about to sound itself needs no notification. */
 function notify(signals: SystemNotice[]): Promise<unknown> {
-  const fromMs = Date.now() + LEAST_NOTICE_MS;
+  const fromMs = Date.now() + TAKE_OVER_MS;
   // Counted from the gun, so that each signal keeps its queue.
   const fromGun = [...signals].reverse();
   return Promise.all(

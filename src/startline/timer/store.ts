@@ -125,9 +125,9 @@ function tick(): void {
     startCues.give(cue, startTimer.sound).then(() => (startTimer.soundFault = null), reportSound);
   show(second);
   if (fired) tell(gunListeners, gunMs);
-  if (second < 0 && rolling) setGun(gunMs + Math.ceil(-toGunMs / sequenceMs()) * sequenceMs());
-  else if (-toGunMs > FORGOTTEN_AFTER_MS) stopTimer();
-  else if (second >= -3 || (before ?? 0) > 0) planCues(nowMs);
+  if (-toGunMs > FORGOTTEN_AFTER_MS) stopTimer();
+  else if (second < 0 && rolling) setGun(gunMs + Math.ceil(-toGunMs / sequenceMs()) * sequenceMs());
+  else if ((before ?? 0) > -rules.LAST_SECONDS) planCues(nowMs);
 }
 
 function setGun(gunMs: number | null, hold: typeof startTimer.hold = null): void {

@@ -1,4 +1,4 @@
-import type { StartSolution } from "@/startline/engine/solve";
+import type { Bias } from "@/startline/engine/types";
 import type { WindSource } from "@/startline/wind/choice";
 import { formatNumber } from "@/units/quantities";
 import { formatAge } from "@/units/times";
@@ -26,15 +26,13 @@ export function windSourceText({ twdDeg, source, takenMs }: SourcedWind, nowMs: 
   return twdDeg === null ? `${text}: too old to use` : text;
 }
 
-type Bias = NonNullable<StartSolution["bias"]>;
-
 /** The favoured end in a line, and a warning if the wind and the ends belie the expected start. */
 export function biasWords(
   bias: Bias | null | undefined,
   wind: { twdDeg: number | null; start: Bias["start"] },
 ): { title: string; warning?: string } {
   if (wind.twdDeg === null) return { title: "Set the wind for the bias" };
-  if (!bias) return { title: "Set both ends for the bias" };
+  if (!bias) return { title: "Set the line for the bias" };
   const warning =
     bias.start === wind.start
       ? undefined

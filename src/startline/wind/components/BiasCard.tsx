@@ -37,9 +37,9 @@ export function BiasCard({ style }: { style?: ViewProps["style"] }) {
 export function BiasSummary() {
   const format = useFormat();
   const { twdDeg, twsKn, source, takenMs, start } = useSnapshot(startWind);
-  const { solution } = useSnapshot(liveStart);
+  const { bias } = useSnapshot(liveStart);
   const nowMs = useNow(10 * SECOND_MS);
-  const { title, warning } = biasWords(solution?.bias, { twdDeg, start });
+  const { title, warning } = biasWords(bias, { twdDeg, start });
   const figures = [
     twdDeg !== null && format.bearing(twdDeg),
     twsKn !== null && format.windSpeed(twsKn, 0),

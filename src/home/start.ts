@@ -26,6 +26,7 @@ import { routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
 import { restoreTimer } from "@/startline/timer/store";
+import { loadDisplayChoice } from "@/startline/display/choice";
 import { startLive } from "@/startline/live";
 import { restoreWind } from "@/startline/wind/store";
 import { startTransfers } from "@/transfers/queue";
@@ -56,6 +57,7 @@ async function start(): Promise<void> {
     startInstruments(),
     restoreWind(),
     startLive(),
+    loadDisplayChoice(),
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("download", downloadChoice),

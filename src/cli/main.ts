@@ -7,6 +7,7 @@ import { addNmeaCommands } from "@/cli/commands/nmea";
 import { addPolarCommands } from "@/cli/commands/polar";
 import { addRouteCommands } from "@/cli/commands/route";
 import { addServeCommands } from "@/cli/commands/serve";
+import { addStartLineCommands } from "@/cli/commands/startline";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
 
@@ -24,6 +25,7 @@ addChartCommands(program);
 addRouteCommands(program);
 addPolarCommands(program);
 addNmeaCommands(program);
+addStartLineCommands(program);
 addServeCommands(program);
 addForecastCommands(program);
 

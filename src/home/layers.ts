@@ -13,6 +13,7 @@ import { liveBoatFeed } from "@/position/onChart";
 import { routesLayer } from "@/routes/layer";
 import { routingLayer } from "@/routing/layer";
 import { routingFeed } from "@/routing/store";
+import { startLineLayer } from "@/startline/layer";
 import { activeWeatherFeed } from "@/weather/active";
 import { downloadAreaLayer } from "@/weather/download/areaLayer";
 import { weatherLayer } from "@/weather/layers/weatherLayer";
@@ -28,6 +29,7 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   harbourCoverageLayer,
   downloadAreaLayer,
   rulerLayer,
+  startLineLayer,
   anchorLayer,
   boatLayer(liveBoatFeed),
 ];

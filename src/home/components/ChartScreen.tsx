@@ -18,6 +18,7 @@ import { moveCamera } from "@/map/store";
 import { linkAt } from "@/routes/components/links";
 import { RoutePins } from "@/routes/components/RoutePins";
 import { RoutingPins } from "@/routing/components/RoutingPins";
+import { LinePins } from "@/startline/components/LinePins";
 import { AreaPins } from "@/weather/download/components/AreaPins";
 
 /** A sheet about a place takes the stack's place, so that taps do not pile up behind Back. */
@@ -55,6 +56,7 @@ export function ChartScreen() {
           <RoutingPins />
           <RoutePins />
           <AreaPins />
+          <LinePins />
           <AnchorPin />
           <RulerPins />
           <PlaceMark />

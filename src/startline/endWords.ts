@@ -1,0 +1,23 @@
+import { endIsOld, type LineEnd } from "@/startline/line";
+import { MINUTE_MS, SECOND_MS } from "@/units/measures";
+import { formatAge } from "@/units/times";
+
+export const END_LABELS = { pin: "Pin", committeeBoat: "Committee boat" } as const;
+
+const SOURCES = { chart: "on the chart", waypoint: "from a waypoint", bearings: "by bearings" };
+
+export function accuracyWords(accuracyM: number | null): string {
+  return accuracyM === null ? "accuracy unknown" : `±${Math.max(1, Math.round(accuracyM))} m`;
+}
+
+/** "12 s ago · ±3 m" */
+export function endWords(end: LineEnd | null, nowMs: number): string {
+  if (!end) return "Not set";
+  const ageMs = nowMs - end.timeMs;
+  const age =
+    Math.abs(ageMs) < MINUTE_MS
+      ? `${Math.max(0, Math.floor(ageMs / SECOND_MS))} s ago`
+      : formatAge(end.timeMs, nowMs);
+  const how = end.source === "ping" ? accuracyWords(end.accuracyM) : SOURCES[end.source];
+  return `${endIsOld(end, nowMs) ? "Old · " : ""}${age} · ${how}`;
+}

@@ -1,0 +1,133 @@
+import { proxy, ref } from "valtio/vanilla";
+
+import type { GeoPoint } from "@/geo/position";
+import { persisted } from "@/settings/persisted";
+import { boatNow, bowOfBoat } from "@/startline/boat";
+import { nudged } from "@/startline/engine/ends";
+import { HOUR_MS } from "@/units/measures";
+
+export const END_NAMES = ["pin", "committeeBoat"] as const;
+export type EndName = (typeof END_NAMES)[number];
+
+export interface LineEnd extends GeoPoint {
+  /** When it was set, by the device's clock. */
+  timeMs: number;
+  /** Null unless it was pinged with a receiver that gives one. */
+  accuracyM: number | null;
+  source: "ping" | "chart" | "waypoint" | "bearings";
+}
+
+export type LineEnds = Record<EndName, LineEnd | null>;
+
+const NO_ENDS: LineEnds = { pin: null, committeeBoat: null };
+const MOST_UNDOS = 20;
+/** No committee leaves its marks down so long. */
+const OLD_MS = 8 * HOUR_MS;
+
+/** The line in use: the real one or, during practice, the practice one. The timer keeps the gun. */
+export const startLine = proxy({
+  ...NO_ENDS,
+  practice: false,
+  /** What `undoPing` would take back, such as "pin ping". */
+  undoes: null as string | null,
+});
+
+interface Change {
+  title: string;
+  before: LineEnds;
+}
+
+const realLine = proxy({ ...NO_ENDS });
+const histories = { real: [] as Change[], practice: [] as Change[] };
+const history = () => histories[startLine.practice ? "practice" : "real"];
+
+export const END_TITLES: Record<EndName, string> = { pin: "pin", committeeBoat: "committee boat" };
+
+function show({ pin, committeeBoat }: LineEnds): void {
+  const ends = { pin: pin && ref(pin), committeeBoat: committeeBoat && ref(committeeBoat) };
+  Object.assign(startLine, ends, { undoes: history().at(-1)?.title ?? null });
+  if (!startLine.practice) Object.assign(realLine, ends);
+}
+
+function change(title: string, ends: Partial<LineEnds>): void {
+  const before = { pin: startLine.pin, committeeBoat: startLine.committeeBoat };
+  if (history().push({ title, before }) > MOST_UNDOS) history().shift();
+  show({ ...before, ...ends });
+}
+
+function endAt({ lat, lon }: GeoPoint, source: LineEnd["source"]): LineEnd {
+  return { lat, lon, timeMs: Date.now(), accuracyM: null, source };
+}
+
+/** Puts an end at the bow. False, with nothing changed, when there is no fresh fix. */
+export function pingEnd(name: EndName): boolean {
+  const boat = boatNow();
+  if (!boat) return false;
+  const end = { ...endAt(bowOfBoat(boat), "ping"), accuracyM: boat.accuracyM };
+  change(`${END_TITLES[name]} ping`, { [name]: end });
+  return true;
+}
+
+export function placeEnd(name: EndName, at: GeoPoint, source: LineEnd["source"] = "chart"): void {
+  change(`${END_TITLES[name]} move`, { [name]: endAt(at, source) });
+}
+
+/** The end keeps its time, since a nudge does not make yesterday's ping today's. */
+export function nudgeEnd(name: EndName, by: Parameters<typeof nudged>[2]): void {
+  const { pin, committeeBoat } = startLine;
+  if (!pin || !committeeBoat) return;
+  const ends = { pin, committeeBoat };
+  const at = nudged(ends, name, by);
+  if (at) change(`${END_TITLES[name]} nudge`, { [name]: { ...ends[name], ...at } });
+}
+
+export function swapEnds(): void {
+  change("swap", { pin: startLine.committeeBoat, committeeBoat: startLine.pin });
+}
+
+export function clearLine(): void {
+  change("clearing", NO_ENDS);
+}
+
+/** Takes back the last change to the line, whatever made it. */
+export function undoPing(): void {
+  const last = history().pop();
+  if (last) show(last.before);
+}
+
+/** Changes between the real line and an empty practice line, which is never saved. */
+export function setLinePractice(practice: boolean): void {
+  if (practice === startLine.practice) return;
+  histories.practice = [];
+  startLine.practice = practice;
+  show(practice ? NO_ENDS : realLine);
+}
+
+/** Starts practice on a line that is already laid. */
+export function layPracticeLine(pin: GeoPoint, committeeBoat: GeoPoint): void {
+  setLinePractice(true);
+  histories.practice = [];
+  show({ pin: endAt(pin, "chart"), committeeBoat: endAt(committeeBoat, "chart") });
+}
+
+/** An end from the future was set under another clock, so its age is not known. */
+export function endIsOld(end: LineEnd | null, nowMs: number): boolean {
+  if (!end) return false;
+  const anotherDay = new Date(end.timeMs).toDateString() !== new Date(nowMs).toDateString();
+  const ageMs = Math.abs(nowMs - end.timeMs);
+  // A start that runs over midnight keeps its line.
+  return ageMs > (anotherDay ? HOUR_MS : OLD_MS);
+}
+
+function soundEnd(end: LineEnd | null | undefined): LineEnd | null {
+  if (!end || ![end.lat, end.lon, end.timeMs].every(Number.isFinite)) return null;
+  return Math.abs(end.lat) <= 90 ? ref(end) : null;
+}
+
+export async function restoreLine(): Promise<void> {
+  await persisted("startLine", realLine, (saved) => ({
+    pin: soundEnd(saved.pin),
+    committeeBoat: soundEnd(saved.committeeBoat),
+  }));
+  if (!startLine.practice) show(realLine);
+}

@@ -28,6 +28,7 @@ import { loadSettings } from "@/settings/store";
 import { restoreTimer } from "@/startline/timer/store";
 import { loadDisplayChoice } from "@/startline/display/choice";
 import { startLive } from "@/startline/live";
+import { startRecording } from "@/startline/starts/recorder";
 import { restoreWind } from "@/startline/wind/store";
 import { startTransfers } from "@/transfers/queue";
 import { MINUTE_MS } from "@/units/measures";
@@ -67,6 +68,7 @@ async function start(): Promise<void> {
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
   void refreshAccount().then(startPurchases);
   void startIdentity();
+  void startRecording();
   // The libraries load behind the chart, so that a slow disk does not hold it up.
   void loadLibraries();
 }

@@ -1,5 +1,6 @@
 import { proxy, subscribe } from "valtio/vanilla";
 
+import type { Polar } from "@/boat/polar/polar";
 import { boatPolar, polarChoice, polarLibrary } from "@/boat/polar/store";
 import { deriveValues } from "@/instruments/derive";
 import { instrumentLayout } from "@/instruments/layout";
@@ -28,7 +29,7 @@ const SHIFT_EVERY_MS = 5 * SECOND_MS;
 export const startWind = proxy({
   twdDeg: null as number | null,
   twsKn: null as number | null,
-  source: "instruments" as WindSource,
+  source: "instruments" as WindSource | "practice",
   /** When it was typed or taken. Null for the instruments, which are live or unknown. */
   takenMs: null as number | null,
   /** The kind of start that the racer expects. */
@@ -52,6 +53,7 @@ export const startPerformance = proxy({
 });
 
 const sensed = { wind: new DampedVector(), current: new DampedVector(), hasSpeed: false };
+let practice: { twdDeg: number; twsKn: number; polar: Polar } | null = null;
 let plottedMs: number | undefined;
 let starting: Promise<void> | undefined;
 
@@ -95,7 +97,24 @@ function plotShift(nowMs: number): void {
   }
 }
 
+/** Stands in for the racer's wind, current and polar, which are kept. Null brings them back. */
+export function setPracticeWind(wind: typeof practice): void {
+  practice = wind;
+  publish();
+}
+
 function publish(): void {
+  if (practice) {
+    const { twdDeg, twsKn, polar } = practice;
+    Object.assign(startWind, { twdDeg, twsKn, takenMs: null, source: "practice", start: "upwind" });
+    Object.assign(startCurrent, { setDeg: null, driftKn: null, source: "none" });
+    Object.assign(startPerformance, {
+      targetKn: null,
+      ...polarBeat(polar, twsKn),
+      source: "polar",
+    });
+    return;
+  }
   const { source, start, currentSource, turnRateDegS, accelTauS } = windChoice;
   Object.assign(startWind, windInUse(), { source, start });
   Object.assign(startCurrent, currentInUse(), { source: currentSource });

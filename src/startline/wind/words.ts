@@ -13,12 +13,13 @@ const SOURCE_NAMES: Record<WindSource, string> = {
 
 interface SourcedWind {
   twdDeg: number | null;
-  source: WindSource;
+  source: WindSource | "practice";
   takenMs: number | null;
 }
 
 /** Where the wind came from and how old it is, or why there is none. */
 export function windSourceText({ twdDeg, source, takenMs }: SourcedWind, nowMs: number): string {
+  if (source === "practice") return "Practice wind";
   if (source === "instruments") {
     return twdDeg === null ? "No wind from the instruments" : "Instruments, live";
   }

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TimeTrack } from "@/map/components/TimeTrack";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { LineUp } from "@/startline/components/LineUp";
+import { lineFrame } from "@/startline/engine/frame";
+import { sampleAt } from "@/startline/starts/result";
+import type { Sample, SavedStart } from "@/startline/starts/types";
+import { fromGun } from "@/startline/starts/words";
+import { Section } from "@/ui/Section";
+import { Stat } from "@/ui/Stat";
+import { SECOND_MS } from "@/units/measures";
+import { DASH } from "@/units/missing";
+
+/** Opens at the gun, and slides by whole seconds. */
+export function StartReplay({ start, track }: { start: SavedStart; track: readonly Sample[] }) {
+  const format = useFormat();
+  const [seconds, setSeconds] = useState(0);
+  const { pin, committeeBoat, gunMs, boatLengthM } = start;
+  const secondsOf = (sample?: Sample) => ((sample?.timeMs ?? gunMs) - gunMs) / SECOND_MS;
+  const firstS = Math.min(-1, Math.ceil(secondsOf(track[0])));
+  const lastS = Math.max(0, Math.floor(secondsOf(track.at(-1))));
+  const fractionOf = (atS: number) => (atS - firstS) / (lastS - firstS);
+  const show = (atS: number) => setSeconds(Math.max(firstS, Math.min(lastS, Math.round(atS))));
+
+  const timeMs = gunMs + seconds * SECOND_MS;
+  const bow = sampleAt(track, timeMs);
+  const distanceM = (bow && lineFrame(start)?.toLine(bow).distanceM) ?? null;
+  const scene = {
+    pin,
+    committeeBoat,
+    boat: bow && { bow, headingDeg: bow.headingDeg, lengthM: boatLengthM },
+    track: track.filter((sample) => sample.timeMs <= timeMs),
+    twdDeg: bow?.twdDeg,
+  };
+  return (
+    <Section padded>
+      <LineUp scene={scene} style={styles.picture} />
+      <View style={styles.figures}>
+        <Stat label="Time" value={fromGun(seconds)} />
+        <Stat
+          label={distanceM !== null && distanceM < 0 ? "Past the line" : "To the line"}
+          value={distanceM === null ? DASH : `${format.number(Math.abs(distanceM))} m`}
+        />
+        <Stat label="SOG" value={format.speed(bow?.sogKn)} />
+      </View>
+      <TimeTrack
+        label="Replay time"
+        fraction={fractionOf(seconds)}
+        ticks={[fractionOf(0)]}
+        valueText={fromGun(seconds)}
+        onSlide={(fraction) => show(firstS + fraction * (lastS - firstS))}
+        onStep={(direction) => show(seconds + direction)}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { height: 240 },
+  figures: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+});

@@ -2,6 +2,7 @@
 import { openApp } from "@tests/support/browser";
 import { chartSettled, viewChart } from "@tests/support/chart";
 import { corpusPath } from "@tests/support/corpus";
+import { fixToScreenMs } from "@tests/measure/startLine";
 
 const PAN_FRAMES = 240;
 const SLIDER_STEPS = 20;
@@ -77,6 +78,7 @@ async function measure() {
     chartPanFrameMs,
     sliderStepMs: sliderMs / SLIDER_STEPS,
     importTaskMs,
+    fixToScreenMs: await fixToScreenMs(),
   };
 }
 

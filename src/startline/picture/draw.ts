@@ -1,6 +1,6 @@
 import type { SkCanvas, SkPaint } from "@shopify/react-native-skia";
 
-import { RADIANS_PER_DEG } from "@/geo/position";
+import { RADIANS } from "@/geo/position";
 import type { ScreenPoint, Size } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
 import { widthOf } from "@/map/labels";
@@ -49,7 +49,7 @@ export function drawLineUp(
   canvas.drawRect({ x: 0, y: 0, width: size.width, height: y }, graphics.fill(colors.accentFill));
   line({ x: 0, y }, { x: size.width, y }, graphics.stroke(colors.secondary, 1.5, [3, 5]));
   for (const trackDeg of laylinesDeg) {
-    const angle = turnOf(trackDeg) * RADIANS_PER_DEG;
+    const angle = turnOf(trackDeg) * RADIANS;
     for (const end of [pin, committee]) {
       const length = Math.abs(end.x) + size.width + size.height;
       const from = { x: end.x - length * Math.sin(angle), y: y + length * Math.cos(angle) };

@@ -1,4 +1,4 @@
-import { type GeoPoint, RADIANS_PER_DEG } from "@/geo/position";
+import { type GeoPoint, RADIANS } from "@/geo/position";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 import type { ScreenPoint, Size } from "@/map/camera";
 import type { LineUpScene } from "@/startline/picture/scene";
@@ -23,7 +23,7 @@ export function frameLineUp(scene: LineUpScene, { width, height }: Size): LineUp
   const { pin, committeeBoat, boat, bowAtGun } = scene;
   const upDeg = bearingDeg(pin, committeeBoat) - 90;
   const metresOf = (place: GeoPoint) => {
-    const angle = (bearingDeg(pin, place) - upDeg) * RADIANS_PER_DEG;
+    const angle = (bearingDeg(pin, place) - upDeg) * RADIANS;
     const range = distanceM(pin, place);
     return { x: range * Math.sin(angle), y: -range * Math.cos(angle) };
   };

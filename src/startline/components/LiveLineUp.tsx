@@ -1,0 +1,56 @@
+import { useEffect, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { subscribe, useSnapshot } from "valtio";
+import { monotonicMs } from "@/position/clock";
+import { LineUp } from "@/startline/components/LineUp";
+import { facingDeg } from "@/startline/engine/bow";
+import { lineFrame } from "@/startline/engine/frame";
+import { startLine } from "@/startline/line";
+import { liveStart } from "@/startline/live";
+import type { LineUpScene } from "@/startline/picture/scene";
+import { extendWake, type Wake } from "@/startline/picture/wake";
+import { Text } from "@/ui/Text";
+import { spacing } from "@/ui/theme";
+
+export function LiveLineUp() {
+  const { pin, committeeBoat } = useSnapshot(startLine);
+  const { boat, wind, solution } = useSnapshot(liveStart);
+  const [wake, setWake] = useState<Wake>([]);
+  useEffect(
+    () =>
+      subscribe(liveStart, () => {
+        const bow = liveStart.solution?.bow;
+        if (bow) setWake((past) => extendWake(past, bow, monotonicMs()));
+      }),
+    [],
+  );
+
+  const scene = useMemo((): LineUpScene | null => {
+    if (!pin || !committeeBoat || !lineFrame({ pin, committeeBoat })) return null;
+    const line = { pin, committeeBoat, twdDeg: wind?.twdDeg };
+    if (!boat || !solution) return line;
+    const { bow, bowAtGun, closeHauled, bias } = solution;
+    const tacks = closeHauled && bias?.start === "upwind" ? Object.values(closeHauled) : [];
+    return {
+      ...line,
+      boat: { bow, headingDeg: facingDeg(boat), lengthM: boat.lengthM },
+      track: [...wake, bow],
+      laylinesDeg: tacks.map(({ laylineDeg }) => laylineDeg),
+      bowAtGun,
+    };
+  }, [pin, committeeBoat, boat, wind, solution, wake]);
+
+  if (scene) return <LineUp scene={scene} />;
+  return (
+    <View style={styles.empty}>
+      <Text tone="secondary" style={styles.words}>
+        Sail to each end of the line and ping it as the bow passes.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flex: 1, justifyContent: "center", paddingHorizontal: spacing.xl },
+  words: { textAlign: "center" },
+});

@@ -1,0 +1,30 @@
+import { router } from "expo-router";
+import { useSnapshot } from "valtio";
+import { LineNotices } from "@/startline/components/LineNotices";
+import { overWarning } from "@/startline/display/readout";
+import { useAwake } from "@/startline/hooks/useAwake";
+import { useSolution } from "@/startline/hooks/useSolution";
+import { END_TITLES } from "@/startline/line";
+import { liveStart } from "@/startline/live";
+import { Notice } from "@/ui/Notice";
+
+export function StartNotices() {
+  const { boat } = useSnapshot(liveStart);
+  const { solution, timeToGunS } = useSolution();
+  const awake = useAwake();
+  const over = overWarning(solution, timeToGunS);
+  const racing = timeToGunS !== null;
+  return (
+    <>
+      {!!over && <Notice tone="danger" text={over} />}
+      {!boat && (
+        <Notice tone="warning" text="No fresh position" onPress={() => router.push("/position")} />
+      )}
+      {!!solution?.beyondEnd && racing && (
+        <Notice text={`Outside the ${END_TITLES[solution.beyondEnd]}`} />
+      )}
+      <LineNotices />
+      {!awake && !racing && <Notice text="This device may let the screen sleep" />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  crossingWords,
+  formatSeconds,
+  overWarning,
+  timesBy,
+  verdictOf,
+} from "@/startline/display/readout";
+import { moved } from "@/startline/engine/plane";
+import { solveStart } from "@/startline/engine/solve";
+
+const pin = { lat: 50.77, lon: -1.29 };
+const solved = (offM, timeToGunS, more = {}) =>
+  solveStart({
+    pin,
+    committeeBoat: moved(pin, 90, 400),
+    antenna: moved(moved(pin, 90, 100), 180, offM),
+    sogKn: 5,
+    cogDeg: 0,
+    headingDeg: null,
+    antennaToBowM: 0,
+    antennaToStarboardM: 0,
+    fixAgeS: 0,
+    twdDeg: null,
+    boatLengthM: 10,
+    timeToGunS,
+    ...more,
+  });
+
+test.each([
+  [3.37, "0:03"],
+  [59.6, "1:00"],
+  [-0.2, "0:00"],
+  [-72, "−1:12"],
+  [1e7, "99:59+"],
+  [null, "–"],
+])("%s s reads %s", (seconds, text) => expect(formatSeconds(seconds)).toBe(text));
+
+test.each([
+  [300, 120, "early"],
+  [300, 116.5, "onTime"],
+  [300, 100, "late"],
+  [300, null, null],
+  [-2, 5, "over"],
+  [-2, -5, "started"],
+])("%s m off with %s s to go is %s", (offM, toGunS, verdict) => {
+  expect(verdictOf("direct", solved(offM, toGunS), toGunS)).toBe(verdict);
+});
+
+test("each rule has its own verdict, and none borrows another's figure", () => {
+  const reaching = solved(300, 120, { cogDeg: 60 });
+  expect(verdictOf("direct", reaching, 120)).toBe("early");
+  expect(verdictOf("course", reaching, 120)).toBe("late");
+  expect(timesBy("port", reaching)).toEqual({ timeToLineS: null, timeToBurnS: null });
+});
+
+test("the warning comes in the last minute, before the boat is over", () => {
+  expect(overWarning(solved(50, 30), 30)).toBe("On this course: 27 m over at the gun");
+  expect(overWarning(solved(50, 10), 10)).toBeNull();
+  expect(overWarning(solved(50, 200), 200)).toBeNull();
+});
+
+test("a crossing is measured from the nearer end", () => {
+  expect(crossingWords({ alongLineM: -12 }, 400)).toBe("Misses the pin by 12 m");
+  expect(crossingWords({ alongLineM: 370 }, 400)).toBe("Crosses 30 m inside the committee boat");
+});

@@ -4,7 +4,9 @@ const PIN = { lat: 50, lon: -1 };
 
 /** A fresh app on the same database, as after a reload. */
 async function launch(gunMs = null) {
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   jest.resetModules();
   const database = app?.database ?? require("@/files/database");
   jest.doMock("@/files/database", () => database);

@@ -36,6 +36,8 @@ let polar = GENERIC_POLARS[0];
 let boat: sailing.Sailing = { ...PIN, headingDeg: 0, speedKn: 0 };
 let helm: sailing.Helm = { turnDeg: 0, eased: false };
 let breeze = sailing.MEAN_WIND;
+/** On a beat the boat follows the shifts, since a header would otherwise stop her. */
+let beating = false;
 let steppedMs = 0;
 let ticker: ReturnType<typeof setInterval> | undefined;
 
@@ -44,6 +46,7 @@ export function startPractice(): void {
   polar = boatPolar() ?? GENERIC_POLARS[0];
   boat = { ...moved(moved(PIN, 180, 120), 90, LINE_M), headingDeg: 270, speedKn: 3 };
   helm = { turnDeg: 0, eased: false };
+  beating = false;
   practice.on = true;
   layPracticeLine(PIN, moved(PIN, 90, LINE_M));
   changeTrack();
@@ -68,7 +71,9 @@ function step(): void {
   const nowMs = monotonicMs();
   const stepS = Math.min(nowMs - steppedMs, LONGEST_STEP_MS) / SECOND_MS;
   steppedMs = nowMs;
+  const lastTwdDeg = breeze.twdDeg;
   breeze = sailing.breezeAt(Date.now() / SECOND_MS);
+  if (beating) helm.turnDeg += wrap180(breeze.twdDeg - lastTwdDeg);
   ({ boat, helm } = sailing.sailOn(boat, helm, breeze, speedFunction(polar), stepS));
   const { lat, lon, headingDeg, speedKn } = boat;
   setPracticeWind({ ...breeze, polar });
@@ -84,7 +89,10 @@ function setHelm(change: Partial<sailing.Helm>): void {
 }
 
 /** Positive turns to starboard. Taps add up. */
-export const steerBy = (deg: number) => setHelm({ turnDeg: helm.turnDeg + deg });
+export function steerBy(deg: number): void {
+  beating = false;
+  setHelm({ turnDeg: helm.turnDeg + deg });
+}
 
 export const toggleSheets = () => setHelm({ eased: !helm.eased });
 
@@ -95,5 +103,6 @@ export function changeTack(): void {
 export function sailCloseHauled(): void {
   const twaDeg = polarBeat(polar, breeze.twsKn)?.twaDeg ?? 45;
   const turnDeg = sailing.turnToCloseHauled(boat.headingDeg, breeze.twdDeg, twaDeg);
+  beating = true;
   setHelm({ turnDeg, eased: false });
 }

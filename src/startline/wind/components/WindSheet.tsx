@@ -6,6 +6,7 @@ import { CloseHauledSection } from "@/startline/wind/components/CloseHauledSecti
 import { CurrentSection } from "@/startline/wind/components/CurrentSection";
 import { ShiftPlot } from "@/startline/wind/components/ShiftPlot";
 import { WindSources } from "@/startline/wind/components/WindSources";
+import { startWind } from "@/startline/wind/store";
 import { Section } from "@/ui/Section";
 import { Segments } from "@/ui/Segments";
 import { Sheet } from "@/ui/Sheet";
@@ -17,6 +18,16 @@ const STARTS = [
 
 export function WindSheet() {
   const choice = useSnapshot(windChoice);
+  // The controls read the real boat, which must not be measured against a practice wind.
+  if (useSnapshot(startWind).source === "practice") {
+    return (
+      <Sheet title="Wind and bias" parent="/startline">
+        <Section padded footer="Practice has its own wind. Yours comes back when you end it.">
+          <BiasSummary />
+        </Section>
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Wind and bias" parent="/startline" detent="full">
       <Section padded>

@@ -38,7 +38,10 @@ export function LineSheet() {
   const format = useFormat();
   const line = useSnapshot(startLine);
   const [name, setName] = useState<EndName>("pin");
-  const [way, setWay] = useState<(typeof WAYS)[number]["value"]>("chart");
+  // With a line already set, a stray tap on the chart must not move it.
+  const [way, setWay] = useState<(typeof WAYS)[number]["value"]>(
+    line.pin && line.committeeBoat ? "nudge" : "chart",
+  );
   useChartTaps(
     useCallback(
       (at: GeoPoint) => {

@@ -28,7 +28,8 @@ export function PingButtons() {
   const line = useSnapshot(startLine);
   const { boat } = useSnapshot(liveStart);
   const nowMs = useNow(SECOND_MS);
-  const [refused, setRefused] = useState<{ name: EndName } | null>(null);
+  // An object, so that each refusal shows for its full time.
+  const [refused, setRefused] = useState<object | null>(null);
   useEffect(() => {
     if (!refused) return;
     const timer = setTimeout(() => setRefused(null), REFUSAL_MS);
@@ -37,13 +38,13 @@ export function PingButtons() {
 
   const ping = (name: EndName) => {
     const taken = pingEnd(name);
-    setRefused(taken ? null : { name });
+    setRefused(taken ? null : {});
     (taken ? tick() : buzz()).catch((error) => log.error("The haptic answer failed", error));
   };
 
   let status = boat ? `GPS ${accuracyWords(boat.accuracyM)}` : "No fresh GPS fix";
   if (boat?.practice) status = "Practice boat";
-  if (refused) status = `The ${END_TITLES[refused.name]} was not pinged: no fix in the last 2 s`;
+  if (refused) status = "Not pinged: no fix in the last 2 s";
 
   return (
     <View>
@@ -62,6 +63,7 @@ export function PingButtons() {
               onPress={() => ping(name)}
               style={({ pressed }) => [
                 styles.button,
+                name === "committeeBoat" && styles.wider,
                 { backgroundColor: wanted ? colors.accent : colors.accentFill },
                 pressed && styles.pressed,
               ]}
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.lg,
   },
+  wider: { flex: 1.25 },
   centred: { textAlign: "center" },
   foot: { minHeight: TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.sm },
   status: { flex: 1 },

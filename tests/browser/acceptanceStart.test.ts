@@ -74,7 +74,7 @@ describeBrowser("the start line", () => {
     expect(seconds).toEqual(seconds.map((_, index) => seconds[0] - index));
     await start.reads("start-verdict", "Course side");
 
-    await start.panel("More");
+    await start.panel("Tools");
     await start.button("Saved starts").click();
     await start.button(/^(1\.[7-9]|2\.\d) s late/).click();
     await start.button("Export GPX").waitFor();

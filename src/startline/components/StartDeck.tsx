@@ -19,7 +19,7 @@ const PANELS = {
   Timer: TimerControls,
   Wind: BiasCard,
   Helm: PracticeHelm,
-  More,
+  Tools,
 };
 type Panel = keyof typeof PANELS;
 
@@ -30,7 +30,7 @@ const SHEETS: [title: string, href: Href][] = [
   ["Saved starts", "/startline/starts"],
 ];
 
-function More() {
+function Tools() {
   const { practice } = useSnapshot(startLine);
   return (
     <View style={styles.links}>

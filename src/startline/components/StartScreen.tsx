@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "valtio";
 import { Countdown } from "@/startline/components/Countdown";
 import { LiveLineUp } from "@/startline/components/LiveLineUp";
@@ -9,13 +10,16 @@ import { StartNotices } from "@/startline/components/StartNotices";
 import { StartNumbers } from "@/startline/components/StartNumbers";
 import { TouchLock } from "@/startline/components/TouchLock";
 import { startLine } from "@/startline/line";
+import { startTimer } from "@/startline/timer/store";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 
-/** The burn's type size, as a part of the window's height. */
-const FIGURE_SHARE = { portrait: 0.115, landscape: 0.24 };
+/** The burn's type size, as a part of the height that the labels and notices leave. */
+const FIGURE_SHARE = { portrait: 0.145, landscape: 0.34 };
+const LABELS_HEIGHT = 110;
+const NOTICE_HEIGHT = 50;
 
 /** One tree serves both orientations, so turning the phone loses neither the lock nor the track. */
 export function StartScreen() {
@@ -28,7 +32,11 @@ export function StartScreen() {
   const focused = useIsFocused();
 
   const landscape = width > height;
-  const size = Math.round(height * FIGURE_SHARE[landscape ? "landscape" : "portrait"]);
+  const { message, soundFault } = useSnapshot(startTimer);
+  const notices = [message, soundFault].filter(Boolean).length;
+  const { top, bottom } = useSafeAreaInsets();
+  const room = height - top - bottom - LABELS_HEIGHT - notices * NOTICE_HEIGHT;
+  const size = Math.round(room * FIGURE_SHARE[landscape ? "landscape" : "portrait"]);
   const touches = { pointerEvents: locked ? "none" : "auto" } as const;
   return (
     <Screen>
@@ -45,9 +53,7 @@ export function StartScreen() {
           )}
           <View style={[styles.picture, touches]}>
             {focused && <LiveLineUp key={String(practice)} />}
-            <View style={styles.notices}>
-              <StartNotices />
-            </View>
+            <StartNotices />
           </View>
           {locked ? (
             <TouchLock onUnlock={() => setLocked(false)} />
@@ -65,14 +71,6 @@ const styles = StyleSheet.create({
   across: { flexDirection: "row" },
   figures: { gap: spacing.xs, justifyContent: "space-around" },
   half: { flex: 1, gap: spacing.sm },
-  picture: { flex: 1, minHeight: 72 },
+  picture: { flex: 1, minHeight: 48, gap: spacing.xs, overflow: "hidden" },
   tag: { textAlign: "center", borderRadius: radii.sm, overflow: "hidden" },
-  notices: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: spacing.xs,
-    gap: spacing.xs,
-    pointerEvents: "box-none",
-  },
 });

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, Pressable, StyleSheet } from "react-native";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
@@ -17,25 +17,23 @@ export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
     return () => listener.remove();
   }, []);
   return (
-    <View>
-      <Pressable
-        role="button"
-        aria-label="Hold to unlock"
-        delayLongPress={HOLD_MS}
-        onLongPress={onUnlock}
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={onUnlock}
-        style={({ pressed }) => [
-          styles.bar,
-          { backgroundColor: pressed ? colors.accentFill : colors.fill },
-        ]}
-      >
-        <Icon name="lock" />
-        <Text variant="heading" selectable={false}>
-          Hold to unlock
-        </Text>
-      </Pressable>
-    </View>
+    <Pressable
+      role="button"
+      aria-label="Hold to unlock"
+      delayLongPress={HOLD_MS}
+      onLongPress={onUnlock}
+      accessibilityActions={[{ name: "activate" }]}
+      onAccessibilityAction={onUnlock}
+      style={({ pressed }) => [
+        styles.bar,
+        { backgroundColor: pressed ? colors.accentFill : colors.fill },
+      ]}
+    >
+      <Icon name="lock" />
+      <Text variant="heading" selectable={false}>
+        Hold to unlock
+      </Text>
+    </Pressable>
   );
 }
 

@@ -13,7 +13,7 @@ export function StartNotices() {
   const { solution, timeToGunS } = useSolution();
   const awake = useAwake();
   const over = overWarning(solution, timeToGunS);
-  const racing = timeToGunS !== null;
+  const racing = timeToGunS !== null && timeToGunS > 0;
   return (
     <>
       {!!over && <Notice tone="danger" text={over} />}

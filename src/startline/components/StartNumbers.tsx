@@ -1,8 +1,10 @@
+import { router } from "expo-router";
+import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { BigFigure } from "@/startline/components/BigFigure";
 import { BURN_RULES, chooseDisplay, displayChoice } from "@/startline/display/choice";
-import { formatGap, formatSeconds, timesBy, verdictOf } from "@/startline/display/readout";
+import { formatGap, formatSeconds, isOver, timesBy, verdictOf } from "@/startline/display/readout";
 import { useSolution } from "@/startline/hooks/useSolution";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
@@ -24,11 +26,23 @@ export function StartNumbers({ size }: { size: number }) {
   const { rule, inLengths } = useSnapshot(displayChoice);
   const { solution, timeToGunS } = useSolution();
   const { timeToLineS, timeToBurnS } = timesBy(rule, solution);
-  const { word, ground, tone } = VERDICTS[verdictOf(rule, solution, timeToGunS) ?? "unknown"];
+  const [wasOver, setWasOver] = useState(false);
+  const over = isOver(wasOver, solution, timeToGunS);
+  if (over !== wasOver) setWasOver(over);
+  const verdict = verdictOf(rule, solution, over);
+  const { word, ground, tone } = VERDICTS[verdict ?? "unknown"];
   const half = [styles.card, styles.half, { backgroundColor: colors.card }];
   return (
     <View style={styles.numbers}>
-      <View accessible style={[styles.card, { backgroundColor: colors[ground] }]}>
+      <Pressable
+        role="button"
+        accessibilityHint="Shows the other burns"
+        onPress={() => router.push("/startline/figures")}
+        style={({ pressed }) => [
+          styles.card,
+          { backgroundColor: colors[ground], opacity: pressed ? 0.7 : 1 },
+        ]}
+      >
         <View style={styles.head}>
           <Text variant="caption" tone={tone} bold style={styles.half}>
             Burn · {BURN_RULES[rule]}
@@ -37,8 +51,13 @@ export function StartNumbers({ size }: { size: number }) {
             {word || " "}
           </Text>
         </View>
-        <BigFigure testID="start-burn" value={formatSeconds(timeToBurnS)} size={size} tone={tone} />
-      </View>
+        <BigFigure
+          testID="start-burn"
+          value={verdict === "over" ? "OVER" : formatSeconds(timeToBurnS)}
+          size={size}
+          tone={tone}
+        />
+      </Pressable>
       <View style={styles.pair}>
         <Pressable
           role="button"

@@ -7,6 +7,8 @@ import { formatNumber } from "@/units/quantities";
 const ON_TIME_S = 1;
 /** Earlier on, nearly every course would cross the line before the gun. */
 const WARN_FROM_S = 60;
+/** The figures for the gun are worked out just after it. */
+const GUN_TICK_S = 0.1;
 const LONGEST_S = 100 * 60;
 
 export type Verdict = "early" | "onTime" | "late" | "over" | "started";
@@ -37,13 +39,19 @@ export function timesBy(rule: BurnRule, solution: StartSolution | null): Times {
   return { timeToLineS: times?.timeToLineS ?? null, timeToBurnS: times?.timeToBurnS ?? null };
 }
 
+/** A boat that is across at the gun stays over until it has dipped back. */
+export function isOver(was: boolean, solution: StartSolution | null, timeToGunS: number | null) {
+  if (!solution) return was;
+  return solution.onCourseSide && (was || timeToGunS === null || timeToGunS > -GUN_TICK_S);
+}
+
 export function verdictOf(
   rule: BurnRule,
   solution: StartSolution | null,
-  timeToGunS: number | null,
+  over: boolean,
 ): Verdict | null {
   if (!solution) return null;
-  if (solution.onCourseSide) return timeToGunS !== null && timeToGunS < 0 ? "started" : "over";
+  if (solution.onCourseSide) return over ? "over" : "started";
   const { timeToBurnS } = timesBy(rule, solution);
   if (timeToBurnS === null) return null;
   if (Math.abs(timeToBurnS) < ON_TIME_S / 2) return "onTime";

@@ -67,7 +67,7 @@ export function drawLineUp(
   label(committee.x > size.width ? "Committee ›" : "Committee", committee.x, y - 14, colors.text);
 
   if (twdDeg != null) {
-    const place = { x: size.width / 2 - 30, y: 18 };
+    const place = { x: 20, y: size.height - 20 };
     shape(ARROW, place, turnOf(twdDeg), 26, colors.accent);
     label("Wind", place.x + 34, place.y + 5, colors.accent);
   }
@@ -79,7 +79,8 @@ export function drawLineUp(
     const color = atGun.y < y ? colors.danger : colors.accent;
     line(bow, atGun, graphics.stroke(color, 2));
     canvas.drawCircle(atGun.x, atGun.y, 6, graphics.stroke(color, 3));
-    if (atGun.x > 0 && atGun.x < size.width) label("Gun", atGun.x + 26, atGun.y + 5, color);
+    if (atGun.x > 0 && atGun.x < size.width)
+      label("Gun", atGun.x + (atGun.x < bow.x ? -26 : 26), atGun.y + 5, color);
   }
   const color = bow.y < y ? colors.danger : colors.accent;
   const hullPoints = Math.max(LEAST_HULL_POINTS, boat.lengthM * pointsPerM);

@@ -1,6 +1,7 @@
 import {
   crossingWords,
   formatSeconds,
+  isOver,
   overWarning,
   timesBy,
   verdictOf,
@@ -43,14 +44,22 @@ test.each([
   [-2, 5, "over"],
   [-2, -5, "started"],
 ])("%s m off with %s s to go is %s", (offM, toGunS, verdict) => {
-  expect(verdictOf("direct", solved(offM, toGunS), toGunS)).toBe(verdict);
+  const solution = solved(offM, toGunS);
+  expect(verdictOf("direct", solution, isOver(false, solution, toGunS))).toBe(verdict);
 });
 
 test("each rule has its own verdict, and none borrows another's figure", () => {
   const reaching = solved(300, 120, { cogDeg: 60 });
-  expect(verdictOf("direct", reaching, 120)).toBe("early");
-  expect(verdictOf("course", reaching, 120)).toBe("late");
+  expect(verdictOf("direct", reaching, false)).toBe("early");
+  expect(verdictOf("course", reaching, false)).toBe("late");
   expect(timesBy("port", reaching)).toEqual({ timeToLineS: null, timeToBurnS: null });
+});
+
+test("a boat over at the gun stays over until it dips back", () => {
+  expect(isOver(false, solved(-1, -0.01), -0.01)).toBe(true);
+  expect(isOver(true, solved(-20, -10), -10)).toBe(true);
+  expect(isOver(true, null, -11)).toBe(true);
+  expect(isOver(true, solved(1, -30), -30)).toBe(false);
 });
 
 test("the warning comes in the last minute, before the boat is over", () => {

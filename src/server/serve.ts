@@ -4,7 +4,7 @@ import { getRequestListener } from "@hono/node-server";
 import { sql } from "drizzle-orm";
 import { InputError } from "@/bytes/errors";
 import { openBackend } from "@/server/backend";
-import { drain, onStopSignal, portOf } from "@/server/core/listen";
+import { drain, onStopSignal, portOf, SERVER_OPTIONS } from "@/server/core/listen";
 import type { Mode } from "@/server/core/module";
 import { refusalOf } from "@/server/launcher/ownPages";
 
@@ -17,7 +17,7 @@ interface ServeOptions {
 /** Runs the backend alone, until a signal stops it. */
 export async function serveBackend({ mode, host, port }: ServeOptions): Promise<void> {
   const env: NodeJS.ProcessEnv = { FAIRLEAD_LOG_LEVEL: "info", ...process.env };
-  const server = createServer();
+  const server = createServer(SERVER_OPTIONS);
   await once(server.listen(port, host), "listening").catch((error: NodeJS.ErrnoException) => {
     throw new InputError(`Cannot listen on ${host}, port ${port} (${error.code}).`);
   });

@@ -8,6 +8,7 @@ import path from "node:path";
 import { getRequestListener } from "@hono/node-server";
 import { Client } from "pg";
 import { openBackend } from "@/server/backend";
+import { SERVER_OPTIONS } from "@/server/core/listen";
 import type { Mode, ServerModule } from "@/server/core/module";
 
 export const postgresUrl = process.env.FAIRLEAD_TEST_DATABASE_URL;
@@ -39,7 +40,7 @@ interface Options {
 export async function testBackend({ mode = "local", env = {}, modules }: Options = {}) {
   const dataDir = mkdtempSync(path.join(os.tmpdir(), "fairlead-backend-"));
   const database = postgresUrl ? await testDatabase() : undefined;
-  const server = createServer().listen(0, "127.0.0.1");
+  const server = createServer(SERVER_OPTIONS).listen(0, "127.0.0.1");
   await once(server, "listening");
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const tidy = async () => {

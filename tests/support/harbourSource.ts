@@ -21,7 +21,7 @@ export async function harbourSource(answer = (_url) => undefined) {
     busy: { status: 429, headers: { "retry-after": "0" } },
     down: { status: 503 },
   };
-  const server = createServer(async (request, reply) => {
+  const server = createServer({ keepAliveTimeout: 120_000 }, async (request, reply) => {
     const path = request.url;
     requests.push({ path, headers: request.headers, at: Date.now() });
     const planned = faults.find((f) => f.times > 0 && path.startsWith(f.path));

@@ -7,7 +7,7 @@ import { SAMPLE_GRID, sampleWeather } from "@/weather/sampleWeather";
 /** A loopback web server for a map of files. `meddle` may answer a request itself, and say so. */
 export async function startMirror() {
   const mirror = { files: new Map(), asked: [], ignoresRange: false, meddle: undefined };
-  const server = createServer((request, reply) => {
+  const server = createServer({ keepAliveTimeout: 120_000 }, (request, reply) => {
     const path = new URL(request.url, "http://mirror").pathname.replace("/data/", "");
     const { range } = request.headers;
     mirror.asked.push({ path, range, url: request.url });

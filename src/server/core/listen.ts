@@ -5,6 +5,12 @@ import type { AddressInfo } from "node:net";
 const GRACE_MS = 20_000;
 const IDLE_CHECK_MS = 100;
 
+/**
+ * Node drops an idle connection after 5 s. A caller that reuses one just then, as it does after the
+ * embedded database's slow start or through a proxy, has its request reset.
+ */
+export const SERVER_OPTIONS = { keepAliveTimeout: 120_000 };
+
 export function portOf(server: Server): number {
   return (server.address() as AddressInfo).port;
 }

@@ -5,7 +5,7 @@ import type { AddressInfo } from "node:net";
 import path from "node:path";
 import { serve, type ServerType } from "@hono/node-server";
 import { InputError } from "@/bytes/errors";
-import { onStopSignal } from "@/server/core/listen";
+import { onStopSignal, SERVER_OPTIONS } from "@/server/core/listen";
 import { launcherApp } from "@/server/launcher/app";
 import { webFolder } from "@/server/launcher/folders";
 import { localBackend } from "@/server/launcher/localBackend";
@@ -21,7 +21,12 @@ export async function startLauncher(port: number): Promise<string> {
   const url = () => `http://localhost:${(server.address() as AddressInfo).port}`;
   const backend = localBackend(url);
   const { fetch } = launcherApp(webRoot, token, backend.answer);
-  const server: ServerType = serve({ fetch, hostname: "127.0.0.1", port });
+  const server: ServerType = serve({
+    fetch,
+    hostname: "127.0.0.1",
+    port,
+    serverOptions: SERVER_OPTIONS,
+  });
   server.on("upgrade", relayUpgrades(token));
   await once(server, "listening").catch((error: NodeJS.ErrnoException) => {
     if (error.code !== "EADDRINUSE") throw error;

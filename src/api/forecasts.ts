@@ -21,6 +21,8 @@ export type ForecastParam = (typeof FORECAST_PARAMS)[number];
 
 export const MAX_FORECAST_BYTES = 100 * 1024 * 1024;
 
+export const MAX_SATELLITE_BYTES = 50_000;
+
 /** Sent with every forecast, whole or in part. Each speaks of the whole file. */
 export const FORECAST_HEADERS = {
   /** In bytes. */
@@ -35,8 +37,15 @@ export const modelIdSchema = z
   .string()
   .regex(/^[a-z0-9][a-z0-9_-]{0,63}$/, "Use up to 64 small letters, digits, - and _.");
 
+export const bySatelliteSchema = z
+  .boolean()
+  .optional()
+  .describe(`Needs the full tier, and refuses a file of over ${MAX_SATELLITE_BYTES} bytes.`);
+
 const lat = z.number().min(-90).max(90);
 const lon = z.number().min(-180).max(180);
+
+export const geoPointSchema = z.object({ lat, lon });
 
 const bboxSchema = z
   .tuple([lat, lon, lat, lon])
@@ -47,6 +56,7 @@ export const forecastModelSchema = z.object({
   id: modelIdSchema,
   name: z.string(),
   isSample: z.boolean().describe("Made-up weather, not for navigation."),
+  isGreatCircle: z.boolean().optional().describe("Offered only as a corridor, in the full tier."),
   bbox: bboxSchema,
   resolutions: z.array(z.number()).describe("In degrees, finest first."),
   steps: z.array(z.number()).describe("In hours, shortest first."),
@@ -70,6 +80,7 @@ export const forecastRequestSchema = z.object({
   params: z.array(z.enum(FORECAST_PARAMS)).min(1).max(FORECAST_PARAMS.length),
   days: z.int().min(1).optional().describe("From the run's first time. All of them if absent."),
   run: z.iso.datetime().optional().describe("The latest if absent."),
+  bySatellite: bySatelliteSchema,
 });
 
 export type ForecastRequest = z.infer<typeof forecastRequestSchema>;

@@ -9,7 +9,7 @@ import {
   type Session,
   type User,
 } from "@/api/account";
-import { apiBase, callApi, configureApi } from "@/api/client";
+import { apiBase, callApi, checkLinkTakes, configureApi } from "@/api/client";
 import { messageOf } from "@/bytes/errors";
 import { authSession } from "@/platform/authSession";
 import { secrets } from "@/platform/secrets";
@@ -63,6 +63,8 @@ export async function refreshAccount(): Promise<boolean> {
 
 /** Signs in by a mailed code. Gives false if the sailor closed the page. */
 export async function signIn(): Promise<boolean> {
+  // The sign-in page is the browser's own call.
+  checkLinkTakes(openSession);
   const accessToken = await authSession.authorize({
     ...OAUTH,
     authorizationEndpoint: apiBase() + OAUTH.authorizePath,

@@ -40,6 +40,15 @@ export function apiBase(): string {
   return `${origin.replace(/\/+$/, "")}/api`;
 }
 
+/** Throws an offline `ApiError` if the link in force must not carry the call. */
+export function checkLinkTakes(endpoint: Endpoint): void {
+  if (endpoint.neverBySatellite && hooks.isOnSatellite?.()) {
+    throw new ApiError("offline", NOT_BY_SATELLITE);
+  }
+  const objection = hooks.linkPolicy?.(endpoint);
+  if (objection) throw new ApiError("offline", objection);
+}
+
 /** Calls an endpoint that answers in JSON. The timeout covers the whole reply. */
 export function callApi<E extends Endpoint & { reply: z.ZodType }>(
   endpoint: E,
@@ -83,11 +92,7 @@ async function exchange<T>(
   read: (response: Response) => Promise<T>,
 ): Promise<T> {
   const url = apiBase() + pathOf(endpoint, input);
-  if (endpoint.neverBySatellite && hooks.isOnSatellite?.()) {
-    throw new ApiError("offline", NOT_BY_SATELLITE);
-  }
-  const objection = hooks.linkPolicy?.(endpoint);
-  if (objection) throw new ApiError("offline", objection);
+  checkLinkTakes(endpoint);
   const token = await hooks.token?.();
 
   const stop = new AbortController();

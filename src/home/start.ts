@@ -1,5 +1,6 @@
 import { startPurchases } from "@/account/purchase";
-import { loadAccount, refreshAccount } from "@/account/store";
+import { account, loadAccount, refreshAccount } from "@/account/store";
+import { tierAllows } from "@/account/tiers";
 import { restoreWatch } from "@/anchor/store";
 import { loadPolars, polarReader } from "@/boat/polar/store";
 import { loadBoatProfile } from "@/boat/store";
@@ -31,11 +32,13 @@ import { startLive } from "@/startline/live";
 import { startRecording } from "@/startline/starts/recorder";
 import { restoreWind } from "@/startline/wind/store";
 import { startTransfers } from "@/transfers/queue";
+import { startSatelliteLink, whenOffSatellite } from "@/transfers/satellite/link";
 import { MINUTE_MS } from "@/units/measures";
 import { followWeatherLibrary, weatherChoice } from "@/weather/active";
 import { downloadChoice } from "@/weather/download/choice";
 import { forecastTransfers } from "@/weather/download/forecastTransfers";
 import { loadDownloadRequests } from "@/weather/download/requests";
+import { modelMemory } from "@/weather/download/storedModels";
 import { gribReader, loadWeatherLibrary } from "@/weather/store";
 
 let starting: Promise<void> | undefined;
@@ -50,6 +53,8 @@ async function start(): Promise<void> {
   await Promise.all([
     loadSettings(),
     loadAccount(),
+    startSatelliteLink(() => tierAllows("satellite", account)),
+    persisted("models", modelMemory),
     loadBoatProfile(),
     loadChartChoice(),
     restoreWatch(),
@@ -66,7 +71,7 @@ async function start(): Promise<void> {
     persisted("routing", routingChoice),
   ]);
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
-  void refreshAccount().then(startPurchases);
+  void whenOffSatellite().then(refreshAccount).then(startPurchases);
   void startIdentity();
   void startRecording();
   // The libraries load behind the chart, so that a slow disk does not hold it up.

@@ -9,6 +9,7 @@ const LONGEST_WAIT_MS = 30_000;
 
 /** Takes a transfer from wherever it stands to its kind's completion, or throws. */
 export async function carry(transfer: Transfer, kind: TransferKind, signal: AbortSignal) {
+  await kind.link.admit?.(transfer, signal);
   await receiveAll(transfer, kind, signal);
   transfer.state = "checking";
   const file = await openPieces(transfer.id);
@@ -26,7 +27,8 @@ async function receiveAll(transfer: Transfer, kind: TransferKind, signal: AbortS
   for (;;) {
     try {
       transfer.state = "running";
-      return await receive(transfer, kind, signal);
+      const attempt = () => receive(transfer, kind, signal);
+      return await (kind.link.around?.(attempt, signal) ?? attempt());
     } catch (error) {
       if (!(error instanceof LinkLost) || signal.aborted) throw error;
       fruitless = transfer.receivedBytes > furthest ? 0 : fruitless + 1;
@@ -39,7 +41,8 @@ async function receiveAll(transfer: Transfer, kind: TransferKind, signal: AbortS
   }
 }
 
-function rest(ms: number, signal: AbortSignal): Promise<void> {
+/** Waits, but not past a stop. */
+export function rest(ms: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     const wake = () => {
       clearTimeout(timer);

@@ -95,6 +95,11 @@ export async function cancelTransfer(id: string): Promise<void> {
   await forget(id);
 }
 
+/** Takes what is running off its connection, to carry on over the link now in force. */
+export function restartTransfers(): void {
+  for (const { stop } of active.values()) stop.abort();
+}
+
 export const isHalted = ({ state }: Pick<Transfer, "state">) =>
   state === "paused" || state === "error";
 
@@ -144,6 +149,7 @@ async function see(transfer: Transfer, kind: TransferKind, signal: AbortSignal):
     await carry(transfer, kind, signal);
   } catch (error) {
     if (!signal.aborted) await settle(transfer, "error", messageOf(error));
+    else if (!isHalted(transfer)) transfer.state = "queued";
     return;
   }
   unlist(transfer.id);

@@ -18,6 +18,9 @@ const GONE_STATUSES = [404, 410, 412, 416];
 /** The connection failed or ended early. Another try may get further. */
 export class LinkLost extends Error {}
 
+/** Nothing arrived for the link's stall time. */
+export class LinkSilent extends InputError {}
+
 type Guard = <T>(step: Promise<T>) => Promise<T>;
 
 /** One try at fetching what the transfer still lacks. */
@@ -57,7 +60,7 @@ function guardOf(stop: AbortSignal, stallMs: number): Guard {
   return (step) =>
     new Promise((resolve, reject) => {
       const stalled = `Nothing arrived for ${Math.ceil(stallMs / 1000)} s. Check the connection and retry.`;
-      const timer = setTimeout(() => reject(new InputError(stalled)), stallMs);
+      const timer = setTimeout(() => reject(new LinkSilent(stalled)), stallMs);
       const stopped = () => reject(new Error("Stopped."));
       stop.addEventListener("abort", stopped);
       if (stop.aborted) stopped();

@@ -30,6 +30,10 @@ export interface TransferLink {
   stallMs: number;
   /** The first wait after a cut. Each fruitless try doubles it. */
   retryMs: number;
+  /** Runs before a transfer's first try, and throws to keep it off the link. */
+  admit?(transfer: Transfer, stop: AbortSignal): Promise<void>;
+  /** Wraps each try, on a link that must be opened and closed. */
+  around?(attempt: () => Promise<void>, stop: AbortSignal): Promise<void>;
 }
 
 export const INTERNET: TransferLink = {

@@ -9,6 +9,7 @@ import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
 import { NoPositionNotice } from "@/position/components/NoPositionNotice";
 import { TimerNotice } from "@/startline/components/TimerNotice";
+import { SatelliteNotice } from "@/transfers/satellite/components/SatelliteNotice";
 import { Notice } from "@/ui/Notice";
 import { WeatherNotices } from "@/weather/components/WeatherNotices";
 
@@ -25,6 +26,7 @@ export function ChartNotices() {
       <QuiltNotices onOpen={() => openSheet("/charts/here")} />
       <ProtectionNotices onOpen={openSheet} />
       <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />
+      <SatelliteNotice onPress={() => openSheet("/satellite")} />
       <WeatherNotices />
       <ImportBanner />
     </>

@@ -30,6 +30,7 @@ const MENU: MenuEntry[][] = [
   ],
   [
     { title: "Position source", icon: "follow", href: "/position" },
+    { title: "Satellite link", icon: "link", href: "/satellite", feature: "satellite" },
     { title: "Boat", icon: "boat", href: "/boat" },
     { title: "Account", icon: "account", href: "/account" },
     { title: "Settings", icon: "settings", href: "/settings" },

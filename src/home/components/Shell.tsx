@@ -10,6 +10,7 @@ import { ChartScreen } from "@/home/components/ChartScreen";
 import { SafetyNotice } from "@/home/components/SafetyNotice";
 import { SignInPrompt } from "@/home/components/SignInPrompt";
 import { startApp } from "@/home/start";
+import { AirtimeWarning } from "@/transfers/satellite/components/AirtimeWarning";
 import { ErrorBoundary } from "@/ui/ErrorBoundary";
 import { SheetHost } from "@/ui/SheetHost";
 import { useAppearance } from "@/ui/useAppearance";
@@ -34,6 +35,7 @@ export function Shell() {
       </SheetHost>
       <PurchasePrompt />
       <SignInPrompt />
+      <AirtimeWarning />
       <SafetyNotice />
       <AnchorAlarm />
     </GestureHandlerRootView>

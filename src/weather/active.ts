@@ -1,5 +1,6 @@
 import { proxy, ref, subscribe } from "valtio/vanilla";
 
+import { account } from "@/account/store";
 import { messageOf } from "@/bytes/errors";
 import { bboxContains, bboxWidthDeg } from "@/geo/bbox";
 import { runJob } from "@/jobs/runner";
@@ -16,7 +17,7 @@ import {
   type WeatherLayers,
 } from "@/weather/layers/choice";
 import type { WeatherFeed } from "@/weather/layers/weatherLayer";
-import { openForecast, weatherLibrary } from "@/weather/store";
+import { isInService, openForecast, weatherLibrary } from "@/weather/store";
 
 export interface WeatherChoice extends WeatherLayers {
   /** The chart uses this file alone. */
@@ -50,7 +51,7 @@ export const activeWeatherFeed: WeatherFeed = {
 
 /** Keeps `activeWeather` in step with the library and the choice. Call it once the library is loaded. */
 export function followWeatherLibrary(): void {
-  const readyFiles = () => weatherLibrary.files.filter((file) => file.status === "ready");
+  const readyFiles = () => weatherLibrary.files.filter(isInService);
   const known = new Set(readyFiles().map(({ id }) => id));
   let opened: string | undefined;
   const reopen = async () => {
@@ -81,6 +82,7 @@ export function followWeatherLibrary(): void {
   };
   subscribe(weatherLibrary, reopen);
   subscribe(weatherChoice, reopen);
+  subscribe(account, reopen);
   void reopen();
 }
 

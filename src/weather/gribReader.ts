@@ -21,6 +21,7 @@ export function checkGribSize(head: Uint8Array, sizeBytes: number): void {
 export function createGribReader(onEntry: (file: GribFile, index?: GribIndex) => void): FileReader {
   const outcome = (file: GribFile, index?: GribIndex): Outcome => ({
     save: (tx) => insertGribFile(tx, file),
+    features: file.isGreatCircle ? ["greatCircle"] : [],
     publish: () => onEntry(file, index),
   });
 

@@ -1,5 +1,6 @@
 import { proxy } from "valtio/vanilla";
 
+import { isAllowed } from "@/account/gate";
 import { InputError, messageOf } from "@/bytes/errors";
 import { memorySource } from "@/bytes/source";
 import { dismissProblem, importFiles, reportProblem } from "@/files/imports";
@@ -32,6 +33,11 @@ export const gribReader = createGribReader((file, index) => {
   if (index) indexes.set(file.id, index);
   weatherLibrary.files = [file, ...weatherLibrary.files.filter(({ id }) => id !== file.id)];
 });
+
+/** A locked file is kept and listed, but nothing reads it. */
+export const isLocked = (file: GribFile) => file.isGreatCircle && !isAllowed("greatCircle");
+
+export const isInService = (file: GribFile) => file.status === "ready" && !isLocked(file);
 
 /** Never rejects: a failure shows in the import banner. */
 export async function loadWeatherLibrary(): Promise<void> {
@@ -80,13 +86,14 @@ export async function deleteWeatherFile(id: string): Promise<void> {
 }
 
 /**
- * The forecast of the given files, or of all that are ready. A file that can no longer be read
+ * The forecast of the given files, or of all in service. A file that can no longer be read
  * shows as an error until the next start; it is left out, unless it was asked for by id.
  */
 export function* openForecast(ids?: readonly string[]): Job<Forecast> {
-  const files = weatherLibrary.files.filter(
-    ({ id, status }) => status === "ready" && (!ids || ids.includes(id)),
-  );
+  const chosen = weatherLibrary.files.filter(({ id }) => !ids || ids.includes(id));
+  const locked = ids && chosen.find(isLocked);
+  if (locked) throw new InputError(`${locked.name}: great-circle files need the full tier.`);
+  const files = chosen.filter(isInService);
   if (ids?.some((id) => !files.some((file) => file.id === id))) {
     throw new InputError("A chosen weather file has been deleted or cannot be read.");
   }

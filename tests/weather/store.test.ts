@@ -222,3 +222,18 @@ describeCorpus("real downloads", () => {
     },
   );
 });
+
+test("a great-circle file is kept but unread until the tier is full", async () => {
+  const app = await start();
+  const { message } = require("@tests/support/grib");
+  const { memorySource } = require("@/bytes/source");
+  const source = memorySource(message(2, { mark: "greatCircle" }));
+  await app.importFiles([{ name: "passage.grb2", source }]);
+  const [file] = app.files();
+  expect(file).toMatchObject({ status: "ready", isGreatCircle: true });
+  expect(require("@/account/gate").purchasePrompt.feature).toBe("greatCircle");
+  expect((await app.runJob(app.openForecast())).files).toEqual([]);
+  await expect(app.runJob(app.openForecast([file.id]))).rejects.toThrow("full tier");
+  require("@/account/store").account.fullUnlocked = true;
+  expect((await app.runJob(app.openForecast())).files).toHaveLength(1);
+});

@@ -21,6 +21,7 @@ import { useFileForecast } from "@/weather/hooks/useFileForecast";
 import { usePointSeries } from "@/weather/hooks/usePointSeries";
 import { useWeatherFiles } from "@/weather/hooks/useWeatherFiles";
 import { describeOrigin } from "@/weather/meteogram/words";
+import { isInService } from "@/weather/store";
 
 const VIEWS = [
   { value: "plots", label: "Meteogram" },
@@ -63,7 +64,7 @@ function Meteogram({ at, fileId, view }: { at: GeoPoint; fileId?: string; view: 
   const problem = own.error ?? error;
   const isGone = !!fileId && !files.some(({ id }) => id === fileId);
   const alone = forecast?.files.length === 1 ? forecast.files[0].id : undefined;
-  const rivals = files.filter(({ id, status }) => status === "ready" && id !== alone);
+  const rivals = files.filter((file) => isInService(file) && file.id !== alone);
   const hasData = !!value && value.series.times.length > 0;
   return (
     <>

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 import { useSnapshot } from "valtio";
 
+import { FullTier } from "@/account/components/FullTier";
 import { messageOf } from "@/bytes/errors";
 import { bboxWidthDeg } from "@/geo/bbox";
 import { type GeoPoint, wrap180 } from "@/geo/position";
@@ -33,7 +34,9 @@ export function WeatherDetailSheet() {
   return (
     <Sheet title={file?.name ?? "Weather file"} parent="/weather">
       {file ? (
-        <FileDetail key={file.id} file={file} />
+        <FullTier feature={file.isGreatCircle ? "greatCircle" : "weather"}>
+          <FileDetail key={file.id} file={file} />
+        </FullTier>
       ) : (
         loaded && <EmptyState title="This file is no longer aboard" />
       )}

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { useState } from "react";
 
 import { messageOf } from "@/bytes/errors";
-import { shareFile } from "@/platform/share";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { ConfirmButton } from "@/ui/ConfirmButton";
@@ -10,13 +9,8 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { TextField } from "@/ui/TextField";
 import type { GribFile } from "@/weather/gribFiles";
+import { shareWeatherFile } from "@/weather/share";
 import { deleteWeatherFile, renameWeatherFile } from "@/weather/store";
-
-/** What is stored is unpacked GRIB, and other programs know it by its ending. */
-function sharedName(name: string): string {
-  const bare = name.replace(/\.(gz|bz2|zip)$/i, "");
-  return /\.gri?b[12]?$/i.test(bare) ? bare : `${bare}.grb`;
-}
 
 export function WeatherFileActions({ file }: { file: GribFile }) {
   const [draft, setDraft] = useState<string>();
@@ -34,10 +28,7 @@ export function WeatherFileActions({ file }: { file: GribFile }) {
     setDraft(text);
     setNameError(undefined);
   };
-  const share = () =>
-    shareFile(file.path ?? "", sharedName(file.name), "application/octet-stream").catch(
-      report("shared"),
-    );
+  const share = () => shareWeatherFile(file).catch(report("shared"));
   const remove = () =>
     deleteWeatherFile(file.id).then(() => router.dismissTo("/weather"), report("deleted"));
 

@@ -3,6 +3,8 @@ import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
+import { whenAllowed } from "@/account/gate";
+import { useAllowed } from "@/account/hooks/useAllowed";
 import { messageOf } from "@/bytes/errors";
 import { reportProblem } from "@/files/imports";
 import { useFormat } from "@/settings/hooks/useFormat";
@@ -20,6 +22,9 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
   const { colors } = useAppearance();
   const [asking, setAsking] = useState(false);
   const isReady = file.status === "ready";
+  const feature = file.isGreatCircle ? "greatCircle" : "weather";
+  const isLocked = !useAllowed(feature);
+  const open = () => whenAllowed(feature, () => router.push(`/weather/${file.id}`));
   const remove = () =>
     deleteWeatherFile(file.id).catch((error) =>
       reportProblem(file.name, `It could not be deleted. ${messageOf(error)}`),
@@ -31,10 +36,10 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
         {isReady ? (
           <Pressable
             role="button"
-            onPress={() => router.push(`/weather/${file.id}`)}
+            onPress={open}
             style={({ pressed }) => [styles.words, pressed && { backgroundColor: colors.fill }]}
           >
-            <ReadyFile file={file} />
+            <ReadyFile file={file} isLocked={isLocked} />
           </Pressable>
         ) : (
           <View role="alert" style={styles.words}>
@@ -46,7 +51,11 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
             </Text>
           </View>
         )}
-        <RepeatButton file={file} />
+        {isLocked ? (
+          <IconButton icon="lock" label={`Unlock ${file.name}`} onPress={open} />
+        ) : (
+          <RepeatButton file={file} />
+        )}
         <IconButton
           icon="delete"
           label={`Delete ${file.name}`}
@@ -63,11 +72,11 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
   );
 }
 
-function ReadyFile({ file }: { file: GribFile }) {
+function ReadyFile({ file, isLocked }: { file: GribFile; isLocked: boolean }) {
   const format = useFormat();
   const { pinnedFileId } = useSnapshot(weatherChoice);
   const facts = [
-    `${file.model} · ${format.fileSize(file.sizeBytes)}`,
+    `${file.model}${file.isGreatCircle ? " · Great circle" : ""} · ${format.fileSize(file.sizeBytes)}`,
     format.area(file.bbox),
     `Run ${format.fullTime(file.runTime)} · ${format.age(file.runTime)}`,
   ];
@@ -82,6 +91,11 @@ function ReadyFile({ file }: { file: GribFile }) {
           {fact}
         </Text>
       ))}
+      {isLocked && (
+        <Text variant="caption" tone="warning" bold>
+          Locked: not in use until you unlock the full tier
+        </Text>
+      )}
       {pinnedFileId === file.id && (
         <Text variant="caption" tone="accent" bold>
           Only this file is in use

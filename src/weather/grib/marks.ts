@@ -6,6 +6,8 @@ import type { GribField } from "@/weather/grib/field";
 export const MARKS = {
   sample: strToU8("Fairlead sample: not a real forecast"),
   greatCircle: strToU8("Fairlead GC"),
+  /** A great-circle file cut from the sample. */
+  greatCircleSample: strToU8("Fairlead GCS"),
 };
 
 export type Mark = keyof typeof MARKS;

@@ -3,8 +3,10 @@ import { rankFor } from "@/weather/grib/ensembles";
 import { type GribField, type GribIndex, isUsable, type UsableField } from "@/weather/grib/field";
 import { describeField, fieldQuantityOf, kindOf } from "@/weather/grib/fieldNames";
 import type { Grid } from "@/weather/grib/grids/grid";
+import { hasMark } from "@/weather/grib/marks";
 import { levelOf, parameterOf } from "@/weather/grib/parameters";
 import { type Conversion, RECIPES } from "@/weather/grib/recipes";
+import { strandsOf } from "@/weather/grib/strands";
 import { type EnsembleChoice, isFieldQuantity, type Quantity } from "@/weather/quantities";
 
 /** The fields of one valid time: a scalar in `x`, or a vector in `x` and `y`. */
@@ -49,8 +51,16 @@ export function seriesOf(
   const make = (recipe: Conversion, isOverIntervals: boolean, [xs, ys]: UsableField[][]) => {
     const chosen = xs.filter((field) => rankFor(field, choice) < Infinity);
     const pairs = pairUp(chosen, ys).filter(({ x, y = x }) => !recipe.bearing || x.grid === y.grid);
-    return byArea(pairs, choice).map((steps) => {
-      const runTimeMs = steps.reduce((most, { x }) => Math.max(most, x.runTimeMs), -Infinity);
+    const isCorridor = ({ x }: Step) => hasMark(x, "greatCircle");
+    const areas = byArea(
+      pairs.filter((step) => !isCorridor(step)),
+      choice,
+    );
+    const strands = strandsOf(pairs.filter(isCorridor), isOverIntervals);
+    return [...areas, ...strands].map((steps, at) => {
+      // A bridge between two runs counts as the older, so that it never outranks either.
+      const pick = at < areas.length ? Math.max : Math.min;
+      const runTimeMs = steps.reduce((run, { x }) => pick(run, x.runTimeMs), steps[0].x.runTimeMs);
       return { index, recipe, runTimeMs, isOverIntervals, steps };
     });
   };

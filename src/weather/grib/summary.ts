@@ -4,6 +4,7 @@ import { fieldQuantityOf } from "@/weather/grib/fieldNames";
 import { hasMark } from "@/weather/grib/marks";
 import { modelName } from "@/weather/grib/models";
 import { seriesOf } from "@/weather/grib/series";
+import { descriptionOf } from "@/weather/greatCircle/section";
 import { type FieldQuantity, QUANTITIES, type Quantity } from "@/weather/quantities";
 
 export interface GribSummary {
@@ -24,7 +25,7 @@ export function summariseGrib(index: GribIndex): GribSummary {
   const isSample = isSampleGrib(index);
   return {
     fields: index.fields.length,
-    model: isSample ? "Sample" : modelName(usable),
+    model: isSample ? "Sample" : descriptionOf(index)?.models.join(" + ") || modelName(usable),
     runTimeMs: usable.reduce((newest, field) => Math.max(newest, field.runTimeMs), -Infinity),
     validTimesMs: sortedTimes(usable.map((field) => field.product.validTimeMs)),
     bbox: gribBbox(index),
@@ -51,7 +52,9 @@ export function membersOf({ fields }: GribIndex): number[] {
 }
 
 export function isSampleGrib(index: GribIndex): boolean {
-  return index.fields.some((field) => hasMark(field, "sample"));
+  return index.fields.some(
+    (field) => hasMark(field, "sample") || hasMark(field, "greatCircleSample"),
+  );
 }
 
 export function gribBbox(index: GribIndex): Bbox {

@@ -3,9 +3,12 @@ import { wrap360 } from "@/geo/position";
 import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 import type { Corners } from "@/weather/grib/grids/regular";
 import { type Mark, MARKS } from "@/weather/grib/marks";
+import { encodeRice, INTERVAL_BLOCKS } from "@/weather/grib/packings/riceWriter";
 
 const MAX_BITS = 24;
 const MISSING = 255;
+/** Predicted samples, as ecCodes flags its own. */
+const CCSDS_FLAGS = 14;
 
 /** A field on a regular grid. */
 export interface FieldToWrite {
@@ -25,19 +28,24 @@ export interface FieldToWrite {
   centre?: number;
   process?: number;
   mark?: Mark;
+  /** Section 2, in place of a mark. The centre is then 255: ecCodes would read it as the centre's. */
+  local?: Uint8Array;
+  /** Simple, unless given. CCSDS is about half the size, but fewer programs read it. */
+  packing?: "simple" | "ccsds";
 }
 
-/** Writes one GRIB 2 message in simple packing. A file is its messages joined. */
+/** Writes one GRIB 2 message. A file is its messages joined. */
 export function writeGrib2(field: FieldToWrite): Uint8Array {
   if (field.values.length !== field.grid.columns * field.grid.rows) {
     throw new RangeError("The values do not fill the grid.");
   }
+  const local = field.local ?? (field.mark && MARKS[field.mark]);
   const body = [
-    identification(field),
-    ...(field.mark ? [section(2, [], MARKS[field.mark])] : []),
+    identification(local ? MISSING : (field.centre ?? MISSING), field.runTimeMs),
+    ...(local ? [section(2, [], local)] : []),
     gridDefinition(field.grid),
     productDefinition(field),
-    ...packedSections(field.values, field.precision),
+    ...packedSections(field),
     Uint8Array.of(55, 55, 55, 55),
   ];
   const length = body.reduce((sum, part) => sum + part.length, 16);
@@ -45,7 +53,7 @@ export function writeGrib2(field: FieldToWrite): Uint8Array {
   return joinBytes([new Uint8Array(indicator), ...body]);
 }
 
-function identification({ centre = MISSING, runTimeMs }: FieldToWrite): Uint8Array {
+function identification(centre: number, runTimeMs: number): Uint8Array {
   return section(1, [
     ...octets(centre, 2),
     ...[0, 0, 2, 0, 1], // No sub-centre, master tables 2, no local tables, start of forecast.
@@ -110,18 +118,28 @@ function dateOctets(timeMs: number): number[] {
 }
 
 /** Sections 5, 6 and 7. */
-function packedSections(values: Float32Array, precision: number): Uint8Array[] {
+function packedSections({ values, precision, packing }: FieldToWrite): Uint8Array[] {
   const { count, least, range } = extentOf(values);
-  const finest = Math.ceil(Math.log2(range / (2 ** MAX_BITS - 1)));
+  // One step is spare for the rounding of the reference.
+  const finest = Math.ceil(Math.log2(range / (2 ** MAX_BITS - 2)));
   const binaryScale = Math.max(Math.floor(Math.log2(precision)), finest);
   const step = 2 ** binaryScale;
-  const bits = 32 - Math.clz32(Math.round(range / step));
+  // A round reference ends in zero bytes, which gzip drops.
+  const isRounded = packing === "ccsds" && range > 0;
+  const base = isRounded ? Math.fround(Math.round(least / step) * step) : least;
+  const bits = 32 - Math.clz32((least + range - base) / step + 0.5);
+  const integers = integersOf(values, count, base, step);
+  const rice = packing === "ccsds" && bits > 0 ? encodeRice(integers, bits) : undefined;
   const reference = new Uint8Array(4);
-  viewOf(reference).setFloat32(0, least);
+  viewOf(reference).setFloat32(0, base);
   return [
-    section(5, [...octets(count, 4), 0, 0, ...reference, ...octets(binaryScale, 2), 0, 0, bits, 0]),
+    section(5, [
+      ...[...octets(count, 4), 0, rice ? 42 : 0],
+      ...[...reference, ...octets(binaryScale, 2), 0, 0, bits, 0],
+      ...(rice ? [CCSDS_FLAGS, rice.blockSize, ...octets(INTERVAL_BLOCKS, 2)] : []),
+    ]),
     count === values.length ? section(6, [MISSING]) : section(6, [0], bitmapOf(values)),
-    section(7, [], pack(values, count, least, step, bits)),
+    section(7, [], rice?.data ?? packIntegers(integers, bits)),
   ];
 }
 
@@ -144,20 +162,31 @@ function bitmapOf(values: Float32Array): Uint8Array {
   return bitmap;
 }
 
-function pack(values: Float32Array, count: number, least: number, step: number, bits: number) {
-  const data = new Uint8Array(Math.ceil((count * bits) / 8));
-  let [word, held, to] = [0, 0, 0];
-  for (let at = 0, length = values.length; at < length; at++) {
+function integersOf(values: Float32Array, count: number, base: number, step: number): Int32Array {
+  const integers = new Int32Array(count);
+  for (let at = 0, to = 0, length = values.length; at < length; at++) {
     const value = values[at];
-    if (value !== value) continue;
-    word = (word << bits) | ((value - least) / step + 0.5);
+    if (value === value) integers[to++] = (value - base) / step + 0.5;
+  }
+  return integers;
+}
+
+export function packIntegers(integers: Int32Array, bits: number): Uint8Array {
+  const data = new Uint8Array(Math.ceil((integers.length * bits) / 8));
+  let [word, held, to] = [0, 0, 0];
+  for (let at = 0, length = integers.length; at < length; at++) {
+    word = (word << bits) | integers[at];
     for (held += bits; held >= 8; held -= 8) data[to++] = word >>> (held - 8);
   }
   if (held > 0) data[to] = word << (8 - held);
   return data;
 }
 
-function section(number: number, head: number[], tail: Uint8Array = new Uint8Array(0)): Uint8Array {
+export function section(
+  number: number,
+  head: number[],
+  tail: Uint8Array = new Uint8Array(0),
+): Uint8Array {
   const lead = [...octets(5 + head.length + tail.length, 4), number, ...head];
   return joinBytes([new Uint8Array(lead), tail]);
 }

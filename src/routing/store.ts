@@ -16,6 +16,7 @@ import { findRoute } from "@/routing/engine/findRoute";
 import { forecastWind } from "@/routing/engine/forecastWind";
 import type { RoutingResult } from "@/routing/engine/types";
 import type { RoutingFeed } from "@/routing/layer";
+import { type CorridorWarning, corridorWarning } from "@/weather/greatCircle/passage/routeWarning";
 import { openForecast } from "@/weather/store";
 
 export type RouteEnd = "from" | "to";
@@ -37,6 +38,7 @@ export interface RoutingAnswer extends RoutingResult {
   polarName: string;
   fileNames: string[];
   isSample: boolean;
+  warning: CorridorWarning | null;
 }
 
 export const routingRun = proxy({
@@ -45,6 +47,8 @@ export const routingRun = proxy({
   answer: null as RoutingAnswer | null,
   /** Why there is no route at all. */
   failure: null as string | null,
+  /** The part that a corridor had in the failure. */
+  failureWarning: null as CorridorWarning | null,
 });
 
 let canceller: AbortController | undefined;
@@ -87,14 +91,14 @@ export async function startRouting(
 ): Promise<RoutingAnswer | null> {
   discardResult();
   const { signal } = (canceller = new AbortController());
-  Object.assign(routingRun, { running: true, progress: 0 });
+  Object.assign(routingRun, { running: true, progress: 0, failureWarning: null });
   const onProgress = (fraction: number) => {
     if (!signal.aborted) routingRun.progress = Math.floor(fraction * 50) / 50;
   };
   try {
     const answer = await runJob(route(gribIds, departureMs), { signal, onProgress });
     if (answer.points.length > 1) routingRun.answer = ref(answer);
-    else routingRun.failure = answer.reason;
+    else Object.assign(routingRun, { failure: answer.reason, failureWarning: answer.warning });
   } catch (error) {
     if (error instanceof JobCancelled) return null;
     routingRun.failure = messageOf(error);
@@ -112,17 +116,18 @@ function* route(gribIds: readonly string[], departureMs: number): Job<RoutingAns
   // Hiding a chart does not take its land away.
   const charts = allCharts();
   if (charts.length > 0) land.push(chartLand(charts, openChartFile));
+  const trip = { from: { ...from }, to: { ...to }, departureMs };
   const search = findRoute({
-    from: { ...from },
-    to: { ...to },
-    departureMs,
+    ...trip,
     stepMin,
     polar,
     wind: forecastWind(forecast),
     land,
   });
+  const result = yield* stage(0.05, 0.99, search);
   return {
-    ...(yield* stage(0.05, 1, search)),
+    ...result,
+    warning: yield* stage(0.99, 1, corridorWarning(forecast, trip, result.points)),
     polarName: polar.name,
     fileNames: forecast.files.map(({ name }) => name),
     isSample: forecast.isSample,

@@ -17,6 +17,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Stat } from "@/ui/Stat";
 import { Table } from "@/ui/Table";
+import { CorridorWarningBanner } from "@/weather/greatCircle/passage/components/CorridorWarningBanner";
 
 export function RoutingResultSheet() {
   const answer = useSnapshot(routingRun).answer as RoutingAnswer | null;
@@ -44,6 +45,7 @@ function Result({ answer }: { answer: RoutingAnswer }) {
       footer={<SaveRouteButton name={name} points={points} />}
     >
       {reason && <Banner tone="warning" message={reason} />}
+      {answer.warning && <CorridorWarningBanner warning={answer.warning} />}
       <Section padded footer={basis}>
         {etaMs !== null && (
           <Stat label={answer.isSample ? "ETA (Sample)" : "ETA"} value={format.dateTime(etaMs)} />

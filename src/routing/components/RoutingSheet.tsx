@@ -25,6 +25,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { HOUR_MS } from "@/units/measures";
+import { CorridorWarningBanner } from "@/weather/greatCircle/passage/components/CorridorWarningBanner";
 import { weatherLibrary } from "@/weather/store";
 
 const STEPS = [15, 30, 60, 180].map((value) => ({
@@ -35,7 +36,7 @@ const STEPS = [15, 30, 60, 180].map((value) => ({
 export function RoutingSheet() {
   const format = useFormat();
   const { from, to, polarId, stepMin, skippedGribIds } = useSnapshot(routingChoice);
-  const { running, progress, failure, answer } = useSnapshot(routingRun);
+  const { running, progress, failure, failureWarning, answer } = useSnapshot(routingRun);
   const polars = usePolarOptions();
   const boatPolarId = useSnapshot(polarChoice).polarId;
   const { timeMs } = useSnapshot(chartTime);
@@ -70,6 +71,7 @@ export function RoutingSheet() {
   ) : (
     <>
       {failure && <Banner tone="danger" message={failure} />}
+      {failure && failureWarning && <CorridorWarningBanner warning={failureWarning} />}
       <Button title="Run routing" disabled={!from || !to} onPress={run} />
     </>
   );

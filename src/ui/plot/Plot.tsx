@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 
-import { type Extent, GUTTER, type PlotFrame, scaleOf } from "@/ui/plot/geometry";
+import { type Extent, GUTTER, type PlotFrame, type Scale, scaleOf } from "@/ui/plot/geometry";
 import { Text } from "@/ui/Text";
 import { useAppearance } from "@/ui/useAppearance";
 
@@ -27,11 +27,15 @@ interface PlotProps {
   children: (frame: PlotFrame) => ReactNode;
 }
 
+export function valueScale(ticks: readonly number[], height: number, headroom = 0): Scale {
+  return scaleOf([ticks[0], ticks[ticks.length - 1]], [height - MARGIN, MARGIN + headroom]);
+}
+
 /** The axes and the grid of values against time. */
 export function Plot({ label, time, height, ticks, headroom = 0, children }: PlotProps) {
   const { colors } = useAppearance();
   const x = scaleOf(time.extent, [0, time.width - GUTTER]);
-  const y = scaleOf([ticks[0], ticks[ticks.length - 1]], [height - MARGIN, MARGIN + headroom]);
+  const y = valueScale(ticks, height, headroom);
   const crowded = y(ticks[0]) - y(ticks[1]) < 16;
   return (
     <View accessible role="img" aria-label={label} style={{ height, paddingLeft: GUTTER }}>

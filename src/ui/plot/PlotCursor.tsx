@@ -14,7 +14,8 @@ import { useAppearance } from "@/ui/useAppearance";
 interface PlotCursorProps {
   time: TimeFrame;
   at: number;
-  onMove: (to: number) => void;
+  /** `y` is in points from the top. */
+  onMove: (to: number, y: number) => void;
   children: ReactNode;
 }
 
@@ -22,8 +23,8 @@ interface PlotCursorProps {
 export function PlotCursor({ time, at, onMove, children }: PlotCursorProps) {
   const { colors } = useAppearance();
   const [from, to] = time.extent;
-  const move = ({ x }: { x: number }) =>
-    onMove(Math.max(from, Math.min(to, scaleOf([GUTTER, time.width], time.extent)(x))));
+  const move = ({ x, y }: { x: number; y: number }) =>
+    onMove(Math.max(from, Math.min(to, scaleOf([GUTTER, time.width], time.extent)(x))), y);
   const drag = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-6, 6],

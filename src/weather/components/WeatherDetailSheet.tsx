@@ -22,6 +22,7 @@ import { WeatherAtPlace } from "@/weather/components/WeatherAtPlace";
 import { WeatherFileActions } from "@/weather/components/WeatherFileActions";
 import { WeatherFileFacts } from "@/weather/components/WeatherFileFacts";
 import { WeatherLayerChoices } from "@/weather/components/WeatherLayerChoices";
+import { corridorOf } from "@/weather/greatCircle/section";
 import type { GribFile } from "@/weather/gribFiles";
 import { useActiveForecast } from "@/weather/hooks/useActiveForecast";
 import { useFileForecast } from "@/weather/hooks/useFileForecast";
@@ -56,7 +57,8 @@ function FileDetail({ file }: { file: GribFile }) {
     () => bbox && { lat: (bbox[0] + bbox[2]) / 2, lon: wrap180(bbox[1] + bboxWidthDeg(bbox) / 2) },
     [bbox],
   );
-  const at = tapped ?? middle;
+  // The middle of a corridor's box is often outside it.
+  const at = tapped ?? (forecast && corridorOf(forecast)?.via[0]) ?? middle;
   useChartTaps(setTapped);
   useMarkedPlace(at);
   useEffect(() => void (bbox && showArea(bbox)), [bbox]);
@@ -69,6 +71,17 @@ function FileDetail({ file }: { file: GribFile }) {
       {!!file.message && <Banner tone="warning" message={file.message} />}
       {file.isSample && !isInUse && !pinnedFileId && (
         <Banner message="The sample stays off the chart while a real forecast is aboard." />
+      )}
+      {forecast && corridorOf(forecast) && (
+        <Section>
+          <Row
+            icon="route"
+            title="Passage view"
+            subtitle="The weather along the track, day by day"
+            chevron
+            onPress={() => router.push(`/weather/passage?file=${file.id}`)}
+          />
+        </Section>
       )}
       <WeatherFileFacts file={file} forecast={forecast} />
       <Section>

@@ -4,29 +4,29 @@ import { worldX, worldY } from "@/geo/mercator";
 import type { Projection, ScreenPoint } from "@/map/camera";
 import type { Scene } from "@/map/layer";
 import { drawScreenLines } from "@/map/polyline";
-import type { Grid } from "@/weather/grib/grids/grid";
+import type { Outlined } from "@/weather/greatCircle/passage/coverage";
 import { INK } from "@/weather/layers/ink";
 
 const INTERSECT = 1;
 const DASH = [5, 4];
 
-/** A grid's edge in world units. */
+/** A shape's edge in world units. */
 interface Ring {
   points: ScreenPoint[];
   left: number;
   right: number;
 }
 
-const rings = new WeakMap<Grid, Ring>();
+const rings = new WeakMap<Outlined, Ring>();
 
-/** Keeps what follows inside the grids, so that their edges are sharp at any zoom. */
-export function clipToGrids(
+/** Keeps what follows inside the shapes, so that their edges are sharp at any zoom. */
+export function clipToOutlines(
   canvas: SkCanvas,
   { graphics, projection }: Scene,
-  grids: Grid[],
+  shapes: Outlined[],
 ): void {
   const builder = graphics.skia.PathBuilder.Make();
-  for (const ring of grids.map(ringOf)) {
+  for (const ring of shapes.map(ringOf)) {
     for (const [start, ...rest] of copiesInView(ring, ring.points, projection)) {
       builder.moveTo(start.x, start.y);
       for (const { x, y } of rest) builder.lineTo(x, y);
@@ -39,17 +39,17 @@ export function clipToGrids(
   builder.dispose();
 }
 
-export function drawOutlines(canvas: SkCanvas, scene: Scene, grids: Grid[]): void {
-  const lines = grids
+export function drawOutlines(canvas: SkCanvas, scene: Scene, shapes: Outlined[]): void {
+  const lines = shapes
     .map(ringOf)
     .flatMap((ring) => edgesOf(ring).flatMap((edge) => copiesInView(ring, edge, scene.projection)));
   drawScreenLines(canvas, scene, lines, scene.graphics.stroke(INK[scene.theme].outline, 1, DASH));
 }
 
-function ringOf(grid: Grid): Ring {
-  let ring = rings.get(grid);
+function ringOf(shape: Outlined): Ring {
+  let ring = rings.get(shape);
   if (!ring) {
-    const points = grid.outline().map(({ lat, lon }) => ({ x: worldX(lon), y: worldY(lat) }));
+    const points = shape.outline().map(({ lat, lon }) => ({ x: worldX(lon), y: worldY(lat) }));
     const area = points.reduce((sum, { x, y }, i) => {
       const next = points[(i + 1) % points.length];
       return sum + x * next.y - next.x * y;
@@ -57,7 +57,7 @@ function ringOf(grid: Grid): Ring {
     // Rings that ran opposite ways would cancel where they overlap.
     if (area < 0) points.reverse();
     const xs = points.map(({ x }) => x);
-    rings.set(grid, (ring = { points, left: Math.min(...xs), right: Math.max(...xs) }));
+    rings.set(shape, (ring = { points, left: Math.min(...xs), right: Math.max(...xs) }));
   }
   return ring;
 }

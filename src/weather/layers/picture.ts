@@ -2,7 +2,7 @@ import { bboxesMeet } from "@/geo/bbox";
 import type { Job } from "@/jobs/job";
 import type { Projection } from "@/map/camera";
 import type { Forecast } from "@/weather/forecast";
-import type { Grid } from "@/weather/grib/grids/grid";
+import { coverageAt, type Outlined } from "@/weather/greatCircle/passage/coverage";
 import { isVector, quantitiesOf, type WeatherLayers } from "@/weather/layers/choice";
 import type { ColourScale } from "@/weather/layers/colourScale";
 import { type Isobars, traceIsobars } from "@/weather/layers/isobars";
@@ -30,8 +30,8 @@ export interface WeatherPicture {
   barbs?: ViewGrid;
   arrows?: { grid: ViewGrid; isCurrent: boolean };
   isobars?: Isobars;
-  /** Those of the colour field or, without one, of the first other layer. */
-  grids: Grid[];
+  /** That of the colour field or, without one, of the first other layer. */
+  coverage: Outlined[];
 }
 
 export function* weatherPicture(
@@ -41,7 +41,7 @@ export function* weatherPicture(
   timeMs: number,
 ): Job<WeatherPicture> {
   const [first] = quantitiesOf(layers);
-  const picture: WeatherPicture = { grids: first ? forecast.gridsAt(first, timeMs) : [] };
+  const picture: WeatherPicture = { coverage: first ? coverageAt(forecast, first, timeMs) : [] };
   const samplerOf = (quantity: Quantity) => forecast.sampler(quantity, timeMs, timeMs);
   function* sample(quantity: Quantity, lattice: Lattice): Job<ViewGrid> {
     return yield* sampleLattice(lattice, yield* samplerOf(quantity), timeMs, isVector(quantity));

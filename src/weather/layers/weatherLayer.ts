@@ -12,7 +12,7 @@ import { barbMarks, barbSprites } from "@/weather/layers/barbs";
 import { quantitiesOf, shownLayers, type WeatherLayers } from "@/weather/layers/choice";
 import { type ColourField, colourPixels, drawColourField } from "@/weather/layers/colourField";
 import { drawIsobars } from "@/weather/layers/isobars";
-import { clipToGrids, drawOutlines } from "@/weather/layers/outline";
+import { clipToOutlines, drawOutlines } from "@/weather/layers/outline";
 import { type WeatherPicture, weatherPicture } from "@/weather/layers/picture";
 
 /** A barb or an arrow gives way to a label that comes within this square. */
@@ -70,14 +70,14 @@ function coloured(picture: WeatherPicture, scene: Scene): Prepared {
 }
 
 function draw(canvas: SkCanvas, scene: Scene, shown: Prepared, pressureUnit: Unit): void {
-  const { field, grids, isobars, arrows, barbs } = shown;
-  if (grids.length > 0 && field?.theme === scene.theme) {
+  const { field, coverage, isobars, arrows, barbs } = shown;
+  if (coverage.length > 0 && field?.theme === scene.theme) {
     canvas.save();
-    clipToGrids(canvas, scene, grids);
+    clipToOutlines(canvas, scene, coverage);
     drawColourField(canvas, scene, field);
     canvas.restore();
   }
-  if (grids.length > 0) drawOutlines(canvas, scene, grids);
+  if (coverage.length > 0) drawOutlines(canvas, scene, coverage);
   const labels = new Labels(canvas, scene.graphics);
   if (isobars) drawIsobars(canvas, scene, isobars, labels, pressureUnit);
   const isClear = (mark: SpriteMark) => labels.grid.isFree(boxAround(mark, SYMBOL_CORE_POINTS));

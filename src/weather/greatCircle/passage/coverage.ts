@@ -1,0 +1,53 @@
+import { bboxContains } from "@/geo/bbox";
+import { type GeoPoint, wrap180 } from "@/geo/position";
+import { Forecast } from "@/weather/forecast";
+import { type Corridor, corridorOutline } from "@/weather/greatCircle/corridor";
+import { corridorOf } from "@/weather/greatCircle/section";
+import type { Quantity } from "@/weather/quantities";
+
+const OUTER_NM = 600;
+
+/** A grid or a corridor. The ring's longitudes run on without a jump. */
+export interface Outlined {
+  outline(): GeoPoint[];
+}
+
+const parts = new WeakMap<Forecast, { alone: Forecast; corridor?: Corridor }[]>();
+
+/** Where there is data at a time: each ordinary file's grids, and each corridor's window. */
+export function coverageAt(forecast: Forecast, quantity: Quantity, timeMs: number): Outlined[] {
+  let files = parts.get(forecast);
+  if (!files) {
+    files = forecast.files.map((file) => ({
+      alone: new Forecast([file]),
+      corridor: corridorOf(file.index),
+    }));
+    parts.set(forecast, files);
+  }
+  const shapes = files.flatMap(({ alone, corridor }): Outlined[] => {
+    const grids = alone.gridsAt(quantity, timeMs);
+    if (!corridor || grids.length === 0) return grids;
+    const ringAt = (halfWidthNm: number) => corridorOutline({ ...corridor, halfWidthNm }, timeMs);
+    const rings = [ringAt(corridor.halfWidthNm)];
+    if (quantity === "pressure" && corridor.halfWidthNm < OUTER_NM) {
+      // Only the size of its grids tells that a file has the outer pressure.
+      const isHeld = (point: GeoPoint) => grids.some(({ bbox }) => bboxContains(bbox, point));
+      if (ringAt(OUTER_NM * 0.95).every(isHeld)) rings.push(ringAt(OUTER_NM));
+    }
+    return rings.map((ring) => ({ outline: () => unwrapped(ring) }));
+  });
+  return Array.from(new Set(shapes));
+}
+
+function unwrapped(ring: GeoPoint[]): GeoPoint[] {
+  const [first] = ring;
+  let lon = first.lon;
+  const points = [...ring, first].map((point) => ({
+    lat: point.lat,
+    lon: (lon += wrap180(point.lon - lon)),
+  }));
+  if (Math.abs(lon - first.lon) < 180) return points;
+  // A ring round a pole closes along the chart's edge.
+  const lat = ring.reduce((sum, point) => sum + point.lat, 0) > 0 ? 90 : -90;
+  return [...points, { lat, lon }, { lat, lon: first.lon }];
+}

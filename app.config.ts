@@ -66,7 +66,13 @@ const config: ExpoConfig = {
       "com.apple.developer.networking.multicast": true,
     },
     infoPlist: {
-      NSLocalNetworkUsageDescription: "Fairlead reads your boat's instruments over Wi-Fi.",
+      NSLocalNetworkUsageDescription:
+        "Fairlead reads your boat's instruments and dials its satellite hotspot over Wi-Fi.",
+      // An Iridium GO! is dialled over plain HTTP.
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: { "iridiumgo.lan": { NSExceptionAllowsInsecureHTTPLoads: true } },
+      },
       // iOS then hands over a copy, which needs no security-scoped access.
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
@@ -115,6 +121,8 @@ const config: ExpoConfig = {
     ["expo-router", { asyncRoutes: false }],
     "expo-dev-client",
     "expo-asset",
+    // Android can only list hosts at build time, and the hotspot's address is the sailor's setting.
+    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
     "expo-font",
     "expo-iap",
     "expo-localization",

@@ -1,8 +1,7 @@
 import { proxy, ref } from "valtio/vanilla";
 
+import { MAX_SATELLITE_BYTES } from "@/api/forecasts";
 import { satelliteLink } from "@/transfers/satellite/store";
-
-export const MOST_SATELLITE_BYTES = 50_000;
 
 const BYTES_PER_SECOND = 2400 / 8;
 const DIAL_SECONDS = 40;
@@ -19,8 +18,8 @@ export function airtimeOf(bytes: number): { seconds: number; minutes: number } {
 
 /** Why the link in force cannot take a file of this size, if it cannot. */
 export function sizeObjection(bytes: number): string | undefined {
-  if (!satelliteLink.on || bytes <= MOST_SATELLITE_BYTES) return undefined;
-  const [size, most] = [Math.ceil(bytes / 1000), MOST_SATELLITE_BYTES / 1000];
+  if (!satelliteLink.on || bytes <= MAX_SATELLITE_BYTES) return undefined;
+  const [size, most] = [Math.ceil(bytes / 1000), MAX_SATELLITE_BYTES / 1000];
   return `This is ${size} KB, and the satellite link takes ${most} KB at most. Ask for less.`;
 }
 

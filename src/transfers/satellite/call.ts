@@ -67,7 +67,7 @@ async function connect(dialler: Dialler, stop: AbortSignal): Promise<void> {
   // Never abandoned half way, or the hang-up could overtake it.
   await dialler.dial();
   const endMs = Date.now() + callTiming.dialMs;
-  for (let idle = 0; idle < IDLE_POLLS && Date.now() < endMs; ) {
+  for (let idle = 0; idle < IDLE_POLLS && Date.now() < endMs;) {
     const status = await dialler.status();
     if (stop.aborted) throw new Error("Stopped.");
     if (status === "connected") return;

@@ -3,16 +3,12 @@ import { subscribeKey } from "valtio/vanilla/utils";
 import { configureApi } from "@/api/client";
 import type { Endpoint } from "@/api/endpoint";
 import { ApiError } from "@/api/errors";
+import { MAX_SATELLITE_BYTES } from "@/api/forecasts";
 import { InputError } from "@/bytes/errors";
 import { persisted } from "@/settings/persisted";
 import { restartTransfers, transferQueue } from "@/transfers/queue";
 import { LinkLost, LinkSilent } from "@/transfers/receive";
-import {
-  airtimeConsent,
-  askAboutAirtime,
-  MOST_SATELLITE_BYTES,
-  sizeObjection,
-} from "@/transfers/satellite/airtime";
+import { airtimeConsent, askAboutAirtime, sizeObjection } from "@/transfers/satellite/airtime";
 import { duringCall, hangUpUnit } from "@/transfers/satellite/call";
 import { satelliteCall, satelliteLink } from "@/transfers/satellite/store";
 import { INTERNET, type TransferLink } from "@/transfers/types";
@@ -23,7 +19,7 @@ let isAllowed = () => true;
 
 export const SATELLITE: TransferLink = {
   slots: 1,
-  mostBytes: MOST_SATELLITE_BYTES,
+  mostBytes: MAX_SATELLITE_BYTES,
   // A TLS record of 16 KB shows nothing for a minute, and the handshake takes half of one.
   stallMs: 150_000,
   retryMs: 5000,
@@ -34,7 +30,7 @@ export const SATELLITE: TransferLink = {
     const objection = sizeObjection(promised?.sizeBytes ?? 0);
     if (objection) throw new InputError(objection);
     if (airtimeConsent.unspent > 0) return void airtimeConsent.unspent--;
-    const bytes = promised ? promised.sizeBytes - receivedBytes : MOST_SATELLITE_BYTES;
+    const bytes = promised ? promised.sizeBytes - receivedBytes : MAX_SATELLITE_BYTES;
     if (bytes === 0 || (await askAboutAirtime(bytes, name, stop))) return;
     throw new InputError("It was not sent, and used no airtime.");
   },

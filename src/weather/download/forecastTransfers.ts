@@ -3,7 +3,9 @@ import { FORECAST_HEADERS, type ForecastRequest, requestForecast } from "@/api/f
 import type { FileReader } from "@/files/reader";
 import { importTransfer } from "@/transfers/handOver";
 import { addTransfer } from "@/transfers/queue";
-import { INTERNET, type TransferKind } from "@/transfers/types";
+import { weatherLink, weatherSource } from "@/transfers/satellite/link";
+import { satelliteLink } from "@/transfers/satellite/store";
+import type { TransferKind } from "@/transfers/types";
 import {
   type ForecastOrder,
   insertOrder,
@@ -15,13 +17,20 @@ import { gribReader, weatherLibrary } from "@/weather/store";
 
 export const forecastTransfers: TransferKind = {
   name: "forecast",
-  link: INTERNET,
+  get link() {
+    return weatherLink();
+  },
   headers: { ...FORECAST_HEADERS, version: FORECAST_HEADERS.run },
   // A sailor who waits for a forecast must be told that none is coming.
   offlineTries: 3,
 
   ask({ request, promised }, asking) {
-    const body = { ...(request as ForecastRequest), run: promised?.version ?? undefined };
+    const run = promised?.version ?? undefined;
+    const body = {
+      ...(request as ForecastRequest),
+      run,
+      bySatellite: satelliteLink.on || undefined,
+    };
     return apiFetch(requestForecast, { body }, asking);
   },
 
@@ -39,6 +48,7 @@ export function downloadForecast({ name, request }: ForecastOrder): Promise<stri
 
 /** Reads the file as any GRIB, and marks its entry as downloaded. */
 function readerFor(order: ForecastOrder): FileReader {
+  const source = weatherSource();
   return {
     ...gribReader,
     *read(set, entry) {
@@ -46,13 +56,12 @@ function readerFor(order: ForecastOrder): FileReader {
       return {
         async save(tx) {
           await outcome.save(tx);
-          await updateGribSource(tx, entry.id, "download");
+          await updateGribSource(tx, entry.id, source);
           await insertOrder(tx, entry.id, order);
         },
         publish() {
           outcome.publish();
-          for (const file of weatherLibrary.files)
-            if (file.id === entry.id) file.source = "download";
+          for (const file of weatherLibrary.files) if (file.id === entry.id) file.source = source;
           pastOrders[entry.id] = order;
         },
       };

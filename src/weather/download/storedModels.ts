@@ -1,8 +1,7 @@
 import { proxy, snapshot } from "valtio/vanilla";
 
 import type { ForecastModel } from "@/api/forecasts";
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from "@/units/measures";
 
 /** The server's last list, from which sizes are worked out on the satellite link. */
 export const modelMemory = proxy({ models: [] as ForecastModel[], atMs: 0 });

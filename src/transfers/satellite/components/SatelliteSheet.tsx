@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useSnapshot } from "valtio";
 
-import { airtimeOf, MOST_SATELLITE_BYTES } from "@/transfers/satellite/airtime";
+import { MAX_SATELLITE_BYTES } from "@/api/forecasts";
+import { airtimeOf } from "@/transfers/satellite/airtime";
 import { forgetCall } from "@/transfers/satellite/call";
 import { UnitSection } from "@/transfers/satellite/components/UnitSection";
 import { satelliteCall, satelliteLink } from "@/transfers/satellite/store";
@@ -17,8 +18,8 @@ const HOTSPOTS = [
 ] as const;
 
 const LIMITS =
-  `One file at a time, of ${MOST_SATELLITE_BYTES / 1000} KB at most: about ` +
-  `${airtimeOf(MOST_SATELLITE_BYTES).minutes} min. Fairlead makes no other internet call, ` +
+  `One file at a time, of ${MAX_SATELLITE_BYTES / 1000} KB at most: about ` +
+  `${airtimeOf(MAX_SATELLITE_BYTES).minutes} min. Fairlead makes no other internet call, ` +
   "but other apps on this phone may. The boat's instruments carry on.";
 
 /** `children` say whether the weather side is ready to leave the internet. */

@@ -4,6 +4,8 @@ import { useSnapshot } from "valtio";
 
 import { messageOf } from "@/bytes/errors";
 import { useFormat } from "@/settings/hooks/useFormat";
+import { airtimeOf, sizeObjection } from "@/transfers/satellite/airtime";
+import { satelliteLink } from "@/transfers/satellite/store";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Row } from "@/ui/Row";
@@ -14,9 +16,9 @@ import { useNow } from "@/ui/useNow";
 import { MINUTE_MS } from "@/units/measures";
 import { chosenModel, downloadChoice, quoteFor, requestFor } from "@/weather/download/choice";
 import { ForecastOptions } from "@/weather/download/components/ForecastOptions";
-import { downloadForecast } from "@/weather/download/forecastTransfers";
 import { boxThisView, useAreaBox } from "@/weather/download/hooks/useAreaBox";
 import { useModels } from "@/weather/download/hooks/useModels";
+import { orderForecast } from "@/weather/download/order";
 
 export function DownloadSheet() {
   const format = useFormat();
@@ -24,17 +26,21 @@ export function DownloadSheet() {
   const box = useAreaBox();
   const choice = useSnapshot(downloadChoice);
   const { models, problem, askAgain } = useModels();
+  const bySatellite = useSnapshot(satelliteLink).on;
   const [failure, setFailure] = useState<string>();
 
   const model = models && chosenModel(models, choice.model);
   const request = model && box ? requestFor(choice, model, box) : undefined;
-  const { sizeBytes, untilMs, objection } = (model && request && quoteFor(request, model)) ?? {};
+  const quote = (model && request && quoteFor(request, model)) ?? {};
+  const { sizeBytes = 0, untilMs } = quote;
+  const objection = quote.objection ?? sizeObjection(sizeBytes);
+  const airtime = bySatellite ? ` · ${airtimeOf(sizeBytes).minutes} min by satellite` : "";
   const isPast = untilMs !== undefined && untilMs < nowMs;
   const start = () =>
     model &&
     request &&
-    downloadForecast({ name: `${model.name}, ${request.days} d`, request }).then(
-      () => router.dismissTo("/weather"),
+    orderForecast({ name: `${model.name}, ${request.days} d`, request }).then(
+      (queued) => queued && router.dismissTo("/weather"),
       (error) => setFailure(`The download could not be queued. ${messageOf(error)}`),
     );
 
@@ -48,7 +54,7 @@ export function DownloadSheet() {
       >
         {objection ??
           failure ??
-          `About ${format.fileSize(sizeBytes)} · ${isPast ? "already ended" : "until"} ${format.dateTime(untilMs)}`}
+          `About ${format.fileSize(sizeBytes)}${airtime} · ${isPast ? "already ended" : "until"} ${format.dateTime(untilMs)}`}
       </Text>
       <Button title="Download forecast" icon="download" disabled={!!objection} onPress={start} />
     </>

@@ -11,7 +11,7 @@ import { PRODUCTS, quantitiesOf } from "@/weather/cut/products";
 import type { NamedQuantity } from "@/weather/quantities";
 
 /** The world at 0.25°. A field is packed in one go, so a larger one would hold up other work. */
-const MAX_POINTS = 1440 * 721;
+export const MAX_POINTS = 1440 * 721;
 
 /** The sections of a message around its values. */
 const MESSAGE_BYTES = 179;

@@ -2,10 +2,9 @@ import { bboxContains } from "@/geo/bbox";
 import { type GeoPoint, wrap180 } from "@/geo/position";
 import { Forecast } from "@/weather/forecast";
 import { type Corridor, corridorOutline } from "@/weather/greatCircle/corridor";
+import { OUTER } from "@/weather/greatCircle/plan";
 import { corridorOf } from "@/weather/greatCircle/section";
 import type { Quantity } from "@/weather/quantities";
-
-const OUTER_NM = 600;
 
 /** A grid or a corridor. The ring's longitudes run on without a jump. */
 export interface Outlined {
@@ -29,10 +28,10 @@ export function coverageAt(forecast: Forecast, quantity: Quantity, timeMs: numbe
     if (!corridor || grids.length === 0) return grids;
     const ringAt = (halfWidthNm: number) => corridorOutline({ ...corridor, halfWidthNm }, timeMs);
     const rings = [ringAt(corridor.halfWidthNm)];
-    if (quantity === "pressure" && corridor.halfWidthNm < OUTER_NM) {
+    if (quantity === "pressure" && corridor.halfWidthNm < OUTER.halfWidthNm) {
       // Only the size of its grids tells that a file has the outer pressure.
       const isHeld = (point: GeoPoint) => grids.some(({ bbox }) => bboxContains(bbox, point));
-      if (ringAt(OUTER_NM * 0.95).every(isHeld)) rings.push(ringAt(OUTER_NM));
+      if (ringAt(OUTER.halfWidthNm * 0.95).every(isHeld)) rings.push(ringAt(OUTER.halfWidthNm));
     }
     return rings.map((ring) => ({ outline: () => unwrapped(ring) }));
   });

@@ -82,7 +82,8 @@ describe("the passage view", () => {
     const frame = { x: (ms) => (ms - RUN) / HOUR, y: (metres) => metres / METRES_PER_NM };
     const paths = shadePaths(profile, profile.values.wind, FIXED_SCALES.wind, frame);
     const tops = paths.flatMap(({ path }) => path.match(/(?<=V)\d+/g).map(Number));
-    expect(Math.abs(Math.max(...tops) - 480)).toBeLessThan(4);
+    // The sampler reaches half a grid step past the last value, to 38.5°.
+    expect(Math.abs(Math.max(...tops) - 510)).toBeLessThan(4);
   });
 
   test("the most on the way says that the file falls short", async () => {

@@ -26,6 +26,9 @@ const PHONE_MODULES = [
   "fflate",
   "flatbush",
   "flatqueue",
+  "iconv-lite",
+  "pbf",
+  "@noble/hashes",
   "suncalc",
   "valtio",
 ];

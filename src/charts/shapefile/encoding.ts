@@ -1,4 +1,4 @@
-import iconv from "iconv-lite";
+import iconv from "iconv-lite/web";
 
 /** Code pages by the language driver byte of a dBASE header. */
 // prettier-ignore

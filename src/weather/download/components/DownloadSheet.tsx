@@ -17,7 +17,7 @@ import { MINUTE_MS } from "@/units/measures";
 import { chosenModel, downloadChoice, quoteFor, requestFor } from "@/weather/download/choice";
 import { ForecastOptions } from "@/weather/download/components/ForecastOptions";
 import { boxThisView, useAreaBox } from "@/weather/download/hooks/useAreaBox";
-import { useModels } from "@/weather/download/hooks/useModels";
+import { useAreaModels } from "@/weather/download/hooks/useModels";
 import { orderForecast } from "@/weather/download/order";
 
 export function DownloadSheet() {
@@ -25,7 +25,7 @@ export function DownloadSheet() {
   const nowMs = useNow(MINUTE_MS);
   const box = useAreaBox();
   const choice = useSnapshot(downloadChoice);
-  const { models, problem, askAgain } = useModels();
+  const { models, problem, askAgain } = useAreaModels();
   const bySatellite = useSnapshot(satelliteLink).on;
   const [failure, setFailure] = useState<string>();
 

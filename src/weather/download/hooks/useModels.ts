@@ -40,3 +40,11 @@ export function useModels() {
   }, [answer, on]);
   return { ...(stored ?? answer), askAgain: () => setAnswer(undefined) };
 }
+
+/** The same, less the models that come only as great-circle files. */
+export function useAreaModels(): ReturnType<typeof useModels> {
+  const answer = useModels();
+  if (!answer.models) return answer;
+  const models = answer.models.filter(({ isGreatCircle }) => !isGreatCircle);
+  return { ...offer(models, NO_MODELS), askAgain: answer.askAgain };
+}

@@ -17,7 +17,7 @@ const NO_NEWER_RUN = 409;
 const speed = z.number().min(0).max(100);
 
 const corridorSchema = z.object({
-  via: z.array(geoPointSchema).min(2).max(MOST_POINTS),
+  via: z.array(geoPointSchema).min(2).max(MOST_POINTS).readonly(),
   halfWidthNm: z.number().positive().max(1500),
   departureMs: z.number().min(0).max(Date.UTC(9999, 0)).optional(),
   speedRangeKn: z
@@ -46,11 +46,12 @@ export const corridorOrderSchema = z
       .min(1)
       .max(MOST_MODELS)
       .refine((ids) => new Set(ids).size === ids.length, "Name each model once.")
-      .describe("Each is used where and while those before it have nothing."),
+      .readonly()
+      .describe("The finest is used where and while it has values."),
     resolution: resolution.optional(),
     step: step.optional(),
     days,
-    params,
+    params: params.readonly(),
     outerPressure: z.boolean().optional().describe("Coarse pressure for 600 nm either side."),
     maxBytes: z.int().positive().max(MAX_FORECAST_BYTES).optional(),
     run: runsSchema.optional().describe("Each model's run, in order. The latest if absent."),
@@ -67,10 +68,19 @@ export const corridorOrderSchema = z
 /** A `CorridorRequest`, with which runs to cut it from and how it travels. */
 export type CorridorOrder = z.infer<typeof corridorOrderSchema>;
 
+const fineness = { resolution: z.number(), stepHours: z.number() };
+
 export const corridorQuoteSchema = z.object({
   bytes: z.int().describe("The file's exact length."),
   boxBytes: z.int().describe("The likely length of an area download around the corridor."),
-  chosen: z.looseObject({ resolution: z.number(), stepHours: z.number() }),
+  chosen: z.object({
+    ...fineness,
+    later: z.object({ afterHours: z.number(), ...fineness }).optional(),
+    windErrorMps: z.number(),
+    days: z.number(),
+    models: z.array(z.string()).describe("Those that were used, finest first."),
+    summary: z.string().describe("The same in words."),
+  }),
   run: z.string().describe("Send it back as `run` to get the very file that was quoted."),
   sha256: z.string(),
 });

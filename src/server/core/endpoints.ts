@@ -1,8 +1,8 @@
 import type { OpenAPIHono, RouteConfig } from "@hono/zod-openapi";
 import type { Context } from "hono";
-import { type Endpoint, INPUT_PARTS } from "@/api/endpoint";
+import { type Access, type Endpoint, INPUT_PARTS } from "@/api/endpoint";
 import { refusalSchema } from "@/api/errors";
-import type { Authenticator, Call, Handler, ModuleContext } from "@/server/core/module";
+import type { Authenticator, Call, Caller, Handler, ModuleContext } from "@/server/core/module";
 import { checked, Refusal } from "@/server/core/refusal";
 
 const DEFAULT_LIMIT = { calls: 300, seconds: 60 };
@@ -23,22 +23,34 @@ export function mountEndpoint<E extends Endpoint>(
   app.openAPIRegistry.registerPath(describe(endpoint));
   app.on(method, path.replace(/{(\w+)}/g, ":$1"), async (c) => {
     const token = /^Bearer (\S+)$/i.exec(c.req.header("authorization") ?? "")?.[1];
-    const user = access !== "anyone" && token ? await guards.authenticate(token) : undefined;
+    const identify = async () => (token ? guards.authenticate(token) : undefined);
+    const user = access === "anyone" ? undefined : await identify();
     await count(user ? `account ${user.id}` : `address ${guards.addressOf(c)}`);
-    if (access !== "anyone" && !user) {
-      throw new Refusal(401, "Sign in to continue.", "authorization", {
-        "WWW-Authenticate": "Bearer",
-      });
-    }
-    if (access === "full" && !user?.fullUnlocked) {
-      throw new Refusal(403, "This needs the full tier.");
-    }
-    const call = { ...(await inputOf(c, endpoint)), c, user, token } as unknown as Call<E>;
+    checkAccess(access, user);
+    const requireFull = async () => checkAccess("full", user ?? (await identify()));
+    const call = {
+      ...(await inputOf(c, endpoint)),
+      c,
+      user,
+      token,
+      requireFull,
+    } as unknown as Call<E>;
     const result = await handler(call);
     if (result instanceof Response || typeof reply === "string") return result as Response;
     // Parsing drops any field that the endpoint does not declare.
     return c.json(reply.parse(result) as object);
   });
+}
+
+function checkAccess(access: Access, user: Caller | null | undefined): void {
+  if (access !== "anyone" && !user) {
+    throw new Refusal(401, "Sign in to continue.", "authorization", {
+      "WWW-Authenticate": "Bearer",
+    });
+  }
+  if (access === "full" && !user?.fullUnlocked) {
+    throw new Refusal(403, "This needs the full tier.");
+  }
 }
 
 async function inputOf(c: Context, endpoint: Endpoint): Promise<object> {

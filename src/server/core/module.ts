@@ -19,6 +19,8 @@ export type Authenticator = (token: string) => Promise<Caller | null | undefined
 /** A checked request. `c` is Hono's context, for headers and the abort signal. */
 export type Call<E extends Endpoint> = CheckedInputOf<E> & {
   c: Context;
+  /** For an open endpoint with a paid option. Refuses a caller who lacks the full tier. */
+  requireFull(): Promise<void>;
 } & (E["access"] extends "anyone" ? unknown : { user: Caller; token: string });
 
 /** Returns the reply, or a `Response` for a file. Throws `Refusal` to say no. */

@@ -9,6 +9,8 @@ import { type ByteSource, endToEnd, memorySource } from "@/bytes/source";
 import { isClutter } from "@/files/unwrap";
 import { runJob } from "@/jobs/runner";
 import { diskSource } from "@/platform/nodeStorage";
+import { Refusal } from "@/server/core/refusal";
+import { greatCircleStore } from "@/server/forecasts/ingest/greatCircle";
 import { findRun, indexRun, KEPT_MS, latestRun, storedModelIds } from "@/server/forecasts/store";
 import { type CutSource, cutSourceOf } from "@/weather/cut/source";
 import { indexGrib } from "@/weather/grib/gribIndex";
@@ -57,6 +59,18 @@ export function storeShelf(store: string): Shelf {
       const key = `${run.folder} ${JSON.stringify(run.model)}`;
       const open = async () => cutSourceOf(await indexRun(run.folder), id);
       return { key, model: run.model, open: () => openOnce(key, open) };
+    },
+  };
+}
+
+/** The models that may leave the server only as corridors. */
+export function greatCircleShelf(store: string): Shelf {
+  const shelf = storeShelf(greatCircleStore(store));
+  return {
+    ...shelf,
+    async find(id, runTimeMs) {
+      const offer = await shelf.find(id, runTimeMs);
+      return offer && { ...offer, model: { ...offer.model, isGreatCircle: true } };
     },
   };
 }
@@ -136,6 +150,21 @@ export async function findOffer(shelves: Shelf[], modelId: string, runTimeMs?: n
     }
   }
   return undefined;
+}
+
+/** The run that a request names, or the refusal that says what is missing. */
+export async function offerFor(
+  shelves: Shelf[],
+  field: string,
+  id: string,
+  run?: string,
+): Promise<Offer> {
+  const offer = await findOffer(shelves, id, run === undefined ? undefined : Date.parse(run));
+  if (offer) return offer;
+  if (run !== undefined && (await findOffer(shelves, id))) {
+    throw new Refusal(410, "run: The server does not have this run. Ask for the latest.", "run");
+  }
+  throw new Refusal(404, `${field}: The server has no model "${id}".`, field);
 }
 
 export async function offeredModels(shelves: Shelf[]): Promise<ForecastModel[]> {

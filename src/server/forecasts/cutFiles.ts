@@ -3,67 +3,59 @@ import { createHash } from "node:crypto";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 
-import { MAX_FORECAST_BYTES } from "@/api/forecasts";
-import type { Job } from "@/jobs/job";
-import { runJob } from "@/jobs/runner";
 import { Refusal } from "@/server/core/refusal";
-import type { Offer } from "@/server/forecasts/catalogue";
-import { cutFields } from "@/weather/cut/cut";
-import { type CutPlan, RequestError, tooManyBytes } from "@/weather/cut/plan";
-import type { CutSource } from "@/weather/cut/source";
-import { writeGrib2 } from "@/weather/grib/writer";
+import { RequestError, TooLargeError } from "@/weather/cut/plan";
+import { CorridorError } from "@/weather/greatCircle/request";
 
 const CUTS_AT_ONCE = 4;
 const MOST_WAITING = 64;
 const KEPT_BYTES = 256 * 1024 * 1024;
 
-/** Kept as its messages, since joining 100 MB would hold up other requests. */
+/** Kept in parts, since joining 100 MB would hold up other requests. */
 export interface CutFile {
-  messages: Uint8Array[];
+  parts: Uint8Array[];
   length: number;
   sha256: string;
 }
 
+/** `recipe` is all that the file's bytes depend on. */
+export type FileCutter = <File extends CutFile>(
+  recipe: unknown,
+  cut: () => Promise<File>,
+) => Promise<File>;
+
 /**
- * Cuts a few files at a time, in slices between which other requests are answered. Recent files are
- * kept, so that a resumed download is seldom cut twice.
+ * Cuts a few files at a time. Recent files are kept, so that a quoted or resumed download is seldom
+ * cut twice.
  */
-export function fileCutter(): (offer: Offer, plan: CutPlan) => Promise<CutFile> {
+export function fileCutter(): FileCutter {
   const limit = pLimit(CUTS_AT_ONCE);
-  const files = new LRUCache<string, CutFile, { offer: Offer; plan: CutPlan }>({
+  const files = new LRUCache<string, CutFile, () => Promise<CutFile>>({
     maxSize: KEPT_BYTES,
-    sizeCalculation: (file) => file.length + file.messages.length * 256,
+    sizeCalculation: (file) => file.length + file.parts.length * 256,
     ignoreFetchAbort: true,
-    async fetchMethod(_key, _stale, { context: { offer, plan } }) {
+    async fetchMethod(_key, _stale, { context: cut }) {
       if (limit.pendingCount >= MOST_WAITING) {
         throw new Refusal(503, "The server is busy. Try again in a minute.", undefined, {
           "Retry-After": "60",
         });
       }
-      return limit(async () => runJob(cutFile(await offer.open(), plan)));
+      return limit(cut);
     },
   });
-  return (offer, plan) => {
-    const key = createHash("sha256").update(offer.key).update(JSON.stringify(plan)).digest("hex");
-    return files.forceFetch(key, { context: { offer, plan } });
+  return <File extends CutFile>(recipe: unknown, cut: () => Promise<File>) => {
+    const key = createHash("sha256").update(JSON.stringify(recipe)).digest("hex");
+    return files.forceFetch(key, { context: cut }) as Promise<File>;
   };
 }
 
-function* cutFile(source: CutSource, plan: CutPlan): Job<CutFile> {
-  const messages: Uint8Array[] = [];
-  const hash = createHash("sha256");
-  let length = 0;
-  yield* cutFields(source, plan, function* (field) {
-    yield;
-    const message = writeGrib2(field);
-    length += message.length;
-    // Wild weather packs into more bits than the estimate allowed for.
-    if (length > MAX_FORECAST_BYTES) throw tooManyBytes();
-    messages.push(message);
-    hash.update(message);
-  });
-  if (length === 0) {
-    throw new RequestError("bbox", "The model has no values for these parameters in this area.");
+/** Turns the cutting code's objections into refusals that name the field. */
+export async function refusingByField<T>(work: () => Promise<T>): Promise<T> {
+  try {
+    return await work();
+  } catch (error) {
+    if (!(error instanceof RequestError || error instanceof CorridorError)) throw error;
+    const status = error instanceof TooLargeError ? 413 : 400;
+    throw new Refusal(status, `${error.field}: ${error.message}`, error.field);
   }
-  return { messages, length, sha256: hash.digest("hex") };
 }

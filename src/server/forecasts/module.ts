@@ -3,21 +3,20 @@ import { join } from "node:path";
 
 import { z } from "zod";
 
-import { type ForecastRequest, listModels, requestForecast } from "@/api/forecasts";
+import { quoteCorridor, requestCorridor } from "@/api/corridors";
+import { listModels, requestForecast } from "@/api/forecasts";
 import { serverModule } from "@/server/core/module";
-import { Refusal } from "@/server/core/refusal";
+import { areaFile } from "@/server/forecasts/areaFile";
 import {
-  findOffer,
   folderShelf,
-  type Offer,
+  greatCircleShelf,
   offeredModels,
   sampleShelf,
-  type Shelf,
   storeShelf,
 } from "@/server/forecasts/catalogue";
-import { fileCutter } from "@/server/forecasts/cutFiles";
+import { corridorFile } from "@/server/forecasts/corridorFile";
+import { fileCutter, refusingByField } from "@/server/forecasts/cutFiles";
 import { fileReply } from "@/server/forecasts/fileReply";
-import { planCut, RequestError, TooLargeError } from "@/weather/cut/plan";
 
 const isFolder = (path: string) => statSync(path, { throwIfNoEntry: false })?.isDirectory();
 
@@ -33,34 +32,30 @@ export const forecastsModule = serverModule({
         .optional(),
     }),
   start({ settings, mode, dataDir, log, handle }) {
-    const shelves = [storeShelf(settings.FAIRLEAD_FORECAST_STORE ?? join(dataDir, "forecasts"))];
+    const store = settings.FAIRLEAD_FORECAST_STORE ?? join(dataDir, "forecasts");
+    const open = [storeShelf(store)];
     if (settings.FAIRLEAD_GRIB_DIR) {
       const onSkip = (file: string, why: string) => log.warn({ file, why }, "not offered");
-      shelves.push(folderShelf(settings.FAIRLEAD_GRIB_DIR, onSkip));
+      open.push(folderShelf(settings.FAIRLEAD_GRIB_DIR, onSkip));
     }
-    if (mode === "local") shelves.push(sampleShelf);
+    if (mode === "local") open.push(sampleShelf);
+    const licensed = greatCircleShelf(store);
+    const all = [...open, licensed];
     const cut = fileCutter();
 
-    handle(listModels, async () => ({ models: await offeredModels(shelves) }));
-    handle(requestForecast, async ({ body, c }) => {
-      const offer = await offerFor(shelves, body);
-      try {
-        const file = await cut(offer, planCut(body, offer.model));
-        return fileReply(file, offer.model.run, c.req.raw.headers);
-      } catch (error) {
-        if (!(error instanceof RequestError)) throw error;
-        const status = error instanceof TooLargeError ? 413 : 400;
-        throw new Refusal(status, `${error.field}: ${error.message}`, error.field);
-      }
+    handle(listModels, async () => ({ models: await offeredModels(all) }));
+    handle(requestForecast, async ({ body, c, requireFull }) => {
+      if (body.bySatellite) await requireFull();
+      const { file, run } = await refusingByField(() => areaFile(open, licensed, cut, body));
+      return fileReply(file, requestForecast.reply, run, c.req.raw.headers);
+    });
+    handle(quoteCorridor, async ({ body }) => {
+      const { file, run } = await refusingByField(() => corridorFile(all, cut, body));
+      return { ...file, bytes: file.length, run };
+    });
+    handle(requestCorridor, async ({ body, c }) => {
+      const { file, run } = await refusingByField(() => corridorFile(all, cut, body));
+      return fileReply(file, requestCorridor.reply, run, c.req.raw.headers);
     });
   },
 });
-
-async function offerFor(shelves: Shelf[], { model, run }: ForecastRequest): Promise<Offer> {
-  const offer = await findOffer(shelves, model, run === undefined ? undefined : Date.parse(run));
-  if (offer) return offer;
-  if (run !== undefined && (await findOffer(shelves, model))) {
-    throw new Refusal(410, "run: The server does not have this run. Ask for the latest.", "run");
-  }
-  throw new Refusal(404, `model: The server has no model "${model}".`, "model");
-}

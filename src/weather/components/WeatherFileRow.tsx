@@ -15,6 +15,7 @@ import { spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 import { weatherChoice } from "@/weather/active";
 import { RepeatButton } from "@/weather/download/components/RepeatButton";
+import { AskAgainButton } from "@/weather/greatCircle/ask/components/AskAgainButton";
 import type { GribFile } from "@/weather/gribFiles";
 import { deleteWeatherFile } from "@/weather/store";
 
@@ -53,6 +54,8 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
         )}
         {isLocked ? (
           <IconButton icon="lock" label={`Unlock ${file.name}`} onPress={open} />
+        ) : file.isGreatCircle ? (
+          <AskAgainButton file={file} />
         ) : (
           <RepeatButton file={file} />
         )}

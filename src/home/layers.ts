@@ -16,6 +16,7 @@ import { routingFeed } from "@/routing/store";
 import { startLineLayer } from "@/startline/layer";
 import { activeWeatherFeed } from "@/weather/active";
 import { downloadAreaLayer } from "@/weather/download/areaLayer";
+import { corridorDraftLayer } from "@/weather/greatCircle/ask/layer";
 import { weatherLayer } from "@/weather/layers/weatherLayer";
 
 /** From the bottom up. */
@@ -28,6 +29,7 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   routesLayer,
   harbourCoverageLayer,
   downloadAreaLayer,
+  corridorDraftLayer,
   rulerLayer,
   startLineLayer,
   anchorLayer,

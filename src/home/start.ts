@@ -39,6 +39,8 @@ import { downloadChoice } from "@/weather/download/choice";
 import { forecastTransfers } from "@/weather/download/forecastTransfers";
 import { loadDownloadRequests } from "@/weather/download/requests";
 import { modelMemory } from "@/weather/download/storedModels";
+import { corridorTransfers } from "@/weather/greatCircle/ask/corridorTransfers";
+import { corridorDraft } from "@/weather/greatCircle/ask/draft";
 import { gribReader, loadWeatherLibrary } from "@/weather/store";
 
 let starting: Promise<void> | undefined;
@@ -67,6 +69,7 @@ async function start(): Promise<void> {
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("download", downloadChoice),
+    persisted("corridor", corridorDraft),
     persisted("routeDisplay", routeDisplay),
     persisted("routing", routingChoice),
   ]);
@@ -87,7 +90,7 @@ async function loadLibraries(): Promise<void> {
   onFix(({ timeMs }) => checkClock(timeMs, Date.now()));
   await startProtectedCharts();
   await loadDownloadRequests();
-  await startTransfers([forecastTransfers, harbourTransfers]);
+  await startTransfers([forecastTransfers, corridorTransfers, harbourTransfers]);
   await startImports([gribReader, gpxReader, chartReader, polarReader]);
   await loadHarbourCatalogue();
 }

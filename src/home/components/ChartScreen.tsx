@@ -20,6 +20,7 @@ import { RoutePins } from "@/routes/components/RoutePins";
 import { RoutingPins } from "@/routing/components/RoutingPins";
 import { LinePins } from "@/startline/components/LinePins";
 import { AreaPins } from "@/weather/download/components/AreaPins";
+import { CorridorPins } from "@/weather/greatCircle/ask/components/CorridorPins";
 
 /** A sheet about a place takes the stack's place, so that taps do not pile up behind Back. */
 function openAbout(pathname: "/place" | "/create", at: GeoPoint): void {
@@ -56,6 +57,7 @@ export function ChartScreen() {
           <RoutingPins />
           <RoutePins />
           <AreaPins />
+          <CorridorPins />
           <LinePins />
           <AnchorPin />
           <RulerPins />

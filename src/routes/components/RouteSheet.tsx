@@ -25,6 +25,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Table } from "@/ui/Table";
 import { Text } from "@/ui/Text";
+import { CorridorRow } from "@/weather/greatCircle/ask/components/CorridorRow";
 
 /** Long enough for the sheet to have said how much it covers. */
 const SHEET_RISES_MS = 120;
@@ -105,6 +106,7 @@ function Details({ route }: { route: Route }) {
             router.push({ pathname: "/charts/harbours/aboard", params: { route: id } })
           }
         />
+        {legs.length > 0 && <CorridorRow along={points} />}
         <Row icon="reverse" title="Reverse" onPress={() => attempt(() => reverseRoute(id))} />
         <Row
           icon="share"

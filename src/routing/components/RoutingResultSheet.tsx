@@ -9,7 +9,7 @@ import { showArea } from "@/map/store";
 import { showTime } from "@/map/time";
 import { SaveRouteButton } from "@/routes/components/SaveRouteButton";
 import { distancesToGoM, etaTable } from "@/routing/etaTable";
-import { clearRouting, type RoutingAnswer, routingRun } from "@/routing/store";
+import { clearRouting, type RoutingAnswer, routingChoice, routingRun } from "@/routing/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
@@ -17,6 +17,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Stat } from "@/ui/Stat";
 import { Table } from "@/ui/Table";
+import { CorridorRow } from "@/weather/greatCircle/ask/components/CorridorRow";
 import { CorridorWarningBanner } from "@/weather/greatCircle/passage/components/CorridorWarningBanner";
 
 export function RoutingResultSheet() {
@@ -27,6 +28,7 @@ export function RoutingResultSheet() {
 function Result({ answer }: { answer: RoutingAnswer }) {
   const format = useFormat();
   const { points, etaMs, reason } = answer;
+  const { to } = useSnapshot(routingChoice);
   const table = useMemo(() => etaTable(points, format), [points, format]);
   const [row, setRow] = useState<number>();
   useMarkedPlace(row === undefined ? null : table.points[row]);
@@ -68,6 +70,9 @@ function Result({ answer }: { answer: RoutingAnswer }) {
           showTime(table.points[index].timeMs);
         }}
       />
+      <Section>
+        <CorridorRow along={etaMs === null && to ? [...points, to] : points} />
+      </Section>
       <Button title="Clear routing" variant="secondary" onPress={clearRouting} />
     </Sheet>
   );

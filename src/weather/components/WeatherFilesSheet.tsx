@@ -15,12 +15,17 @@ import { Sheet } from "@/ui/Sheet";
 import { spacing } from "@/ui/theme";
 import { WeatherFileRow } from "@/weather/components/WeatherFileRow";
 import { forecastTransfers } from "@/weather/download/forecastTransfers";
+import { CorridorNews } from "@/weather/greatCircle/ask/components/CorridorNews";
+import { CorridorRow } from "@/weather/greatCircle/ask/components/CorridorRow";
+import { corridorTransfers } from "@/weather/greatCircle/ask/corridorTransfers";
 import { addSampleForecast, gribReader, weatherLibrary } from "@/weather/store";
+
+const KINDS = [forecastTransfers.name, corridorTransfers.name];
 
 export function WeatherFilesSheet() {
   const { files, loaded } = useSnapshot(weatherLibrary);
   const { transfers } = useSnapshot(transferQueue);
-  const downloads = transfers.filter(({ kind }) => kind === forecastTransfers.name);
+  const downloads = transfers.filter(({ kind }) => KINDS.includes(kind));
   const isEmpty = files.length + downloads.length === 0;
   const [makingSample, setMakingSample] = useState(false);
 
@@ -52,6 +57,7 @@ export function WeatherFilesSheet() {
       }
     >
       <ImportBanner listedKind={gribReader.kind} />
+      <CorridorNews />
       {!isEmpty && (
         <Section>
           {downloads.map((transfer) => (
@@ -68,6 +74,9 @@ export function WeatherFilesSheet() {
           message="GRIB 1 or 2, as it came: zip, gzip and bzip2 open too."
         />
       )}
+      <Section>
+        <CorridorRow />
+      </Section>
       <Button
         title="Load sample forecast"
         variant="secondary"

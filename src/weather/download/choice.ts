@@ -32,7 +32,7 @@ export function chosenModel(
   );
 }
 
-const nearest = (offered: readonly number[], wanted: number) =>
+export const nearest = (offered: readonly number[], wanted: number) =>
   offered.reduce((best, each) => (Math.abs(each - wanted) < Math.abs(best - wanted) ? each : best));
 
 export function requestFor(

@@ -47,7 +47,7 @@ export function downloadForecast({ name, request }: ForecastOrder): Promise<stri
 }
 
 /** Reads the file as any GRIB, and marks its entry as downloaded. */
-function readerFor(order: ForecastOrder): FileReader {
+export function readerFor(order: ForecastOrder<unknown>): FileReader {
   const source = weatherSource();
   return {
     ...gribReader,

@@ -5,13 +5,13 @@ import { messageOf } from "@/bytes/errors";
 import { featureTables, type Transaction } from "@/files/database";
 import { reportProblem } from "@/files/imports";
 
-export interface ForecastOrder {
+export interface ForecastOrder<Request = ForecastRequest> {
   name: string;
-  request: ForecastRequest;
+  request: Request;
 }
 
 /** What each downloaded file was asked for with, by its id, so that it can be asked for again. */
-export const pastOrders = proxy<Record<string, ForecastOrder | undefined>>({});
+export const pastOrders = proxy<Record<string, ForecastOrder<unknown> | undefined>>({});
 
 export const orderTables = featureTables("weather downloads", [
   `CREATE TABLE forecast_orders (
@@ -19,7 +19,7 @@ export const orderTables = featureTables("weather downloads", [
      record TEXT NOT NULL)`,
 ]);
 
-export function insertOrder(tx: Transaction, fileId: string, order: ForecastOrder) {
+export function insertOrder(tx: Transaction, fileId: string, order: ForecastOrder<unknown>) {
   return tx.query("INSERT INTO forecast_orders VALUES (?, ?)", [fileId, JSON.stringify(order)]);
 }
 

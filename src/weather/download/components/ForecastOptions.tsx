@@ -13,17 +13,13 @@ interface Props {
   request: ForecastRequest;
 }
 
-const labelled = (values: readonly number[], unit: string) =>
+export const labelled = (values: readonly number[], unit: string) =>
   values.map((value) => ({ value, label: `${Number(value.toFixed(3))}${unit}` }));
 
 export function ForecastOptions({ models, model, request }: Props) {
   const format = useFormat();
   const runMs = Date.parse(model.run);
   const days = Array.from({ length: Math.max(1, model.days) }, (_, i) => i + 1);
-  const toggle = (param: ForecastParam, isOn: boolean) => {
-    const others = request.params.filter((each) => each !== param);
-    Object.assign(downloadChoice, { params: isOn ? [...others, param] : others });
-  };
   return (
     <>
       <Section
@@ -54,16 +50,36 @@ export function ForecastOptions({ models, model, request }: Props) {
           onChange={(count) => (downloadChoice.days = count)}
         />
       </Section>
-      <Section title="Parameters">
-        {model.params.map((param) => (
-          <SwitchRow
-            key={param}
-            title={quantityTitle(quantitiesOf(param)[0])}
-            value={request.params.includes(param)}
-            onChange={(isOn) => toggle(param, isOn)}
-          />
-        ))}
-      </Section>
+      <ParamSwitches
+        offered={model.params}
+        chosen={request.params}
+        onChange={(params) => Object.assign(downloadChoice, { params })}
+      />
     </>
+  );
+}
+
+interface ParamProps {
+  offered: readonly ForecastParam[];
+  chosen: readonly ForecastParam[];
+  onChange: (chosen: ForecastParam[]) => void;
+}
+
+export function ParamSwitches({ offered, chosen, onChange }: ParamProps) {
+  const toggle = (param: ForecastParam, isOn: boolean) => {
+    const others = chosen.filter((each) => each !== param);
+    onChange(isOn ? [...others, param] : others);
+  };
+  return (
+    <Section title="Parameters">
+      {offered.map((param) => (
+        <SwitchRow
+          key={param}
+          title={quantityTitle(quantitiesOf(param)[0])}
+          value={chosen.includes(param)}
+          onChange={(isOn) => toggle(param, isOn)}
+        />
+      ))}
+    </Section>
   );
 }

@@ -1,0 +1,23 @@
+import { useSnapshot } from "valtio";
+
+import { whenAllowed } from "@/account/gate";
+import { messageOf } from "@/bytes/errors";
+import { reportProblem } from "@/files/imports";
+import { IconButton } from "@/ui/IconButton";
+import { pastOrders } from "@/weather/download/requests";
+import { askAgain } from "@/weather/greatCircle/ask/again";
+import type { PastCorridor } from "@/weather/greatCircle/ask/corridorTransfers";
+import type { GribFile } from "@/weather/gribFiles";
+
+export function AskAgainButton({ file }: { file: GribFile }) {
+  const past = useSnapshot(pastOrders)[file.id] as PastCorridor | undefined;
+  if (!past) return null;
+  const ask = () => askAgain(past).catch((error) => reportProblem(file.name, messageOf(error)));
+  return (
+    <IconButton
+      icon="retry"
+      label={`Ask again from the boat for ${file.name}`}
+      onPress={() => whenAllowed("greatCircle", ask)}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useSnapshot } from "valtio";
+
+import { MapPin } from "@/map/components/MapPin";
+import { LetterPin } from "@/ui/LetterPin";
+import { corridorDraft, corridorEditing, spliceVia } from "@/weather/greatCircle/ask/draft";
+
+export function CorridorPins() {
+  const { via } = useSnapshot(corridorDraft);
+  if (!useSnapshot(corridorEditing).isOpen) return null;
+  return via.map((at, index) => (
+    <MapPin
+      key={index}
+      at={at}
+      label={`Point ${index + 1} of the corridor`}
+      onDrag={(to) => spliceVia(index, 1, to)}
+      onDrop={(to) => spliceVia(index, 1, to)}
+    >
+      <LetterPin letter={String(index + 1)} />
+    </MapPin>
+  ));
+}

@@ -1,0 +1,102 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useSnapshot } from "valtio";
+
+import { polarChoice } from "@/boat/polar/store";
+import { messageOf } from "@/bytes/errors";
+import { routingPolar } from "@/routing/store";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { sizeObjection } from "@/transfers/satellite/airtime";
+import { satelliteLink } from "@/transfers/satellite/store";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
+import { useNow } from "@/ui/useNow";
+import { MINUTE_MS } from "@/units/measures";
+import { useModels } from "@/weather/download/hooks/useModels";
+import { ContentSections } from "@/weather/greatCircle/ask/components/ContentSections";
+import { FollowSection } from "@/weather/greatCircle/ask/components/FollowSection";
+import { QuoteLines } from "@/weather/greatCircle/ask/components/QuoteLines";
+import { TrackSection } from "@/weather/greatCircle/ask/components/TrackSection";
+import { downloadCorridor } from "@/weather/greatCircle/ask/corridorTransfers";
+import { corridorDraft } from "@/weather/greatCircle/ask/draft";
+import { useDraftOnChart } from "@/weather/greatCircle/ask/hooks/useDraftOnChart";
+import { useQuote } from "@/weather/greatCircle/ask/hooks/useQuote";
+import { chainOf, orderOf } from "@/weather/greatCircle/ask/order";
+import { suggestedSpeedsKn } from "@/weather/greatCircle/ask/speeds";
+import { corridorLengthM } from "@/weather/greatCircle/corridor";
+
+/** "Now" is part of the order, so each tick of this clock asks for a new quote. */
+const CLOCK_MS = 10 * MINUTE_MS;
+
+export function CorridorSheet() {
+  const format = useFormat();
+  const nowMs = useNow(CLOCK_MS);
+  const draft = useSnapshot(corridorDraft);
+  const { isLinkBad } = useDraftOnChart();
+  const { models, problem, askAgain } = useModels();
+  const polar = routingPolar(null, useSnapshot(polarChoice).polarId);
+  const speedsKn = suggestedSpeedsKn(polar);
+  const [failure, setFailure] = useState<string>();
+
+  const chain = chainOf(draft, models ?? []);
+  const form = chain.length > 0 ? orderOf(draft, chain, { nowMs, speedsKn }) : {};
+  const { order } = form;
+  const quote = useQuote(order, chain, useSnapshot(satelliteLink).on);
+  const size = quote?.size;
+  const objection =
+    form.objection ?? quote?.objection ?? (size && sizeObjection(order?.maxBytes ?? size.bytes));
+
+  const start = async () => {
+    if (!order || !size) return;
+    const { via } = order.corridor;
+    const name = `${chain[0].name} to ${format.position(via[via.length - 1])}`;
+    try {
+      if (await downloadCorridor(name, order, size.bytes)) router.dismissTo("/weather");
+    } catch (error) {
+      setFailure(`The download could not be queued. ${messageOf(error)}`);
+    }
+  };
+  const footer = models && (
+    <>
+      {draft.via.length < 2 ? (
+        <Text role="status" tone="accent">
+          Tap the chart at your {draft.via.length === 0 ? "start" : "destination"}.
+        </Text>
+      ) : (
+        <QuoteLines lengthM={corridorLengthM(draft)} size={size} objection={objection ?? failure} />
+      )}
+      {draft.fitsBudget && !!quote?.summary && <Text variant="caption">{quote.summary}</Text>}
+      <Button
+        title="Download corridor"
+        icon="download"
+        disabled={!size || !!objection}
+        onPress={start}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title="Great-circle file" parent="/weather" footer={footer}>
+      {!!problem && (
+        <Banner
+          tone="warning"
+          title="No forecasts to download"
+          message={problem}
+          action={{ title: "Try again", onPress: askAgain }}
+        />
+      )}
+      {isLinkBad && draft.via.length === 0 && (
+        <Banner tone="warning" message="The link's track could not be read. Draw it instead." />
+      )}
+      {chain[0]?.isSample && (
+        <Banner tone="warning" message="Sample: made-up weather, not for navigation." />
+      )}
+      <TrackSection />
+      <FollowSection nowMs={nowMs} polarName={polar.name} suggestedKn={speedsKn} />
+      {!models && !problem && <Text tone="secondary">Asking the server for its models…</Text>}
+      {models && chain.length > 0 && <ContentSections models={models} chain={chain} />}
+    </Sheet>
+  );
+}

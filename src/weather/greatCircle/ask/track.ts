@@ -1,0 +1,72 @@
+import { geoPointSchema } from "@/api/forecasts";
+import { type GeoPoint, wrap180 } from "@/geo/position";
+import { bearingDeg, distanceM } from "@/geo/sphere";
+import { METRES_PER_NM } from "@/units/measures";
+import { alongAndAcross } from "@/weather/greatCircle/corridor";
+
+/** A route's bends of less than this make no difference to its weather. */
+const BEND_M = 3 * METRES_PER_NM;
+/** Legs whose distances from the boat differ by less than this are equally near. */
+const TIE_M = 10 * METRES_PER_NM;
+
+/** To about half a mile, since a request's every byte is airtime too. */
+export function rounded({ lat, lon }: GeoPoint): GeoPoint {
+  return { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
+}
+
+/** Douglas and Peucker's thinning, against great circles and not lines on a plane. */
+function thinned(points: readonly GeoPoint[]): readonly GeoPoint[] {
+  if (points.length < 3) return points;
+  const via = [points[0], points[points.length - 1]];
+  const offsM = points.map((point) => Math.abs(alongAndAcross({ via }, point).acrossM));
+  const worst = offsM.reduce((best, offM, at) => (offM > offsM[best] ? at : best), 0);
+  if (offsM[worst] < BEND_M) return via;
+  return [...thinned(points.slice(0, worst + 1)), ...thinned(points.slice(worst)).slice(1)];
+}
+
+/** The `via` of a link to the request sheet. */
+export function viaText(points: readonly GeoPoint[]): string {
+  return thinned(points)
+    .map(rounded)
+    .map(({ lat, lon }) => `${lat},${lon}`)
+    .join(";");
+}
+
+/** Null if any of the points is not a position. */
+export function viaFromText(text: string): GeoPoint[] | null {
+  const via: GeoPoint[] = [];
+  for (const pair of text.split(";")) {
+    const [lat, lon, ...more] = pair.split(",").map((part) => (part.trim() ? Number(part) : NaN));
+    const point = geoPointSchema.safeParse({ lat, lon }).data;
+    if (!point || more.length > 0) return null;
+    via.push(rounded(point));
+  }
+  return via;
+}
+
+/** The boat, then the points that it has yet to pass. Its course tells out from home. */
+export function trackAhead(via: readonly GeoPoint[], boat: GeoPoint, cogDeg?: number | null) {
+  const legs = via.slice(1).map((end, at) => {
+    const { alongM, acrossM } = alongAndAcross({ via: [via[at], end] }, boat);
+    const isPassed = alongM > distanceM(via[at], end) - 1;
+    const isAhead = cogDeg != null && Math.abs(wrap180(bearingDeg(boat, end) - cogDeg)) < 90;
+    return { at, offM: Math.abs(acrossM), isPassed, isAhead };
+  });
+  const leastM = Math.min(...legs.map(({ offM }) => offM));
+  const near = legs.filter(({ offM }) => offM <= leastM + TIE_M);
+  const open = near.filter(({ isPassed }) => !isPassed);
+  const leg = open.find(({ isAhead }) => isAhead) ?? open[0] ?? near[near.length - 1];
+  return [rounded(boat), ...via.slice(leg.at + 1)];
+}
+
+/** Where a tapped point goes: into the leg that it lies beside, or else at the end. */
+export function placeFor(via: readonly GeoPoint[], at: GeoPoint): number {
+  if (via.length < 2) return via.length;
+  const { alongM } = alongAndAcross({ via }, at);
+  let sailedM = 0;
+  for (let end = 1; end < via.length && alongM > 0; end++) {
+    sailedM += distanceM(via[end - 1], via[end]);
+    if (alongM < sailedM - 1) return end;
+  }
+  return via.length;
+}

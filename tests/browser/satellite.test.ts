@@ -1,8 +1,10 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
+import { unlock } from "@tests/support/tier";
 
 describeBrowser("the satellite link", () => {
   test("after a restart, the agreed forecast is the only call", async () => {
-    const app = await openApp({ at: "/?at=38,-14&zoom=7", tier: "full" });
+    const app = await openApp({ at: "/?at=38,-14&zoom=7" });
+    await unlock(app);
     const { page } = app;
     await page.goto("/satellite");
     await page.getByText("Model list").waitFor();

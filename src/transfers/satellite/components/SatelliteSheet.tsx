@@ -18,7 +18,7 @@ const HOTSPOTS = [
 ] as const;
 
 const LIMITS =
-  `One file at a time, of ${MAX_SATELLITE_BYTES / 1000} KB at most: about ` +
+  `One file at a time, of ${MAX_SATELLITE_BYTES / 1000} kB at most: about ` +
   `${airtimeOf(MAX_SATELLITE_BYTES).minutes} min. Fairlead makes no other internet call, ` +
   "but other apps on this phone may. The boat's instruments carry on.";
 

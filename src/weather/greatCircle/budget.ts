@@ -10,6 +10,8 @@ const HOURS_PER_DEGREE = 12;
 
 /** A rung that is thought to be this little over the budget is still tried. */
 const HOPE = 1.1;
+/** The rung just above one that fits is tried unless it is thought to be this far over. */
+const LAST_HOPE = 1.75;
 
 /** Every quality that a budget may choose, best first. The later days always give way first. */
 export function ladderOf({ asked }: Passage): Quality[] {
@@ -49,7 +51,7 @@ export function* bestWithin<T extends { bytes: Uint8Array }>(
   while (first < end) {
     let rung = first;
     while (rung < end && estimates[rung] * scale > maxBytes * HOPE) rung++;
-    if (rung === end && best) break;
+    if (best && estimates[end - 1] * scale > maxBytes * LAST_HOPE) break;
     rung = Math.min(rung, end - 1);
     const file = yield* cut(rung);
     scale = file.bytes.length / estimates[rung];

@@ -96,8 +96,8 @@ export function stretchAt(corridor: Corridor, fromMs?: number, toMs = fromMs): S
 
 /** With a time, asks about the window that follows the boat. */
 export function corridorContains(corridor: Corridor, point: GeoPoint, timeMs?: number): boolean {
-  const awayM = distanceToArcsM(arcsOf(corridor, stretchAt(corridor, timeMs)), vectorOf(point));
-  return awayM <= corridor.halfWidthNm * METRES_PER_NM + SLACK_M;
+  const arcs = arcsOf(corridor, stretchAt(corridor, timeMs));
+  return nearTo(arcs, corridor.halfWidthNm * METRES_PER_NM + SLACK_M)(vectorOf(point));
 }
 
 /** One ring, clockwise. With a time, it is the window that follows the boat. */
@@ -105,9 +105,10 @@ export function corridorOutline(corridor: Corridor, timeMs?: number): GeoPoint[]
   const arcs = arcsOf(corridor, stretchAt(corridor, timeMs));
   const halfWidthM = corridor.halfWidthNm * METRES_PER_NM;
   const round = [...arcs, ...arcs.map(reversedArc).reverse()];
+  const isInside = nearTo(arcs, halfWidthM * 0.9999);
   return round
     .flatMap((arc, at) => leftEdge(arc, round[(at + 1) % round.length], halfWidthM))
-    .filter((vector) => distanceToArcsM(arcs, vector) > halfWidthM * 0.9999)
+    .filter((vector) => !isInside(vector))
     .map(pointOf);
 }
 
@@ -145,10 +146,14 @@ export function arcsOf({ via }: Pick<Corridor, "via">, { fromM, toM }: Stretch):
   return arcs;
 }
 
-function distanceToArcsM(arcs: Arc[], vector: Vector): number {
-  let least = Infinity;
-  for (const arc of arcs) least = Math.min(least, nearestOnArc(arc, vector).away);
-  return least * SPHERE_RADIUS_M;
+/** Tests whether points are within a distance of any arc, passing quickly over those far away. */
+function nearTo(arcs: Arc[], distanceM: number): (vector: Vector) => boolean {
+  const reach = distanceM / SPHERE_RADIUS_M;
+  const bounds = arcs.map(({ length }) => Math.cos(Math.min(Math.PI, length + reach)) - 1e-12);
+  return (vector) =>
+    arcs.some(
+      (arc, at) => dot(arc.start, vector) >= bounds[at] && nearestOnArc(arc, vector).away <= reach,
+    );
 }
 
 function legsOf(via: readonly GeoPoint[]): Arc[] {

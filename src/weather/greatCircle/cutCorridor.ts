@@ -1,4 +1,4 @@
-import { gzipSync } from "fflate";
+import { gzip } from "pako";
 
 import { joinBytes } from "@/bytes/source";
 import { type Job, stage } from "@/jobs/job";
@@ -23,6 +23,9 @@ import {
 import { writeCorridorSection } from "@/weather/greatCircle/section";
 import { maskedStep } from "@/weather/greatCircle/steps";
 import type { NamedQuantity } from "@/weather/quantities";
+
+/** Strategy 1, "filtered", passes over the short chance matches in packed values. */
+const SMALLEST = { level: 9, memLevel: 9, strategy: 1 } as const;
 
 export interface CorridorFile {
   /** Gzipped GRIB 2. The same request and runs always give the same bytes. */
@@ -95,7 +98,7 @@ function* cutAt(
     local: writeCorridorSection({ corridor, models, isSample }),
   });
   return {
-    bytes: gzipSync(joinBytes(messages), { level: 9, mem: 12, mtime: 0 }),
+    bytes: gzip(joinBytes(messages), SMALLEST),
     chosen: choiceOf(passage, parts, coarseness),
   };
 }

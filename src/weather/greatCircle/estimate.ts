@@ -70,7 +70,7 @@ export function likelyBytes({ request }: Passage, parts: Part[], coarseness: num
   for (const { steps, quantities, resolution } of parts) {
     const fields = quantities.flatMap((quantity) => PRODUCTS[quantity]).length;
     // Neighbours differ more on a coarser grid, and it is their differences that are packed.
-    const bits = Math.max(1.2, 3.6 + 0.6 * Math.log2(resolution / coarseness));
+    const bits = Math.max(1.2, 3.85 + 0.7 * Math.log2(resolution / coarseness));
     const counts = new Map<Window, number>();
     for (const step of steps) {
       const { rows, columns } = step.lattice;

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from "@/units/measures";
 import { quantitiesOf } from "@/weather/cut/products";
 import { corridorProblem } from "@/weather/greatCircle/corridor";
 import { CorridorError, type CorridorRequest } from "@/weather/greatCircle/request";
-import { stepsOf, type Sweep, type WindowStep, withoutReturns } from "@/weather/greatCircle/steps";
+import { stepsOf, type Sweep, type WindowStep } from "@/weather/greatCircle/steps";
 import type { NamedQuantity } from "@/weather/quantities";
 
 /** Enough to show a low. No model offers this spacing, so it never mixes with the corridor's own. */
@@ -161,17 +161,12 @@ export function planParts(passage: Passage, { early, later }: Quality): Part[] {
  */
 function splitAt(changeMs: number, early: Part, later: Part): Part[] {
   const [last, first] = [early.steps.at(-1), later.steps.at(0)];
-  if (early.resolution !== later.resolution || !last || first?.timeMs !== changeMs)
+  const isOneSeries = early.resolution === later.resolution;
+  if (!isOneSeries || last?.timeMs !== changeMs || first?.timeMs !== changeMs)
     return [early, later];
-  if (last.timeMs !== changeMs) return [early, later];
-  const joined = withoutReturns([
-    ...early.steps.slice(0, -1),
-    { ...first, sinceMs: last.sinceMs },
-    ...later.steps.slice(1),
-  ]);
   return [
-    { ...early, steps: joined.slice(0, early.steps.length) },
-    { ...later, steps: joined.slice(early.steps.length) },
+    { ...early, steps: [...early.steps.slice(0, -1), { ...first, sinceMs: last.sinceMs }] },
+    { ...later, steps: later.steps.slice(1) },
   ];
 }
 

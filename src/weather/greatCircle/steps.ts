@@ -1,5 +1,5 @@
 import type { Bbox } from "@/geo/bbox";
-import { type Lattice, latticeOver } from "@/weather/cut/lattice";
+import { latticeOver } from "@/weather/cut/lattice";
 import type { CutStep } from "@/weather/cut/plan";
 import { type Corridor, stretchAt } from "@/weather/greatCircle/corridor";
 import { maskOf, type Window, windowOf } from "@/weather/greatCircle/window";
@@ -42,44 +42,7 @@ export function stepsOf({
     const lattice = latticeOver(window.bbox, limit, spacingDeg);
     if (lattice) steps.push({ timeMs, sinceMs, lattice, window });
   }
-  return withoutReturns(steps);
-}
-
-/**
- * Readers take the fields of one grid as one series. A grid that came back after another, as on a
- * round trip, would have them interpolate past the steps between, so it is grown by a row.
- */
-export function withoutReturns(steps: WindowStep[]): WindowStep[] {
-  const keyOf = ({ firstRow, firstColumn, rows, columns, spacingDeg }: Lattice) =>
-    [
-      firstRow,
-      (firstColumn + Math.round(720 / spacingDeg)) % Math.round(360 / spacingDeg),
-      rows,
-      columns,
-    ].join();
-  const used = new Set<string>();
-  let last = { key: "", lattice: steps[0]?.lattice };
-  return steps.map((step) => {
-    const key = keyOf(step.lattice);
-    if (key !== last.key) {
-      let { lattice } = step;
-      while (used.has(keyOf(lattice))) {
-        const grown = grownByRow(lattice);
-        if (!grown) break;
-        lattice = grown;
-      }
-      used.add(keyOf(lattice));
-      last = { key, lattice };
-    }
-    return { ...step, lattice: last.lattice };
-  });
-}
-
-function grownByRow(lattice: Lattice): Lattice | undefined {
-  const { firstRow, rows, spacingDeg } = lattice;
-  if ((firstRow + rows) * spacingDeg <= 90) return { ...lattice, rows: rows + 1 };
-  if ((firstRow - 1) * spacingDeg < -90) return undefined;
-  return { ...lattice, firstRow: firstRow - 1, rows: rows + 1 };
+  return steps;
 }
 
 export function maskedStep({ window, ...step }: WindowStep): CutStep {

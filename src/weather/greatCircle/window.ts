@@ -14,10 +14,10 @@ export interface Window {
   bbox: Bbox;
 }
 
-/** The circles are grown to cover the notches between them: by 0.5%, or a sliver of a cell. */
+/** The circles are grown to cover the notches between them: by 0.13%, or a sliver of a cell. */
 export function windowOf(corridor: Corridor, stretch: Stretch, spacingDeg: number): Window {
   const halfWidth = (corridor.halfWidthNm * METRES_PER_NM) / SPHERE_RADIUS_M;
-  const gap = Math.max(halfWidth / 5, (spacingDeg * RADIANS) / 4);
+  const gap = Math.max(halfWidth / 10, (spacingDeg * RADIANS) / 4);
   const radius = Math.acos(Math.cos(halfWidth) * Math.cos(gap / 2));
   const centres: GeoPoint[] = [];
   let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];

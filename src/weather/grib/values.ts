@@ -2,9 +2,11 @@ import { boundedCache } from "@/bytes/cache";
 import { InputError } from "@/bytes/errors";
 import { plainBytes } from "@/bytes/source";
 import { awaited, type Job } from "@/jobs/job";
-import { type GribField, type GribIndex, isUsable } from "@/weather/grib/field";
+import { type GribField, type GribIndex, isUsable, type UsableField } from "@/weather/grib/field";
+import type { GridPart } from "@/weather/grib/grids/grid";
 import { damagedValues, SPARE_BYTES } from "@/weather/grib/packings/packing";
 import { straightenRows } from "@/weather/grib/packings/secondOrderRows";
+import { simple } from "@/weather/grib/packings/simple";
 import { packingOf } from "@/weather/grib/packings/table";
 import { BLOCK_BYTES, CutOffError } from "@/weather/grib/scanner";
 
@@ -29,6 +31,33 @@ export function* fieldValues(index: GribIndex, field: GribField): Job<Float32Arr
   const arranged = grid.arrange(values);
   cache.set(key, arranged);
   return arranged;
+}
+
+/** Below this many points a field is unpacked whole, and so cached. */
+const LARGE_FIELD = 200_000;
+
+/** The values of a part of a field. Of a large one in simple packing, only its rows are read. */
+export function* partValues(
+  index: GribIndex,
+  field: UsableField,
+  { cut, band }: GridPart,
+): Job<Float32Array> {
+  const { grid, packing, data, bitmap } = field;
+  const { pointCount } = grid;
+  const isSeekable =
+    !bitmap &&
+    packingOf(packing) === simple &&
+    (packing.count ?? pointCount) === pointCount &&
+    data.length * 8 >= pointCount * packing.bits;
+  if (!band || !isSeekable || pointCount < LARGE_FIELD || band[1] - band[0] > pointCount / 4) {
+    return cut(yield* fieldValues(index, field));
+  }
+  // Every eighth value starts on a byte.
+  const first = band[0] - (band[0] % 8);
+  const count = band[1] - first;
+  const length = Math.ceil((count * packing.bits) / 8) + SPARE_BYTES;
+  const bytes = yield* readRange(index, data.offset + (first * packing.bits) / 8, length);
+  return cut(yield* simple(packing, bytes, count), first);
 }
 
 /** A field's values in file order, unpacked afresh. */

@@ -3,7 +3,7 @@ import type { Job } from "@/jobs/job";
 import type { Grid, GridPart } from "@/weather/grib/grids/grid";
 import type { Bounds } from "@/weather/grib/recipes";
 import type { Series, Step } from "@/weather/grib/series";
-import { fieldValues } from "@/weather/grib/values";
+import { partValues } from "@/weather/grib/values";
 import type { Plane } from "@/weather/sampling/interpolate";
 
 /** The part that is wanted of each grid. */
@@ -26,11 +26,11 @@ export function* planesOf(series: Series, step: Step, parts: Parts): Job<Plane[]
 function* memberPlanes({ index, recipe }: Series, { x, y }: Step, parts: Parts): Job<Plane[]> {
   const planes: Plane[] = [];
   for (const field of y ? [x, y] : [x]) {
-    const { grid, cut } = parts.get(field.grid) as GridPart;
+    const part = parts.get(field.grid) as GridPart;
     const isDirection = recipe.bearing && field === (y ?? x);
-    const values = cut(yield* fieldValues(index, field));
+    const values = yield* partValues(index, field, part);
     const bounds = isDirection ? undefined : recipe.believable;
-    planes.push({ grid, values: bounds ? within(values, bounds) : values });
+    planes.push({ grid: part.grid, values: bounds ? within(values, bounds) : values });
   }
   if (!recipe.bearing) return planes;
   const { grid, values: degrees } = planes[planes.length - 1];

@@ -43,7 +43,10 @@ export interface Grid {
 export interface GridPart {
   grid: Grid;
   /** Copies the part's values out of the whole grid's arranged values. */
-  cut(values: Float32Array): Float32Array;
+  /** `first` is the point at which `values` starts, where that is only the band. */
+  cut(values: Float32Array, first?: number): Float32Array;
+  /** The run of points, in file order, that holds the part. */
+  band?: readonly [from: number, to: number];
 }
 
 /**

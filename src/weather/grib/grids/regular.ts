@@ -81,14 +81,16 @@ export function regularGrid(corners: Corners): Grid {
       firstLon: width === columns ? firstLon : firstLon + eastward * left * lonStep,
       lastLon: width === columns ? lastLon : firstLon + eastward * right * lonStep,
     });
-    const cut = (values: Float32Array) => {
+    const cut = (values: Float32Array, first = 0) => {
       const part = new Float32Array(grid.pointCount);
       for (let row = top, to = 0; row <= bottom; row++) {
-        for (let i = left; i <= right; i++) part[to++] = values[row * columns + (i % columns)];
+        for (let i = left; i <= right; i++)
+          part[to++] = values[row * columns + (i % columns) - first];
       }
       return part;
     };
-    return { grid, cut };
+    const isInRows = (scanningMode & 0x3f) === 0;
+    return { grid, cut, band: isInRows ? [top * columns, (bottom + 1) * columns] : undefined };
   }
 
   const bbox = bboxFromSpan(

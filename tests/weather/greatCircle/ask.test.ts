@@ -7,7 +7,7 @@ import { corridorNews } from "@/weather/greatCircle/ask/corridorTransfers";
 import { corridorDraft, draftFromLink } from "@/weather/greatCircle/ask/draft";
 import { chainOf, orderOf } from "@/weather/greatCircle/ask/order";
 import { suggestedSpeedsKn } from "@/weather/greatCircle/ask/speeds";
-import { placeFor, trackAhead, viaText } from "@/weather/greatCircle/ask/track";
+import { destinationOf, placeFor, trackAhead, viaText } from "@/weather/greatCircle/ask/track";
 
 const at = (lat, lon) => ({ lat, lon });
 const DOG_LEG = [at(0, 170), at(0, -175), at(10, -175)];
@@ -17,6 +17,10 @@ describe("the track", () => {
     const [a, b, c] = [at(48, -5), at(38, -28), at(40, -60)];
     const points = [...greatCircleTrack(a, b), ...greatCircleTrack(b, c)];
     expect(viaText(points)).toBe("48,-5;38,-28;40,-60");
+  });
+
+  test("a file is named by its destination", () => {
+    expect(destinationOf([at(0, 0), at(-38.54, -28)])).toBe("38.5°S 28°W");
   });
 
   test("a link is read whole or not at all", () => {

@@ -70,3 +70,10 @@ export function placeFor(via: readonly GeoPoint[], at: GeoPoint): number {
   }
   return via.length;
 }
+
+/** Short enough for a file's name: "38.5°N 28.6°W". */
+export function destinationOf(via: readonly GeoPoint[]): string {
+  const { lat, lon } = via[via.length - 1];
+  const degrees = (deg: number) => `${Number(Math.abs(deg).toFixed(1))}°`;
+  return `${degrees(lat)}${lat < 0 ? "S" : "N"} ${degrees(lon)}${lon < 0 ? "W" : "E"}`;
+}

@@ -5,7 +5,6 @@ import { useSnapshot } from "valtio";
 import { polarChoice } from "@/boat/polar/store";
 import { messageOf } from "@/bytes/errors";
 import { routingPolar } from "@/routing/store";
-import { useFormat } from "@/settings/hooks/useFormat";
 import { sizeObjection } from "@/transfers/satellite/airtime";
 import { satelliteLink } from "@/transfers/satellite/store";
 import { Banner } from "@/ui/Banner";
@@ -25,13 +24,13 @@ import { useDraftOnChart } from "@/weather/greatCircle/ask/hooks/useDraftOnChart
 import { useQuote } from "@/weather/greatCircle/ask/hooks/useQuote";
 import { chainOf, orderOf } from "@/weather/greatCircle/ask/order";
 import { suggestedSpeedsKn } from "@/weather/greatCircle/ask/speeds";
+import { destinationOf } from "@/weather/greatCircle/ask/track";
 import { corridorLengthM } from "@/weather/greatCircle/corridor";
 
 /** "Now" is part of the order, so each tick of this clock asks for a new quote. */
 const CLOCK_MS = 10 * MINUTE_MS;
 
 export function CorridorSheet() {
-  const format = useFormat();
   const nowMs = useNow(CLOCK_MS);
   const draft = useSnapshot(corridorDraft);
   const { isLinkBad } = useDraftOnChart();
@@ -50,8 +49,7 @@ export function CorridorSheet() {
 
   const start = async () => {
     if (!order || !size) return;
-    const { via } = order.corridor;
-    const name = `${chain[0].name} to ${format.position(via[via.length - 1])}`;
+    const name = `${chain[0].name} to ${destinationOf(order.corridor.via)}`;
     try {
       if (await downloadCorridor(name, order, size.bytes)) router.dismissTo("/weather");
     } catch (error) {

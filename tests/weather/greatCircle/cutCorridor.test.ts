@@ -12,7 +12,7 @@ import { corridors, forecastOfCut, windSource } from "@tests/support/passages";
 const LAST_HOUR = 108;
 const everyHours = (step, last) => Array.from({ length: last / step + 1 }, (_, at) => at * step);
 const eastMps = (lat, lon, hour) =>
-  8 * Math.sin((lon * Math.PI) / 30) * Math.cos((lat * Math.PI) / 180) + hour / 20;
+  8 * Math.sin((lon * Math.PI) / 30 + hour / 7) * Math.cos((lat * Math.PI) / 180) + hour / 20;
 const biscay = {
   via: [
     { lat: 48, lon: -5 },

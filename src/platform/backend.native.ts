@@ -2,7 +2,11 @@ import Constants from "expo-constants";
 import type { BackendLink } from "@/platform/backendTypes";
 
 export const backendLink: BackendLink = {
-  origin: () => Constants.expoConfig?.extra?.serverUrl,
+  origin() {
+    const url: string | undefined = Constants.expoConfig?.extra?.serverUrl;
+    // Plain HTTP is open for the satellite hotspot, but a release must never send a token over it.
+    return __DEV__ || url?.startsWith("https://") ? url : undefined;
+  },
   // React Native's own fetch cannot stream a reply.
   fetch: async (url, init) => (await import("expo/fetch")).fetch(url, init) as Promise<Response>,
 };

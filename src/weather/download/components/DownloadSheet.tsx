@@ -16,6 +16,7 @@ import { useNow } from "@/ui/useNow";
 import { MINUTE_MS } from "@/units/measures";
 import { chosenModel, downloadChoice, quoteFor, requestFor } from "@/weather/download/choice";
 import { ForecastOptions } from "@/weather/download/components/ForecastOptions";
+import { NoModelsBanner } from "@/weather/download/components/NoModelsBanner";
 import { boxThisView, useAreaBox } from "@/weather/download/hooks/useAreaBox";
 import { useAreaModels } from "@/weather/download/hooks/useModels";
 import { orderForecast } from "@/weather/download/order";
@@ -62,14 +63,7 @@ export function DownloadSheet() {
 
   return (
     <Sheet title="Download weather" parent="/weather" footer={footer}>
-      {!!problem && (
-        <Banner
-          tone="warning"
-          title="No forecasts to download"
-          message={problem}
-          action={{ title: "Try again", onPress: askAgain }}
-        />
-      )}
+      <NoModelsBanner problem={problem} onRetry={askAgain} />
       {model?.isSample && (
         <Banner tone="warning" message="Sample: made-up weather, not for navigation." />
       )}

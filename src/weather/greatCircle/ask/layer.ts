@@ -1,8 +1,8 @@
 import { subscribe } from "valtio/vanilla";
 
+import { greatCircleTrack } from "@/geo/sphere";
 import type { MapLayer } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
-import { trackOf } from "@/routes/onChart";
 import { PALETTES } from "@/ui/palettes";
 import { corridorDraft, corridorEditing } from "@/weather/greatCircle/ask/draft";
 import { corridorOutline, corridorProblem } from "@/weather/greatCircle/corridor";
@@ -21,6 +21,7 @@ export const corridorDraftLayer: MapLayer = {
     const ring = corridorOutline(corridor);
     const edge = [...ring, ...ring.slice(0, 1)];
     drawTracks(canvas, scene, [edge], graphics.stroke(surface, 5), graphics.stroke(accent, 2.5));
-    drawTracks(canvas, scene, [trackOf(corridor.via)], graphics.stroke(accent, 1.5, [6, 5]));
+    const legs = corridor.via.slice(1).map((end, at) => greatCircleTrack(corridor.via[at], end));
+    drawTracks(canvas, scene, legs, graphics.stroke(accent, 1.5, [6, 5]));
   },
 };

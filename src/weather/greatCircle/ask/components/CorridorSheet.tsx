@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useSnapshot } from "valtio";
 
-import { polarChoice } from "@/boat/polar/store";
+import { GENERIC_POLARS } from "@/boat/polar/generic";
+import { polarChoice, polarWithId } from "@/boat/polar/store";
 import { messageOf } from "@/bytes/errors";
-import { routingPolar } from "@/routing/store";
 import { sizeObjection } from "@/transfers/satellite/airtime";
 import { satelliteLink } from "@/transfers/satellite/store";
 import { Banner } from "@/ui/Banner";
@@ -13,6 +13,7 @@ import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { useNow } from "@/ui/useNow";
 import { MINUTE_MS } from "@/units/measures";
+import { NoModelsBanner } from "@/weather/download/components/NoModelsBanner";
 import { useModels } from "@/weather/download/hooks/useModels";
 import { ContentSections } from "@/weather/greatCircle/ask/components/ContentSections";
 import { FollowSection } from "@/weather/greatCircle/ask/components/FollowSection";
@@ -35,7 +36,7 @@ export function CorridorSheet() {
   const draft = useSnapshot(corridorDraft);
   const { isLinkBad } = useDraftOnChart();
   const { models, problem, askAgain } = useModels();
-  const polar = routingPolar(null, useSnapshot(polarChoice).polarId);
+  const polar = polarWithId(useSnapshot(polarChoice).polarId) ?? GENERIC_POLARS[0];
   const speedsKn = suggestedSpeedsKn(polar);
   const [failure, setFailure] = useState<string>();
 
@@ -77,14 +78,7 @@ export function CorridorSheet() {
 
   return (
     <Sheet title="Great-circle file" parent="/weather" footer={footer}>
-      {!!problem && (
-        <Banner
-          tone="warning"
-          title="No forecasts to download"
-          message={problem}
-          action={{ title: "Try again", onPress: askAgain }}
-        />
-      )}
+      <NoModelsBanner problem={problem} onRetry={askAgain} />
       {isLinkBad && draft.via.length === 0 && (
         <Banner tone="warning" message="The link's track could not be read. Draw it instead." />
       )}

@@ -30,7 +30,14 @@ export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
   validate(request);
   const { departureMs, wind, to } = request;
   const avoided = request.land.map((source) => source.name);
-  const failed = { state: "failed" as const, etaMs: null, points: [], isochrones: [], avoided };
+  const failed = {
+    state: "failed" as const,
+    etaMs: null,
+    points: [],
+    isochrones: [],
+    avoided,
+    warnings: [],
+  };
   const endMs = Math.min(wind.timeRange?.[1] ?? departureMs, departureMs + MAX_DAYS * DAY_MS);
   const passage = new Passage(request, endMs);
   const obstacle = yield* obstacleToLeaving(passage);
@@ -63,6 +70,7 @@ export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
     points,
     isochrones,
     avoided,
+    warnings: [],
   };
 }
 

@@ -11,6 +11,19 @@ export interface WindSource {
   sampler(fromMs: number, toMs: number): Job<Sampler>;
 }
 
+/** Limits that a route keeps to. One that is absent does not apply. */
+export interface RoutingConstraints {
+  maxWindKn?: number;
+  /** Applies where `gust` has a value. */
+  maxGustKn?: number;
+  /** Applies where `waves` has a value. */
+  maxWaveM?: number;
+  /** Relaxed near an end that is itself closer to land. */
+  offLandM?: number;
+  /** The share of the polar's speeds that the boat makes. */
+  polarPercent?: number;
+}
+
 export interface RoutingRequest {
   from: GeoPoint;
   to: GeoPoint;
@@ -19,16 +32,21 @@ export interface RoutingRequest {
   stepMin: number;
   polar: Polar;
   wind: WindSource;
+  /** Where it has no value the water is still. */
+  current?: WindSource;
+  gust?: WindSource;
+  waves?: WindSource;
+  constraints?: RoutingConstraints;
   land: readonly LandSource[];
 }
 
 export interface SailedLeg {
-  /** True. */
+  /** True, over the ground. */
   courseDeg: number;
-  /** Zero while the boat waits for wind. */
+  /** Over the ground. Zero while the boat waits for wind. */
   speedKn: number;
   twsKn: number;
-  /** Where the wind comes from, true. */
+  /** Where the wind over the water comes from, true. */
   twdDeg: number;
   /** From -180 to 180, positive with the wind on the starboard side. */
   twaDeg: number;
@@ -54,7 +72,8 @@ export type RoutingOutcome =
   | "forecastEnded"
   | "leftForecast"
   | "timeCap"
-  | "noWay";
+  | "noWay"
+  | "overLimit";
 
 export interface RoutingResult {
   /** "done" only when the route reaches the destination. */
@@ -70,4 +89,6 @@ export interface RoutingResult {
   isochrones: Isochrone[];
   /** The names of the land sources that the route was kept off. */
   avoided: string[];
+  /** For the sailor to read: limits that the forecast could not check all the way. */
+  warnings: string[];
 }

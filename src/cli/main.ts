@@ -8,6 +8,7 @@ import { addPolarCommands } from "@/cli/commands/polar";
 import { addRouteCommands } from "@/cli/commands/route";
 import { addServeCommands } from "@/cli/commands/serve";
 import { addStartLineCommands } from "@/cli/commands/startline";
+import { addTideCommands } from "@/cli/commands/tide";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
 
@@ -26,6 +27,7 @@ addRouteCommands(program);
 addPolarCommands(program);
 addNmeaCommands(program);
 addStartLineCommands(program);
+addTideCommands(program);
 addServeCommands(program);
 addForecastCommands(program);
 

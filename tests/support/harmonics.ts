@@ -1,3 +1,7 @@
+import { memorySource } from "@/bytes/source";
+import { runJob } from "@/jobs/runner";
+import { readHarmonics } from "@/tides/formats/harmonics";
+
 /** A 1.5 m semidiurnal tide about a mean of 2 m, and a 2 kn stream that floods east. */
 export const HARBOUR = { name: "Test Harbour", lat: 50.7, lon: -1.3, mean: 2, amplitude: 1.5 };
 export const NARROWS = {
@@ -36,4 +40,13 @@ export function harmonicsText(
     lines.push(name, `${zone} :Europe/London`, `${mean} ${units}`, `S2 ${amplitude} ${epoch}`);
   }
   return `${lines.join("\n")}\n`;
+}
+
+/** The stations of some files, each given as text or bytes. */
+export function stationsIn(...files) {
+  const sourceOf = (file) =>
+    memorySource(typeof file === "string" ? Buffer.from(file, "latin1") : file);
+  return runJob(
+    readHarmonics(files.map((file, i) => ({ name: `file${i}`, source: sourceOf(file) }))),
+  );
 }

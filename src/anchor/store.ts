@@ -1,4 +1,5 @@
 import { proxy } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
 
 import { attempt, watchFaults } from "@/anchor/faults";
 import { advance, NO_WATCH, type Watch, type WatchEvent } from "@/anchor/rules";
@@ -10,7 +11,7 @@ import { newId } from "@/platform/ids";
 import { vigil } from "@/platform/vigil";
 import { monotonicMs } from "@/position/clock";
 import { wantInternalGps } from "@/position/sources/store";
-import { onFix } from "@/position/store";
+import { boatData, onFix } from "@/position/store";
 import { MINUTE_MS, SECOND_MS } from "@/units/measures";
 
 /** The time of the last fix is saved this often. Any other change is saved at once. */
@@ -40,7 +41,7 @@ function dispatch(event: WatchEvent): void {
   if (watch.anchor !== anchor || !anchorWatch.anchor) {
     anchorWatch.anchor = watch.anchor && { ...watch.anchor };
   }
-  if (needsSaving()) void saveWatch((saved = watch));
+  if (!boatData.simulated && needsSaving()) void saveWatch((saved = watch));
   signalled = Promise.all([signalled, signal(watch, nowMs)]).then(() => {});
 }
 
@@ -66,7 +67,7 @@ function needsSaving(): boolean {
 function takeFix(at: GeoPoint): void {
   dispatch({ kind: "fix", at });
   extendSwing(at);
-  if (Math.abs(watch.lastFixMs - swingSavedMs) < SAVE_SWING_EVERY_MS) return;
+  if (boatData.simulated || Math.abs(watch.lastFixMs - swingSavedMs) < SAVE_SWING_EVERY_MS) return;
   swingSavedMs = watch.lastFixMs;
   void saveSwing();
 }
@@ -96,7 +97,18 @@ export function restoreWatch(): Promise<void> {
   return (restoring ??= restore());
 }
 
+/** What was done during a simulation was practice and was never saved, so the saved state returns. */
+function endPractice(): void {
+  const wasArmed = watch.state !== "off";
+  watch = saved;
+  anchorWatch.anchor = null;
+  replaceSwing([]);
+  if (wasArmed) void disarmWatch();
+  else dispatch({ kind: "tick" });
+}
+
 async function restore(): Promise<void> {
+  subscribeKey(boatData, "simulated", (on) => on || endPractice(), true);
   await attempt("reading", async () => (saved = watch = await loadWatch(Date.now())));
   dispatch({ kind: "tick" });
   if (watch.state === "off") return;

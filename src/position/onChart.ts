@@ -1,4 +1,5 @@
 import { snapshot, subscribe } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
 
 import { boatProfile } from "@/boat/store";
 import { startCourseUp } from "@/position/courseUp";
@@ -9,7 +10,8 @@ import { Trail } from "@/position/trail";
 import { setSunPosition } from "@/ui/theme";
 import { MINUTE_MS } from "@/units/measures";
 
-const trail = new Trail();
+const realTrail = new Trail();
+let trail = realTrail;
 
 /** What the layer shows, so that wind and depth, or a compass's tremor, draw no frames. */
 function drawnState(): string {
@@ -42,9 +44,10 @@ export function startBoatOnChart(): void {
   let sunSetMs = -Infinity;
   startFollowing();
   startCourseUp();
+  subscribeKey(boatData, "simulated", (on) => (trail = on ? new Trail() : realTrail), true);
   onFix((fix) => {
     trail.add(fix);
-    if (fix.arrivedMs - sunSetMs < MINUTE_MS) return;
+    if (boatData.simulated || fix.arrivedMs - sunSetMs < MINUTE_MS) return;
     sunSetMs = fix.arrivedMs;
     setSunPosition(fix);
   });

@@ -21,6 +21,8 @@ type AisReport = Parameters<FeedSink["ais"]>[0];
 const BATCH_MS = 250;
 
 export const boatData = proxy({
+  /** The boat is a simulated one, and real sources are ignored. */
+  simulated: false,
   /** Null when there is none fresh enough to steer by. */
   fix: null as BoatFix | null,
   /** The latest fix, however old. */
@@ -57,12 +59,35 @@ export function fixAgeMs(origin?: FixOrigin): number {
 
 export function sinkFor(origin: FixOrigin): FeedSink {
   return {
-    fix: (fix) => takeFix({ ...fix, origin, arrivedMs: monotonicMs() }),
-    reading: (name, value) => takeReading(origin, name, value),
+    fix(fix) {
+      if (!boatData.simulated) takeFix({ ...fix, origin, arrivedMs: monotonicMs() });
+    },
+    reading(name, value) {
+      if (!boatData.simulated) takeReading(origin, name, value);
+    },
     // The source that owns the connection counts and keeps the lines.
     line() {},
-    ais: (message) => aisListeners.forEach((listener) => listener(message)),
+    ais(message) {
+      if (!boatData.simulated) aisListeners.forEach((listener) => listener(message));
+    },
   };
+}
+
+/** Changes between the real boat and a simulated one. Nothing of one is left for the other. */
+export function setSimulated(simulated: boolean): void {
+  if (simulated === boatData.simulated) return;
+  clearBoatData();
+  boatData.simulated = simulated;
+}
+
+/** The simulated boat stands in for the boat's network. */
+export function takeSimulated(fix: Fix, readings: Partial<Readings>): void {
+  if (!boatData.simulated) return;
+  const arrivedMs = monotonicMs();
+  for (const [name, value] of Object.entries(readings)) {
+    receivers.network.readings.set(name as ReadingName, value, arrivedMs);
+  }
+  takeFix({ ...fix, origin: "network", arrivedMs });
 }
 
 /** Forgets every fix and reading. Listeners stay. */

@@ -4,6 +4,8 @@ import { entitlementsModule } from "@/server/entitlements/module";
 import { forecastsModule } from "@/server/forecasts/module";
 import { harboursModule } from "@/server/harbours/module";
 import { s63Module } from "@/server/s63/module";
+import { tidesModule } from "@/server/tides/module";
+import { simulationModule } from "@/server/simulation/module";
 
 /** The backend's features. Migrations run in this order, so a module follows those it refers to. */
 export const serverModules: ServerModule[] = [
@@ -13,4 +15,6 @@ export const serverModules: ServerModule[] = [
   forecastsModule,
   s63Module,
   harboursModule,
+  tidesModule,
+  simulationModule,
 ];

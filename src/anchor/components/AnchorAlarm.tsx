@@ -7,6 +7,7 @@ import { AnchorFigures } from "@/anchor/components/AnchorFigures";
 import { WatchFaults } from "@/anchor/components/WatchFaults";
 import { anchorWatch, disarmWatch, silenceAlarm } from "@/anchor/store";
 import { ALARM_WORDS } from "@/anchor/words";
+import { boatData } from "@/position/store";
 import { ConfirmButton } from "@/ui/ConfirmButton";
 import { ErrorBoundary } from "@/ui/ErrorBoundary";
 import { Icon } from "@/ui/Icon";
@@ -18,6 +19,7 @@ import { useAppearance } from "@/ui/useAppearance";
 export function AnchorAlarm() {
   const { colors } = useAppearance();
   const { cause } = useSnapshot(anchorWatch);
+  const { simulated } = useSnapshot(boatData);
   // An open keyboard would hide the buttons.
   useEffect(() => void (cause && Keyboard.dismiss()), [cause]);
   if (!cause) return null;
@@ -34,7 +36,7 @@ export function AnchorAlarm() {
           <View role="alert" style={styles.words}>
             <Icon name="anchor" size={64} tone="danger" />
             <Text variant="title" tone="danger" style={styles.title}>
-              {title}
+              {simulated ? `Practice: ${title}` : title}
             </Text>
             <Text style={styles.centred}>{message}</Text>
           </View>

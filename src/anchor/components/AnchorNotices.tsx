@@ -6,6 +6,7 @@ import { useBoatAtAnchor } from "@/anchor/hooks/useBoatAtAnchor";
 import { useHindrances } from "@/anchor/hooks/useHindrances";
 import { anchorWatch, watchReach } from "@/anchor/store";
 import { APP_OPEN_ONLY, FAULT_WORDS } from "@/anchor/words";
+import { boatData } from "@/position/store";
 import { Notice } from "@/ui/Notice";
 
 const openSheet = () => router.navigate("/anchor");
@@ -27,6 +28,7 @@ function WatchNotices() {
   const { radiusM } = useSnapshot(anchorWatch);
   const { appOpenOnly } = useSnapshot(watchReach);
   const { awayM, quietFor, onBackupGps, length } = useBoatAtAnchor();
+  const title = useSnapshot(boatData).simulated ? "Practice anchor watch" : "Anchor watch";
   const hindered = useHindrances().length > 0;
   const sheetOpen = usePathname() === "/anchor";
   const safe = awayM !== null && awayM <= radiusM;
@@ -36,7 +38,7 @@ function WatchNotices() {
       {quietFor && <Notice tone="danger" text={`Alarm silenced for ${quietFor}`} />}
       {!sheetOpen && (
         <>
-          <Notice tone={safe ? "info" : "warning"} text={`Anchor watch: ${place}`} />
+          <Notice tone={safe ? "info" : "warning"} text={`${title}: ${place}`} />
           {onBackupGps && <Notice tone="warning" text="Anchor watch is using the internal GPS" />}
           {hindered && (
             <Notice tone="warning" text="The anchor alarm may not be heard" onPress={openSheet} />

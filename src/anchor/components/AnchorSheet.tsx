@@ -12,6 +12,8 @@ import { travel } from "@/geo/sphere";
 import { showArea } from "@/map/store";
 import { siren } from "@/platform/siren";
 import { wantInternalGps } from "@/position/sources/store";
+import { boatData } from "@/position/store";
+import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { ConfirmButton } from "@/ui/ConfirmButton";
 import { Row } from "@/ui/Row";
@@ -24,6 +26,7 @@ const FRAME_AFTER_MS = 400;
 export function AnchorSheet() {
   const { anchor, radiusM, state } = useSnapshot(anchorWatch);
   const [typedM, setTypedM] = useState<number | undefined>(radiusM);
+  const { simulated } = useSnapshot(boatData);
   const off = state === "off";
 
   // "Drop at the boat" needs a position before any watch is armed.
@@ -46,6 +49,13 @@ export function AnchorSheet() {
   return (
     // Arming starts the sheet afresh at its top, where the figures and warnings are.
     <Sheet key={String(off)} title={off ? "Anchor alarm" : "Anchor alarm: armed"} footer={footer}>
+      {simulated && (
+        <Banner
+          tone="warning"
+          title="Practice"
+          message="This watches the simulated boat, not yours, and ends with the simulation."
+        />
+      )}
       {!off && <AnchorFigures />}
       {!off && <AnchorWarnings />}
       <AnchorPlacing />

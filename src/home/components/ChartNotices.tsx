@@ -8,6 +8,7 @@ import { ImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
 import { NoPositionNotice } from "@/position/components/NoPositionNotice";
+import { SimulationNotice } from "@/simulation/components/SimulationNotice";
 import { TimerNotice } from "@/startline/components/TimerNotice";
 import { SatelliteNotice } from "@/transfers/satellite/components/SatelliteNotice";
 import { Notice } from "@/ui/Notice";
@@ -17,6 +18,7 @@ export function ChartNotices() {
   const { failures } = useSnapshot(mapView);
   return (
     <>
+      <SimulationNotice onPress={() => openSheet("/simulation")} />
       <AnchorNotices />
       <TimerNotice onPress={() => openSheet("/startline")} />
       <NoPositionNotice onPress={() => openSheet("/position")} />

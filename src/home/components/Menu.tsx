@@ -23,9 +23,11 @@ const MENU: MenuEntry[][] = [
     { title: "Waypoints", icon: "pin", href: "/waypoints" },
     { title: "Routes", icon: "flag", href: "/routes", feature: "routes" },
     { title: "Routing", icon: "route", href: "/routing", feature: "routing" },
+    { title: "Tides", icon: "waves", href: "/tides", feature: "tides" },
     { title: "Start line", icon: "clock", href: "/startline", feature: "startLine" },
     { title: "Anchor alarm", icon: "anchor", href: "/anchor" },
     { title: "Instruments", icon: "gauge", href: "/instruments" },
+    { title: "Simulation", icon: "play", href: "/simulation" },
     { title: "Layers", icon: "layers", href: "/layers" },
   ],
   [

@@ -9,6 +9,7 @@ import { type ByteSource, endToEnd, memorySource } from "@/bytes/source";
 import { isClutter } from "@/files/unwrap";
 import { runJob } from "@/jobs/runner";
 import { diskSource } from "@/platform/nodeStorage";
+import type { ModuleContext } from "@/server/core/module";
 import { Refusal } from "@/server/core/refusal";
 import { greatCircleStore } from "@/server/forecasts/ingest/greatCircle";
 import { findRun, indexRun, KEPT_MS, latestRun, storedModelIds } from "@/server/forecasts/store";
@@ -139,6 +140,23 @@ async function filesAt(path: string): Promise<{ path: string; size: number; mtim
   if (!found.isDirectory()) return [{ path, size: found.size, mtimeMs: found.mtimeMs }];
   const names = await namesIn(path);
   return (await Promise.all(names.map((name) => filesAt(join(path, name))))).flat();
+}
+
+type ShelfContext = ModuleContext<{ FAIRLEAD_FORECAST_STORE?: string; FAIRLEAD_GRIB_DIR?: string }>;
+
+export const storeOf = ({ settings, dataDir }: ShelfContext) =>
+  settings.FAIRLEAD_FORECAST_STORE ?? join(dataDir, "forecasts");
+
+/** The shelves whose models anyone may have. */
+export function openShelves(context: ShelfContext): Shelf[] {
+  const { settings, mode, log } = context;
+  const open = [storeShelf(storeOf(context))];
+  if (settings.FAIRLEAD_GRIB_DIR) {
+    const onSkip = (file: string, why: string) => log.warn({ file, why }, "not offered");
+    open.push(folderShelf(settings.FAIRLEAD_GRIB_DIR, onSkip));
+  }
+  if (mode === "local") open.push(sampleShelf);
+  return open;
 }
 
 /** The first shelf that has a model answers for it. */

@@ -1,5 +1,4 @@
 import { statSync } from "node:fs";
-import { join } from "node:path";
 
 import { z } from "zod";
 
@@ -8,11 +7,10 @@ import { listModels, requestForecast } from "@/api/forecasts";
 import { serverModule } from "@/server/core/module";
 import { areaFile } from "@/server/forecasts/areaFile";
 import {
-  folderShelf,
   greatCircleShelf,
   offeredModels,
-  sampleShelf,
-  storeShelf,
+  openShelves,
+  storeOf,
 } from "@/server/forecasts/catalogue";
 import { corridorFile } from "@/server/forecasts/corridorFile";
 import { fileCutter, refusingByField } from "@/server/forecasts/cutFiles";
@@ -31,15 +29,10 @@ export const forecastsModule = serverModule({
         .refine(() => mode === "local", "is for local mode only")
         .optional(),
     }),
-  start({ settings, mode, dataDir, log, handle }) {
-    const store = settings.FAIRLEAD_FORECAST_STORE ?? join(dataDir, "forecasts");
-    const open = [storeShelf(store)];
-    if (settings.FAIRLEAD_GRIB_DIR) {
-      const onSkip = (file: string, why: string) => log.warn({ file, why }, "not offered");
-      open.push(folderShelf(settings.FAIRLEAD_GRIB_DIR, onSkip));
-    }
-    if (mode === "local") open.push(sampleShelf);
-    const licensed = greatCircleShelf(store);
+  start(context) {
+    const { handle } = context;
+    const open = openShelves(context);
+    const licensed = greatCircleShelf(storeOf(context));
     const all = [...open, licensed];
     const cut = fileCutter();
 

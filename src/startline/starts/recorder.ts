@@ -1,7 +1,7 @@
 import { boatProfile } from "@/boat/store";
 import type { GeoPoint } from "@/geo/position";
 import { newId } from "@/platform/ids";
-import { onFix } from "@/position/store";
+import { boatData, onFix } from "@/position/store";
 import { boatNow, bowOfBoat } from "@/startline/boat";
 import { startLine } from "@/startline/line";
 import { reportStartFault } from "@/startline/starts/fault";
@@ -107,7 +107,8 @@ function followClock(nowMs: number, gunMs: number | null): void {
 
 function addSample(timeMs: number): void {
   const boat = boatNow();
-  if (!boat) return;
+  // A simulated boat must not be saved as a real start.
+  if (!boat || (boatData.simulated && !practice)) return;
   const sample = {
     ...bowOfBoat(boat),
     timeMs,

@@ -1,0 +1,1 @@
+export { SimulationSheet as default } from "@/simulation/components/SimulationSheet";

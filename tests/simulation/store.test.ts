@@ -1,0 +1,76 @@
+import { anchorWatch, armWatch, disarmWatch, placeAnchor, restoreWatch } from "@/anchor/store";
+import { backendLink } from "@/platform/backend";
+import { keyValue } from "@/platform/keyValue";
+import { liveBoatFeed, startBoatOnChart } from "@/position/onChart";
+import { boatData, sinkFor } from "@/position/store";
+import { endSimulation, simulation, simulationChoice, startSimulation } from "@/simulation/store";
+
+const real = { lat: 50, lon: -5, sogKn: 0, cogDeg: 0 };
+let online, paused, lat;
+
+/** Replays a track due north. */
+async function scripted(url, { body }) {
+  if (!online) throw new TypeError("Failed to fetch");
+  if (url.endsWith("/pause")) ({ paused } = JSON.parse(body));
+  if (!paused) lat += 1;
+  return Response.json({
+    ...{ id: "secret", lat, lon: -20, sog: 6, cog: 0, time: "2026-05-01T06:00:00Z", paused },
+    ...{ wind: { twdDeg: 90, twsKn: 12 }, helm: { by: "wind", deg: 90 }, speedFactor: 10 },
+    ...{ stoppedBy: null, forecast: { name: "GFS", isSample: false } },
+  });
+}
+
+beforeAll(async () => {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+  Object.assign(backendLink, { origin: () => "https://fairlead.test", fetch: scripted });
+  simulationChoice.from = { lat: 10, lon: -20 };
+  startBoatOnChart();
+  await restoreWatch();
+});
+beforeEach(() => void ([online, paused, lat] = [true, false, 10]));
+afterEach(endSimulation);
+
+test("real sources are ignored, and nothing simulated outlasts the end", async () => {
+  await startSimulation();
+  await jest.advanceTimersByTimeAsync(1000);
+  sinkFor("network").fix(real);
+  sinkFor("network").reading("twsKn", 40);
+  expect(boatData).toMatchObject({ fix: { lat: 12 }, readings: { twsKn: 12, twaDeg: 90 } });
+  endSimulation();
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(boatData).toEqual({ simulated: false, fix: null, lastFix: null, readings: {} });
+  sinkFor("network").fix(real);
+  expect(liveBoatFeed.boat().trail).toEqual([[{ lat: 50, lon: -5 }]]);
+});
+
+test("a dropped link leaves it paused", async () => {
+  await startSimulation();
+  online = false;
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(simulation.offline).toBe(true);
+  online = true;
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(simulation).toMatchObject({ offline: false, report: { paused: true, lat: 11 } });
+});
+
+test("a real watch forbids it, even one armed while it starts", async () => {
+  placeAnchor(real);
+  await Promise.all([startSimulation(), armWatch()]);
+  await startSimulation();
+  expect(simulation.problem).toMatch(/anchor watch is armed/);
+  expect([boatData.simulated, anchorWatch.state]).toEqual([false, "armed"]);
+  await disarmWatch();
+});
+
+test("a practice watch rings, is never saved, and ends with it", async () => {
+  placeAnchor(real);
+  await startSimulation();
+  placeAnchor(boatData.fix);
+  await armWatch();
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(anchorWatch.cause).toBe("dragging");
+  const before = { state: "off", cause: null, anchor: { lat: 50 } };
+  expect(JSON.parse(await keyValue.getItem("anchor"))).toMatchObject(before);
+  endSimulation();
+  expect(anchorWatch).toMatchObject(before);
+});

@@ -11,9 +11,11 @@ import { openAsset } from "@/platform/assets";
 import { boatLayer } from "@/position/layer";
 import { liveBoatFeed } from "@/position/onChart";
 import { routesLayer } from "@/routes/layer";
+import { routingBoatLayer } from "@/routing/boatLayer";
 import { routingLayer } from "@/routing/layer";
 import { routingFeed } from "@/routing/store";
 import { startLineLayer } from "@/startline/layer";
+import { tidesLayer } from "@/tides/layer";
 import { activeWeatherFeed } from "@/weather/active";
 import { downloadAreaLayer } from "@/weather/download/areaLayer";
 import { corridorDraftLayer } from "@/weather/greatCircle/ask/layer";
@@ -25,8 +27,10 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   chartsLayer(libraryFeed),
   outlinesLayer(libraryOutlineFeed),
   weatherLayer(activeWeatherFeed),
+  tidesLayer,
   routingLayer(routingFeed),
   routesLayer,
+  routingBoatLayer(routingFeed),
   harbourCoverageLayer,
   downloadAreaLayer,
   corridorDraftLayer,

@@ -23,7 +23,7 @@ import { startFollowing } from "@/routes/following";
 import { gpxReader } from "@/routes/gpx/reader";
 import { loadRouteLibrary } from "@/routes/library";
 import { routeDisplay } from "@/routes/onChart";
-import { routingChoice } from "@/routing/store";
+import { restoreRouting, routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
 import { restoreTimer } from "@/startline/timer/store";
@@ -31,6 +31,7 @@ import { loadDisplayChoice } from "@/startline/display/choice";
 import { startLive } from "@/startline/live";
 import { startRecording } from "@/startline/starts/recorder";
 import { restoreWind } from "@/startline/wind/store";
+import { loadTides, tideReader } from "@/tides/store";
 import { startTransfers } from "@/transfers/queue";
 import { startSatelliteLink, whenOffSatellite } from "@/transfers/satellite/link";
 import { MINUTE_MS } from "@/units/measures";
@@ -75,6 +76,7 @@ async function start(): Promise<void> {
   ]);
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
   void whenOffSatellite().then(refreshAccount).then(startPurchases);
+  void restoreRouting();
   void startIdentity();
   void startRecording();
   // The libraries load behind the chart, so that a slow disk does not hold it up.
@@ -84,6 +86,7 @@ async function start(): Promise<void> {
 async function loadLibraries(): Promise<void> {
   await Promise.all([loadChartLibrary(), loadWeatherLibrary(), loadPolars()]);
   await loadRouteLibrary();
+  void loadTides();
   startFollowing();
   startOverviews();
   followWeatherLibrary();
@@ -91,6 +94,6 @@ async function loadLibraries(): Promise<void> {
   await startProtectedCharts();
   await loadDownloadRequests();
   await startTransfers([forecastTransfers, corridorTransfers, harbourTransfers]);
-  await startImports([gribReader, gpxReader, chartReader, polarReader]);
+  await startImports([gribReader, gpxReader, tideReader, chartReader, polarReader]);
   await loadHarbourCatalogue();
 }

@@ -14,9 +14,11 @@ import { CompassButton } from "@/position/components/CompassButton";
 import { FollowButton } from "@/position/components/FollowButton";
 import { LegCard } from "@/routes/components/LegCard";
 import { routeLink } from "@/routes/components/links";
+import { TideBar } from "@/tides/components/TideBar";
 import { RoundButton } from "@/ui/RoundButton";
 import { sheetCover } from "@/ui/sheetCover";
 import { spacing } from "@/ui/theme";
+import { activeWeather } from "@/weather/active";
 import { WeatherBar } from "@/weather/components/WeatherBar";
 
 const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
@@ -29,6 +31,7 @@ export function ChartControls() {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { bottom, left } = useSnapshot(sheetCover);
+  const hasWeather = useSnapshot(activeWeather).times.length > 0;
   const room = bottom > 0 ? height - bottom : Infinity;
   const [marginBottom, marginLeft] = [Math.max(bottom, insets.bottom), Math.max(left, insets.left)];
   const clear = useAnimatedStyle(() => ({
@@ -68,6 +71,7 @@ export function ChartControls() {
           <View style={styles.column}>
             <RulerBar />
             <WeatherBar compact={bottom > 0} />
+            {!hasWeather && <TideBar compact={bottom > 0} />}
           </View>
         )}
       </View>

@@ -19,6 +19,7 @@ import { linkAt } from "@/routes/components/links";
 import { RoutePins } from "@/routes/components/RoutePins";
 import { RoutingPins } from "@/routing/components/RoutingPins";
 import { LinePins } from "@/startline/components/LinePins";
+import { stationLinkAt } from "@/tides/components/links";
 import { AreaPins } from "@/weather/download/components/AreaPins";
 import { CorridorPins } from "@/weather/greatCircle/ask/components/CorridorPins";
 
@@ -29,7 +30,7 @@ function openAbout(pathname: "/place" | "/create", at: GeoPoint): void {
 
 function tap(at: GeoPoint): void {
   if (offerTap(at)) return;
-  const link = linkAt(at);
+  const link = linkAt(at) ?? stationLinkAt(at);
   if (link) openSheet(link);
   else openAbout("/place", at);
 }

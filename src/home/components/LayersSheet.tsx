@@ -3,6 +3,7 @@ import { useSnapshot } from "valtio";
 import { ChartLayerChoices } from "@/charts/components/ChartLayerChoices";
 import { RouteLayerChoices } from "@/routes/components/RouteLayerChoices";
 import { changeRoutingChoice, routingChoice } from "@/routing/store";
+import { TideLayerChoices } from "@/tides/components/TideLayerChoices";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
@@ -14,6 +15,7 @@ export function LayersSheet() {
     <Sheet title="Layers">
       <WeatherLayerChoices />
       <ChartLayerChoices />
+      <TideLayerChoices />
       <RouteLayerChoices />
       <Section title="Routing">
         <SwitchRow

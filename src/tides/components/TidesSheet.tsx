@@ -1,0 +1,116 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useSnapshot } from "valtio";
+
+import { callApi } from "@/api/client";
+import { findTideStations, type StationFacts } from "@/api/tides";
+import { messageOf } from "@/bytes/errors";
+import { pickAndImport } from "@/files/imports";
+import { type GeoPoint, wrap180 } from "@/geo/position";
+import { distanceM } from "@/geo/sphere";
+import { currentProjection, lastView } from "@/map/store";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { stationLink } from "@/tides/components/links";
+import { SourceRow } from "@/tides/components/SourceRow";
+import { NEARBY_NM, stationsNear } from "@/tides/nearby";
+import { deleteTideSource, saveStation, tideLibrary } from "@/tides/store";
+import { Banner } from "@/ui/Banner";
+import { Button } from "@/ui/Button";
+import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
+import { Sheet } from "@/ui/Sheet";
+import { sheetCover } from "@/ui/sheetCover";
+
+/** Beside a side panel, the middle of what it leaves. */
+function chartCentre(): GeoPoint {
+  const view = currentProjection();
+  const { lat, lon } = view.toLatLon((view.size.width + sheetCover.left) / 2, view.size.height / 2);
+  return { lat, lon: wrap180(lon) };
+}
+
+export function TidesSheet() {
+  const format = useFormat();
+  const { sources } = useSnapshot(tideLibrary);
+  useSnapshot(lastView.camera);
+  const centre = chartCentre();
+  const [found, setFound] = useState<StationFacts[]>();
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  const attempt = (action: () => Promise<unknown>) => {
+    setBusy(true);
+    setProblem(undefined);
+    void action()
+      .catch((error) => setProblem(messageOf(error)))
+      .finally(() => setBusy(false));
+  };
+  const search = async () =>
+    setFound((await callApi(findTideStations, { query: centre })).stations);
+  const open = (id: string) => router.navigate(stationLink(id));
+  const rowOf = (station: StationFacts) => ({
+    title: station.name,
+    subtitle: station.kind === "height" ? "Tide heights" : "Current",
+    value: format.distance(distanceM(centre, station)),
+  });
+  const aboard = stationsNear(
+    sources.flatMap(({ stations }) => stations),
+    centre,
+  );
+  const none = `None within ${NEARBY_NM} NM of the middle of the chart.`;
+
+  return (
+    <Sheet
+      title="Tides"
+      footer={
+        <Button
+          title="Import a harmonic file"
+          icon="import"
+          onPress={() => void pickAndImport("tides")}
+        />
+      }
+    >
+      {problem && <Banner tone="danger" message={problem} />}
+      <Section
+        title="From the server"
+        footer={found?.length === 0 ? none : "A station is saved for 30 days of use offline."}
+      >
+        <Row
+          title="Find nearby stations"
+          tone="accent"
+          disabled={busy}
+          onPress={() => attempt(search)}
+        />
+        {found?.map((station) => (
+          <Row
+            key={station.id}
+            {...rowOf(station)}
+            icon="download"
+            disabled={busy}
+            onPress={() => attempt(() => saveStation(station.id).then(() => open(station.id)))}
+          />
+        ))}
+      </Section>
+      <Section
+        title="On this device"
+        footer="Import a .tcd file, harmonics.txt, or HARMONIC together with HARMONIC.IDX."
+      >
+        {sources.length === 0 && <Row title="No tide data yet" tone="secondary" />}
+        {sources.map((source) => (
+          <SourceRow
+            key={source.id}
+            source={source}
+            onDelete={() => attempt(() => deleteTideSource(source.id))}
+          />
+        ))}
+      </Section>
+      {sources.length > 0 && (
+        <Section title="Nearby stations">
+          {aboard.length === 0 && <Row title={none} tone="secondary" />}
+          {aboard.map((station) => (
+            <Row key={station.id} {...rowOf(station)} chevron onPress={() => open(station.id)} />
+          ))}
+        </Section>
+      )}
+    </Sheet>
+  );
+}

@@ -89,9 +89,12 @@ describeCorpus("published files", () => {
 
   test("the HARMONIC pair", async () => {
     const stations = await stationsIn(file("HARMONIC.IDX"), file("HARMONIC"));
+    // The index fills three streams' corrections with -32767, which the format calls unusable.
+    const unusable = /^(Flushing Creek entrance|Bronx River \(1 mile north|Newtown Creek entrance)/;
+    expect(stations.filter(({ name }) => unusable.test(name))).toEqual([]);
     expect(stations).toHaveLength(
-      harmonicPair.referenceStations + harmonicPair.subordinateStations,
+      harmonicPair.referenceStations + harmonicPair.subordinateStations - 3,
     );
-    expect(count(stations, "current", "offset")).toBe(harmonicPair.subordinateCurrentStations);
+    expect(count(stations, "current", "offset")).toBe(harmonicPair.subordinateCurrentStations - 3);
   });
 });

@@ -4,11 +4,12 @@ import { drawTracks } from "@/map/polyline";
 import type { Isochrone, RoutingResult } from "@/routing/engine/types";
 import type { ThemeName } from "@/ui/themeName";
 
-const INKS: Record<ThemeName, { isochrone: string; route: string; casing: string }> = {
-  day: { isochrone: "#33475b70", route: "#c2187a", casing: "#ffffff" },
-  dusk: { isochrone: "#aab6c470", route: "#ec6fb4", casing: "#10161d" },
-  night: { isochrone: "#a03c1070", route: "#e8801a", casing: "#000000" },
-};
+export const ROUTING_INKS: Record<ThemeName, { isochrone: string; route: string; casing: string }> =
+  {
+    day: { isochrone: "#33475b70", route: "#c2187a", casing: "#ffffff" },
+    dusk: { isochrone: "#aab6c470", route: "#ec6fb4", casing: "#10161d" },
+    night: { isochrone: "#a03c1070", route: "#e8801a", casing: "#000000" },
+  };
 
 /** Isochrones closer than this on the screen would hide the chart, so some are left out. */
 const ISOCHRONE_GAP_POINTS = 14;
@@ -28,7 +29,7 @@ export function routingLayer(feed: RoutingFeed): MapLayer {
       const result = feed.result();
       if (!result || result.points.length < 2) return;
       const { graphics, projection } = scene;
-      const ink = INKS[scene.theme];
+      const ink = ROUTING_INKS[scene.theme];
 
       const [start, end] = [result.points[0], result.points[result.points.length - 1]];
       const [from, to] = [projection.toScreen(start), projection.toScreen(end)];

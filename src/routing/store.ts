@@ -1,23 +1,31 @@
-import { proxy, ref, subscribe } from "valtio/vanilla";
+import { proxy, ref, snapshot, subscribe } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 
+import { isAllowed } from "@/account/gate";
+import { account } from "@/account/store";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import type { Polar } from "@/boat/polar/polar";
 import { polarChoice, polarWithId } from "@/boat/polar/store";
 import { messageOf } from "@/bytes/errors";
-import { baseLand } from "@/charts/base/land";
-import { allCharts, openChartFile } from "@/charts/library/store";
-import { chartLand } from "@/charts/quilt/land";
+import { reportProblem } from "@/files/imports";
 import type { GeoPoint } from "@/geo/position";
-import { type Job, JobCancelled, stage } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
-import { openAsset } from "@/platform/assets";
-import { findRoute } from "@/routing/engine/findRoute";
-import { forecastWind } from "@/routing/engine/forecastWind";
-import type { RoutingResult } from "@/routing/engine/types";
+import { newId } from "@/platform/ids";
+import { answerTo, type RoutingAnswer } from "@/routing/answer";
+import type { RoutingConstraints } from "@/routing/engine/types";
 import type { RoutingFeed } from "@/routing/layer";
-import { type CorridorWarning, corridorWarning } from "@/weather/greatCircle/passage/routeWarning";
-import { openForecast } from "@/weather/store";
+import type { LimitName } from "@/routing/limits";
+import {
+  eraseRun,
+  loadRuns,
+  pastRuns,
+  recordAnswer,
+  recordFailure,
+  recordRoute,
+  recordStart,
+  storedAnswer,
+} from "@/routing/runs";
+import type { CorridorWarning } from "@/weather/greatCircle/passage/routeWarning";
 
 export type RouteEnd = "from" | "to";
 
@@ -30,18 +38,15 @@ export const routingChoice = proxy({
   /** Files left out, so that a new forecast is used without being asked for. */
   skippedGribIds: [] as string[],
   stepMin: 60,
+  limits: {} as RoutingConstraints,
   showIsochrones: true,
+  /** The stored run that is on the chart. */
+  shownRunId: null as string | null,
 });
 
-/** A result, with what it was worked out from. */
-export interface RoutingAnswer extends RoutingResult {
-  polarName: string;
-  fileNames: string[];
-  isSample: boolean;
-  warning: CorridorWarning | null;
-}
-
 export const routingRun = proxy({
+  /** False until the last result has been read back. */
+  restored: false,
   running: false,
   progress: 0,
   answer: null as RoutingAnswer | null,
@@ -63,6 +68,12 @@ export function changeRoutingChoice(change: Partial<typeof routingChoice>): void
   routingRun.failure = null;
 }
 
+export function setLimit(name: LimitName, value: number | undefined): void {
+  const limits = { ...routingChoice.limits, [name]: value };
+  if (value === undefined) delete limits[name];
+  changeRoutingChoice({ limits });
+}
+
 /** Moving an end drops the result, which would otherwise pass for a route to the new place. */
 export function placeEnd(end: RouteEnd, at: GeoPoint): void {
   discardResult();
@@ -82,6 +93,12 @@ export function cancelRouting(): void {
 function discardResult(): void {
   cancelRouting();
   Object.assign(routingRun, { answer: null, failure: null });
+  routingChoice.shownRunId = null;
+}
+
+/** A storage fault shows in the import banner, and does not cost the sailor the routing. */
+function stored<T>(work: Promise<T>): Promise<T | void> {
+  return work.catch((error) => reportProblem("Routing runs", messageOf(error)));
 }
 
 /** Gives the answer if there is a route to show, whole or in part. */
@@ -90,55 +107,76 @@ export async function startRouting(
   departureMs: number,
 ): Promise<RoutingAnswer | null> {
   discardResult();
+  const { from, to, stepMin, limits } = snapshot(routingChoice);
+  if (!from || !to) {
+    routingRun.failure = "Place the start and the destination first.";
+    return null;
+  }
+  const polar = routingPolar(routingChoice.polarId, polarChoice.polarId);
+  const order = { from, to, departureMs, stepMin, polar, gribIds, limits };
   const { signal } = (canceller = new AbortController());
   Object.assign(routingRun, { running: true, progress: 0, failureWarning: null });
   const onProgress = (fraction: number) => {
     if (!signal.aborted) routingRun.progress = Math.floor(fraction * 50) / 50;
   };
-  try {
-    const answer = await runJob(route(gribIds, departureMs), { signal, onProgress });
-    if (answer.points.length > 1) routingRun.answer = ref(answer);
-    else Object.assign(routingRun, { failure: answer.reason, failureWarning: answer.warning });
-  } catch (error) {
-    if (error instanceof JobCancelled) return null;
-    routingRun.failure = messageOf(error);
+  const id = newId();
+  await stored(recordStart(id, order));
+  const ending = await runJob(answerTo(order), { signal, onProgress }).then(
+    (answer) =>
+      answer.points.length > 1
+        ? { answer: ref(answer), failure: null }
+        : { answer: null, failure: answer.reason, failureWarning: answer.warning },
+    (error) => ({ answer: null, failure: messageOf(error) }),
+  );
+  const { answer, failure } = ending;
+  if (!signal.aborted) await stored(answer ? recordAnswer(id, answer) : recordFailure(id, failure));
+  if (signal.aborted) {
+    await stored(eraseRun(id));
+    return null;
   }
-  routingRun.running = false;
-  return routingRun.answer;
+  Object.assign(routingRun, ending, { running: false });
+  if (answer) routingChoice.shownRunId = id;
+  return answer;
 }
 
-function* route(gribIds: readonly string[], departureMs: number): Job<RoutingAnswer> {
-  const { from, to, stepMin } = routingChoice;
-  const polar = routingPolar(routingChoice.polarId, polarChoice.polarId);
-  if (!from || !to) throw new Error("Place the start and the destination first.");
-  const forecast = yield* stage(0, 0.05, openForecast(gribIds));
-  const land = [baseLand(() => openAsset("baseChart"))];
-  // Hiding a chart does not take its land away.
-  const charts = allCharts();
-  if (charts.length > 0) land.push(chartLand(charts, openChartFile));
-  const trip = { from: { ...from }, to: { ...to }, departureMs };
-  const search = findRoute({
-    ...trip,
-    stepMin,
-    polar,
-    wind: forecastWind(forecast),
-    land,
-  });
-  const result = yield* stage(0.05, 0.99, search);
-  return {
-    ...result,
-    warning: yield* stage(0.99, 1, corridorWarning(forecast, trip, result.points)),
-    polarName: polar.name,
-    fileNames: forecast.files.map(({ name }) => name),
-    isSample: forecast.isSample,
-  };
+/** Shows a stored run, with the form's ends moved to its own. False if it has no route. */
+export async function reopenRun(id: string): Promise<boolean> {
+  discardResult();
+  routingChoice.shownRunId = id;
+  const answer = await stored(storedAnswer(id));
+  const run = pastRuns.runs.find((each) => each.id === id);
+  if (!answer || !run || routingChoice.shownRunId !== id) return false;
+  routingChoice.from = { lat: run.startLat, lon: run.startLon };
+  routingChoice.to = { lat: run.endLat, lon: run.endLon };
+  routingRun.answer = ref(answer);
+  return true;
+}
+
+export async function deleteRun(id: string): Promise<void> {
+  if (routingChoice.shownRunId === id) discardResult();
+  await stored(eraseRun(id));
+}
+
+export function noteSavedRoute(routeId: string): void {
+  if (routingChoice.shownRunId) void stored(recordRoute(routingChoice.shownRunId, routeId));
+}
+
+/** Brings back the result that was on the chart. Call it once the form is restored. */
+export async function restoreRouting(): Promise<void> {
+  await stored(loadRuns());
+  if (routingChoice.shownRunId && !routingRun.answer) await reopenRun(routingChoice.shownRunId);
+  routingRun.restored = true;
 }
 
 export const routingFeed: RoutingFeed = {
-  result: () => routingRun.answer,
+  result: () => (isAllowed("routing") ? routingRun.answer : null),
   showsIsochrones: () => routingChoice.showIsochrones,
   watch(changed) {
-    const stops = [subscribeKey(routingRun, "answer", changed), subscribe(routingChoice, changed)];
+    const stops = [
+      subscribeKey(routingRun, "answer", changed),
+      subscribeKey(routingChoice, "showIsochrones", changed),
+      subscribe(account, changed),
+    ];
     return () => stops.forEach((stop) => stop());
   },
 };

@@ -27,6 +27,35 @@ describeBrowser("routing", () => {
     expect(await app.page.getByRole("row").count()).toBeGreaterThan(20);
   });
 
+  test("a limit shapes the run, and the result is back after a reload", async () => {
+    const app = await withSample();
+    const { page } = app;
+    await page.goto("/routing");
+    await app.button("Try a sample passage").click();
+    await page.getByLabel("Polar speed").fill("9o");
+    await page.getByText("Correct the limits first.").waitFor();
+    await page.getByLabel("Polar speed").fill("90");
+    await app.screenshot("routing-limits");
+    await app.button("Run routing").click();
+    await page.getByText(/Limits: polar speed 90/).waitFor();
+    const table = await page.getByRole("row").allInnerTexts();
+
+    await page.reload();
+    await page.getByText(/Limits: polar speed 90/).waitFor();
+    expect(await page.getByRole("row").allInnerTexts()).toEqual(table);
+    await page.getByRole("row").nth(table.length - 12).click();
+    await chartSettled(app);
+    expect(await countPixels(app, isRouteInk)).toBeGreaterThan(200);
+    await app.screenshot("routing-restored");
+
+    await page.goto("/routing");
+    expect(await page.getByLabel("Polar speed").inputValue()).toBe("90");
+    await app.button(/^Arrives/).scrollIntoViewIfNeeded();
+    await app.screenshot("routing-runs");
+    await app.button(/^Delete run/).click();
+    await page.getByText("Earlier runs").waitFor({ state: "detached" });
+  });
+
   test("a destination on land is refused with that reason", async () => {
     const app = await withSample();
     await viewChart(app, { lat: 44, lon: -4 }, 5, "/routing");

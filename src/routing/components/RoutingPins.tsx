@@ -1,6 +1,7 @@
 import { usePathname } from "expo-router";
 import { useSnapshot } from "valtio";
 
+import { useAllowed } from "@/account/hooks/useAllowed";
 import { MapPin } from "@/map/components/MapPin";
 import { placeEnd, routingChoice, routingRun } from "@/routing/store";
 import { LetterPin } from "@/ui/LetterPin";
@@ -12,7 +13,8 @@ export function RoutingPins() {
   const choice = useSnapshot(routingChoice);
   const { answer } = useSnapshot(routingRun);
   const editing = usePathname() === "/routing";
-  if (!editing && !answer) return null;
+  const allowed = useAllowed("routing");
+  if (!allowed || (!editing && !answer)) return null;
   return (["from", "to"] as const).map(
     (end) =>
       choice[end] && (

@@ -8,8 +8,10 @@ import { useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
 import { showTime } from "@/map/time";
 import { SaveRouteButton } from "@/routes/components/SaveRouteButton";
+import type { RoutingAnswer } from "@/routing/answer";
 import { distancesToGoM, etaTable } from "@/routing/etaTable";
-import { clearRouting, type RoutingAnswer, routingChoice, routingRun } from "@/routing/store";
+import { describeLimits } from "@/routing/limits";
+import { clearRouting, noteSavedRoute, routingChoice, routingRun } from "@/routing/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
@@ -21,8 +23,9 @@ import { CorridorRow } from "@/weather/greatCircle/ask/components/CorridorRow";
 import { CorridorWarningBanner } from "@/weather/greatCircle/passage/components/CorridorWarningBanner";
 
 export function RoutingResultSheet() {
-  const answer = useSnapshot(routingRun).answer as RoutingAnswer | null;
-  return answer ? <Result answer={answer} /> : <Redirect href="/routing" />;
+  const { answer, restored } = useSnapshot(routingRun);
+  if (answer) return <Result answer={answer as RoutingAnswer} />;
+  return restored ? <Redirect href="/routing" /> : null;
 }
 
 function Result({ answer }: { answer: RoutingAnswer }) {
@@ -37,16 +40,26 @@ function Result({ answer }: { answer: RoutingAnswer }) {
   const sailedMs = points[points.length - 1].timeMs - points[0].timeMs;
   const kind = `${answer.isSample ? "Sample routing" : "Routing"}${etaMs === null ? " (stops short)" : ""}`;
   const name = `${kind}, ${format.dateTime(points[0].timeMs)}`;
+  const limits = describeLimits(answer.limits, format);
+  const current =
+    answer.currentFrom.length > 0
+      ? `Current from ${answer.currentFrom.join(", ")}${answer.currentInPart ? ", on part of the route" : ""}. `
+      : "No current. ";
   const basis =
     `${answer.polarName}, in ${answer.fileNames.join(", ")}. ` +
+    current +
+    (limits && `Limits: ${limits}. `) +
     `Kept off ${answer.avoided.join(" and ")}. Not checked for depths or rocks.`;
   return (
     <Sheet
       title={etaMs === null ? "Route stops short" : "Route"}
       parent="/routing"
-      footer={<SaveRouteButton name={name} points={points} />}
+      footer={<SaveRouteButton name={name} points={points} onSaved={noteSavedRoute} />}
     >
       {reason && <Banner tone="warning" message={reason} />}
+      {answer.unchecked.map((message) => (
+        <Banner key={message} tone="warning" message={message} />
+      ))}
       {answer.warning && <CorridorWarningBanner warning={answer.warning} />}
       <Section padded footer={basis}>
         {etaMs !== null && (

@@ -1,10 +1,14 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { usePolarOptions } from "@/boat/hooks/usePolarOptions";
 import { polarChoice } from "@/boat/polar/store";
 import { chartTime, showTime } from "@/map/time";
+import { PastRuns } from "@/routing/components/PastRuns";
 import { RoutingEnds } from "@/routing/components/RoutingEnds";
+import { RoutingLimits } from "@/routing/components/RoutingLimits";
+import type { LimitName } from "@/routing/limits";
 import {
   cancelRouting,
   changeRoutingChoice,
@@ -41,6 +45,7 @@ export function RoutingSheet() {
   const boatPolarId = useSnapshot(polarChoice).polarId;
   const { timeMs } = useSnapshot(chartTime);
   const files = useSnapshot(weatherLibrary).files.filter(({ status }) => status === "ready");
+  const [wrongLimits, setWrongLimits] = useState<LimitName[]>([]);
 
   if (files.length === 0) {
     return (
@@ -51,6 +56,7 @@ export function RoutingSheet() {
           message="Import one that covers your departure, or load the sample forecast."
           action={{ title: "Weather files", onPress: () => router.push("/weather") }}
         />
+        <PastRuns />
       </Sheet>
     );
   }
@@ -72,7 +78,8 @@ export function RoutingSheet() {
     <>
       {failure && <Banner tone="danger" message={failure} />}
       {failure && failureWarning && <CorridorWarningBanner warning={failureWarning} />}
-      <Button title="Run routing" disabled={!from || !to} onPress={run} />
+      {wrongLimits.length > 0 && <Banner tone="warning" message="Correct the limits first." />}
+      <Button title="Run routing" disabled={!from || !to || wrongLimits.length > 0} onPress={run} />
     </>
   );
 
@@ -118,11 +125,13 @@ export function RoutingSheet() {
           />
         ))}
       </Section>
+      <RoutingLimits onWrong={setWrongLimits} />
       {answer && (
         <Section>
           <Row title="Last result" chevron onPress={() => router.push("/routing/result")} />
         </Section>
       )}
+      <PastRuns />
     </Sheet>
   );
 }

@@ -1,0 +1,55 @@
+import { useEffect, useState } from "react";
+
+import { type LimitField, limitFields, type LimitName } from "@/routing/limits";
+import { routingChoice, setLimit } from "@/routing/store";
+import { useFormat } from "@/settings/hooks/useFormat";
+import { readNumber } from "@/ui/numberEntry";
+import { Section } from "@/ui/Section";
+import { TextField } from "@/ui/TextField";
+import { fromUnit, toUnit } from "@/units/preferences";
+
+/** Told which fields hold wrong text, since a mistyped limit must not pass for none. */
+type OnWrong = (update: (names: LimitName[]) => LimitName[]) => void;
+
+export function RoutingLimits({ onWrong }: { onWrong: OnWrong }) {
+  const { units } = useFormat();
+  return (
+    <Section title="Limits" footer="An empty field sets no limit.">
+      {limitFields(units).map((field) => (
+        <Limit key={field.name + field.unit.symbol} field={field} onWrong={onWrong} />
+      ))}
+    </Section>
+  );
+}
+
+function Limit({ field, onWrong }: { field: LimitField; onWrong: OnWrong }) {
+  const { name, label, unit, range } = field;
+  const [text, setText] = useState(() => {
+    const kept = routingChoice.limits[name];
+    return kept === undefined ? "" : String(Number(toUnit(kept, unit).toFixed(2)));
+  });
+  const [min, max] = range.map((end) => Number(toUnit(end, unit).toFixed(1)));
+  const { error } = readNumber(text, { min, max });
+  useEffect(() => {
+    if (!error) return;
+    onWrong((names) => [...names, name]);
+    return () => onWrong((names) => names.filter((other) => other !== name));
+  }, [error, name, onWrong]);
+
+  const type = (next: string) => {
+    setText(next);
+    const typed = readNumber(next, { min, max });
+    if (!typed.error) setLimit(name, typed.value && fromUnit(typed.value, unit));
+  };
+  return (
+    <TextField
+      label={label}
+      unit={unit.symbol}
+      keyboardType="numeric"
+      returnKeyType="done"
+      value={text}
+      error={error}
+      onChange={type}
+    />
+  );
+}

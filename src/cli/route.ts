@@ -11,12 +11,12 @@ import type { GeoPoint } from "@/geo/position";
 import { openAsset } from "@/platform/assets";
 import { writeGpx } from "@/routes/gpx/write";
 import { findRoute } from "@/routing/engine/findRoute";
-import { forecastWind } from "@/routing/engine/forecastWind";
+import { forecastSources } from "@/routing/engine/forecastWind";
 import { geoJsonLand } from "@/routing/engine/land/geoJson";
 import { utc } from "@/routing/engine/outcome";
 import type { SailedPoint, RoutingResult } from "@/routing/engine/types";
 import { formatPosition } from "@/units/coordinates";
-import { HOUR_MS } from "@/units/measures";
+import { HOUR_MS, METRES_PER_NM } from "@/units/measures";
 import { formatDirection } from "@/units/quantities";
 import { formatTimeSpan } from "@/units/times";
 import { Forecast, type ForecastFile } from "@/weather/forecast";
@@ -30,6 +30,11 @@ interface RouteOptions {
   to: GeoPoint;
   departure: number;
   stepMin: number;
+  maxWindKn?: number;
+  maxGustKn?: number;
+  maxWaveM?: number;
+  offLandNm: number;
+  polarPercent: number;
   land?: string;
   gpx?: string;
   json?: boolean;
@@ -41,12 +46,15 @@ export async function printRoute(options: RouteOptions): Promise<void> {
   const land = [await openLand(options.land)];
   const files: ForecastFile[] = [];
   for (const path of options.grib) files.push(await openGrib(path));
-  const wind = forecastWind(new Forecast(files));
+  const sources = forecastSources(new Forecast(files));
+  const { maxWindKn, maxGustKn, maxWaveM, polarPercent } = options;
+  const offLandM = options.offLandNm * METRES_PER_NM;
+  const constraints = { maxWindKn, maxGustKn, maxWaveM, offLandM, polarPercent };
 
   const began = performance.now();
-  const job = findRoute({ from, to, departureMs, stepMin, polar, wind, land });
+  const job = findRoute({ from, to, departureMs, stepMin, polar, land, constraints, ...sources });
   const result = await runWithProgress("Routing", job);
-  const { state, outcome, reason, etaMs, avoided } = result;
+  const { state, outcome, reason, etaMs, avoided, warnings } = result;
   const answer = {
     state,
     outcome,
@@ -55,6 +63,7 @@ export async function printRoute(options: RouteOptions): Promise<void> {
     eta: etaMs === null ? null : new Date(etaMs).toISOString(),
     searchMs: Math.round(performance.now() - began),
     avoided,
+    warnings,
     points: result.points.map(({ lat, lon, timeMs, leg }) => ({
       lat,
       lon,
@@ -72,7 +81,10 @@ async function saveGpx(path: string, { points, state }: RoutingResult): Promise<
   await aboutFile(path, () => writeFile(path, writeGpx({ routes: [{ name, points }] })));
 }
 
-function describe({ points, etaMs, reason, avoided }: RoutingResult, departureMs: number) {
+function describe(
+  { points, etaMs, reason, avoided, warnings }: RoutingResult,
+  departureMs: number,
+) {
   const verdict =
     etaMs === null
       ? `No arrival. ${reason}`
@@ -80,7 +92,13 @@ function describe({ points, etaMs, reason, avoided }: RoutingResult, departureMs
   if (points.length === 0) return verdict;
   const heading = ["Time", "Position", "Course", "Speed", "TWS", "TWD", "TWA"];
   const table = columns([heading, ...points.map(rowOf)]);
-  return [...table, "", verdict, `Kept off ${avoided.join(", ")}. Depths were not checked.`];
+  return [
+    ...table,
+    "",
+    verdict,
+    `Kept off ${avoided.join(", ")}. Depths and rocks were not checked.`,
+    ...warnings,
+  ];
 }
 
 function rowOf(point: SailedPoint): string[] {

@@ -1,4 +1,5 @@
 import { directionOf } from "@/geo/position";
+import { crab } from "@/routing/engine/crab";
 import { EAST, FAN_STEP_DEG, NORTH } from "@/routing/engine/fan";
 import type { Passage, Reached } from "@/routing/engine/passage";
 import { gap, latAt, scaleAt } from "@/routing/engine/plane";
@@ -14,21 +15,25 @@ export function approach(passage: Passage, from: Reached, byMs: number): Reached
   fan.setWind(passage.twsKn, passage.twdDeg);
 
   const count = fan.pick(Math.floor(directionOf(dx, dy) / FAN_STEP_DEG), 3);
+  const { picked, pickedKn } = fan;
+  const { setEastKn, setNorthKn } = passage;
   let quickest = Infinity;
   let tackX = 0;
   let tackY = 0;
   for (let i = 0; i < count; i++) {
     for (let j = i + 1; j < count; j++) {
-      const a = fan.picked[i];
-      const b = fan.picked[j];
-      const cross = EAST[a] * NORTH[b] - NORTH[a] * EAST[b];
-      const onA = (dx * NORTH[b] - dy * EAST[b]) / cross;
-      const onB = (dy * EAST[a] - dx * NORTH[a]) / cross;
-      const time = onA / fan.pickedKn[i] + onB / fan.pickedKn[j];
-      if (!(onA > 1e-9 && onB > 1e-9 && time < quickest)) continue;
+      const eastA = pickedKn[i] * EAST[picked[i]] + setEastKn;
+      const northA = pickedKn[i] * NORTH[picked[i]] + setNorthKn;
+      const eastB = pickedKn[j] * EAST[picked[j]] + setEastKn;
+      const northB = pickedKn[j] * NORTH[picked[j]] + setNorthKn;
+      const cross = eastA * northB - northA * eastB;
+      const onA = (dx * northB - dy * eastB) / cross;
+      const onB = (dy * eastA - dx * northA) / cross;
+      const time = onA + onB;
+      if (!(onA > 1e-10 && onB > 1e-10 && time < quickest)) continue;
       quickest = time;
-      tackX = onA * EAST[a];
-      tackY = onA * NORTH[a];
+      tackX = onA * eastA;
+      tackY = onA * northA;
     }
   }
 
@@ -60,14 +65,19 @@ function sailTo(
   const courseDeg = directionOf(x - from.x, y - from.y);
   let timeMs = from.timeMs;
   let speedKn = 0;
+  let headingDeg = courseDeg;
   // The first round only finds when the boat is half way.
   for (let round = 0; round < 2; round++) {
     const middleMs = (from.timeMs + Math.min(timeMs, byMs)) / 2;
     if (!passage.readWind(middleLat, (from.x + x) / 2, middleMs)) return null;
-    speedKn = passage.speedOn(courseDeg);
+    ({ speedKn, headingDeg } =
+      passage.driftKn > 0
+        ? crab(passage.fan.exactSpeed, passage, courseDeg)
+        : { speedKn: passage.speedOn(courseDeg), headingDeg: courseDeg });
     timeMs = lengthNm > 0 ? from.timeMs + (lengthNm / speedKn) * HOUR_MS : from.timeMs;
   }
   if (timeMs >= byMs) return null;
-  const end = passage.legTo(from, x, y, latAt(y), timeMs, courseDeg, speedKn);
+  const end = passage.legTo(from, x, y, latAt(y), timeMs, courseDeg, speedKn, headingDeg);
+  if (!end) return null;
   return passage.readWind(end.lat, x, timeMs) && !passage.isBlocked(from, end.lat, x) ? end : null;
 }

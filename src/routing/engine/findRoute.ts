@@ -1,9 +1,11 @@
 import { InputError } from "@/bytes/errors";
-import { wrap180 } from "@/geo/position";
+import { DEGREES, wrap180 } from "@/geo/position";
 import { distanceM } from "@/geo/sphere";
 import { type Job, stage } from "@/jobs/job";
+import { CONSTRAINT_RANGES, validateConstraints } from "@/routing/engine/limits";
 import {
   MAX_DAYS,
+  overLimit,
   pointsTo,
   type Shortfall,
   shortfallOf,
@@ -13,7 +15,7 @@ import {
 import { Passage, type Reached, trackTo } from "@/routing/engine/passage";
 import { MAX_LAT } from "@/routing/engine/plane";
 import { refine } from "@/routing/engine/refine";
-import { survey } from "@/routing/engine/survey";
+import { type Survey, survey } from "@/routing/engine/survey";
 import type { RoutingRequest, RoutingResult } from "@/routing/engine/types";
 import { DAY_MS } from "@/units/measures";
 
@@ -28,6 +30,7 @@ const WORTHWHILE_GAIN = 0.004;
 /** The quickest route by the isochrone method. Throws `InputError` for a malformed request. */
 export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
   validate(request);
+  validateConstraints(request.constraints);
   const { departureMs, wind, to } = request;
   const avoided = request.land.map((source) => source.name);
   const failed = {
@@ -43,23 +46,25 @@ export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
   const obstacle = yield* obstacleToLeaving(passage);
   if (obstacle) return { ...failed, ...obstacle };
 
+  yield* passage.offing.waiveIfClose({ lat: request.from.lat, lon: passage.start.x * DEGREES });
+  yield* passage.offing.waiveIfClose({ lat: to.lat, lon: passage.goal.x * DEGREES });
   let found = yield* stage(0, 0.7, survey(passage, 1));
   if (!found.arrival && wasHeldByLand(passage, found)) {
     found = yield* stage(0.7, 0.8, survey(passage, FINE_SURVEY));
   }
   if (!found.arrival) {
-    yield* passage.loadWind(found.timeMs, found.timeMs);
-    const goalHasWind = passage.readWind(to.lat, passage.goal.x, found.timeMs);
-    const shortfall = shortfallOf(passage, found, goalHasWind);
+    const shortfall = yield* stage(0.8, 1, explain(passage, found));
     return {
       ...failed,
       ...shortfall,
       points: pointsTo(found.nearest),
       isochrones: found.isochrones,
+      warnings: passage.limits.warnings(found.nearest.unchecked),
     };
   }
 
-  const points = pointsTo(yield* stage(0.8, 1, refined(passage, found.arrival)));
+  const arrival = yield* stage(0.8, 1, refined(passage, found.arrival));
+  const points = pointsTo(arrival);
   const last = Object.assign(points[points.length - 1], { lat: to.lat, lon: wrap180(to.lon) });
   const isochrones = found.isochrones.filter(({ timeMs }) => timeMs <= last.timeMs);
   return {
@@ -70,8 +75,27 @@ export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
     points,
     isochrones,
     avoided,
-    warnings: [],
+    warnings: passage.limits.warnings(arrival.unchecked),
   };
+}
+
+/** A limit is blamed if the search gets through without it, or it left no point to go on from. */
+function* explain(passage: Passage, found: Survey): Job<Shortfall> {
+  const { request, limits, offing, endMs } = passage;
+  const names = limits.refusing();
+  if (offing.hasRefused) names.push(CONSTRAINT_RANGES.offLandM.name);
+  if (names.length > 0) {
+    const constraints = { polarPercent: request.constraints?.polarPercent };
+    const free = yield* survey(new Passage({ ...request, constraints }, endMs), 1);
+    const endedEarly = found.end !== "time" && free.end === "time";
+    if (free.arrival || endedEarly) return overLimit(passage, found, names);
+  }
+  yield* passage.loadWind(found.timeMs, found.timeMs);
+  return shortfallOf(
+    passage,
+    found,
+    passage.readWind(request.to.lat, passage.goal.x, found.timeMs),
+  );
 }
 
 function* refined(passage: Passage, arrival: Reached): Job<Reached> {
@@ -123,6 +147,12 @@ function* obstacleToLeaving(passage: Passage): Job<Shortfall | null> {
     return { outcome, reason: `The ${end} is on land (${source}). Move it to open water.` };
   }
   yield* passage.loadWind(departureMs, departureMs);
-  if (passage.readWind(from.lat, passage.start.x, departureMs)) return null;
-  return noForecast("No weather file covers the start at the departure time.");
+  if (!passage.readWind(from.lat, passage.start.x, departureMs)) {
+    return noForecast("No weather file covers the start at the departure time.");
+  }
+  if (passage.limits.check(from.lat, from.lon, departureMs) >= 0) return null;
+  return {
+    outcome: "overLimit",
+    reason: `The forecast at the start is over the ${passage.limits.refusing()[0]} at the departure time. Ease the limit, or leave at another time.`,
+  };
 }

@@ -25,7 +25,7 @@ export function pointsTo(last: Reached): SailedPoint[] {
       speedKn: next.speedKn,
       twsKn: next.twsKn,
       twdDeg: next.twdDeg,
-      twaDeg: wrap180(next.twdDeg - next.courseDeg),
+      twaDeg: wrap180(next.twdDeg - next.headingDeg),
     };
     return { lat, lon: wrap180(x * DEGREES), timeMs: Math.round(timeMs), leg: leg ?? null };
   });
@@ -37,12 +37,26 @@ export function wasHeldByLand({ request }: Passage, { end, nearest, timeMs }: Su
   return end === "land" || (stalled && nearest.coastal && nearest.speedKn > 0);
 }
 
+function shortBy({ request }: Passage, { nearest: { lat, x } }: Survey): string {
+  const nm = distanceM({ lat, lon: x * DEGREES }, request.to) / METRES_PER_NM;
+  return `The best route stops ${nm.toFixed(nm < 10 ? 1 : 0)} nm short`;
+}
+
+/** For a search that the named limits kept from arriving. */
+export function overLimit(passage: Passage, survey: Survey, names: string[]): Shortfall {
+  const limits = names.map((name) => `the ${name}`).join(" and ");
+  const until = survey.end === "time" ? ` by ${utc(passage.endMs)}` : "";
+  const advice = passage.limits.hasRefused ? "or leave at another time" : "or move an end";
+  return {
+    outcome: "overLimit",
+    reason: `No way was found${until} that keeps to ${limits}. ${shortBy(passage, survey)}. Ease the limit, ${advice}.`,
+  };
+}
+
 /** Why a search did not arrive. */
 export function shortfallOf(passage: Passage, survey: Survey, goalHasWind: boolean): Shortfall {
   const { request, endMs } = passage;
-  const { lat, x } = survey.nearest;
-  const nm = distanceM({ lat, lon: x * DEGREES }, request.to) / METRES_PER_NM;
-  const short = `The best route stops ${nm.toFixed(nm < 10 ? 1 : 0)} nm short`;
+  const short = shortBy(passage, survey);
   if (survey.end === "land") {
     return {
       outcome: "noWay",

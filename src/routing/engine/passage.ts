@@ -2,6 +2,8 @@ import { DEGREES, directionOf, wrap180 } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import { Fan } from "@/routing/engine/fan";
 import { Coast } from "@/routing/engine/land/coast";
+import { Offing } from "@/routing/engine/land/offing";
+import { samplerOf, WeatherLimits } from "@/routing/engine/limits";
 import { gap, type Spot, spotOf } from "@/routing/engine/plane";
 import type { RoutingRequest } from "@/routing/engine/types";
 import { HOUR_MS } from "@/units/measures";
@@ -14,8 +16,13 @@ export interface Reached extends Spot {
   lat: number;
   timeMs: number;
   parent: Reached | null;
+  /** Over the ground. */
   courseDeg: number;
   speedKn: number;
+  /** Through the water. */
+  headingDeg: number;
+  /** Limits that the forecast was silent on, anywhere on the way here. See `WeatherLimits`. */
+  unchecked: number;
   twsKn: number;
   twdDeg: number;
   /** Whether land lay within a step or two when the boat sailed on from here. */
@@ -30,10 +37,16 @@ export class Passage {
   readonly length: number;
   readonly fan: Fan;
   readonly coast: Coast;
-  /** The wind that `readWind` last found. */
+  readonly offing: Offing;
+  readonly limits: WeatherLimits;
+  /** The wind over the water that `readWind` last found, and the current there. */
   twsKn = 0;
   twdDeg = 0;
+  setEastKn = 0;
+  setNorthKn = 0;
+  driftKn = 0;
 
+  private current: Sampler | null = null;
   private sampler: Sampler | null = null;
   private windowFromMs = Infinity;
   private windowToMs = -Infinity;
@@ -48,8 +61,12 @@ export class Passage {
     this.start = spotOf(request.from, nearLon);
     this.goal = spotOf(request.to, nearLon);
     this.length = gap(this.start.x, this.start.y, this.goal.x, this.goal.y);
-    this.fan = new Fan(request.polar);
+    const { polar, constraints: { polarPercent = 100, offLandM = 0 } = {} } = request;
+    const speeds = polar.speeds.map((row) => row.map((kn) => kn * (polarPercent / 100)));
+    this.fan = new Fan({ ...polar, speeds });
     this.coast = new Coast(request.land);
+    this.offing = new Offing(this.coast, offLandM);
+    this.limits = new WeatherLimits(request);
   }
 
   departure(): Reached {
@@ -62,6 +79,8 @@ export class Passage {
       parent: null,
       courseDeg: 0,
       speedKn: 0,
+      headingDeg: 0,
+      unchecked: 0,
       twsKn: 0,
       twdDeg: 0,
       coastal: false,
@@ -73,25 +92,34 @@ export class Passage {
     this.windowFromMs = fromMs;
     this.windowToMs = Math.min(Math.max(toMs, fromMs + WINDOW_MS), this.endMs);
     this.sampler = yield* this.request.wind.sampler(fromMs, this.windowToMs);
+    this.current = yield* samplerOf(this.request.current, fromMs, this.windowToMs);
+    this.setEastKn = this.setNorthKn = this.driftKn = 0;
+    yield* this.limits.load(fromMs, this.windowToMs);
   }
 
   /** False where the forecast has no wind. */
   readWind(lat: number, x: number, timeMs: number): boolean {
     const { vector } = this;
     if (!this.sampler?.read(lat, x * DEGREES, timeMs, vector)) return false;
-    const east = vector[0];
-    const north = vector[1];
+    let east = vector[0];
+    let north = vector[1];
+    if (this.current) {
+      if (!this.current.read(lat, x * DEGREES, timeMs, vector)) vector[0] = vector[1] = 0;
+      east -= this.setEastKn = vector[0];
+      north -= this.setNorthKn = vector[1];
+      this.driftKn = Math.sqrt(vector[0] * vector[0] + vector[1] * vector[1]);
+    }
     this.twsKn = Math.sqrt(east * east + north * north);
     this.twdDeg = directionOf(-east, -north);
     return this.twsKn >= 0;
   }
 
-  /** Speed over the ground on a course, in the wind last read. Every leg is timed by this. */
-  speedOn(courseDeg: number): number {
-    return this.fan.exactSpeed(this.twsKn, this.twdDeg - courseDeg);
+  /** Speed through the water on a heading, in the wind last read. Every leg is timed by this. */
+  speedOn(headingDeg: number): number {
+    return this.fan.exactSpeed(this.twsKn, this.twdDeg - headingDeg);
   }
 
-  /** The end of a leg sailed in the wind last read. */
+  /** The end of a leg sailed in the wind last read, or null if it passes a weather limit. */
   legTo(
     parent: Reached,
     x: number,
@@ -100,13 +128,42 @@ export class Passage {
     timeMs: number,
     courseDeg: number,
     speedKn: number,
-  ): Reached {
-    const { twsKn, twdDeg } = this;
-    return { x, y, lat, timeMs, parent, courseDeg, speedKn, twsKn, twdDeg, coastal: false };
+    headingDeg: number,
+  ): Reached | null {
+    const { twsKn, twdDeg, limits } = this;
+    let { unchecked } = parent;
+    if (limits.isSet) {
+      const middleLon = ((parent.x + x) / 2) * DEGREES;
+      unchecked |= limits.check((parent.lat + lat) / 2, middleLon, (parent.timeMs + timeMs) / 2);
+      unchecked |= limits.check(lat, x * DEGREES, timeMs);
+      if (unchecked < 0) return null;
+    }
+    return {
+      x,
+      y,
+      lat,
+      timeMs,
+      parent,
+      courseDeg,
+      speedKn,
+      headingDeg,
+      unchecked,
+      twsKn,
+      twdDeg,
+      coastal: false,
+    };
+  }
+
+  /** The boat stays where it is until a time. */
+  holdUntil(from: Reached, timeMs: number): Reached | null {
+    return this.legTo(from, from.x, from.y, from.lat, timeMs, from.courseDeg, 0, from.headingDeg);
   }
 
   isBlocked(from: Reached, lat: number, x: number): boolean {
-    return this.coast.blocksLeg(from.lat, from.x * DEGREES, lat, x * DEGREES);
+    const { offing } = this;
+    const lon = from.x * DEGREES;
+    if (this.coast.blocksLeg(from.lat, lon, lat, x * DEGREES)) return true;
+    return offing.deg > 0 && offing.blocksLeg(from.lat, lon, lat - from.lat, x * DEGREES - lon);
   }
 }
 

@@ -1,4 +1,4 @@
-import { DEGREES } from "@/geo/position";
+import { DEGREES, directionOf } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import { approach } from "@/routing/engine/approach";
 import { Candidates, WAIT } from "@/routing/engine/candidates";
@@ -9,6 +9,8 @@ import { HOUR_MS } from "@/units/measures";
 
 /** Useful headings tried each side of the one that the boat is on. */
 const EACH_SIDE = 5;
+/** Once a weather limit has turned a leg away, every so many headings are tried, to go round. */
+const LIMITED_STRIDE = 6;
 const BECALMED_KN = 0.02;
 /** Land is looked for, and the goal made for, this many steps ahead. */
 export const LOOKOUT_STEPS = 1.6;
@@ -34,6 +36,8 @@ export class Stepper {
   arrival: Reached | null = null;
   /** The best speed open to each point of the front, or -1 outside the forecast. */
   readonly topKn: number[] = [];
+  /** So many of the front, from its first point, may heave to for a weather limit. */
+  mayHeaveTo = Infinity;
   private stepMs = 0;
 
   constructor(
@@ -53,7 +57,7 @@ export class Stepper {
     this.stepMs = stepMs;
     yield* passage.loadWind(timeMs, timeMs + stepMs * LOOKOUT_STEPS);
     passage.coast.trim();
-    candidates.reset(front.length * HEADINGS);
+    candidates.reset(front.length * (HEADINGS + 1));
     for (let done = 0; done < front.length;) {
       const before = candidates.count;
       done = this.fanOut(done, Math.min(front.length, done + BATCH));
@@ -77,38 +81,45 @@ export class Stepper {
     const { picked, pickedKn } = fan;
     const { parent, heading, x, y } = candidates;
     const hours = stepMs / HOUR_MS;
+    const offingNm = (passage.offing.deg / DEGREES) * EARTH_RADIUS_NM;
+    const isLimited = passage.limits.hasRefused;
+    const openStride = isLimited ? LIMITED_STRIDE : 0;
     for (let i = from; i < to; i++) {
       const point = front[i];
       this.topKn[i] = -1;
       if (!passage.readWind(point.lat, point.x, point.timeMs + stepMs / 2)) continue;
       fan.setWind(passage.twsKn, passage.twdDeg);
-      const topKn = (this.topKn[i] = fan.topKn);
+      const topKn = (this.topKn[i] = fan.topKn + passage.driftKn);
       const scale = scaleAt(point.y);
       const lookoutNm = topKn * hours * LOOKOUT_STEPS;
       const lookout = lookoutNm * scale;
-      const latReach = (lookoutNm / EARTH_RADIUS_NM) * DEGREES;
-      point.coastal = coast.isNear(point.lat, point.x * DEGREES, latReach, lookout * DEGREES);
+      const latReach = ((lookoutNm + offingNm) / EARTH_RADIUS_NM) * DEGREES;
+      const lonReach = (lookoutNm + offingNm) * scale * DEGREES;
+      point.coastal = coast.isNear(point.lat, point.x * DEGREES, latReach, lonReach);
       if (coast.isWanting) return i;
 
-      const held = (point.courseDeg / FAN_STEP_DEG) | 0;
-      const stride = point.speedKn === 0 ? 1 : point.coastal ? this.effort.coastalStride : 0;
-      const moves = topKn < BECALMED_KN ? 0 : fan.pick(held, EACH_SIDE, stride);
+      const held = (point.headingDeg / FAN_STEP_DEG) | 0;
+      const stride =
+        point.speedKn === 0 ? 1 : point.coastal ? this.effort.coastalStride : openStride;
+      const moves = fan.topKn < BECALMED_KN ? 0 : fan.pick(held, EACH_SIDE, stride);
       const perKnot = hours * scale;
       const { x: fromX, y: fromY } = point;
+      const setX = fromX + passage.setEastKn * perKnot;
+      const setY = fromY + passage.setNorthKn * perKnot;
       let count = candidates.count;
       for (let move = 0; move < moves; move++, count++) {
         const h = picked[move];
         const run = pickedKn[move] * perKnot;
         parent[count] = i;
         heading[count] = h;
-        x[count] = fromX + run * EAST[h];
-        y[count] = fromY + run * NORTH[h];
+        x[count] = setX + run * EAST[h];
+        y[count] = setY + run * NORTH[h];
       }
-      if (moves === 0) {
+      if (moves === 0 || (isLimited && i < this.mayHeaveTo)) {
         parent[count] = i;
         heading[count] = WAIT;
-        x[count] = fromX;
-        y[count++] = fromY;
+        x[count] = setX;
+        y[count++] = setY;
       }
       candidates.count = count;
       const toGo = gap(fromX, fromY, goal.x, goal.y);
@@ -128,9 +139,10 @@ export class Stepper {
 
   private chooseWinners(winners: (Reached | null)[], toLane: number): void {
     const { candidates } = this;
+    const mostTries = this.passage.limits.isSet ? Infinity : this.effort.tries;
     for (let lane = winners.length; lane < toLane; lane++) {
       let winner: Reached | null = null;
-      for (let tries = 0; !winner && tries < this.effort.tries; tries++) {
+      for (let tries = 0; !winner && tries < mostTries; tries++) {
         const best = candidates.takeBest(lane);
         if (best < 0) break;
         winner = this.sail(best);
@@ -141,7 +153,7 @@ export class Stepper {
 
   /**
    * Sails a candidate's leg in earnest, in the wind half way along it in place and time.
-   * Null if the leg meets land or leaves the forecast.
+   * Null if the leg meets land, passes a limit or leaves the forecast.
    */
   sail(candidate: number): Reached | null {
     const { passage, candidates, stepMs } = this;
@@ -155,16 +167,26 @@ export class Stepper {
     const middleLat = from.lat + (middleY - from.y) * latPerY;
     if (!passage.readWind(middleLat, middleX, from.timeMs + stepMs / 2)) return null;
     const timeMs = from.timeMs + stepMs;
-    if (h === WAIT) return passage.legTo(from, from.x, from.y, from.lat, timeMs, from.courseDeg, 0);
+    const isWaiting = h === WAIT;
+    const isSet = passage.driftKn > 0;
+    if (isWaiting && !isSet) return passage.holdUntil(from, timeMs);
 
-    const speedKn = passage.speedOn(h * FAN_STEP_DEG);
-    const run = (speedKn * stepMs * scale) / HOUR_MS;
-    const x = from.x + run * EAST[h];
-    const y = from.y + run * NORTH[h];
+    const headingDeg = isWaiting ? from.headingDeg : h * FAN_STEP_DEG;
+    const waterKn = isWaiting ? 0 : passage.speedOn(headingDeg);
+    const eastKn = (isWaiting ? 0 : waterKn * EAST[h]) + passage.setEastKn;
+    const northKn = (isWaiting ? 0 : waterKn * NORTH[h]) + passage.setNorthKn;
+    const speedKn = isSet ? Math.sqrt(eastKn * eastKn + northKn * northKn) : waterKn;
+    const perKnot = (stepMs * scale) / HOUR_MS;
+    const x = from.x + eastKn * perKnot;
+    const y = from.y + northKn * perKnot;
     const lat = latAt(y);
     if (lat > MAX_LAT || lat < -MAX_LAT) return null;
     const pastLookout = speedKn > this.topKn[index] * LOOKOUT_STEPS * 0.9;
-    if ((from.coastal || pastLookout) && passage.isBlocked(from, lat, x)) return null;
-    return passage.legTo(from, x, y, lat, timeMs, h * FAN_STEP_DEG, speedKn);
+    if ((from.coastal || pastLookout) && passage.isBlocked(from, lat, x)) {
+      // A boat that would drift ashore anchors.
+      return isWaiting ? passage.holdUntil(from, timeMs) : null;
+    }
+    const courseDeg = isSet ? directionOf(eastKn, northKn) : headingDeg;
+    return passage.legTo(from, x, y, lat, timeMs, courseDeg, speedKn, headingDeg);
   }
 }

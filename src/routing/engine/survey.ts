@@ -54,6 +54,8 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
   const isochrones: Isochrone[] = [];
   let nearest = passage.departure();
   let leaders = [nearest];
+  // Weather over a limit may swallow the whole front, and then the way is to leave later.
+  let stayer = passage.limits.isSet ? nearest : null;
   let explorers: Reached[] = [];
   let timeMs = request.departureMs;
   let end: Survey["end"] = "time";
@@ -65,6 +67,7 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
     const longestMs = longestStepMs(passage, shore, nearest, timeMs, explorers);
     const stepMs = Math.ceil(leftMs / Math.ceil(leftMs / longestMs));
     const front = leaders.concat(explorers).slice(0, MAX_FRONT_POINTS);
+    stepper.mayHeaveTo = leaders.length;
     const winners = yield* stepper.step(front, stepMs, place);
     nearest = nearestOf(stepper, goal, nearest);
 
@@ -79,6 +82,10 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
     leaders = winners.concat(wings).filter((point) => point !== null);
 
     timeMs += stepMs;
+    if (stayer && passage.readWind(stayer.lat, stayer.x, timeMs)) {
+      stayer = passage.holdUntil(stayer, timeMs);
+      if (stayer && passage.limits.hasRefused) leaders.push(stayer);
+    } else stayer = null;
     if (timeMs >= dueMs && timeMs <= stepper.byMs)
       isochrones.push(isochroneOf(passage, winners, timeMs));
     if (explorers.length === 0 && leaders.every(isShutIn)) {

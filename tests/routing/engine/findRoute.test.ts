@@ -1,5 +1,4 @@
 import fc from "fast-check";
-import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { InputError } from "@/bytes/errors";
 import { distanceM } from "@/geo/sphere";
 import { JobCancelled } from "@/jobs/job";
@@ -7,52 +6,7 @@ import { runJob } from "@/jobs/runner";
 import { findRoute } from "@/routing/engine/findRoute";
 import { geoJsonLand } from "@/routing/engine/land/geoJson";
 import { crossesLand, replayHours } from "./replay";
-
-const HOUR = 3_600_000;
-const polar = GENERIC_POLARS[1];
-
-/** A northerly of `knotsAt(hours, lat, lon)`, where null is no data. It holds to its windows. */
-function northerly(knotsAt, hours = 72) {
-  const windows = [];
-  const within = (fromMs, toMs) => ({
-    read(lat, lon, timeMs, out) {
-      const knots = timeMs < fromMs || timeMs > toMs ? null : knotsAt(timeMs / HOUR, lat, lon);
-      out[0] = 0;
-      out[1] = -knots;
-      return knots !== null;
-    },
-  });
-  return {
-    windows,
-    whole: within(0, Infinity),
-    timeRange: [0, hours * HOUR],
-    *sampler(fromMs, toMs) {
-      windows.push(toMs - fromMs);
-      return within(fromMs, toMs);
-    },
-  };
-}
-
-const box = (west, south, east, north) => [
-  [west, south],
-  [east, south],
-  [east, north],
-  [west, north],
-];
-const landOf = (...polygons) => [
-  geoJsonLand("test land", JSON.stringify({ type: "MultiPolygon", coordinates: polygons })),
-];
-const requestWith = (changes) => ({
-  from: { lat: 0, lon: 0 },
-  to: { lat: 0, lon: 1 },
-  departureMs: 0,
-  stepMin: 60,
-  polar,
-  wind: northerly(() => 12),
-  land: [],
-  ...changes,
-});
-const route = (changes = {}) => runJob(findRoute(requestWith(changes)));
+import { box, HOUR, landOf, northerly, polar, requestWith, route } from "./requests";
 
 describe("in open water", () => {
   test("a reach ends on the destination and never passes it", async () => {

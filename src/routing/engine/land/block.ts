@@ -136,7 +136,7 @@ function spanInBand(ax: number, ay: number, bx: number, by: number, low: number,
   span[1] = from < to ? to : from;
 }
 
-function cellAt(deg: number): number {
+export function cellAt(deg: number): number {
   return deg <= 0 ? 0 : deg >= 1 ? CELLS - 1 : (deg * CELLS) | 0;
 }
 

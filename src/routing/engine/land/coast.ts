@@ -2,6 +2,7 @@ import type { LandShape, LandSource } from "@/geo/land";
 import { type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import { type Block, BlockBuilder, hasCoastIn, legMeetsCoast } from "@/routing/engine/land/block";
+import { legNearsCoast } from "@/routing/engine/land/clearance";
 
 /** About 5 m, which keeps a route off the coast after its positions are rounded. */
 const BERTH_DEG = 0.00005;
@@ -74,6 +75,26 @@ export class Coast {
         const block = this.blocks.get(key);
         if (!block) return true;
         if (legMeetsCoast(block, fromLon - x, fromLat - y, toLon - x, toLat - y, berth))
+          return true;
+      }
+    }
+    return false;
+  }
+
+  /** Whether a leg comes within `room` degrees of latitude of the coast, or of unread water. */
+  isWithin(fromLat: number, fromLon: number, toLat: number, toLon: number, room: number): boolean {
+    if (this.sources.length === 0) return false;
+    const squeeze = Math.cos(Math.max(Math.abs(fromLat), Math.abs(toLat)) * RADIANS);
+    const west = Math.floor(Math.min(fromLon, toLon) - room / squeeze);
+    const east = Math.max(fromLon, toLon) + room / squeeze;
+    const north = Math.max(fromLat, toLat) + room;
+    for (let y = Math.floor(Math.min(fromLat, toLat) - room); y <= north; y++) {
+      for (let x = west; x <= east; x++) {
+        const key = keyOf(x, y);
+        if (this.states[key] === NO_COAST) continue;
+        const block = this.blocks.get(key);
+        if (!block) return true;
+        if (legNearsCoast(block, fromLon - x, fromLat - y, toLon - x, toLat - y, room, squeeze))
           return true;
       }
     }

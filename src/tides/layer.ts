@@ -61,6 +61,8 @@ export const tidesLayer: MapLayer = {
     const { accent, card, success, text } = PALETTES[theme];
     const format = formatters();
     const labels = new Labels(canvas, graphics);
+    for (const { station } of marks)
+      labels.grid.reserve(boxAround(projection.toScreen(station), 24));
     for (const { station, value } of marks) {
       const { x, y } = projection.toScreen(station);
       if (station.kind === "height") {
@@ -73,7 +75,9 @@ export const tidesLayer: MapLayer = {
         canvas.drawCircle(x, y, 4, graphics.fill(card));
         canvas.drawCircle(x, y, 4, graphics.stroke(success, 2));
       }
-      const words = station.kind === "height" ? format.depth(value) : format.speed(Math.abs(value));
+      // A bare height would read as a sounding.
+      const words =
+        station.kind === "height" ? `Tide ${format.depth(value)}` : format.speed(Math.abs(value));
       labels.place(words, { x, y }, { ...LABEL, color: text, halo: card });
     }
   },

@@ -56,7 +56,7 @@ export function TidesSheet() {
     sources.flatMap(({ stations }) => stations),
     centre,
   );
-  const none = `None within ${NEARBY_NM} NM of the middle of the chart.`;
+  const none = `None within ${NEARBY_NM} nm of the middle of the chart.`;
 
   return (
     <Sheet

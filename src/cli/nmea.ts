@@ -6,21 +6,32 @@ import { createServer } from "node:net";
 import { pipeline } from "node:stream/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { AisReceiver } from "@/ais/receiver";
 import { InputError } from "@/bytes/errors";
 import { aboutFile, columns, printResult } from "@/cli/output";
 import { LogReader, type TimedLine, timedLines } from "@/position/nmea/log";
+import { typeOf } from "@/position/nmea/sentences";
 import { formatPosition } from "@/units/coordinates";
 
 const LOOPBACK = "127.0.0.1";
 
 export async function printLogSummary(file: string, options: { json?: boolean }): Promise<void> {
+  const receiver = new AisReceiver();
   const summary = await aboutFile(file, async () => {
-    const reader = new LogReader();
+    const reader = new LogReader(({ fields }) => {
+      if (fields && ["VDM", "VDO"].includes(typeOf(fields))) receiver.take(fields, 0);
+    });
     for await (const bytes of createReadStream(file)) reader.push(bytes);
     return reader.finish();
   });
+  const targets = [...receiver.stations.values()].map(({ mmsi, name, at }) => ({
+    mmsi,
+    name: name ?? null,
+    lat: at?.lat ?? null,
+    lon: at?.lon ?? null,
+  }));
   const fixCounts = Object.entries(summary.fixes).map(([type, count]) => `${count} ${type}`);
-  printResult(options, summary, () =>
+  printResult(options, { ...summary, targets }, () =>
     columns([
       ["Valid sentences", `${summary.valid}`],
       ["Bad checksum", `${summary.badChecksum}`],
@@ -28,6 +39,7 @@ export async function printLogSummary(file: string, options: { json?: boolean })
       ["Recovered from damage", `${summary.recovered}`],
       ["Other lines", `${summary.other}`],
       ["Positions", fixCounts.join(", ")],
+      ["AIS targets", `${targets.length}`],
       ["Last fix", summary.lastFix ? formatPosition(summary.lastFix) : "none"],
     ]),
   );

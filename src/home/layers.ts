@@ -1,3 +1,4 @@
+import { aisLayer } from "@/ais/layer";
 import { anchorLayer } from "@/anchor/layer";
 import { baseChartLayer } from "@/charts/base/layer";
 import { harbourCoverageLayer } from "@/charts/harbour/layer";
@@ -37,5 +38,6 @@ export const CHART_LAYERS: readonly MapLayer[] = [
   rulerLayer,
   startLineLayer,
   anchorLayer,
+  aisLayer,
   boatLayer(liveBoatFeed),
 ];

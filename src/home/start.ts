@@ -1,6 +1,7 @@
 import { startPurchases } from "@/account/purchase";
 import { account, loadAccount, refreshAccount } from "@/account/store";
 import { tierAllows } from "@/account/tiers";
+import { ownStation, startAis } from "@/ais/store";
 import { restoreWatch } from "@/anchor/store";
 import { loadPolars, polarReader } from "@/boat/polar/store";
 import { loadBoatProfile } from "@/boat/store";
@@ -52,6 +53,7 @@ export function startApp(): Promise<void> {
 }
 
 async function start(): Promise<void> {
+  startAis();
   startBoatOnChart();
   await Promise.all([
     loadSettings(),
@@ -67,6 +69,7 @@ async function start(): Promise<void> {
     restoreWind(),
     startLive(),
     loadDisplayChoice(),
+    persisted("ownStation", ownStation),
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("download", downloadChoice),

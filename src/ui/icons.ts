@@ -45,6 +45,7 @@ export const ICONS = {
   ruler: ["ruler", "straighten"],
   settings: ["gearshape", "settings"],
   share: ["square.and.arrow.up", "share"],
+  ship: ["ferry", "directions_boat"],
   warning: ["exclamationmark.triangle", "warning"],
   waves: ["water.waves", "waves"],
   weather: ["cloud.sun", "partly_cloudy_day"],

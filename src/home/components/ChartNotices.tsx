@@ -1,5 +1,6 @@
 import { useSnapshot } from "valtio";
 
+import { AisNotices } from "@/ais/components/AisNotices";
 import { AnchorNotices } from "@/anchor/components/AnchorNotices";
 import { QuiltNotices } from "@/charts/components/QuiltNotices";
 import { SafetyDepthNotice } from "@/charts/components/SafetyDepthNotice";
@@ -20,6 +21,7 @@ export function ChartNotices() {
     <>
       <SimulationNotice onPress={() => openSheet("/simulation")} />
       <AnchorNotices />
+      <AisNotices onOpen={openSheet} />
       <TimerNotice onPress={() => openSheet("/startline")} />
       <NoPositionNotice onPress={() => openSheet("/position")} />
       {Object.entries(failures).map(([layer, cause]) => (

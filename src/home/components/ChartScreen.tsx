@@ -1,6 +1,8 @@
 import { useGlobalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 
+import { targetLink } from "@/ais/components/links";
+import { targetAt } from "@/ais/layer";
 import { AnchorPin } from "@/anchor/components/AnchorPin";
 import { RulerPins } from "@/charts/ruler/components/RulerPins";
 import { fromLinkParam, toLinkParam } from "@/geo/link";
@@ -14,7 +16,7 @@ import { PlaceMark } from "@/map/components/PlaceMark";
 import type { Graphics } from "@/map/graphics";
 import { loadGraphics } from "@/map/hooks/loadGraphics";
 import { offerTap } from "@/map/selection";
-import { moveCamera } from "@/map/store";
+import { currentProjection, moveCamera } from "@/map/store";
 import { linkAt } from "@/routes/components/links";
 import { RoutePins } from "@/routes/components/RoutePins";
 import { RoutingPins } from "@/routing/components/RoutingPins";
@@ -30,6 +32,8 @@ function openAbout(pathname: "/place" | "/create", at: GeoPoint): void {
 
 function tap(at: GeoPoint): void {
   if (offerTap(at)) return;
+  const target = targetAt(at, currentProjection());
+  if (target) return openSheet(targetLink(target.mmsi));
   const link = linkAt(at) ?? stationLinkAt(at);
   if (link) openSheet(link);
   else openAbout("/place", at);

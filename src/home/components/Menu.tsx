@@ -25,6 +25,7 @@ const MENU: MenuEntry[][] = [
     { title: "Routing", icon: "route", href: "/routing", feature: "routing" },
     { title: "Tides", icon: "waves", href: "/tides", feature: "tides" },
     { title: "Start line", icon: "clock", href: "/startline", feature: "startLine" },
+    { title: "AIS targets", icon: "ship", href: "/ais", feature: "ais" },
     { title: "Anchor alarm", icon: "anchor", href: "/anchor" },
     { title: "Instruments", icon: "gauge", href: "/instruments" },
     { title: "Simulation", icon: "play", href: "/simulation" },

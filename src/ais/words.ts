@@ -1,0 +1,41 @@
+import type { Target } from "@/ais/targets";
+import type { Formatters } from "@/units/format";
+import { MINUTE_MS } from "@/units/measures";
+import { DASH } from "@/units/missing";
+
+const BEACONS: Record<string, string> = { 970: "SART", 972: "Man overboard", 974: "EPIRB" };
+const KINDS = { vessel: "Vessel", base: "Base station", aid: "Aid to navigation" };
+const STATUSES = [
+  "Under engine",
+  "At anchor",
+  "Not under command",
+  "Restricted in manoeuvring",
+  "Constrained by draught",
+  "Moored",
+  "Aground",
+  "Fishing",
+  "Under sail",
+];
+
+export function titleOf({ beacon, mmsi, name }: Target): string {
+  return beacon ? `${BEACONS[mmsi.slice(0, 3)]} ${mmsi}` : (name ?? `MMSI ${mmsi}`);
+}
+
+export function flagOf({ beacon, dangerous }: Target): string | undefined {
+  if (beacon) return beacon === "test" ? "Beacon test" : "Distress";
+  return dangerous ? "Dangerous" : undefined;
+}
+
+export const isUrgent = (target: Target) => target.dangerous || target.beacon === "distress";
+
+export const natureOf = ({ kind, status }: Target) =>
+  STATUSES[status ?? -1] ?? (kind ? KINDS[kind] : DASH);
+
+export function tcpaWords({ tcpaMs }: Target, format: Formatters): string {
+  if (tcpaMs === null) return DASH;
+  if (tcpaMs <= 0) return "past";
+  return tcpaMs < MINUTE_MS ? "under 1 min" : format.duration(tcpaMs);
+}
+
+export const approachWords = (target: Target, format: Formatters) =>
+  `CPA ${format.distance(target.cpaM)} · TCPA ${tcpaWords(target, format)}`;

@@ -1,0 +1,10 @@
+import { FullTier } from "@/account/components/FullTier";
+import { TargetListSheet } from "@/ais/components/TargetListSheet";
+
+export default function GatedTargetListSheet() {
+  return (
+    <FullTier feature="ais">
+      <TargetListSheet />
+    </FullTier>
+  );
+}

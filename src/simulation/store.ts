@@ -46,8 +46,9 @@ let run: Run | undefined;
 const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.kind === "refused";
 
+/** It waits longer than a poll does, since a server may be starting up. */
 export async function checkConnection(): Promise<void> {
-  const reached = await callApi({ ...getHealth, neverBySatellite: true }, {}, PROMPTLY).then(
+  const reached = await callApi({ ...getHealth, neverBySatellite: true }, {}).then(
     () => true,
     isRefusal,
   );

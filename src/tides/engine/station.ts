@@ -72,6 +72,9 @@ export interface TidePredictor {
 }
 
 /** Where a stream of this signed speed sets, or null if the file does not say. */
-export function setOf(station: TideStation, speedKn: number): number | null {
+export function setOf(
+  station: Pick<TideStation, "floodDeg" | "ebbDeg">,
+  speedKn: number,
+): number | null {
   return speedKn < 0 ? station.ebbDeg : station.floodDeg;
 }

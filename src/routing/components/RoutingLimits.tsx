@@ -28,7 +28,9 @@ function Limit({ field, onWrong }: { field: LimitField; onWrong: OnWrong }) {
     const kept = routingChoice.limits[name];
     return kept === undefined ? "" : String(Number(toUnit(kept, unit).toFixed(2)));
   });
-  const [min, max] = range.map((end) => Number(toUnit(end, unit).toFixed(1)));
+  // Rounded inwards, so that the router takes whatever the field does.
+  const min = Math.ceil(toUnit(range[0], unit) * 10) / 10;
+  const max = Math.floor(toUnit(range[1], unit) * 10 + 1e-9) / 10;
   const { error } = readNumber(text, { min, max });
   useEffect(() => {
     if (!error) return;

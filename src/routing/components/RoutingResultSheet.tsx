@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { bboxOfTrack } from "@/geo/bbox";
-import { useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
 import { showTime } from "@/map/time";
 import { SaveRouteButton } from "@/routes/components/SaveRouteButton";
@@ -34,7 +33,6 @@ function Result({ answer }: { answer: RoutingAnswer }) {
   const { to } = useSnapshot(routingChoice);
   const table = useMemo(() => etaTable(points, format), [points, format]);
   const [row, setRow] = useState<number>();
-  useMarkedPlace(row === undefined ? null : table.points[row]);
   useEffect(() => showArea(bboxOfTrack(points)), [points]);
 
   const sailedMs = points[points.length - 1].timeMs - points[0].timeMs;

@@ -25,7 +25,7 @@ describeCorpus("real passages", () => {
     expect(state).toBe("done");
     expect(points.at(-1)).toMatchObject({ ...passage.to, timeMs: etaMs });
     const hours = replayHours(points, polar, await runJob(wind.sampler(...wind.timeRange)));
-    const allowed = ["transatlantic", "biscay-azores"].includes(passage.name) ? 0.005 : 0.01;
+    const allowed = passage.name.startsWith("round-") ? 0.01 : 0.005;
     expect(Math.abs(hours / passage.referenceHours - 1)).toBeLessThan(allowed);
     expect(Math.abs((etaMs - departureMs) / 3_600_000 / hours - 1)).toBeLessThan(0.003);
     const rings = passage.land ? corpusJson(passage.land).coordinates.flat() : [];

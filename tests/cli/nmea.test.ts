@@ -4,7 +4,8 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { replayLog } from "@/cli/nmea";
+import { printLogSummary, replayLog } from "@/cli/nmea";
+import { namePayload, positionPayload, vdm } from "@tests/support/ais";
 import { rmc } from "@tests/support/nmea";
 
 const folder = mkdtempSync(path.join(tmpdir(), "fairlead-nmea-"));
@@ -27,4 +28,17 @@ test("a replay over UDP sends each line as a datagram", async () => {
 test("a file with no sentences is refused by name", async () => {
   writeFileSync(file, "Dear diary");
   await expect(replayLog(file, { tcp: 1, speed: 1 })).rejects.toThrow(/boat.nmea: .*no NMEA/);
+});
+
+test("a summary gives each target at its last position", async () => {
+  const reports = [50, 51].map((lat) => positionPayload({ mmsi: 1, lat, lon: -4 }));
+  writeFileSync(file, [...reports, namePayload(2, "TERN")].map(vdm).join(""));
+  const log = jest.spyOn(process.stdout, "write").mockImplementation(() => true);
+  await printLogSummary(file, { json: true });
+  const { targets } = JSON.parse(log.mock.lastCall[0]);
+  log.mockRestore();
+  expect(targets).toEqual([
+    { mmsi: "000000001", name: null, lat: 51, lon: -4 },
+    { mmsi: "000000002", name: "TERN", lat: null, lon: null },
+  ]);
 });

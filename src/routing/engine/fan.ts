@@ -2,8 +2,7 @@ import type { Polar } from "@/boat/polar/polar";
 import { binAt, type SpeedFunction, speedFunction } from "@/boat/polar/speed";
 import { RADIANS } from "@/geo/position";
 
-/** The survey tries every second heading, so each 5°. Refinement tries them all. */
-export const FAN_STEP_DEG = 2.5;
+export const FAN_STEP_DEG = 5;
 export const HEADINGS = 360 / FAN_STEP_DEG;
 export const EAST = Float64Array.from({ length: HEADINGS }, (_, h) =>
   Math.sin(h * FAN_STEP_DEG * RADIANS),
@@ -32,8 +31,6 @@ export class Fan {
   readonly exactSpeed: SpeedFunction;
   /** No heading is quicker than this. */
   topKn = 0;
-  /** `pick` takes only headings that are a multiple of this. */
-  spacing = 1;
   /** What the last `pick` chose. */
   readonly picked = new Uint8Array(HEADINGS);
   readonly pickedKn = new Float64Array(HEADINGS);
@@ -68,16 +65,14 @@ export class Fan {
    * not. Returns how many there are.
    */
   pick(heading: number, eachSide: number, stride = 0): number {
-    const { picked, pickedKn, share, northTick, spacing } = this;
-    const held = heading - (heading % spacing);
-    const turns = HEADINGS / 2 / spacing;
+    const { picked, pickedKn, share, northTick } = this;
     const { speedsKn: lightKn, useful: lightUseful } = this.lighter;
     const { speedsKn: strongKn, useful: strongUseful } = this.stronger;
     let count = 0;
     for (let side = -1; side <= 1; side += 2) {
       let wanted = eachSide;
-      let h = side < 0 ? held + HEADINGS : held + spacing;
-      for (let turned = 0; turned < turns; turned++, h += side * spacing) {
+      let h = side < 0 ? heading + HEADINGS : heading + 1;
+      for (let turned = 0; turned < HEADINGS / 2; turned++, h += side) {
         if (wanted === 0 && stride === 0) break;
         const tick = (northTick + h * TICKS_PER_HEADING) % TICKS;
         if (wanted > 0 && lightUseful[tick] + strongUseful[tick] > 0) wanted--;

@@ -7,7 +7,7 @@ import { Stepper } from "@/routing/engine/stepper";
 import { MINUTE_MS } from "@/units/measures";
 
 const LANES = 48;
-const EFFORT = { lanes: LANES, spacing: 1, coastalStride: 8, tries: 64 };
+const EFFORT = { lanes: LANES, coastalStride: 4, tries: 64 };
 /** Lanes point along the route's run over this many steps each way, which evens out its tacks. */
 const SPAN_STEPS = 6;
 const MIN_STEP_MS = MINUTE_MS / 2;

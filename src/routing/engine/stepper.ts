@@ -22,8 +22,6 @@ export type LanePlacer = (candidates: Candidates, from: number, to: number) => v
 
 export interface Effort {
   lanes: number;
-  /** Headings of the fan from one that is tried to the next. */
-  spacing: number;
   /** Beside land every so many headings are tried too, since the way on may be any way. */
   coastalStride: number;
   /** A lane is given up when this many of its best candidates run into land. */
@@ -55,12 +53,11 @@ export class Stepper {
   *step(front: Reached[], stepMs: number, place: LanePlacer): Job<(Reached | null)[]> {
     const { passage, candidates } = this;
     const { timeMs } = front[0];
-    passage.fan.spacing = this.effort.spacing;
     this.front = front;
     this.stepMs = stepMs;
     yield* passage.loadWind(timeMs, timeMs + stepMs * LOOKOUT_STEPS);
     passage.coast.trim();
-    candidates.reset(front.length * (HEADINGS / this.effort.spacing + 1));
+    candidates.reset(front.length * (HEADINGS + 1));
     for (let done = 0; done < front.length;) {
       const before = candidates.count;
       done = this.fanOut(done, Math.min(front.length, done + BATCH));

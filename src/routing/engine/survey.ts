@@ -10,7 +10,7 @@ import type { Isochrone } from "@/routing/engine/types";
 import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 
 export const MAX_FRONT_POINTS = 20_000;
-const LANES = 112;
+const LANES = 160;
 /** Wind half way along a longer leg says too little about the rest of it. */
 const MAX_STEP_MS = HOUR_MS;
 const MIN_STEP_MS = MINUTE_MS / 2;
@@ -40,7 +40,6 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
   const isochroneMs = request.stepMin * MINUTE_MS;
   const effort = {
     lanes: LANES * fineness,
-    spacing: 2,
     coastalStride: Math.ceil(COASTAL_STRIDE / fineness),
     tries: TRIES * fineness,
   };

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import { useEffect, useState } from "react";
+import { type ComponentType, useEffect, useState } from "react";
 
 import { bboxOfTrack } from "@/geo/bbox";
+import type { GeoPoint } from "@/geo/position";
 import { useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
 import { attempt } from "@/routes/components/attempt";
@@ -25,17 +26,25 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Table } from "@/ui/Table";
 import { Text } from "@/ui/Text";
-import { CorridorRow } from "@/weather/greatCircle/ask/components/CorridorRow";
 
 /** Long enough for the sheet to have said how much it covers. */
 const SHEET_RISES_MS = 120;
 
-export function RouteSheet() {
-  const route = useRouteFocus(false);
-  return route ? <Details key={route.id} route={route} /> : <MissingSheet list="/routes" />;
+interface Props {
+  /** Offers the weather along the route. It is handed in, since routes may not import weather. */
+  WeatherRow: ComponentType<{ along: readonly GeoPoint[] }>;
 }
 
-function Details({ route }: { route: Route }) {
+export function RouteSheet(props: Props) {
+  const route = useRouteFocus(false);
+  return route ? (
+    <Details key={route.id} route={route} {...props} />
+  ) : (
+    <MissingSheet list="/routes" />
+  );
+}
+
+function Details({ route, WeatherRow }: Props & { route: Route }) {
   const format = useFormat();
   const { id, name, activeLeg } = route;
   const points = pointsOf(route);
@@ -106,7 +115,7 @@ function Details({ route }: { route: Route }) {
             router.push({ pathname: "/charts/harbours/aboard", params: { route: id } })
           }
         />
-        {legs.length > 0 && <CorridorRow along={points} />}
+        {legs.length > 0 && <WeatherRow along={points} />}
         <Row icon="reverse" title="Reverse" onPress={() => attempt(() => reverseRoute(id))} />
         <Row
           icon="share"

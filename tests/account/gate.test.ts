@@ -52,9 +52,12 @@ test("a locked action waits for the purchase of its own feature, and is given ou
 describe("a file of a full-tier kind", () => {
   const grib = message(() => 1);
   let entry;
-  beforeAll(() =>
-    startImports([{ ...createGribReader((file) => (entry = file)), feature: "greatCircle" }]),
-  );
+  const reader = createGribReader((file) => (entry = file));
+  // The weather reader judges each file itself. Without that, the reader's own feature decides.
+  function* read(set, newEntry) {
+    return { ...(yield* reader.read(set, newEntry)), features: undefined };
+  }
+  beforeAll(() => startImports([{ ...reader, read, feature: "greatCircle" }]));
 
   test("is kept, and the purchase sheet is asked for", async () => {
     await importFiles([outside("given.grb", grib)]);

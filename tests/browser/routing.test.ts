@@ -43,7 +43,10 @@ describeBrowser("routing", () => {
     await page.reload();
     await page.getByText(/Limits: polar speed 90/).waitFor();
     expect(await page.getByRole("row").allInnerTexts()).toEqual(table);
-    await page.getByRole("row").nth(table.length - 12).click();
+    await page
+      .getByRole("row")
+      .nth(table.length - 12)
+      .click();
     await chartSettled(app);
     expect(await countPixels(app, isRouteInk)).toBeGreaterThan(200);
     await app.screenshot("routing-restored");

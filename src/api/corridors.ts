@@ -85,8 +85,6 @@ export const corridorQuoteSchema = z.object({
   sha256: z.string(),
 });
 
-export type CorridorQuote = z.infer<typeof corridorQuoteSchema>;
-
 export const quoteCorridor = endpoint({
   method: "post",
   path: "/grib/corridor/quote",

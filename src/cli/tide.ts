@@ -5,20 +5,11 @@ import { InputError } from "@/bytes/errors";
 import { aboutFile, columns, printResult, runWithProgress } from "@/cli/output";
 import { diskSource } from "@/platform/nodeStorage";
 import { predictorOf } from "@/tides/engine/predictor";
-import { setOf, type TideEvent, type TideStation } from "@/tides/engine/station";
+import { EVENT_TITLES, setOf, type TideStation } from "@/tides/engine/station";
 import { readHarmonics } from "@/tides/formats/harmonics";
 import { formatDirection, formatNumber } from "@/units/quantities";
 
 const MOST_LISTED = 5;
-const LABELS: Record<TideEvent["kind"], string> = {
-  high: "High water",
-  low: "Low water",
-  slack: "Slack",
-  maxFlood: "Strongest flood",
-  maxEbb: "Strongest ebb",
-  minFlood: "Weakest flood",
-  minEbb: "Weakest ebb",
-};
 
 export async function printTide(
   path: string,
@@ -44,7 +35,7 @@ export async function printTide(
     ...columns(
       events.map((event) => [
         event.time,
-        LABELS[event.kind],
+        EVENT_TITLES[event.kind],
         "heightM" in event
           ? `${formatNumber(event.heightM, 2)} m`
           : `${formatNumber(Math.abs(event.speedKn), 2)} kn`,

@@ -12,9 +12,9 @@ import {
 import { biasOf } from "@/startline/engine/bias";
 import { looksReversed } from "@/startline/engine/ends";
 import { type LineFrame, lineFrame } from "@/startline/engine/frame";
-import { ORIGIN, stepped } from "@/startline/engine/plane";
 import { solveStart } from "@/startline/engine/solve";
 import type { Bias, CloseHauledInput, StartSolution } from "@/startline/engine/types";
+import { waterSpeedKn } from "@/startline/engine/waterSpeed";
 import { restoreLine, setLinePractice, startLine } from "@/startline/line";
 import { onTimerSecond, secondsToGun, startTimer } from "@/startline/timer/store";
 import { startCurrent, startPerformance, startWind } from "@/startline/wind/store";
@@ -119,14 +119,4 @@ function closeHauledOf(boat: StartBoat): CloseHauledInput | null {
   const stwKn = boat.stwKn ?? waterSpeedKn(boat, current);
   if (targetKn === null || stwKn === null) return null;
   return { stwKn, targetKn, twaDeg, turnRateDegS, accelTauS, ...current };
-}
-
-/** For a boat with no log: its motion over the ground, less the current. */
-function waterSpeedKn(
-  { sogKn, cogDeg }: StartBoat,
-  { setDeg, driftKn }: { setDeg: number; driftKn: number },
-): number | null {
-  if (sogKn === null || cogDeg === null) return sogKn;
-  const { x, y } = stepped(stepped(ORIGIN, cogDeg, sogKn), setDeg, -driftKn);
-  return Math.hypot(x, y);
 }

@@ -67,7 +67,10 @@ export function ChartLibrarySheet() {
         <EmptyState
           icon="chart"
           title="Import your charts"
-          message="The base map has no depths or rocks. Add S-57 or S-63 cells, KAP or GeoTIFF rasters, MBTiles or shapefiles, as files, a zip or a whole folder."
+          message={
+            "The base map has no depths or rocks. Add S-57 or S-63 cells, KAP or GeoTIFF rasters, " +
+            "MBTiles or shapefiles, as files, a zip or a whole folder."
+          }
         />
       )}
       <Section>

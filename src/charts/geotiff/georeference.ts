@@ -3,7 +3,7 @@ import { type Crs, crsFromEpsg } from "@/charts/crs";
 import type { Tags } from "@/charts/geotiff/directory";
 import { geoKeysOf } from "@/charts/geotiff/geoKeys";
 import { systemOf } from "@/charts/geotiff/system";
-import { fitAffine } from "@/charts/kap/affine";
+import { fitAffine } from "@/charts/raster/affine";
 import type { RasterImage } from "@/charts/raster/image";
 import { wrap180 } from "@/geo/position";
 

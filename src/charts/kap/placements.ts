@@ -1,5 +1,5 @@
 import { crsFromProj } from "@/charts/crs";
-import { fitAffine } from "@/charts/kap/affine";
+import { fitAffine } from "@/charts/raster/affine";
 import type { KapHeader } from "@/charts/kap/header";
 import type { PixelPoint, RasterImage } from "@/charts/raster/image";
 import { type GeoPoint, wrap180, wrap360 } from "@/geo/position";

@@ -1,10 +1,11 @@
 import { proxy } from "valtio/vanilla";
 
 import { InputError } from "@/bytes/errors";
-import { RADIANS, wrap180, wrap360 } from "@/geo/position";
+import { wrap180, wrap360 } from "@/geo/position";
 import { runJob } from "@/jobs/runner";
 import { monotonicMs } from "@/position/clock";
 import { boatData } from "@/position/store";
+import { waterSpeedKn } from "@/startline/engine/waterSpeed";
 import {
   isAllowed,
   WIND_LIMITS,
@@ -135,16 +136,8 @@ export function recordCloseHauled(): void {
   if (!isAllowed("twaDeg", twaDeg)) {
     throw new InputError(`The boat is ${twaDeg}° off the wind, which is not close-hauled.`);
   }
-  const speedKn = boatData.readings.stwKn ?? waterSpeedFromGround();
+  const { stwKn, sogKn = null, cogDeg = null } = boatData.readings;
+  const speedKn = stwKn ?? waterSpeedKn({ sogKn, cogDeg }, startCurrent) ?? undefined;
   if (!isAllowed("targetKn", speedKn)) throw new InputError("Get the boat up to speed first.");
   changeWindChoice({ targetKn: Math.round(speedKn * 10) / 10, twaDeg, usesPolar: false });
-}
-
-/** With no log, the current comes off the motion over the ground, or it would count twice. */
-function waterSpeedFromGround(): number | undefined {
-  const { sogKn, cogDeg } = boatData.readings;
-  const { setDeg, driftKn } = startCurrent;
-  if (!isKnown(sogKn) || !isKnown(cogDeg) || setDeg === null || driftKn === null) return sogKn;
-  const across = (setDeg - cogDeg) * RADIANS;
-  return Math.hypot(sogKn - driftKn * Math.cos(across), driftKn * Math.sin(across));
 }

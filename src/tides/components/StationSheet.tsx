@@ -7,7 +7,7 @@ import { messageOf } from "@/bytes/errors";
 import { chartTime, showTime } from "@/map/time";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { TideCurve } from "@/tides/components/TideCurve";
-import { setOf, type TideEvent } from "@/tides/engine/station";
+import { EVENT_TITLES, setOf } from "@/tides/engine/station";
 import { valueAt } from "@/tides/prediction";
 import { saveStation, type Station, tideLibrary, type TideSource } from "@/tides/store";
 import { Banner } from "@/ui/Banner";
@@ -18,16 +18,6 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { DAY_MS } from "@/units/measures";
-
-const EVENT_TITLES: Record<TideEvent["kind"], string> = {
-  high: "High water",
-  low: "Low water",
-  slack: "Slack",
-  maxFlood: "Strongest flood",
-  maxEbb: "Strongest ebb",
-  minFlood: "Weakest flood",
-  minEbb: "Weakest ebb",
-};
 
 export function StationSheet() {
   const { id } = useLocalSearchParams();

@@ -78,3 +78,13 @@ export function setOf(
 ): number | null {
   return speedKn < 0 ? station.ebbDeg : station.floodDeg;
 }
+
+export const EVENT_TITLES: Record<TideEvent["kind"], string> = {
+  high: "High water",
+  low: "Low water",
+  slack: "Slack",
+  maxFlood: "Strongest flood",
+  maxEbb: "Strongest ebb",
+  minFlood: "Weakest flood",
+  minEbb: "Weakest ebb",
+};

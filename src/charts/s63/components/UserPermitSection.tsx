@@ -12,7 +12,9 @@ import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 
 const HOW_TO_ORDER =
-  "Give this code to an S-63 chart supplier when you order. Import the PERMIT.TXT and the charts that they send, in any order. Permits work on this installation only: another phone or a reinstall needs new ones.";
+  "Give this code to an S-63 chart supplier when you order. Import the PERMIT.TXT and the " +
+  "charts that they send, in any order. Permits work on this installation only: another " +
+  "phone or a reinstall needs new ones.";
 
 export function UserPermitSection() {
   const { userPermit, isTest, busy, needsSignIn, problem } = useSnapshot(identity);

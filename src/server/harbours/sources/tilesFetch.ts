@@ -7,8 +7,19 @@ import { type Ask, type Upstream, UpstreamError } from "@/server/harbours/upstre
 
 const GAP_STATUSES = [404, 410];
 // Only these are repeated, because an exception's own words may quote the request and its key.
-const OGC_CODE =
-  /code=["'](LayerNotDefined|StyleNotDefined|Invalid(?:CRS|SRS|Format|ParameterValue)|MissingParameterValue|OperationNotSupported|TileOutOfRange|NoApplicableCode)["']/i;
+const KNOWN_CODES = [
+  "LayerNotDefined",
+  "StyleNotDefined",
+  "InvalidCRS",
+  "InvalidSRS",
+  "InvalidFormat",
+  "InvalidParameterValue",
+  "MissingParameterValue",
+  "OperationNotSupported",
+  "TileOutOfRange",
+  "NoApplicableCode",
+];
+const OGC_CODE = new RegExp(`code=["'](${KNOWN_CODES.join("|")})["']`, "i");
 
 /** Lets callers through one at a time. Timed from the last release, so a stall makes no burst. */
 export function pacer(perSecond: number): () => Promise<void> {

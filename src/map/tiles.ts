@@ -103,6 +103,13 @@ export function* prepareTiles(
   }
 }
 
+/** Frees the tiles of every content whose key starts so. */
+export function forgetTiles(keyStart: string): void {
+  for (const key of [...cache.keys()]) {
+    if (key.startsWith(keyStart, key.indexOf(" ") + 1)) cache.delete(key);
+  }
+}
+
 /** Draws the tiles that are ready, and for the others a part of a parent, or their children. */
 export function drawTiles(canvas: SkCanvas, content: Pick<TileContent, "key">, scene: Scene): void {
   const { projection, graphics } = scene;

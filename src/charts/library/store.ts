@@ -5,6 +5,7 @@ import { isAllowed } from "@/account/gate";
 import { account } from "@/account/store";
 import { messageOf } from "@/bytes/errors";
 import type { ChartInfo, OpenFile } from "@/charts/chart";
+import type { Shelf } from "@/charts/library/importer";
 import { createChartReader, type Placing } from "@/charts/library/reader";
 import {
   type ChartSet,
@@ -104,9 +105,16 @@ export function deleteChartSet(id: string): Promise<void> {
   );
 }
 
-/** Puts what `revise` gives in the place of each chart, if it gives anything. */
-export function reviseCharts(revise: (chart: ChartInfo) => Job<ChartInfo | null>): Promise<void> {
-  return changeLibrary(async () => {
+/**
+ * Puts what `revise` gives in the place of each chart, if it gives anything. `first` runs before
+ * it, and what that asks to save is saved with the charts or not at all.
+ */
+export function reviseCharts(
+  revise: (chart: ChartInfo) => Job<ChartInfo | null>,
+  first?: (shelf: Pick<Shelf, "alsoSave">) => Job<void>,
+): Promise<void> {
+  return changeLibrary(async (shelf) => {
+    if (first) await runJob(first(shelf));
     const changes: SetChange[] = [];
     for (const { label, charts } of stored) {
       const change: SetChange = { label, added: [], removed: [] };
@@ -122,12 +130,19 @@ export function reviseCharts(revise: (chart: ChartInfo) => Job<ChartInfo | null>
   });
 }
 
-async function changeLibrary(decide: () => Promise<SetChange[]>): Promise<void> {
+async function changeLibrary(
+  decide: (shelf: Pick<Shelf, "alsoSave">) => Promise<SetChange[]>,
+): Promise<void> {
+  const extras: Parameters<Shelf["alsoSave"]>[0][] = [];
   const turn = newId();
   try {
     await runJob(takeTurn(turn));
-    const changes = await decide();
-    await libraryTables.transaction((tx) => saveChanges(tx, stored, changes));
+    const changes = await decide({ alsoSave: (extra) => extras.push(extra) });
+    await libraryTables.transaction(async (tx) => {
+      for (const extra of extras) await extra.save(tx);
+      await saveChanges(tx, stored, changes);
+    });
+    extras.forEach((extra) => extra.publish());
     show(withChanges(stored, changes));
   } finally {
     endTurn(turn);

@@ -19,7 +19,7 @@ import { chartChoice } from "@/charts/style";
 import { type Job, JobCancelled } from "@/jobs/job";
 import { Labels } from "@/map/labels";
 import type { MapLayer, Preparation, Scene } from "@/map/layer";
-import { drawTiles, prepareTiles, type TileContent, tileZoomOf } from "@/map/tiles";
+import { drawTiles, forgetTiles, prepareTiles, type TileContent, tileZoomOf } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 
 export interface ChartsFeed {
@@ -133,7 +133,11 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
     title: "Charts",
     watch: feed.watch,
     *prepare(scene, preparation) {
-      if (failuresRevision !== feed.revision()) failures.clear();
+      if (failuresRevision !== feed.revision()) {
+        failures.clear();
+        // They will never be shown again, and may picture a chart whose permit has gone.
+        forgetTiles(`${name} ${failuresRevision} `);
+      }
       failuresRevision = feed.revision();
       const zoom = tileZoomOf(scene.projection);
       let isWhole: boolean;

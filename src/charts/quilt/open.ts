@@ -10,6 +10,11 @@ const cache = boundedCache<OpenChart>("charts", ({ bytes }): number =>
 
 export const OPEN_CHART_BYTES = cache.maxSize;
 
+/** Takes a chart out of memory now, rather than when its room is needed. */
+export function closeChart({ id }: ChartInfo): void {
+  for (const key of [...cache.keys()]) if (JSON.parse(key)[0] === id) cache.delete(key);
+}
+
 /** Reads a chart, or gives the one in memory. An update or a new edition is read afresh. */
 export function* openChart(info: ChartInfo, openFile: OpenFile): Job<OpenChart> {
   const key = JSON.stringify([

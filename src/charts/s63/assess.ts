@@ -1,4 +1,4 @@
-import type { ChartFile, ChartInfo } from "@/charts/chart";
+import type { ChartFile, ChartInfo, OpenFile } from "@/charts/chart";
 import { failedChart, type Shelf } from "@/charts/library/importer";
 import type { Cell } from "@/charts/s57/cell";
 import {
@@ -47,6 +47,12 @@ const stateOf = (cell: string, sealed: readonly SealedFile[], keyring: Keyring) 
 /** Whether its permit, or the device's identity, has changed since it was assessed. */
 export function isOutdated({ name, protection }: ChartInfo, keyring: Keyring): boolean {
   return !!protection && protection.judgedBy !== stateOf(name, protection.sealed, keyring);
+}
+
+/** An installed chart as its own files stand with today's permits. */
+export function reassess(old: ChartInfo, keyring: Keyring, openFile: OpenFile): Job<ChartInfo> {
+  const offer = { name: old.name, old, offered: [], latest: old.protection?.latest ?? null };
+  return assessCell(offer, keyring, { openFile, tell() {} });
 }
 
 /** The best chart that the held and offered files make with today's permits. */

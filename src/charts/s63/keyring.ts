@@ -67,6 +67,13 @@ export class Keyring {
     return true;
   }
 
+  drop(isGone: (permit: HeldPermit) => boolean): void {
+    for (const { cell } of this.all().filter(isGone)) {
+      const permits = this.recordOf(cell).permits.filter((permit) => !isGone(permit));
+      this.note(cell, { permits, isMalformed: false });
+    }
+  }
+
   /** Any supplier's will do for a loose file, which names none. */
   permitFor(cell: string, supplier: string | null): HeldPermit | SseError {
     const { permits, isMalformed } = this.recordOf(cell);

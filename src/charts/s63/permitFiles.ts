@@ -14,9 +14,9 @@ import { awaited, type Job } from "@/jobs/job";
 const MAX_BYTES = 64 * 1024 * 1024;
 const MOST_NAMED = 3;
 
-export function fewOf(names: readonly string[]): string {
-  const more = names.length - MOST_NAMED;
-  return names.slice(0, MOST_NAMED).join(", ") + (more > 0 ? ` and ${more} more` : "");
+export function fewOf(names: readonly string[], most = MOST_NAMED): string {
+  const more = names.length - most;
+  return names.slice(0, most).join(", ") + (more > 0 ? ` and ${more} more` : "");
 }
 
 export function* contentOf(found: FoundFile): Job<Uint8Array> {

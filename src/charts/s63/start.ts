@@ -3,7 +3,7 @@ import { subscribe } from "valtio/vanilla";
 import { messageOf } from "@/bytes/errors";
 import type { ChartInfo } from "@/charts/chart";
 import { openChartFile, reviseCharts } from "@/charts/library/store";
-import { assessCell, isOutdated } from "@/charts/s63/assess";
+import { isOutdated, reassess } from "@/charts/s63/assess";
 import { onIdentityChange } from "@/charts/s63/identity";
 import { Keyring } from "@/charts/s63/keyring";
 import { dismissSettledProblems } from "@/charts/s63/settledProblems";
@@ -23,8 +23,7 @@ export async function recheckProtectedCharts(): Promise<void> {
     keyring ??= yield* Keyring.open();
     const waitsForKey = chart.sse?.some((code) => KEY_CODES.includes(code));
     if (!waitsForKey && !isOutdated(chart, keyring)) return null;
-    const cell = { name: chart.name, old: chart, offered: [], latest: chart.protection.latest };
-    return yield* assessCell(cell, keyring, { openFile: openChartFile, tell() {} });
+    return yield* reassess(chart, keyring, openChartFile);
   }
   try {
     await reviseCharts(revise);

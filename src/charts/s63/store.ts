@@ -57,7 +57,7 @@ export function listPermits(permits: readonly CellPermit[]): void {
 }
 
 export function saveRecords(
-  shelf: Shelf,
+  shelf: Pick<Shelf, "alsoSave">,
   changed: ReadonlyMap<string, CellRecord>,
   usable: readonly CellPermit[],
 ): void {

@@ -43,7 +43,9 @@ export function AdminKeySection() {
             <Row key={part} title={part} subtitle={key[part].replace(/.{4}(?!$)/g, "$& ")} />
           ))}
         <Row title="Load another key" tone="accent" onPress={attempt(loadKey)} />
-        <Row title="Reset to the built-in key" tone="accent" onPress={attempt(resetAdminKey)} />
+        {(!isIho || !!key.expiry) && (
+          <Row title="Reset to the built-in key" tone="accent" onPress={attempt(resetAdminKey)} />
+        )}
       </Section>
       {!!problem && <Banner tone="danger" title="The key was not changed" message={problem} />}
     </>

@@ -35,7 +35,7 @@ export class Dispatch {
     const contents = new Map<Delivery, FoundFile[]>();
     for (const [i, { name, stored }] of files.entries()) {
       const delivery: Delivery = { name, size: stored.source.size, notes: new Set() };
-      const unwrapping = unwrap(delivery, stored, this.workspace);
+      const unwrapping = unwrap(delivery, stored, this.workspace, files.length - 1);
       try {
         if (delivery.size === 0) throw new InputError("The file is empty.");
         contents.set(

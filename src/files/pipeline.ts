@@ -1,3 +1,5 @@
+import { InputError } from "@/bytes/errors";
+import { marksProtectedSet } from "@/files/archive/limits";
 import { streamOf } from "@/files/archive/stream";
 import { causeOf, Dispatch, type Problem } from "@/files/dispatch";
 import {
@@ -41,21 +43,34 @@ export function* readImport(
   }
 
   yield* awaited(saveImport(libraryTables, { ...record, state: files ? "copying" : "resumed" }));
+  // Which files of a protected set are wanted is known only once its permits have been read.
+  const inFolders = (files ?? []).filter(({ name }) => name.includes("/"));
+  const protectedFolders = new Set(
+    inFolders.filter(marksProtectedSet).map(({ name }) => outermost(name)),
+  );
   const copies: { name: string; stored: StoredFile }[] = [];
   for (const [i, name] of record.names.entries()) {
     const path = `${folder}/given-${i}`;
     const [from, to] = [i, i + 1].map((done) => (COPY_SHARE * done) / record.names.length);
+    const file = files?.[i];
+    if (file?.source && protectedFolders.has(outermost(name))) {
+      copies.push({ name, stored: { source: file.source, copyIn: copyWhenWanted(file, path) } });
+      continue;
+    }
     try {
-      if (files && !(yield* admit(files[i], readers, dispatch))) continue;
-      if (files) yield* stage(from, to, copyIn(files[i], path));
-      copies.push({ name, stored: { path, source: yield* awaited(fileStore.open(path)) } });
+      if (file && !(yield* admit(file, readers, dispatch))) continue;
+      if (file) yield* stage(from, to, copyIn(file, path));
+      copies.push({ name, stored: yield* storedAt(path) });
     } catch (error) {
-      const message = `The file could not be copied. ${causeOf(error)}`;
+      const message = whyNotCopied(error);
       yield* awaited(fileStore.remove(path));
       dispatch.refuse({ name, size: 0 }, message);
     }
   }
-  if (files) yield* awaited(saveImport(libraryTables, { ...record, state: "reading" }));
+  // After a kill, files that were left where they lie are out of reach.
+  if (files && !copies.some(({ stored }) => stored.copyIn)) {
+    yield* awaited(saveImport(libraryTables, { ...record, state: "reading" }));
+  }
   yield* stage(COPY_SHARE, 1, dispatch.run(copies));
   return dispatch;
 }
@@ -78,6 +93,25 @@ function* admit(
     }
   }
   return true;
+}
+
+const whyNotCopied = (error: unknown) => `The file could not be copied. ${causeOf(error)}`;
+
+function* storedAt(path: string): Job<StoredFile> {
+  return { path, source: yield* awaited(fileStore.open(path)) };
+}
+
+function copyWhenWanted(file: OutsideFile, path: string): () => Job<StoredFile> {
+  let copy: StoredFile | undefined;
+  return function* () {
+    if (copy) return copy;
+    try {
+      yield* copyIn(file, path);
+      return (copy = yield* storedAt(path));
+    } catch (error) {
+      throw new InputError(whyNotCopied(error));
+    }
+  };
 }
 
 function* copyIn(file: OutsideFile, path: string): Job<void> {

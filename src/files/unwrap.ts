@@ -1,7 +1,15 @@
 import { InputError } from "@/bytes/errors";
 import { bunzipStream, isBzip2 } from "@/files/archive/bzip2/stream";
 import { gunzipStream } from "@/files/archive/deflate";
-import { checkDepth, checkEntryCount, checkEntryName, OverLimit } from "@/files/archive/limits";
+import {
+  checkDepth,
+  checkEntryCount,
+  checkEntryName,
+  checkListedCount,
+  marksProtectedSet,
+  MOST_ENTRIES,
+  OverLimit,
+} from "@/files/archive/limits";
 import { isMail, readMail } from "@/files/archive/mail";
 import { isArchive, isGzip, isZip } from "@/files/archive/signatures";
 import { CutOff, headOf } from "@/files/archive/stream";
@@ -11,6 +19,8 @@ import type { StoredFile, Workspace } from "@/files/workspace";
 import { awaited, type Job, stage } from "@/jobs/job";
 
 export const HEAD_BYTES = 1024;
+/** Still tells a cell from its signature, and keeps a world-wide set within memory. */
+const SHORT_HEAD_BYTES = 64;
 const MAIL_CUT_OFF_NOTE = "The e-mail is cut off. Only the part that arrived was read.";
 const CUT_OFF_NOTE = "The archive is cut off. Only the part that arrived was read.";
 
@@ -27,7 +37,10 @@ export interface FoundFile {
   /** With its folders and the archives round it, joined by "/". */
   name: string;
   delivery: Delivery;
-  /** Its first kilobyte; empty if that cannot be read, and then `extract` says why. */
+  /**
+   * Its first kilobyte, or 64 bytes among over 100,000 files. Empty if that cannot be read, and
+   * then `extract` says why.
+   */
   head: Uint8Array;
   size?: number;
   extract(): Job<StoredFile>;
@@ -45,8 +58,16 @@ export function* unwrap(
   delivery: Delivery,
   file: StoredFile,
   workspace: Workspace,
+  filesBeside = 0,
 ): Job<FoundFile[]> {
   const found: FoundFile[] = [];
+  let [listed, plain] = [0, 0];
+
+  function add(member: FoundFile, isProtected = false): void {
+    if (filesBeside + listed > MOST_ENTRIES) member.head = member.head.slice(0, SHORT_HEAD_BYTES);
+    if (!isProtected) checkEntryCount(++plain);
+    found.push(member);
+  }
 
   function* visit(name: string, stored: StoredFile, depth: number): Job<void> {
     const { source } = stored;
@@ -55,8 +76,8 @@ export function* unwrap(
     if (isZip(head)) return yield* visitZip(name, stored, depth + 1);
     if (!isGzip(head) && !isBzip2(head)) {
       if (isMail(head) && (yield* visitMail(name, stored, depth + 1))) return;
-      const extract = () => awaited(Promise.resolve(stored));
-      return checkEntryCount(found.push({ name, delivery, head, size: source.size, extract }));
+      const extract = () => stored.copyIn?.() ?? awaited(Promise.resolve(stored));
+      return add({ name, delivery, head, size: source.size, extract });
     }
     checkDepth(depth + 1);
     const stream = isGzip(head) ? gunzipStream(source) : bunzipStream(source);
@@ -84,7 +105,9 @@ export function* unwrap(
     const { entries, cutOff } = yield* listZip(source);
     if (cutOff && entries.length === 0) throw new CutOff();
     if (cutOff) delivery.notes.add(CUT_OFF_NOTE);
+    checkListedCount((listed += entries.length));
     for (const entry of entries) checkEntryName(entry.name);
+    const isProtected = entries.some(marksProtectedSet);
     for (const [i, entry] of entries.entries()) {
       if (isClutter(entry.name)) continue;
       const [from, to] = [i / entries.length, (i + 1) / entries.length];
@@ -107,7 +130,7 @@ export function* unwrap(
       };
       if (isArchive(head) || isMail(head)) {
         yield* stage(from, to, visitNested(member, depth));
-      } else checkEntryCount(found.push(member));
+      } else add(member, isProtected);
     }
   }
 

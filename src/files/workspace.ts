@@ -1,6 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import { type ByteSource, joinBytes } from "@/bytes/source";
-import { checkUnpackedBytes } from "@/files/archive/limits";
+import { checkEntryCount, checkUnpackedBytes } from "@/files/archive/limits";
 import { type ByteStream, CutOff } from "@/files/archive/stream";
 import { awaited, type Job } from "@/jobs/job";
 import { fileStore } from "@/platform/files";
@@ -9,8 +9,10 @@ const WRITE_BYTES = 512 * 1024;
 const MB = 1024 * 1024;
 
 export interface StoredFile {
-  /** In the app's storage. Absent for a file that the command line reads where it lies. */
+  /** In the app's storage. Absent for a file that is read where it lies. */
   path?: string;
+  /** Brings such a file into storage, once a reader wants it. The command line has no need to. */
+  copyIn?(): Job<StoredFile>;
   source: ByteSource;
   /** Its archive ended early, and this is the part that could be recovered. */
   cutOff?: boolean;
@@ -66,12 +68,14 @@ export function* writeStream(
 /** The folder that one import unpacks into. Files are numbered: no name from outside is a path. */
 export class Workspace {
   private files = 0;
+  private unpackedFiles = 0;
   private unpackedBytes = 0;
 
   constructor(private readonly folder: string) {}
 
-  /** Stores an archive's content, which counts towards the limit. */
+  /** Stores an archive's content, which counts towards the limits. */
   *unpack(stream: ByteStream, statedBytes = 0): Job<Required<StoredFile>> {
+    checkEntryCount(++this.unpackedFiles);
     checkUnpackedBytes(this.unpackedBytes + statedBytes);
     return yield* this.store(stream, statedBytes, (count) =>
       checkUnpackedBytes((this.unpackedBytes += count)),

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File } from "expo-file-system";
 
-import { targetFile } from "@/platform/phoneStorage";
+import { phoneSource, targetFile } from "@/platform/phoneStorage";
 import type { OutsideFile, PickFiles } from "@/platform/types";
 
 /** Offers every type, since marine files have no registered ones and are recognised by content. */
@@ -31,5 +31,6 @@ function filesUnder(item: Directory | File, name: string): OutsideFile[] {
     return item.list().flatMap((inner) => filesUnder(inner, `${name}/${inner.name}`));
   }
   const placeAt = (path: string) => item.copy(targetFile(path), { overwrite: true });
-  return [{ name, size: item.size, placeAt }];
+  const source = phoneSource(item);
+  return [{ name, size: source.size, source, placeAt }];
 }

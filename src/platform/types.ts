@@ -38,11 +38,11 @@ export interface FileWriter {
 
 /**
  * A file not yet in the app's storage: its bytes, or the system's own way to put it at a path.
- * One from a folder is named from that folder down, with "/".
+ * One from a folder is named from that folder down, with "/", and can be read before it is copied.
  */
 export type OutsideFile =
   | { name: string; source: ByteSource }
-  | { name: string; size: number; placeAt(path: string): Promise<void> };
+  | { name: string; size: number; source?: ByteSource; placeAt(path: string): Promise<void> };
 
 /** Gives no files when the user backs out. */
 export type PickFiles = () => Promise<OutsideFile[]>;

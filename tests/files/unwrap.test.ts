@@ -4,7 +4,11 @@ import fc from "fast-check";
 import { Zip, ZipDeflate, zipSync } from "fflate";
 
 import { InputError } from "@/bytes/errors";
-import { joinBytes, viewOf } from "@/bytes/source";
+import { joinBytes, memorySource, viewOf } from "@/bytes/source";
+import { streamOf } from "@/files/archive/stream";
+import { listZip } from "@/files/archive/zipDirectory";
+import { Workspace } from "@/files/workspace";
+import { runJob } from "@/jobs/runner";
 import { contentOf, list, noise, text, unpack } from "@tests/support/archives";
 
 /** "wind " 50,000 times, in three blocks. */
@@ -137,6 +141,25 @@ describe("limits", () => {
     const three = zipSync({ a: gzipSync(gzipSync(text("x"))) });
     expect(`${(await unpack(three)).files["given/a"]}`).toBe("x");
     await expect(list(gzipSync(three))).rejects.toThrow("limit of 3 levels");
+  });
+
+  test("a plain zip of over 100,000 files is refused from its directory, and any of millions", async () => {
+    const files = Object.fromEntries([...Array(100_001).keys()].map((i) => [`f${i}`, text("x")]));
+    const plain = memorySource(zipSync(files, { level: 0 }));
+    const read = jest.fn(plain.read);
+    await expect(runJob(listZip({ size: plain.size, read }))).rejects.toThrow("100,000 entries");
+    expect(read.mock.calls.length).toBeLessThan(20);
+
+    const millions = Buffer.from(ZIP64);
+    viewOf(millions).setUint32(millions.indexOf("PK\x06\x06") + 32, 5e6, true);
+    await expect(list(millions)).rejects.toThrow("500,000 for S-63");
+  }, 60_000);
+
+  test("the 100,001st file is not extracted", async () => {
+    const workspace = Object.assign(new Workspace("test/full"), { unpackedFiles: 99_999 });
+    const extract = () => runJob(workspace.unpack(streamOf(memorySource(text("x")))));
+    await extract();
+    await expect(extract()).rejects.toThrow("100,000 entries");
   });
 
   test("a stated count or size is refused before unpacking", async () => {

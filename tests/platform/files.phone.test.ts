@@ -1,8 +1,9 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 import { redirectSystemPath } from "@/app/+native-intent";
 import { fileStore } from "@/platform/files";
 import { incomingFiles } from "@/platform/incoming";
+import { pickFolder } from "@/platform/picker";
 
 // These run against the in-memory file system that expo-file-system ships for Jest.
 
@@ -36,4 +37,17 @@ test("the file that launched the app waits for a listener, and its original stay
   await heard[0].placeAt("library/x/given-0");
   expect((await fileStore.open("library/x/given-0")).size).toBe(4);
   expect(original.exists).toBe(true);
+});
+
+test("a picked folder's files can be read where they lie, and copied later", async () => {
+  const original = new File(Paths.cache, "usb/B1/SERIAL.ENC");
+  original.parentDirectory.create({ intermediates: true });
+  await original.write("ZZWK");
+  jest.spyOn(Directory, "pickDirectoryAsync").mockResolvedValue(new Directory(Paths.cache, "usb"));
+
+  const [file] = await pickFolder();
+  expect(file.name).toBe("usb/B1/SERIAL.ENC");
+  expect(String.fromCharCode(...(await file.source.read(0, 2)))).toBe("ZZ");
+  await file.placeAt("library/y/given-0");
+  expect([(await fileStore.open("library/y/given-0")).size, original.exists]).toEqual([4, true]);
 });

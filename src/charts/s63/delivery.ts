@@ -23,14 +23,20 @@ import type { Job } from "@/jobs/job";
 
 function groupBy(files: readonly FoundFile[], keyOf: (file: FoundFile) => string) {
   const groups = new Map<string, FoundFile[]>();
-  for (const file of files) groups.set(keyOf(file), [...(groups.get(keyOf(file)) ?? []), file]);
+  for (const file of files) {
+    const group = groups.get(keyOf(file)) ?? [];
+    groups.set(keyOf(file), group);
+    group.push(file);
+  }
   return groups;
 }
 
-/** By date, since a cancellation has no edition to compare. */
+/** By date first, since a cancellation has no edition to compare. Within a day it comes last. */
 export function laterOf(old: Latest | null | undefined, offered: Latest | undefined) {
   if (!old || !offered) return offered ?? old ?? null;
-  return offered.date >= old.date ? offered : old;
+  if (offered.date !== old.date) return offered.date > old.date ? offered : old;
+  const [was, is] = [old, offered].map(({ edition }) => edition || Number.MAX_SAFE_INTEGER);
+  return (is - was || offered.update - old.update) >= 0 ? offered : old;
 }
 
 /** The protected exchange sets of one import: one set, media of several, or loose files. */
@@ -71,7 +77,7 @@ export class ProtectedSets {
 
   private noteProducts(bytes: Uint8Array): void {
     for (const { cell, edition, update, issued, updated } of readProducts(bytes)) {
-      const listed = { edition, update, date: updated ?? issued };
+      const listed = { edition, update, date: updated && updated > issued ? updated : issued };
       this.latest.set(cell, laterOf(this.latest.get(cell), listed) ?? listed);
     }
   }
@@ -82,20 +88,33 @@ export class ProtectedSets {
 
   titleOf = (found: FoundFile) => this.exchange.titleOf(found);
 
+  private stated(found: FoundFile, tag: string): string {
+    return new RegExp(`${tag}=(\\d+)`).exec(this.exchange.entryOf(found)?.comment ?? "")?.[1] ?? "";
+  }
+
+  /** How many files these cells come to, with their signatures and the notes beside them. */
+  fileCount(cells: readonly string[]): number {
+    const files = cells.flatMap((cell) => this.cells.get(cell) ?? []);
+    const folders = [...new Set(files.map(({ name }) => folderOf(name)))];
+    return folders.reduce(
+      (sum, folder) => sum + (this.notesByFolder.get(folder)?.length ?? 0),
+      2 * files.length,
+    );
+  }
+
   *take(found: FoundFile): Job<SealedFile> {
     const file = yield* this.shelf.take(found);
     const signedBy = this.byPath.get(signatureNameOf(found));
-    const { crc = "", comment = "" } = this.exchange.entryOf(found) ?? {};
-    const [edition, update, issued] = ["EDTN", "UPDN", "ISDT"].map(
-      (tag) => new RegExp(`${tag}=(\\d+)`).exec(comment)?.[1],
+    const [edition, update, issued] = ["EDTN", "UPDN", "ISDT"].map((tag) =>
+      this.stated(found, tag),
     );
     return {
       file,
       signature: signedBy && signedBy !== found ? yield* this.shelf.take(signedBy) : null,
       fingerprint: crc32(yield* bytesOf(file, this.shelf.openFile)),
-      crc,
-      issued: isoDate(issued ?? ""),
-      version: edition ? { edition: Number(edition), updateNumber: Number(update ?? 0) } : null,
+      crc: this.exchange.entryOf(found)?.crc ?? "",
+      issued: isoDate(issued),
+      version: edition ? { edition: Number(edition), updateNumber: Number(update) } : null,
       supplier: this.supplierOf(found),
       verifiedBy: null,
     };
@@ -105,6 +124,10 @@ export class ProtectedSets {
   takeNotes(files: FoundFile[], wanted: Set<string> | null, held: ChartFile[]): Job<ChartFile[]> {
     const beside = files.flatMap(({ name }) => this.notesByFolder.get(folderOf(name)) ?? []);
     const all = [...beside, ...held].map(({ name }) => baseName(name).toUpperCase());
-    return this.exchange.takeNotes(wanted ?? new Set(all), files[0], held);
+    // A later set of the same media may bring a note anew, under its old name.
+    const newest = files.reduce((a, b) =>
+      this.stated(b, "ISDT") > this.stated(a, "ISDT") ? b : a,
+    );
+    return this.exchange.takeNotes(wanted ?? new Set(all), newest, held);
   }
 }

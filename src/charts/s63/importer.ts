@@ -8,12 +8,15 @@ import { fewOf, mergePermitFile } from "@/charts/s63/permitFiles";
 import { SseError, sseMessage } from "@/charts/s63/scheme/sse";
 import { saveRecords } from "@/charts/s63/store";
 import { countOf } from "@/charts/summary";
+import { MOST_ENTRIES, OverLimit } from "@/files/archive/limits";
 import { causeOf } from "@/files/dispatch";
 import { type FoundFile, outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
 
 /** A set of up to this many cells is copied whole, since its permits are likely on their way. */
 export const SMALL_SET_CELLS = 20;
+const TOO_MANY =
+  "The cells to copy come to more than the limit of 100,000 entries. Import your PERMIT.TXT first, so that only its cells are copied, or import the set in parts.";
 
 export const s63Importer: ChartImporter = {
   label: "S-63",
@@ -31,6 +34,7 @@ export const s63Importer: ChartImporter = {
     );
     askForSkipped(sets, keyring, shelf);
     const chosen = chooseCells(sets, installed, keyring, shelf);
+    if (sets.fileCount(chosen) > MOST_ENTRIES) throw new OverLimit(TOO_MANY);
 
     const names = [...new Set([...chosen, ...installed.keys()])];
     const arrivals: Arrival[] = [];

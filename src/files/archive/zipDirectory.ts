@@ -1,5 +1,5 @@
 import { type ByteSource, viewOf } from "@/bytes/source";
-import { checkEntryCount } from "@/files/archive/limits";
+import { checkEntryCount, checkListedCount, marksProtectedSet } from "@/files/archive/limits";
 import { findBytes } from "@/files/archive/stream";
 import { awaited, type Job } from "@/jobs/job";
 
@@ -31,8 +31,11 @@ const uint64 = (view: DataView, at: number) =>
 
 export function* listZip(source: ByteSource): Job<{ entries: ZipEntry[]; cutOff: boolean }> {
   const directory = yield* findDirectory(source);
-  const entries = directory && (yield* readDirectory(source, directory.start, directory.end));
-  return entries ? { entries, cutOff: false } : { entries: yield* walk(source), cutOff: true };
+  const listed = directory && (yield* readDirectory(source, directory.start, directory.end));
+  const entries = listed ?? (yield* walk(source));
+  const count = Math.max(entries.length, directory?.count ?? 0);
+  if (!entries.some(marksProtectedSet)) checkEntryCount(count);
+  return { entries, cutOff: !listed };
 }
 
 /** Where an entry's data starts, or nothing if no local header stands at that place. */
@@ -43,7 +46,9 @@ export function* dataStart(source: ByteSource, headerAt: number): Job<number | u
   return headerAt + 30 + view.getUint16(26, true) + view.getUint16(28, true);
 }
 
-function* findDirectory(source: ByteSource): Job<{ start: number; end: number } | undefined> {
+function* findDirectory(
+  source: ByteSource,
+): Job<{ start: number; end: number; count: number } | undefined> {
   const tailAt = Math.max(0, source.size - (0xffff + 22 + 76));
   const tail = viewOf(yield* awaited(source.read(tailAt, source.size - tailAt)));
   for (let at = tail.byteLength - 22; at >= 0; at--) {
@@ -59,8 +64,8 @@ function* findDirectory(source: ByteSource): Job<{ start: number; end: number } 
     }
     // A zip stored inside this one has an end record too, but its offsets do not fit.
     if (start + length !== end) continue;
-    checkEntryCount(count);
-    return { start, end };
+    checkListedCount(count);
+    return { start, end, count };
   }
   return undefined;
 }
@@ -78,7 +83,7 @@ function* readDirectory(
     }
     const view = viewOf(block);
     if (block.length < 46 || view.getUint32(0, true) !== CENTRAL_HEADER) return undefined;
-    checkEntryCount(entries.push(parseHeader(block, 8, 46, view.getUint32(42, true))));
+    checkListedCount(entries.push(parseHeader(block, 8, 46, view.getUint32(42, true))));
     const length =
       46 + view.getUint16(28, true) + view.getUint16(30, true) + view.getUint16(32, true);
     block = block.subarray(length);
@@ -126,7 +131,7 @@ function* walk(source: ByteSource): Job<ZipEntry[]> {
     const start = yield* dataStart(source, at);
     if (start === undefined || start > source.size) return entries;
     const entry = parseHeader(yield* awaited(source.read(at, start - at)), 6, 30, at);
-    checkEntryCount(entries.push(entry));
+    checkListedCount(entries.push(entry));
     at =
       entry.flags & SIZES_FOLLOW
         ? yield* readDescriptor(source, start, entry)

@@ -96,7 +96,11 @@ function* shownSoundings(
 }
 
 /** What a cell shows in and around a scene, lowest priority first. */
-export function* drawListOf(cell: Cell, { projection }: Scene, view: ChartDisplay): Job<DrawList> {
+export function* drawListOf(
+  cell: Cell,
+  { projection }: Pick<Scene, "projection">,
+  view: ChartDisplay,
+): Job<DrawList> {
   const plan = planFor(cell, view.style);
   const margin = MARGIN_POINTS / projection.worldPoints;
   const { left, top, right, bottom } = projection.worldRect;

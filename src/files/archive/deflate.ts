@@ -1,5 +1,6 @@
 import CRC32 from "crc-32";
-import { FlateErrorCode, Gunzip, Inflate } from "fflate";
+import { FlateErrorCode, Gunzip } from "fflate";
+import { Inflate } from "pako";
 
 import { type ByteSource, joinBytes, viewOf } from "@/bytes/source";
 import { type ByteStream, CutOff, damaged, findBytes, streamOf } from "@/files/archive/stream";
@@ -10,21 +11,28 @@ const NOTHING = new Uint8Array(0);
 const ranOut = (error: unknown) =>
   (error as { code?: number }).code === FlateErrorCode.UnexpectedEOF;
 
-/** Raw deflate, as in a zip entry, whose caller checks the length and the CRC. */
+/** What pako has and its types leave out. */
+type Inflater = Inflate & { ended: boolean; strm: { output: Uint8Array | null; next_out: number } };
+
+/**
+ * Raw deflate, as in a zip entry, whose caller checks the length and the CRC. Every protected cell
+ * opens through this, and Hermes runs pako half as fast again as fflate.
+ */
 export function inflateStream(source: ByteSource): ByteStream {
   const input = streamOf(source, PIECE_BYTES);
   const output: Uint8Array[] = [];
-  const inflater = new Inflate((bytes) => output.push(bytes));
-  let ended = false;
+  const inflater = new Inflate({ raw: true }) as Inflater;
+  inflater.onData = (bytes) => output.push(bytes as Uint8Array);
+  let isCutOff = false;
   return function* () {
-    while (output.length === 0 && !ended) {
+    while (output.length === 0 && !inflater.ended) {
+      if (isCutOff) throw new CutOff();
       const piece = yield* input();
-      ended = !piece;
-      try {
-        inflater.push(piece ?? NOTHING, ended);
-      } catch (error) {
-        throw ended && ranOut(error) ? new CutOff() : damaged();
-      }
+      if (piece && !inflater.push(piece)) throw damaged();
+      isCutOff = !piece;
+      // pako holds back a part-filled buffer until the data ends cleanly.
+      const { output: held, next_out: length } = inflater.strm;
+      if (isCutOff && held && length % held.length) output.push(held.subarray(0, length));
     }
     return output.shift() ?? null;
   };

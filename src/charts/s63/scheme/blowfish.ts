@@ -24,20 +24,15 @@ export function blowfish(key: Uint8Array): Blowfish {
   for (let i = 0; i < ROUND_KEYS * 4; i++)
     state[i >> 2] ^= key[i % key.length] << (24 - 8 * (i & 3));
 
-  // Plain arrays, which Hermes reads faster than typed ones.
-  const keys = Array.from(state.subarray(0, ROUND_KEYS));
-  const boxes = [0, 1, 2, 3].map((box) =>
-    Array.from(state.subarray(ROUND_KEYS + box * 256).subarray(0, 256)),
-  );
+  const keys = state.subarray(0, ROUND_KEYS);
+  const boxes = [0, 1, 2, 3].map((box) => state.subarray(ROUND_KEYS + box * 256));
   const chained = new DataView(new ArrayBuffer(BLOCK_BYTES));
-  for (const table of [keys, ...boxes]) {
-    for (let i = 0; i < table.length; i += 2) {
-      runRounds(chained, keys, boxes);
-      table[i] = chained.getInt32(0);
-      table[i + 1] = chained.getInt32(4);
-    }
+  for (let i = 0; i < WORDS; i += 2) {
+    runRounds(chained, keys, boxes);
+    state[i] = chained.getInt32(0);
+    state[i + 1] = chained.getInt32(4);
   }
-  const backwards = [...keys].reverse();
+  const backwards = keys.slice().reverse();
 
   return {
     encrypt(plain) {
@@ -56,7 +51,7 @@ export function blowfish(key: Uint8Array): Blowfish {
 }
 
 /** Works in place. Decrypting is encrypting with the round keys reversed. */
-function runRounds(data: DataView, keys: number[], boxes: number[][]): void {
+function runRounds(data: DataView, keys: Int32Array, boxes: Int32Array[]): void {
   const a = boxes[0];
   const b = boxes[1];
   const c = boxes[2];

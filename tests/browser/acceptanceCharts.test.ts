@@ -4,6 +4,7 @@ import { zipSync } from "fflate";
 import { describeBrowser, openApp } from "@tests/support/browser";
 import { chartSettled, countPixels, tapChart, viewChart } from "@tests/support/chart";
 import { corpusPath, describeCorpus } from "@tests/support/corpus";
+import { browserStorage, tracesOf } from "@tests/support/secrecy";
 
 const BUOY = { lat: 42.3067067, lon: -71.0387553 };
 const generated = (name) => corpusPath(`s63/generated/${name}`);
@@ -20,7 +21,7 @@ function zipOf(folder) {
 
 describeBrowser("acceptance", () => {
   describeCorpus("of protected charts", () => {
-    test("10. an S-63 cell needs its permit, then draws, offline too", async () => {
+    test("10. an S-63 cell needs its permit, then draws, offline too, and stays secret", async () => {
       const app = await openApp({ at: "/charts", tier: "full" });
       const { page } = app;
       await app.importFile(zipOf(generated("sets/valid")));
@@ -54,6 +55,31 @@ describeBrowser("acceptance", () => {
       await app.screenshot("s63-expired");
       await tapChart(app, BUOY);
       await app.button("Red conical buoy 2").waitFor();
+
+      const stored = await browserStorage(app);
+      const holding = (trace) => stored.filter(({ bytes }) => bytes.includes(trace));
+      // The search reaches the cells, the database and the settings.
+      const cell = readFileSync(generated("sets/valid/ENC_ROOT/US/US5BOSDC/5/0/US5BOSDC.000"));
+      for (const trace of [cell, "US5BOSDC20991231", "fullUnlocked"]) {
+        expect(holding(trace).length).toBeGreaterThan(0);
+      }
+      const { cells } = JSON.parse(readFileSync(corpusPath("s63/expected.json"), "utf8")).generated;
+      const leaks = tracesOf(cells).flatMap((trace) =>
+        holding(trace).map(({ name }) => [name, trace]),
+      );
+      expect(leaks).toEqual([]);
+
+      await viewChart(app, BUOY, 15);
+      await app.button(/SSE 25: Permit expired/).click();
+      await app.button("Remove all 3 permits").click();
+      await page.getByText(/3 charts will stop opening: US5BOSCC, US5BOSCD, US5BOSDC/).waitFor();
+      await app.button("Remove").click();
+      await page.getByText("None yet").waitFor();
+      await page.goBack();
+      await chartSettled(app);
+      expect(await countPixels(app, isDrying)).toBeLessThan(drying / 10);
+      await page.goto("/charts");
+      await page.getByText("Error: Permit required").waitFor();
     }, 180_000);
   });
 });

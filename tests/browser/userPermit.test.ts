@@ -1,4 +1,5 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
+import { testAdminKeyFile } from "@tests/support/s63";
 
 const USER_PERMIT = "73871727080876A07E450C043031";
 
@@ -18,8 +19,15 @@ describeBrowser("the user permit", () => {
     expect(await page.locator("body").innerText()).not.toContain("12348");
     await app.screenshot("s63-user-permit");
 
+    await page.reload();
+    const key = { name: "SA.PUB", mimeType: "text/plain", buffer: Buffer.from(testAdminKeyFile()) };
+    await app.importFile(key, app.button("Load another key"));
+    await page.getByText("Not the IHO's key").waitFor();
+
     await page.evaluate(() => localStorage.removeItem("s63Identity"));
     await page.reload();
+    // A key loaded while the app was still starting is kept.
+    await page.getByText("Not the IHO's key").waitFor();
     await page.getByText("Your earlier chart permits do not work here").last().waitFor();
     await app.screenshot("s63-restored");
   });

@@ -75,7 +75,10 @@ export function saveRecords(
   });
 }
 
-export const loadAdminKey = () => persisted("s63AdminKey", adminKey);
+let keyRead: Promise<void> | undefined;
+
+/** A change to the key is saved only once this has been called. */
+export const loadAdminKey = () => (keyRead ??= persisted("s63AdminKey", adminKey));
 
 export function hasExpired({ expiry }: PublicKey, nowMs: number): boolean {
   return expiry !== undefined && isoDate(expiry) < new Date(nowMs).toISOString().slice(0, 10);

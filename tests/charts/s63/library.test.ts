@@ -14,19 +14,23 @@ import {
 } from "@/charts/library/store";
 import { chartTables } from "@/charts/library/tables";
 import { chartsLayer } from "@/charts/quilt/layer";
+import { openChart } from "@/charts/quilt/open";
 import { standInForDevice } from "@/charts/s63/keyring";
 import { checkClock, s63Notices } from "@/charts/s63/notices";
+import { chartsStoppedBy, removePermits } from "@/charts/s63/removal";
 import { recheckProtectedCharts } from "@/charts/s63/start";
 import { importAdminKey, permitStore, resetAdminKey } from "@/charts/s63/store";
 import { chartStyle } from "@/charts/style";
 import { chartInfo } from "@/cli/chartInfo";
 import { importFiles, startImports } from "@/files/imports";
+import { runJob } from "@/jobs/runner";
 import { cameraAt } from "@/map/camera";
 import { storagePath } from "@/platform/nodeStorage";
 import { secrets } from "@/platform/secrets";
 import { noise, outside } from "@tests/support/archives";
 import { corpusBytes, corpusPath, describeCorpus } from "@tests/support/corpus";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
+import { tracesOf } from "@tests/support/secrecy";
 import { encryptCell, permitFile, permitLine } from "@tests/support/s63";
 
 const TODAY = Date.parse("2026-07-01");
@@ -147,6 +151,47 @@ describeCorpus("protected charts", () => {
     );
   });
 
+  test("a removed permit shuts its cell, until it is imported again", async () => {
+    await importFiles([set(), permit()]);
+    const [, before] = allCharts();
+    const open = () => runJob(openChart(before, openChartFile));
+    const inMemory = await open();
+    expect(await open()).toBe(inMemory);
+
+    const one = { supplier: "ZZ", cell: "US5BOSCD" };
+    expect(chartsStoppedBy(one, allCharts())).toEqual([before]);
+    await removePermits(one);
+    expect(allCharts().map(({ name }) => name)).toEqual(["US5BOSCC", "US5BOSDC"]);
+    expect(charts()[1].error).toMatch(/Permit required/);
+    expect(permitStore.permits.map(({ cell }) => cell)).toEqual(["US5BOSCC", "US5BOSDC"]);
+    expect((await open()) === inMemory).toBe(false);
+
+    await loadChartLibrary();
+    await recheckProtectedCharts();
+    expect(charts().map(({ sse }) => sse)).toEqual([[26], [11], [26]]);
+    await importFiles([permit()]);
+    expect(updates()).toEqual([1, 5, 0]);
+  });
+
+  test("removing a supplier's permits leaves another's", async () => {
+    const other = () =>
+      outside("PERMIT.TXT", permitFile([permitLine("US5BOSCC", { supplier: "YY" })]));
+    await importFiles([set(), permit(), other()]);
+    expect(chartsStoppedBy({ supplier: "YY" }, allCharts())).toEqual([]);
+    await removePermits({ supplier: "YY" });
+    expect(updates()).toEqual([1, 5, 0]);
+
+    await importFiles([other()]);
+    expect(chartsStoppedBy({ supplier: "ZZ" }, allCharts())).toHaveLength(3);
+    await removePermits({ supplier: "ZZ" });
+    expect(permitStore.permits).toMatchObject([{ supplier: "YY" }]);
+    expect(chartLibrary.sets).toMatchObject([
+      { status: "error", permitValid: false, message: expect.stringMatching(/^Permit required/) },
+    ]);
+    await importFiles([permit()]);
+    expect(updates()).toEqual([1, 5, 0]);
+  });
+
   test("a key inside a set is not trusted, and loading it opens the cells", async () => {
     resetAdminKey();
     const key = corpusBytes("s63/generated/TESTSA.PUB");
@@ -210,19 +255,7 @@ describeCorpus("protected charts", () => {
     const drawn = await draw();
     expect(new Set(drawn).size).toBeGreaterThan(50);
 
-    const keys = expected().cells.flatMap(({ cellKey1, cellKey2 }) => [cellKey1, cellKey2]);
-    const secret = [
-      ...keys.flatMap((hex) => {
-        const raw = Buffer.from(hex, "hex");
-        return [raw, hex, hex.toLowerCase(), raw.join(), raw.toString("base64")];
-      }),
-      "DSID",
-      "PK\x03\x04",
-      Buffer.from("89504e47", "hex"),
-      "JFIF",
-      "WEBP",
-      "iVBORw0KGgo",
-    ];
+    const secret = tracesOf(expected().cells);
     const stored = filesIn(storagePath("")).filter((name) => !name.startsWith("inputs/"));
     const rows = await chartTables.query(
       "SELECT info FROM charts UNION SELECT record FROM s63_records",

@@ -1,9 +1,9 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { messageOf } from "@/bytes/errors";
-import { isIhoKey } from "@/charts/s63/scheme/keys";
-import { adminKey, importAdminKey, resetAdminKey } from "@/charts/s63/store";
+import { IHO_KEY, isIhoKey } from "@/charts/s63/scheme/keys";
+import { adminKey, importAdminKey, loadAdminKey, resetAdminKey } from "@/charts/s63/store";
 import { pickSmallFile } from "@/files/pickSmall";
 import { Banner } from "@/ui/Banner";
 import { Row } from "@/ui/Row";
@@ -22,6 +22,8 @@ export function AdminKeySection() {
   const { key } = useSnapshot(adminKey);
   const [isOpen, setOpen] = useState(false);
   const [problem, setProblem] = useState("");
+  // The sheet can be up before the libraries have loaded.
+  useEffect(() => void loadAdminKey(), []);
   const isIho = isIhoKey(key);
   const attempt = (change: () => unknown) => () => {
     setProblem("");
@@ -43,7 +45,7 @@ export function AdminKeySection() {
             <Row key={part} title={part} subtitle={key[part].replace(/.{4}(?!$)/g, "$& ")} />
           ))}
         <Row title="Load another key" tone="accent" onPress={attempt(loadKey)} />
-        {(!isIho || !!key.expiry) && (
+        {(!isIho || key.expiry !== IHO_KEY.expiry) && (
           <Row title="Reset to the built-in key" tone="accent" onPress={attempt(resetAdminKey)} />
         )}
       </Section>

@@ -19,6 +19,8 @@ const BRIEFLY: Record<number, string> = {
   27: "Chart out of date. Not for primary navigation",
 };
 
+const FOR_RENEWAL: SseCode[] = [20, 25];
+
 /** What S-63 demands while a chart is in view. None can be dismissed. */
 export function ProtectionNotices({
   onOpen,
@@ -47,7 +49,7 @@ export function ProtectionNotices({
           key={`${code} ${disagrees}`}
           tone="warning"
           text={code in BRIEFLY ? `${sseLabel(code as SseCode)}: ${BRIEFLY[code]}` : message}
-          onPress={() => onOpen("/charts")}
+          onPress={() => onOpen(FOR_RENEWAL.includes(code) ? "/charts/permits" : "/charts")}
         />
       ))}
     </>

@@ -14,6 +14,9 @@ import { MINUTE_MS } from "@/units/measures";
 
 /** A supplier's file can hold thousands. */
 const PAGE = 20;
+const HOW_TO_RENEW =
+  "Renew with this supplier and import the new PERMIT.TXT. After a permit's last day its chart " +
+  "still opens, but takes no newer updates.";
 
 interface SupplierPermitsProps {
   supplier: string;
@@ -31,11 +34,15 @@ export function SupplierPermits({ supplier, permits, wanted }: SupplierPermitsPr
     .filter(({ cell }) => cell.includes(wanted))
     .sort((a, b) => (a.expiry + a.cell < b.expiry + b.cell ? -1 : 1));
   const count = countOf(permits.length, "permit");
+  const isDue = permits.some(({ expiry }) => daysLeft(expiry, nowMs) <= WARNING_DAYS);
   const question = asked && (
     <RemovalQuestion key={asked.cell} choice={asked} onClose={() => setAsked(null)} />
   );
   return (
-    <Section title={dotted(`Supplier ${supplier}`, count)}>
+    <Section
+      title={dotted(`Supplier ${supplier}`, count)}
+      footer={isDue ? HOW_TO_RENEW : undefined}
+    >
       {found.length === 0 && <Row title="No permit has that name" />}
       {found.slice(0, most).map(({ cell, expiry }) =>
         asked?.cell === cell ? (

@@ -6,6 +6,7 @@ import { takeTurn } from "@/files/turns";
 import { type Delivery, type FoundFile, outermost, unwrap } from "@/files/unwrap";
 import type { StoredFile, Workspace } from "@/files/workspace";
 import { type Job, JobCancelled, stage } from "@/jobs/job";
+import { visitAll, without } from "@/jobs/lists";
 import { newId } from "@/platform/ids";
 import { log } from "@/platform/log";
 
@@ -47,22 +48,26 @@ export class Dispatch {
       }
     }
 
-    let left = [...contents.values()].flat();
+    const all: FoundFile[] = [];
+    for (const found of contents.values()) yield* visitAll(found, (file) => all.push(file));
+    let left: readonly FoundFile[] = all;
     const sets: { reader: FileReader; set: FoundFile[] }[] = [];
     const folders = new Set<string>();
     for (const reader of this.readers) {
-      const claimed = yield* stage(0.5, 0.5, reader.claim(left));
-      const taken = new Set(claimed.flat());
-      left = left.filter((file) => !taken.has(file));
-      for (const set of claimed) sets.push({ reader, set });
-      for (const { delivery } of taken) {
-        contents.delete(delivery);
-        folders.add(outermost(delivery.name));
+      const taken: FoundFile[] = [];
+      for (const set of yield* stage(0.5, 0.5, reader.claim(left))) {
+        sets.push({ reader, set });
+        yield* visitAll(set, (file) => {
+          taken.push(file);
+          if (contents.delete(file.delivery)) folders.add(outermost(file.delivery.name));
+        });
       }
+      left = yield* without(left, taken);
     }
 
     // The rest of an archive or folder that a reader took from is its small print.
     for (const [delivery, set] of contents) {
+      yield;
       const folder = outermost(delivery.name);
       if (folder !== delivery.name && delivery.notes.size === 0) {
         if (!folders.has(folder)) this.refuse({ name: folder, size: 0 }, NOTHING_IN_FOLDER);

@@ -13,6 +13,7 @@ import type { FileReader } from "@/files/reader";
 import { HEAD_BYTES, outermost } from "@/files/unwrap";
 import { checkRoomFor, type StoredFile, Workspace, writeStream } from "@/files/workspace";
 import { awaited, type Job, stage } from "@/jobs/job";
+import { visitAll } from "@/jobs/lists";
 import { fileStore } from "@/platform/files";
 import type { OutsideFile } from "@/platform/types";
 
@@ -44,12 +45,14 @@ export function* readImport(
 
   yield* awaited(saveImport(libraryTables, { ...record, state: files ? "copying" : "resumed" }));
   // Which files of a protected set are wanted is known only once its permits have been read.
-  const inFolders = (files ?? []).filter(({ name }) => name.includes("/"));
-  const protectedFolders = new Set(
-    inFolders.filter(marksProtectedSet).map(({ name }) => outermost(name)),
-  );
+  const protectedFolders = new Set<string>();
+  yield* visitAll(files ?? [], (file) => {
+    if (file.name.includes("/") && marksProtectedSet(file))
+      protectedFolders.add(outermost(file.name));
+  });
   const copies: { name: string; stored: StoredFile }[] = [];
   for (const [i, name] of record.names.entries()) {
+    yield;
     const path = `${folder}/given-${i}`;
     const [from, to] = [i, i + 1].map((done) => (COPY_SHARE * done) / record.names.length);
     const file = files?.[i];

@@ -1,4 +1,5 @@
 import { InputError } from "@/bytes/errors";
+import type { ByteSource } from "@/bytes/source";
 import { bunzipStream, isBzip2 } from "@/files/archive/bzip2/stream";
 import { gunzipStream } from "@/files/archive/deflate";
 import {
@@ -13,10 +14,12 @@ import {
 import { isMail, readMail } from "@/files/archive/mail";
 import { isArchive, isGzip, isZip } from "@/files/archive/signatures";
 import { CutOff, headOf } from "@/files/archive/stream";
-import { listZip } from "@/files/archive/zipDirectory";
+import { listZip, type ZipEntry } from "@/files/archive/zipDirectory";
 import { zipEntryStream } from "@/files/archive/zipEntry";
+import { ZipHeads } from "@/files/archive/zipHeads";
 import type { StoredFile, Workspace } from "@/files/workspace";
 import { awaited, type Job, stage } from "@/jobs/job";
+import { visitAll } from "@/jobs/lists";
 
 export const HEAD_BYTES = 1024;
 /** Still tells a cell from its signature, and keeps a world-wide set within memory. */
@@ -46,12 +49,34 @@ export interface FoundFile {
   extract(): Job<StoredFile>;
 }
 
+/** A class, since a generator function for each of 200,000 files is slow to make and to keep. */
+class ZipMember implements FoundFile {
+  readonly size?: number;
+  private extracted?: StoredFile;
+
+  constructor(
+    readonly name: string,
+    readonly delivery: Delivery,
+    public head: Uint8Array,
+    private readonly zip: ByteSource,
+    private readonly entry: ZipEntry,
+    private readonly workspace: Workspace,
+  ) {
+    this.size = entry.size;
+  }
+
+  *extract(): Job<StoredFile> {
+    const { zip, entry, workspace } = this;
+    return (this.extracted ??= yield* workspace.unpack(zipEntryStream(zip, entry), entry.size));
+  }
+}
+
 /** Folders, and what file managers leave in them. */
 export const isClutter = (name: string) =>
   /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$)/.test(name);
 
 /** The picked folder or the archive that a file is in, or else its own name. */
-export const outermost = (name: string) => name.split("/")[0];
+export const outermost = (name: string) => name.split("/", 1)[0];
 
 /** The plain files in a delivery, through any gzip, bzip2, zip and base64, known by content. */
 export function* unwrap(
@@ -63,8 +88,10 @@ export function* unwrap(
   const found: FoundFile[] = [];
   let [listed, plain] = [0, 0];
 
+  const headBytes = () => (filesBeside + listed > MOST_ENTRIES ? SHORT_HEAD_BYTES : HEAD_BYTES);
+
   function add(member: FoundFile, isProtected = false): void {
-    if (filesBeside + listed > MOST_ENTRIES) member.head = member.head.slice(0, SHORT_HEAD_BYTES);
+    if (member.head.length > headBytes()) member.head = member.head.slice(0, headBytes());
     if (!isProtected) checkEntryCount(++plain);
     found.push(member);
   }
@@ -102,36 +129,33 @@ export function* unwrap(
 
   function* visitZip(zipName: string, { source }: StoredFile, depth: number): Job<void> {
     checkDepth(depth);
-    const { entries, cutOff } = yield* listZip(source);
+    const { entries, cutOff, isProtected } = yield* listZip(source);
     if (cutOff && entries.length === 0) throw new CutOff();
     if (cutOff) delivery.notes.add(CUT_OFF_NOTE);
     checkListedCount((listed += entries.length));
-    for (const entry of entries) checkEntryName(entry.name);
-    const isProtected = entries.some(marksProtectedSet);
-    for (const [i, entry] of entries.entries()) {
+    yield* visitAll(entries, ({ name }) => checkEntryName(name));
+    // Little of a protected set is wanted, so its files are checked only when extracted.
+    const heads = isProtected ? new ZipHeads(source, headBytes()) : undefined;
+    for (let i = 0; i < entries.length; i++) {
+      const entry = entries[i];
+      const from = i / entries.length;
+      if (i % 32 === 31) yield from;
       if (isClutter(entry.name)) continue;
-      const [from, to] = [i / entries.length, (i + 1) / entries.length];
       const name = `${zipName}/${entry.name}`;
-      const onFault = (error: unknown) => noteFault({ name, delivery }, error);
-      const head = yield* stage(
-        from,
-        from,
-        headOf(zipEntryStream(source, entry), HEAD_BYTES, onFault),
-      );
-      let extracted: StoredFile | undefined;
-      const member: FoundFile = {
-        name,
-        delivery,
-        head,
-        size: entry.size,
-        *extract() {
-          return (extracted ??= yield* workspace.unpack(zipEntryStream(source, entry), entry.size));
-        },
-      };
-      if (isArchive(head) || isMail(head)) {
-        yield* stage(from, to, visitNested(member, depth));
+      if (heads && !heads.holds(entry)) yield* heads.moveTo(entry);
+      const head =
+        heads?.headOf(entry) ?? (yield* stage(from, from, checkedHead(name, source, entry)));
+      const member = new ZipMember(name, delivery, head, source, entry, workspace);
+      const isChartFile = isProtected && /\.\d{3}$/.test(entry.name);
+      if (isArchive(head) || (!isChartFile && isMail(head))) {
+        yield* stage(from, (i + 1) / entries.length, visitNested(member, depth));
       } else add(member, isProtected);
     }
+  }
+
+  function checkedHead(name: string, zip: ByteSource, entry: ZipEntry): Job<Uint8Array> {
+    const onFault = (error: unknown) => noteFault({ name, delivery }, error);
+    return headOf(zipEntryStream(zip, entry), HEAD_BYTES, onFault);
   }
 
   function* visitNested(member: Omit<FoundFile, "head">, depth: number): Job<void> {

@@ -18,6 +18,8 @@ export interface StoredFile {
   cutOff?: boolean;
 }
 
+type Unpacked = Required<Omit<StoredFile, "copyIn">>;
+
 export async function checkRoomFor(bytes: number): Promise<void> {
   // Asking is slow in a browser, and a small write fails quickly by itself.
   if (bytes < 8 * MB) return;
@@ -74,7 +76,7 @@ export class Workspace {
   constructor(private readonly folder: string) {}
 
   /** Stores an archive's content, which counts towards the limits. */
-  *unpack(stream: ByteStream, statedBytes = 0): Job<Required<StoredFile>> {
+  *unpack(stream: ByteStream, statedBytes = 0): Job<Unpacked> {
     checkEntryCount(++this.unpackedFiles);
     checkUnpackedBytes(this.unpackedBytes + statedBytes);
     return yield* this.store(stream, statedBytes, (count) =>
@@ -86,7 +88,7 @@ export class Workspace {
     stream: ByteStream,
     statedBytes: number,
     onBytes?: (count: number) => void,
-  ): Job<Required<StoredFile>> {
+  ): Job<Unpacked> {
     yield* awaited(checkRoomFor(statedBytes));
     const path = `${this.folder}/part-${this.files++}`;
     const isWhole = yield* writeStream(path, stream, onBytes);

@@ -9,6 +9,7 @@ import { reportProblem } from "@/files/imports";
 import { deleteEntry } from "@/files/library";
 import type { FileReader } from "@/files/reader";
 import { type Job } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 import { runJob } from "@/jobs/runner";
 import { fileStore } from "@/platform/files";
 import { newId } from "@/platform/ids";
@@ -128,11 +129,12 @@ export const tideReader: FileReader = {
   isNamedLike: isNamedLikeHarmonics,
 
   *claim(files) {
-    yield;
     // The text formats may open with pages of comments, so only their names tell.
     return harmonicSets(
-      files.filter(
-        ({ name, head }) => harmonicFormat(head) === "tcd" || isNamedLikeHarmonics(name),
+      yield* filtered(
+        files,
+        ({ name, head }) =>
+          (head[0] === 0x5b && harmonicFormat(head) === "tcd") || isNamedLikeHarmonics(name),
       ),
     );
   },

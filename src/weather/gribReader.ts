@@ -1,8 +1,9 @@
 import { InputError } from "@/bytes/errors";
 import type { FileReader, NewEntry, Outcome } from "@/files/reader";
-import { type Delivery, type FoundFile, noteFault } from "@/files/unwrap";
+import { type FoundFile, noteFault } from "@/files/unwrap";
 import type { StoredFile } from "@/files/workspace";
 import { type Job, stage } from "@/jobs/job";
+import { filtered, grouped } from "@/jobs/lists";
 import { type GribIndex, indexGrib, looksLikeGrib } from "@/weather/grib/gribIndex";
 import { checkFileSize } from "@/weather/grib/limits";
 import { summariseGrib } from "@/weather/grib/summary";
@@ -32,15 +33,11 @@ export function createGribReader(onEntry: (file: GribFile, index?: GribIndex) =>
     checkSize: checkGribSize,
 
     *claim(files) {
-      const sets = new Map<Delivery, FoundFile[]>();
-      for (const file of files) {
-        yield;
-        if (!isNamedLikeGrib(file.name) && !looksLikeGrib(file.head)) continue;
-        const set = sets.get(file.delivery) ?? [];
-        set.push(file);
-        sets.set(file.delivery, set);
-      }
-      return [...sets.values()];
+      const own = yield* filtered(
+        files,
+        ({ name, head }) => isNamedLikeGrib(name) || looksLikeGrib(head),
+      );
+      return [...(yield* grouped(own, ({ delivery }) => delivery)).values()];
     },
 
     *read(set, entry) {

@@ -8,6 +8,7 @@ import { featureTables } from "@/files/database";
 import { reportProblem } from "@/files/imports";
 import type { FileReader } from "@/files/reader";
 import { awaited } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 import { persisted } from "@/settings/persisted";
 
 const tables = featureTables("polars", [
@@ -63,8 +64,7 @@ export const polarReader: FileReader = {
   isNamedLike: (name) => /\.pol$/i.test(name),
 
   *claim(files) {
-    yield;
-    return files.filter(({ head }) => startsLikePolar(head)).map((file) => [file]);
+    return (yield* filtered(files, ({ head }) => startsLikePolar(head))).map((file) => [file]);
   },
 
   *read([file], { id }) {

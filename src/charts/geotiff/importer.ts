@@ -13,6 +13,7 @@ import { rasterOutline } from "@/charts/raster/outline";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 
 const isNamedLike = (name: string) => /\.(geo|g)?tiff?$/i.test(name);
 /** GDAL keeps outside overviews and masks in TIFFs of these names. */
@@ -23,7 +24,7 @@ export const geotiffImporter: ChartImporter = {
   feature: "rasterCharts",
   isNamedLike,
   claim: (files) =>
-    files.filter(({ name, head }) => isNamedLike(name) || (isTiff(head) && !isCompanion(name))),
+    filtered(files, ({ name, head }) => isNamedLike(name) || (isTiff(head) && !isCompanion(name))),
 
   *describe(files, shelf) {
     const arrivals: Arrival[] = [];
@@ -86,10 +87,11 @@ export function* chartsAmongPictures(
   const pictures = new Set(
     cells.flatMap(({ files }) => files.map(({ name }) => name.toUpperCase())),
   );
-  const spare = claimed.filter(
+  const spare = yield* filtered(
+    claimed,
     ({ name, head }) =>
-      isTiff(head) &&
       !/(^|\/)enc_root\//i.test(name) &&
+      isTiff(head) &&
       !pictures.has(baseName(name).toUpperCase()),
   );
   const found = yield* geotiffImporter.describe(spare, shelf);

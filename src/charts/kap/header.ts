@@ -67,8 +67,19 @@ export const numbersIn = (text: string) => (text.match(/[^\s,]+/g) ?? []).map(Nu
 const unscrambled = (bytes: Uint8Array) => bytes.map((byte) => byte - 9);
 const hasImageRecord = (bytes: Uint8Array) => IMAGE_RECORD.test(latin1.decode(bytes));
 
+/** Whether "B/" or "S/" stands anywhere, which rules out most files before any text is made. */
+function mayHaveImageRecord(bytes: Uint8Array, added: number): boolean {
+  const slash = 0x2f + added;
+  for (let at = bytes.indexOf(slash, 1); at >= 0; at = bytes.indexOf(slash, at + 1)) {
+    const letter = (bytes[at - 1] - added) | 0x20;
+    if (letter === 0x62 || letter === 0x73) return true;
+  }
+  return false;
+}
+
 export const looksLikeKap = (head: Uint8Array) =>
-  hasImageRecord(head) || hasImageRecord(unscrambled(head));
+  (mayHaveImageRecord(head, 0) && hasImageRecord(head)) ||
+  (mayHaveImageRecord(head, 9) && hasImageRecord(unscrambled(head)));
 
 export interface KapFile {
   header: KapHeader;

@@ -12,6 +12,7 @@ import { rasterOutline } from "@/charts/raster/outline";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import { awaited, type Job, stage } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 
 const MAX_LIST_BYTES = 256 * 1024;
 /** Editions of one chart have borders that agree to about this many degrees. */
@@ -24,7 +25,7 @@ export const kapImporter: ChartImporter = {
   label: "BSB/KAP",
   feature: "rasterCharts",
   isNamedLike,
-  claim: (files) => files.filter(({ name, head }) => isNamedLike(name) || looksLikeKap(head)),
+  claim: (files) => filtered(files, ({ name, head }) => isNamedLike(name) || looksLikeKap(head)),
 
   *describe(files, shelf) {
     const panels = files.filter((file) => !isPanelList(file));

@@ -13,7 +13,7 @@ export interface ChartImporter {
   feature: Feature;
   isNamedLike(name: string): boolean;
   /** Its own among the files that no earlier importer took, side files included. */
-  claim(files: readonly FoundFile[]): FoundFile[];
+  claim(files: readonly FoundFile[]): Job<FoundFile[]>;
   /** A bad chart comes back in status error, so that it fails alone. */
   describe(files: readonly FoundFile[], shelf: Shelf): Job<Arrival[]>;
 }

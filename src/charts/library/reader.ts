@@ -9,6 +9,7 @@ import { asOf } from "@/charts/s63/expiry";
 import type { FileReader, Outcome } from "@/files/reader";
 import type { StoredFile } from "@/files/workspace";
 import { awaited } from "@/jobs/job";
+import { filtered, grouped } from "@/jobs/lists";
 
 interface Library {
   current(): Promise<readonly StoredSet[]>;
@@ -36,8 +37,7 @@ export function createChartReader(
 
     // All are read together, since a cell's updates may come in another archive.
     *claim(files) {
-      yield;
-      const own = claimChartFiles(files);
+      const own = yield* claimChartFiles(files);
       return own.length > 0 ? [own] : [];
     },
 
@@ -61,8 +61,9 @@ export function createChartReader(
         alsoSave: (extra) => extras.push(extra),
       };
       const arrivals = yield* describeCharts(files, shelf);
-      for (const { name, notes } of new Set(files.map(({ delivery }) => delivery))) {
-        if (notes.size > 0) shelf.tell(name, [...notes].slice(0, 3).join(" "));
+      const noted = yield* filtered(files, ({ delivery }) => delivery.notes.size > 0);
+      for (const { name, notes } of (yield* grouped(noted, ({ delivery }) => delivery)).keys()) {
+        shelf.tell(name, [...notes].slice(0, 3).join(" "));
       }
       if (arrivals.length + problems.length + extras.length === 0) {
         throw new InputError("There is no chart here of a kind that Fairlead reads.");

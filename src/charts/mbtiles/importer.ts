@@ -8,19 +8,21 @@ import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import { cameraAt, Projection } from "@/map/camera";
 import { awaited, stage } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 
 const SIGNATURE = "SQLite format 3\0";
 const EXTENSION = /\.mbtiles$/i;
 const FORMAT_NAMES = { png: "PNG", jpg: "JPEG", webp: "WebP", pbf: "Vector" };
 
 const isSqlite = ({ head }: FoundFile) =>
+  head[0] === SIGNATURE.charCodeAt(0) &&
   String.fromCharCode(...head.subarray(0, SIGNATURE.length)) === SIGNATURE;
 
 export const mbtilesImporter: ChartImporter = {
   label: "MBTiles",
   feature: "mbtiles",
   isNamedLike: (name) => EXTENSION.test(name),
-  claim: (files) => files.filter((file) => isSqlite(file) || EXTENSION.test(file.name)),
+  claim: (files) => filtered(files, (file) => isSqlite(file) || EXTENSION.test(file.name)),
 
   *describe(files, shelf) {
     const arrivals: Arrival[] = [];

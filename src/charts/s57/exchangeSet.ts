@@ -1,34 +1,34 @@
+import { strToU8 } from "fflate";
+
 import { InputError } from "@/bytes/errors";
 import type { ChartFile } from "@/charts/chart";
 import { baseName, type Shelf } from "@/charts/library/importer";
 import { isIso8211 } from "@/charts/s57/iso8211/records";
 import { bytesOf, type CellPart, partOf } from "@/charts/s57/parts";
-import {
-  type ExchangeEntry,
-  matchesCrc,
-  readExchangeCatalog,
-} from "@/charts/s57/read/exchangeCatalog";
+import { type ExchangeEntry, exchangeEntries, matchesCrc } from "@/charts/s57/read/exchangeCatalog";
+import { findBytes } from "@/files/archive/stream";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import type { Job } from "@/jobs/job";
+import { filtered, grouped, visitAll } from "@/jobs/lists";
 
 const BAD_CRC = "It does not match the CRC in CATALOG.031, so it is damaged. Download it again.";
 
-const startOf = ({ head }: FoundFile) => String.fromCharCode(...head);
+const [CATD, DSID, SIGNATURE] = ["CATD", "DSID", "// Signature part"].map((text) => strToU8(text));
+
 export const folderOf = (name: string) => name.slice(0, name.lastIndexOf("/") + 1);
-const hasField = (file: FoundFile, tag: string) =>
-  isIso8211(file.head) && startOf(file).includes(tag);
-export const isSignature = (file: FoundFile) => startOf(file).startsWith("// Signature part");
+const hasField = ({ head }: FoundFile, tag: Uint8Array) =>
+  isIso8211(head) && findBytes(head, tag) >= 0;
+export const isSignature = ({ head }: FoundFile) =>
+  head[0] === SIGNATURE[0] && findBytes(head, SIGNATURE) === 0;
 
 export const isCatalogue = (file: FoundFile) =>
-  /(^|\/)catalog\.031$/i.test(file.name) || hasField(file, "CATD");
+  /(^|\/)catalog\.031$/i.test(file.name) || hasField(file, CATD);
 
 export const isNamedLikeCell = (name: string) => /(\.000|(^|\/)\w{8}\.\d{3})$/.test(name);
 
 export const isCellFile = (file: FoundFile) =>
-  !isCatalogue(file) &&
-  !isSignature(file) &&
-  (isNamedLikeCell(file.name) || hasField(file, "DSID"));
+  !isSignature(file) && !isCatalogue(file) && (isNamedLikeCell(file.name) || hasField(file, DSID));
 
 /** Loose, only an exchange set's own kind of name counts, or a polar beside it would be swallowed. */
 export const isSideFile = ({ name }: FoundFile) =>
@@ -36,38 +36,38 @@ export const isSideFile = ({ name }: FoundFile) =>
     ? /\.(txt|tiff?|jpe?g|png|xml)$/i.test(name)
     : /^([a-z0-9]{2}\w{6}|readme|useragreement)\.(txt|tif|jpg)$/i.test(name);
 
-export function claimCellFiles(files: readonly FoundFile[]): FoundFile[] {
-  if (!files.some(isCellFile)) return [];
-  return files.filter(
+export function* claimCellFiles(files: readonly FoundFile[]): Job<FoundFile[]> {
+  if ((yield* filtered(files, isCellFile)).length === 0) return [];
+  return yield* filtered(
+    files,
     (file) => isCellFile(file) || isCatalogue(file) || isSignature(file) || isSideFile(file),
   );
 }
 
 /** The cells, updates and notes of one import, with any catalogues that vouch for them. */
 export class ExchangeSet {
-  readonly cellFiles: FoundFile[];
-  private readonly sideFiles = new Map<string, FoundFile[]>();
+  private sideFiles = new Map<string, FoundFile[]>();
   /** By path in capitals. */
   private readonly listed = new Map<string, ExchangeEntry>();
 
   constructor(
     private readonly files: readonly FoundFile[],
     private readonly shelf: Shelf,
-  ) {
-    this.cellFiles = files.filter(isCellFile);
-    for (const file of files.filter(isSideFile)) {
-      const name = baseName(file.name).toUpperCase();
-      this.sideFiles.set(name, [...(this.sideFiles.get(name) ?? []), file]);
-    }
-  }
+  ) {}
 
-  *readCatalogues(): Job<void> {
-    for (const found of this.files.filter(isCatalogue)) {
+  /** Reads the catalogues and finds the notes. It comes before all else. */
+  *survey(): Job<void> {
+    const sideFiles = yield* filtered(this.files, isSideFile);
+    this.sideFiles = yield* grouped(sideFiles, ({ name }) => baseName(name).toUpperCase());
+    for (const found of yield* filtered(this.files, isCatalogue)) {
       try {
         const bytes = yield* bytesOf(yield* this.shelf.take(found), this.shelf.openFile);
-        for (const entry of readExchangeCatalog(bytes)) {
-          this.listed.set((folderOf(found.name) + entry.path).toUpperCase(), entry);
-        }
+        const entries: ExchangeEntry[] = [];
+        for (const entry of exchangeEntries(bytes)) if (entries.push(entry) % 128 === 0) yield;
+        const folder = folderOf(found.name);
+        yield* visitAll(entries, (entry) =>
+          this.listed.set((folder + entry.path).toUpperCase(), entry),
+        );
       } catch (error) {
         this.shelf.tell(found.name, `${causeOf(error)} The cells were read without its CRCs.`);
       }

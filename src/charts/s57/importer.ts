@@ -7,11 +7,12 @@ import {
   type Shelf,
 } from "@/charts/library/importer";
 import type { Cell } from "@/charts/s57/cell";
-import { claimCellFiles, ExchangeSet, isNamedLikeCell } from "@/charts/s57/exchangeSet";
+import { claimCellFiles, ExchangeSet, isCellFile, isNamedLikeCell } from "@/charts/s57/exchangeSet";
 import { type CellPart, openCell, partsOf } from "@/charts/s57/parts";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 import { newId } from "@/platform/ids";
 
 const NOTE_ATTRIBUTES = ["TXTDSC", "NTXTDS", "PICREP"];
@@ -36,8 +37,8 @@ export const s57Importer: ChartImporter = {
 
   *describe(files, shelf) {
     const exchange = new ExchangeSet(files, shelf);
-    yield* exchange.readCatalogues();
-    const offers = yield* stage(0, 0.3, gather(exchange));
+    yield* exchange.survey();
+    const offers = yield* stage(0, 0.3, gather(exchange, yield* filtered(files, isCellFile)));
     const installed = new Map(
       shelf.installed.filter(({ format }) => format === "s57").map((chart) => [chart.name, chart]),
     );
@@ -53,15 +54,15 @@ export const s57Importer: ChartImporter = {
 };
 
 /** By the name inside each file, since downloads and phones rename them. */
-function* gather(exchange: ExchangeSet): Job<Offer[]> {
+function* gather(exchange: ExchangeSet, cellFiles: FoundFile[]): Job<Offer[]> {
   const offers = new Map<string, Offer>();
   const offerFor = (name: string, from: FoundFile) => {
     const offer = offers.get(name) ?? { name, title: null, from, parts: [], faults: [] };
     offers.set(name, offer);
     return offer;
   };
-  for (const [i, found] of exchange.cellFiles.entries()) {
-    const [from, to] = [i, i + 1].map((done) => done / exchange.cellFiles.length);
+  for (const [i, found] of cellFiles.entries()) {
+    const [from, to] = [i, i + 1].map((done) => done / cellFiles.length);
     try {
       const part = yield* stage(from, to, exchange.takeCellFile(found));
       const offer = offerFor(part.cell, found);

@@ -9,66 +9,98 @@ import {
 import { isIso8211 } from "@/charts/s57/iso8211/records";
 import { looksEncrypted } from "@/charts/s57/read/foreign";
 import { signatureName } from "@/charts/s63/scheme/signature";
+import { findBytes } from "@/files/archive/stream";
 import type { FoundFile } from "@/files/unwrap";
+import type { Job } from "@/jobs/job";
+import { filtered, visitAll } from "@/jobs/lists";
 
-const named = (pattern: RegExp) => (file: FoundFile) => pattern.test(baseName(file.name));
-export const isSerial = named(/^serial\.enc$/i);
-export const isProducts = named(/^products\.txt$/i);
-const isMedia = named(/^media\.txt$/i);
+export const isSerial = ({ name }: FoundFile) => /(^|\/)serial\.enc$/i.test(name);
+export const isProducts = ({ name }: FoundFile) => /(^|\/)products\.txt$/i.test(name);
+const isMedia = ({ name }: FoundFile) => /(^|\/)media\.txt$/i.test(name);
+/** ":E" and ":e", which few other files hold. */
+const [SECTION, SMALL_SECTION] = [
+  [0x3a, 0x45],
+  [0x3a, 0x65],
+];
 
 export const isNamedLikePermits = (name: string) => /(^|\/)permit[^/]*\.txt$/i.test(name);
 
 export function isPermitFile({ name, head }: FoundFile): boolean {
   if (isNamedLikePermits(name)) return true;
+  if (findBytes(head, SECTION) < 0 && findBytes(head, SMALL_SECTION) < 0) return false;
   return /:ENC\s+\w{8}\d{8}[0-9A-F]{48},/i.test(String.fromCharCode(...head));
 }
 
 /** A download may have added to the name, as in "US5BOSCD (1).000". */
-export const cellNameOf = ({ name }: FoundFile) => baseName(name).split(/\W/)[0].toUpperCase();
+export const cellNameOf = ({ name }: FoundFile) => baseName(name).split(/\W/, 1)[0].toUpperCase();
 
-export function signatureNameOf({ name }: FoundFile): string {
+function signatureNameOf({ name }: FoundFile): string {
   return (folderOf(name) + signatureName(baseName(name))).toUpperCase();
 }
 
-export function encryptedAmong(files: readonly FoundFile[]): FoundFile[] {
-  const names = new Set(files.map(({ name }) => name.toUpperCase()));
-  return files.filter((file) => {
-    if (!isCellFile(file) || isIso8211(file.head)) return false;
-    const signature = signatureNameOf(file);
-    if (signature !== file.name.toUpperCase() && names.has(signature)) return true;
+interface SortedFiles {
+  encrypted: FoundFile[];
+  plain: FoundFile[];
+  /** By encrypted file. */
+  signatures: Map<FoundFile, FoundFile>;
+}
+
+/** By the list that was claimed, so that a large set is sorted only once. */
+const sortedOnClaim = new WeakMap<readonly FoundFile[], SortedFiles>();
+
+export function* sortFiles(files: readonly FoundFile[]): Job<SortedFiles> {
+  const known = sortedOnClaim.get(files);
+  if (known) return known;
+  const sorted: SortedFiles = { encrypted: [], plain: [], signatures: new Map() };
+  const byPath = new Map<string, FoundFile>();
+  const unread: FoundFile[] = [];
+  yield* visitAll(files, (file) => {
+    byPath.set(file.name.toUpperCase(), file);
+    if (isCellFile(file)) (isIso8211(file.head) ? sorted.plain : unread).push(file);
+  });
+  sorted.encrypted = yield* filtered(unread, (file) => {
+    const signature = byPath.get(signatureNameOf(file));
+    if (signature && signature !== file) return sorted.signatures.set(file, signature);
     return (file.size ?? 0) % 8 === 0 && looksEncrypted(file.head);
   });
+  return sorted;
 }
 
-/** The folders that hold a file, the nearest first, down to "". */
+/** The folders that hold a file, in capitals, the nearest first, down to "". */
 export function foldersOf(name: string): string[] {
-  const parts = name.toUpperCase().split("/");
-  return parts.map((_, i) =>
-    parts
-      .slice(0, parts.length - 1 - i)
-      .map((p) => `${p}/`)
-      .join(""),
-  );
+  const folders = [folderOf(name).toUpperCase()];
+  for (let folder = folders[0]; folder;) folders.push((folder = folderOf(folder.slice(0, -1))));
+  return folders;
 }
 
-export function claimProtectedFiles(files: readonly FoundFile[]): FoundFile[] {
-  const encrypted = encryptedAmong(files);
-  const own = new Set([...encrypted, ...files.filter(isPermitFile)]);
-  // An update set may hold no cell, and still say which are out of date.
-  if (encrypted.length === 0 && !files.some(isSerial)) return [...own];
+function* foldersWith(files: readonly FoundFile[]): Job<Set<string>> {
+  const folders = new Set<string>();
+  yield* visitAll(files, ({ name }) => foldersOf(name).forEach((folder) => folders.add(folder)));
+  return folders;
+}
 
-  const signatures = new Set(encrypted.map(signatureNameOf));
-  const plain = files.filter((f) => isCellFile(f) && isIso8211(f.head));
-  const withPlain = new Set(plain.flatMap(({ name }) => foldersOf(name)));
-  const withEncrypted = new Set(encrypted.flatMap(({ name }) => foldersOf(name)));
+export function* claimProtectedFiles(files: readonly FoundFile[]): Job<FoundFile[]> {
+  const sorted = yield* sortFiles(files);
+  const { encrypted, plain, signatures } = sorted;
+  // An update set may hold no cell, and still say which are out of date.
+  if (encrypted.length === 0 && (yield* filtered(files, isSerial)).length === 0) {
+    return yield* filtered(files, isPermitFile);
+  }
+
+  const own = new Set<FoundFile>();
+  yield* visitAll(encrypted, (file) => own.add(file).add(signatures.get(file) ?? file));
+  const withPlain = yield* foldersWith(plain);
+  const withEncrypted = yield* foldersWith(plain.length > 0 ? encrypted : []);
   // Catalogues and notes go with the kind of cell that lies nearest.
   const isNearEncrypted = ({ name }: FoundFile) =>
     !withPlain.has(foldersOf(name).find((f) => withPlain.has(f) || withEncrypted.has(f)) ?? "");
-  return files.filter(
+  const claimed = yield* filtered(
+    files,
     (file) =>
       own.has(file) ||
-      signatures.has(file.name.toUpperCase()) ||
-      [isSerial, isProducts, isMedia].some((is) => is(file)) ||
+      [isPermitFile, isSerial, isProducts, isMedia].some((is) => is(file)) ||
       ([isCatalogue, isSideFile, isSignature].some((is) => is(file)) && isNearEncrypted(file)),
   );
+  sortedOnClaim.set(claimed, sorted);
+  return claimed;
 }

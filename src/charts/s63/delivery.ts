@@ -6,12 +6,11 @@ import { ExchangeSet, folderOf, isSideFile } from "@/charts/s57/exchangeSet";
 import { bytesOf } from "@/charts/s57/parts";
 import {
   cellNameOf,
-  encryptedAmong,
   foldersOf,
   isPermitFile,
   isProducts,
   isSerial,
-  signatureNameOf,
+  sortFiles,
 } from "@/charts/s63/claim";
 import { contentOf } from "@/charts/s63/permitFiles";
 import type { Latest, SealedFile } from "@/charts/s63/protection";
@@ -20,16 +19,9 @@ import { isoDate } from "@/charts/s63/store";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import type { Job } from "@/jobs/job";
+import { filtered, grouped, visitAll } from "@/jobs/lists";
 
-function groupBy(files: readonly FoundFile[], keyOf: (file: FoundFile) => string) {
-  const groups = new Map<string, FoundFile[]>();
-  for (const file of files) {
-    const group = groups.get(keyOf(file)) ?? [];
-    groups.set(keyOf(file), group);
-    group.push(file);
-  }
-  return groups;
-}
+const PRODUCTS_BYTES_A_STEP = 16 * 1024;
 
 /** By date first, since a cancellation has no edition to compare. Within a day it comes last. */
 export function laterOf(old: Latest | null | undefined, offered: Latest | undefined) {
@@ -42,11 +34,11 @@ export function laterOf(old: Latest | null | undefined, offered: Latest | undefi
 /** The protected exchange sets of one import: one set, media of several, or loose files. */
 export class ProtectedSets {
   /** Encrypted base and update files, by cell. */
-  readonly cells: Map<string, FoundFile[]>;
+  cells = new Map<string, FoundFile[]>();
   readonly latest = new Map<string, Latest>();
   private readonly exchange: ExchangeSet;
-  private readonly byPath: Map<string, FoundFile>;
-  private readonly notesByFolder: Map<string, FoundFile[]>;
+  private signatures = new Map<FoundFile, FoundFile>();
+  private notesByFolder = new Map<string, FoundFile[]>();
   /** By the folder of their SERIAL.ENC. */
   private readonly suppliers = new Map<string, string>();
 
@@ -54,31 +46,44 @@ export class ProtectedSets {
     private readonly files: readonly FoundFile[],
     private readonly shelf: Shelf,
   ) {
-    this.cells = groupBy(encryptedAmong(files), cellNameOf);
     this.exchange = new ExchangeSet(files, shelf);
-    this.byPath = new Map(files.map((file) => [file.name.toUpperCase(), file]));
-    const notes = files.filter((f) => isSideFile(f) && !isPermitFile(f) && !isProducts(f));
-    this.notesByFolder = groupBy(notes, ({ name }) => folderOf(name));
   }
 
-  *readLists(): Job<void> {
-    yield* this.exchange.readCatalogues();
-    for (const found of this.files.filter((file) => isSerial(file) || isProducts(file))) {
+  /** Finds the cells and their notes, and reads the lists. It comes before all else. */
+  *survey(): Job<void> {
+    const { files } = this;
+    const { encrypted, signatures } = yield* sortFiles(files);
+    this.signatures = signatures;
+    this.cells = yield* grouped(encrypted, cellNameOf);
+    const notes = yield* filtered(
+      files,
+      (f) => isSideFile(f) && !isPermitFile(f) && !isProducts(f),
+    );
+    this.notesByFolder = yield* grouped(notes, ({ name }) => folderOf(name));
+    yield* this.exchange.survey();
+    for (const found of yield* filtered(files, (file) => isSerial(file) || isProducts(file))) {
       try {
         const bytes = yield* contentOf(found);
         if (isSerial(found))
           this.suppliers.set(foldersOf(found.name)[0], readSerial(bytes).supplier);
-        else this.noteProducts(bytes);
+        else yield* this.noteProducts(bytes);
       } catch (error) {
         this.shelf.tell(found.name, causeOf(error));
       }
     }
   }
 
-  private noteProducts(bytes: Uint8Array): void {
-    for (const { cell, edition, update, issued, updated } of readProducts(bytes)) {
-      const listed = { edition, update, date: updated && updated > issued ? updated : issued };
-      this.latest.set(cell, laterOf(this.latest.get(cell), listed) ?? listed);
+  private *noteProducts(bytes: Uint8Array): Job<void> {
+    for (let from = 0, to = 0; from < bytes.length; from = to) {
+      to += PRODUCTS_BYTES_A_STEP;
+      while (to < bytes.length && bytes[to] !== 10 && bytes[to] !== 13) to++;
+      for (const { cell, edition, update, issued, updated } of readProducts(
+        bytes.subarray(from, to),
+      )) {
+        const listed = { edition, update, date: updated && updated > issued ? updated : issued };
+        this.latest.set(cell, laterOf(this.latest.get(cell), listed) ?? listed);
+      }
+      yield;
     }
   }
 
@@ -93,24 +98,28 @@ export class ProtectedSets {
   }
 
   /** How many files these cells come to, with their signatures and the notes beside them. */
-  fileCount(cells: readonly string[]): number {
-    const files = cells.flatMap((cell) => this.cells.get(cell) ?? []);
-    const folders = [...new Set(files.map(({ name }) => folderOf(name)))];
-    return folders.reduce(
-      (sum, folder) => sum + (this.notesByFolder.get(folder)?.length ?? 0),
-      2 * files.length,
-    );
+  *fileCount(cells: readonly string[]): Job<number> {
+    const folders = new Set<string>();
+    let count = 0;
+    yield* visitAll(cells, (cell) => {
+      for (const { name } of this.cells.get(cell) ?? []) {
+        const folder = folderOf(name);
+        count += 2 + (folders.has(folder) ? 0 : (this.notesByFolder.get(folder)?.length ?? 0));
+        folders.add(folder);
+      }
+    });
+    return count;
   }
 
   *take(found: FoundFile): Job<SealedFile> {
     const file = yield* this.shelf.take(found);
-    const signedBy = this.byPath.get(signatureNameOf(found));
+    const signedBy = this.signatures.get(found);
     const [edition, update, issued] = ["EDTN", "UPDN", "ISDT"].map((tag) =>
       this.stated(found, tag),
     );
     return {
       file,
-      signature: signedBy && signedBy !== found ? yield* this.shelf.take(signedBy) : null,
+      signature: signedBy ? yield* this.shelf.take(signedBy) : null,
       fingerprint: crc32(yield* bytesOf(file, this.shelf.openFile)),
       crc: this.exchange.entryOf(found)?.crc ?? "",
       issued: isoDate(issued),

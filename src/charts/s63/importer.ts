@@ -12,6 +12,7 @@ import { MOST_ENTRIES, OverLimit } from "@/files/archive/limits";
 import { causeOf } from "@/files/dispatch";
 import { type FoundFile, outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
+import { filtered, visitAll } from "@/jobs/lists";
 
 /** A set of up to this many cells is copied whole, since its permits are likely on their way. */
 export const SMALL_SET_CELLS = 20;
@@ -26,15 +27,16 @@ export const s63Importer: ChartImporter = {
 
   *describe(files, shelf) {
     const keyring = yield* Keyring.open({ mayRegister: true });
-    for (const found of files.filter(isPermitFile)) yield* mergePermitFile(found, keyring, shelf);
+    for (const found of yield* filtered(files, isPermitFile))
+      yield* mergePermitFile(found, keyring, shelf);
     const sets = new ProtectedSets(files, shelf);
-    yield* sets.readLists();
+    yield* sets.survey();
     const installed = new Map(
       shelf.installed.filter(({ protection }) => protection).map((chart) => [chart.name, chart]),
     );
     askForSkipped(sets, keyring, shelf);
-    const chosen = chooseCells(sets, installed, keyring, shelf);
-    if (sets.fileCount(chosen) > MOST_ENTRIES) throw new OverLimit(TOO_MANY);
+    const chosen = yield* chooseCells(sets, installed, keyring, shelf);
+    if ((yield* sets.fileCount(chosen)) > MOST_ENTRIES) throw new OverLimit(TOO_MANY);
 
     const names = [...new Set([...chosen, ...installed.keys()])];
     const arrivals: Arrival[] = [];
@@ -56,26 +58,32 @@ export const s63Importer: ChartImporter = {
 };
 
 /** Suppliers send their whole catalogue, of which a sailor has bought a few cells. */
-function chooseCells(
+function* chooseCells(
   sets: ProtectedSets,
   installed: ReadonlyMap<string, ChartInfo>,
   keyring: Keyring,
   shelf: Shelf,
-): string[] {
-  const isPermitted = (cell: string, files: FoundFile[]) =>
-    files.some((file) => !(keyring.permitFor(cell, sets.supplierOf(file)) instanceof SseError));
-  const cells = [...sets.cells];
-  const isChoosy = cells.length > SMALL_SET_CELLS && cells.some((cell) => isPermitted(...cell));
+): Job<string[]> {
+  const filesOf = (cell: string) => sets.cells.get(cell) ?? [];
+  const isPermitted = (cell: string) =>
+    keyring.recordOf(cell).permits.length > 0 &&
+    filesOf(cell).some(
+      (file) => !(keyring.permitFor(cell, sets.supplierOf(file)) instanceof SseError),
+    );
+  const cells = [...sets.cells.keys()];
+  let isChoosy = false;
+  if (cells.length > SMALL_SET_CELLS)
+    yield* visitAll(cells, (cell) => (isChoosy ||= isPermitted(cell)));
   const chosen: string[] = [];
   let setName = "";
-  for (const [cell, files] of cells) {
+  yield* visitAll(cells, (cell) => {
     const { permits, isMalformed, skippedIn } = keyring.recordOf(cell);
     // A cell that was paid for is taken even if its permit is bad, so that it says why.
     if (!isChoosy || installed.has(cell) || permits.length > 0 || isMalformed) {
       chosen.push(cell);
       if (skippedIn) keyring.note(cell, { skippedIn: undefined });
-    } else keyring.note(cell, { skippedIn: (setName = outermost(files[0].name)) });
-  }
+    } else keyring.note(cell, { skippedIn: (setName = outermost(filesOf(cell)[0].name)) });
+  });
   if (setName) {
     const rest = countOf(cells.length - chosen.length, "other cell");
     shelf.tell(

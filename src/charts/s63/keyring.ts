@@ -106,8 +106,13 @@ export class Keyring {
   }
 
   private all(): HeldPermit[] {
-    const records = new Map([...this.records, ...this.changed]);
-    return [...records.values()].flatMap(({ permits }) => permits);
+    // No copy of the records, since a world-wide set leaves one for each cell it skipped.
+    const all: HeldPermit[] = [];
+    this.records.forEach((record, cell) => all.push(...(this.changed.get(cell) ?? record).permits));
+    this.changed.forEach(({ permits }, cell) => {
+      if (permits.length > 0 && !this.records.has(cell)) all.push(...permits);
+    });
+    return all;
   }
 
   private rankOf(permit: HeldPermit): string {

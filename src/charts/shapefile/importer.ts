@@ -14,6 +14,7 @@ import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
 import { type Job, stage } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 
 const MOST_BYTES = 1024 ** 3;
 const READ = /\.(shp|shx|dbf|prj|cpg)$/i;
@@ -28,11 +29,11 @@ export const shapefileImporter: ChartImporter = {
   feature: "shapefiles",
   isNamedLike: (name) => READ.test(name),
 
-  claim(files) {
+  *claim(files) {
     // A lone .shx is claimed so that the sailor hears what is missing, and so is a loose .dbf.
-    const leads = files.filter(({ name }) => /\.sh[px]$|^[^/]*\.dbf$/i.test(name));
+    const leads = yield* filtered(files, ({ name }) => /\.sh[px]$|^[^/]*\.dbf$/i.test(name));
     const stems = new Set(leads.map(stemOf));
-    return files.filter((file) => OWN.test(file.name) && stems.has(stemOf(file)));
+    return yield* filtered(files, (file) => OWN.test(file.name) && stems.has(stemOf(file)));
   },
 
   *describe(files, shelf) {

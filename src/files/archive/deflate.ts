@@ -38,6 +38,20 @@ export function inflateStream(source: ByteSource): ByteStream {
   };
 }
 
+/** Up to `length` bytes, at most a kilobyte, from the start of raw deflate. Nothing is checked. */
+export function inflateStart(packed: Uint8Array, length: number): Uint8Array | undefined {
+  // Encrypted data does not shrink, so it comes in a stored block, which needs no inflater.
+  const isStored = (packed[0] & 6) === 0 && (packed[1] | (packed[2] << 8)) >= length;
+  if (isStored) return packed.slice(5, 5 + length);
+  let start: Uint8Array | undefined;
+  // Small buffers, since making the usual ones costs more than the work.
+  const inflater = new Inflate({ raw: true, windowBits: 10, chunkSize: length });
+  inflater.onData = (bytes) => void (start ??= bytes as Uint8Array);
+  inflater.onEnd = () => {};
+  inflater.push(packed);
+  return start;
+}
+
 /** Any number of gzip members, each checked against its CRC. Padding after the last is ignored. */
 export function gunzipStream(source: ByteSource): ByteStream {
   const input = streamOf(source, PIECE_BYTES);

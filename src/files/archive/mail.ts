@@ -25,7 +25,8 @@ export interface Mail {
   cutOff: boolean;
 }
 
-const textOf = (bytes: Uint8Array) => new TextDecoder().decode(bytes);
+const utf8 = new TextDecoder();
+const textOf = (bytes: Uint8Array) => utf8.decode(bytes);
 
 /** Whether a file starts as an e-mail does, or as a GRIB or archive written in base64. */
 export function isMail(head: Uint8Array): boolean {

@@ -2,8 +2,9 @@ import { type ByteSource, viewOf } from "@/bytes/source";
 import { checkEntryCount, checkListedCount, marksProtectedSet } from "@/files/archive/limits";
 import { findBytes } from "@/files/archive/stream";
 import { awaited, type Job } from "@/jobs/job";
+import { visitAll } from "@/jobs/lists";
 
-const LOCAL_HEADER = 0x04034b50;
+export const LOCAL_HEADER = 0x04034b50;
 const CENTRAL_HEADER = 0x02014b50;
 const DIRECTORY_END = 0x06054b50;
 const ZIP64_END = 0x06064b50;
@@ -14,6 +15,7 @@ const SIZES_FOLLOW = 8;
 /** Holds any one header, with its name, extra field and comment. */
 const HEADER_BYTES = 46 + 3 * 0xffff;
 const BLOCK_BYTES = 1 << 20;
+const utf8 = new TextDecoder();
 
 export interface ZipEntry {
   name: string;
@@ -29,13 +31,16 @@ export interface ZipEntry {
 const uint64 = (view: DataView, at: number) =>
   view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 
-export function* listZip(source: ByteSource): Job<{ entries: ZipEntry[]; cutOff: boolean }> {
+export function* listZip(
+  source: ByteSource,
+): Job<{ entries: ZipEntry[]; cutOff: boolean; isProtected: boolean }> {
   const directory = yield* findDirectory(source);
   const listed = directory && (yield* readDirectory(source, directory.start, directory.end));
   const entries = listed ?? (yield* walk(source));
-  const count = Math.max(entries.length, directory?.count ?? 0);
-  if (!entries.some(marksProtectedSet)) checkEntryCount(count);
-  return { entries, cutOff: !listed };
+  let isProtected = false;
+  yield* visitAll(entries, (entry) => (isProtected ||= marksProtectedSet(entry)));
+  if (!isProtected) checkEntryCount(Math.max(entries.length, directory?.count ?? 0));
+  return { entries, cutOff: !listed, isProtected };
 }
 
 /** Where an entry's data starts, or nothing if no local header stands at that place. */
@@ -77,18 +82,22 @@ function* readDirectory(
 ): Job<ZipEntry[] | undefined> {
   const entries: ZipEntry[] = [];
   let block: Uint8Array = new Uint8Array(0);
+  let [view, blockAt] = [viewOf(block), start];
   for (let at = start; at < end;) {
-    if (block.length < Math.min(HEADER_BYTES, end - at)) {
+    if (blockAt + block.length < Math.min(at + HEADER_BYTES, end)) {
       block = yield* awaited(source.read(at, BLOCK_BYTES));
+      [view, blockAt] = [viewOf(block), at];
     }
-    const view = viewOf(block);
-    if (block.length < 46 || view.getUint32(0, true) !== CENTRAL_HEADER) return undefined;
-    checkListedCount(entries.push(parseHeader(block, 8, 46, view.getUint32(42, true))));
-    const length =
-      46 + view.getUint16(28, true) + view.getUint16(30, true) + view.getUint16(32, true);
-    block = block.subarray(length);
-    at += length;
-    yield;
+    const i = at - blockAt;
+    if (i + 46 > block.length || view.getUint32(i, true) !== CENTRAL_HEADER) return undefined;
+    const entry = parseHeader(block, view, i + 8, i + 46, view.getUint32(i + 42, true));
+    checkListedCount(entries.push(entry));
+    at +=
+      46 +
+      view.getUint16(i + 28, true) +
+      view.getUint16(i + 30, true) +
+      view.getUint16(i + 32, true);
+    if (entries.length % 128 === 0) yield;
   }
   return entries;
 }
@@ -96,15 +105,15 @@ function* readDirectory(
 /** Local and central headers share their fields, from the flags to the extra field's length. */
 function parseHeader(
   bytes: Uint8Array,
+  view: DataView,
   flagsAt: number,
   nameAt: number,
   headerAt: number,
 ): ZipEntry {
-  const view = viewOf(bytes);
   const extraAt = nameAt + view.getUint16(flagsAt + 20, true);
   const extraEnd = Math.min(bytes.length, extraAt + view.getUint16(flagsAt + 22, true));
   const entry = {
-    name: new TextDecoder().decode(bytes.subarray(nameAt, extraAt)).replace(/\\/g, "/"),
+    name: utf8.decode(bytes.subarray(nameAt, extraAt)).replace(/\\/g, "/"),
     flags: view.getUint16(flagsAt, true),
     method: view.getUint16(flagsAt + 2, true),
     crc: view.getInt32(flagsAt + 8, true),
@@ -130,7 +139,8 @@ function* walk(source: ByteSource): Job<ZipEntry[]> {
   for (let at = 0; ;) {
     const start = yield* dataStart(source, at);
     if (start === undefined || start > source.size) return entries;
-    const entry = parseHeader(yield* awaited(source.read(at, start - at)), 6, 30, at);
+    const header = yield* awaited(source.read(at, start - at));
+    const entry = parseHeader(header, viewOf(header), 6, 30, at);
     checkListedCount(entries.push(entry));
     at =
       entry.flags & SIZES_FOLLOW

@@ -1,6 +1,7 @@
 import { InputError } from "@/bytes/errors";
 import type { FileReader } from "@/files/reader";
 import { awaited } from "@/jobs/job";
+import { filtered } from "@/jobs/lists";
 import { newId } from "@/platform/ids";
 import { readGpx } from "@/routes/gpx/read";
 import type { GpxContent, GpxPoint } from "@/routes/gpx/write";
@@ -11,6 +12,9 @@ const MAX_GPX_MB = 64;
 const TRACKS_LEFT_OUT = "Its waypoints and routes were imported. Tracks are not read.";
 
 const isGpx = (head: Uint8Array) =>
+  // A "<" and an "x" rule out most other files before any text is made.
+  head.lastIndexOf(0x3c, 70) >= 0 &&
+  head.includes(0x78) &&
   /^[^<]{0,16}(<[?!][^>]*>\s*)*<(\w+:)?gpx[\s>]/.test(String.fromCharCode(...head.filter(Boolean)));
 
 function checkLength(sizeBytes: number): void {
@@ -23,7 +27,7 @@ export const gpxReader: FileReader = {
   kind: "gpx",
   tables: routeTables,
   *claim(files) {
-    return files.filter(({ head }) => isGpx(head)).map((file) => [file]);
+    return (yield* filtered(files, ({ head }) => isGpx(head))).map((file) => [file]);
   },
   isNamedLike: (name) => /\.gpx$/i.test(name),
   checkSize(head, sizeBytes) {

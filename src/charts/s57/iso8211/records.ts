@@ -10,7 +10,9 @@ export function tagOf(name: string): number {
 
 /** Whether the bytes begin with the leader of an ISO 8211 file. */
 export function isIso8211(bytes: Uint8Array): boolean {
-  return /^\d{5}[\d ]L.{5}\d{5}/.test(String.fromCharCode(...bytes.subarray(0, 17)));
+  return (
+    bytes[6] === 0x4c && /^\d{5}[\d ]L.{5}\d{5}/.test(String.fromCharCode(...bytes.subarray(0, 17)))
+  );
 }
 
 /** Steps through the data records of an ISO 8211 file, and allocates nothing for each. */

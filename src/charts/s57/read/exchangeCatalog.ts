@@ -22,7 +22,12 @@ const CATD = tagOf("CATD");
 
 /** The files that a CATALOG.031 lists, in its order. */
 export function readExchangeCatalog(bytes: Uint8Array): ExchangeEntry[] {
-  const entries: ExchangeEntry[] = [];
+  return [...exchangeEntries(bytes)];
+}
+
+/** One at a time, since a world-wide catalogue is too long to read without a pause. */
+export function* exchangeEntries(bytes: Uint8Array): Generator<ExchangeEntry> {
+  let isEmpty = true;
   const cursor = isIso8211(bytes) ? new RecordCursor(bytes) : undefined;
   while (cursor?.next()) {
     const field = cursor.find(CATD);
@@ -36,10 +41,10 @@ export function readExchangeCatalog(bytes: Uint8Array): ExchangeEntry[] {
       parseFloat(next()),
     ] as const;
     const bbox = box.every(Number.isFinite) ? box : null;
-    entries.push({ path, title, kind, bbox, crc: next().toUpperCase(), comment: next() });
+    isEmpty = false;
+    yield { path, title, kind, bbox, crc: next().toUpperCase(), comment: next() };
   }
-  if (entries.length === 0) throw new InputError("This is not an S-57 catalogue.");
-  return entries;
+  if (isEmpty) throw new InputError("This is not an S-57 catalogue.");
 }
 
 /** True also where the catalogue gives none. Offices write the bytes in either order. */

@@ -1,10 +1,10 @@
 import { namePayload, payloadOf, positionPayload, textFields, vdmFields } from "@tests/support/ais";
 import { corpusBytes, corpusJson, describeCorpus } from "@tests/support/corpus";
-import { listenTo } from "@tests/support/nmea";
+import { listenTo, sentence } from "@tests/support/nmea";
 import fc from "fast-check";
 
 import { AisReceiver } from "@/ais/receiver";
-import { gpsdDecoder } from "@/position/gpsd/decoder";
+import { GPSD_WATCH, gpsdDecoder } from "@/position/gpsd/decoder";
 import { nmeaDecoder } from "@/position/nmea/decoder";
 
 function heard(messages) {
@@ -86,6 +86,16 @@ test("type 19 gives a position and a name", () => {
 test("own ship is no target, even when echoed", () => {
   const payload = positionPayload(ship);
   expect(heard([vdmFields(payload), vdmFields(payload, "AIVDO"), vdmFields(payload)]).size).toBe(0);
+});
+
+test("over gpsd, the sentence before a report marks own ship", () => {
+  const report = (mmsi) => `${JSON.stringify({ class: "AIS", type: 1, ...ship, mmsi })}\r\n`;
+  const passed = (mmsi, address) =>
+    sentence(vdmFields(positionPayload({ ...ship, mmsi }), address).join(",")) + report(mmsi);
+  const { ais, lines } = listenTo(gpsdDecoder).send(passed(1, "AIVDO") + passed(2, "AIVDM"));
+  expect([...heard(ais).keys()]).toEqual(["000000002"]);
+  expect(lines.map(([, accepted]) => accepted)).toEqual([true, true, true, true]);
+  expect(GPSD_WATCH).toContain('"nmea":true');
 });
 
 test("parts join only in order, and a short message is dropped", () => {

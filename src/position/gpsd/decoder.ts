@@ -3,10 +3,11 @@ import type { FeedDecoder, FeedSink, Fix, Readings } from "@/position/feed";
 import { within } from "@/position/nmea/fields";
 import { FixCounter } from "@/position/nmea/fixCounter";
 import { lineSplitter } from "@/position/nmea/lines";
+import { sentenceReader, typeOf } from "@/position/nmea/sentences";
 import { DAY_MS, KNOTS_PER_MPS } from "@/units/measures";
 
-/** What to send on connecting, to make gpsd start reporting. */
-export const GPSD_WATCH = '?WATCH={"enable":true,"json":true,"scaled":true};\n';
+/** What to send on connecting, to make gpsd start reporting. The sentences come too. */
+export const GPSD_WATCH = '?WATCH={"enable":true,"json":true,"nmea":true,"scaled":true};\n';
 
 /** A report of every satellite in view runs to several kilobytes. */
 const LINE_LIMIT = 16_384;
@@ -56,9 +57,19 @@ export function gpsdDecoder(sink: FeedSink): FeedDecoder {
     }
   }
 
+  // No report marks our own ship. Its VDO sentence does, and gpsd passes that on first.
+  const readSentence = sentenceReader(({ text, fields }) => {
+    sink.line(text, fields !== null);
+    if (fields && typeOf(fields) === "VDO") sink.ais(fields);
+  });
+
   return {
     push(bytes, nowMs) {
       for (const line of split(bytes)) {
+        if (line[0] !== "{") {
+          readSentence(line);
+          continue;
+        }
         const message = parseReport(line);
         sink.line(line, message !== null);
         if (message) take(message, nowMs);

@@ -1,11 +1,9 @@
-// Writes the start timer's sounds: npx tsx scripts/startSounds.ts
+// Writes the start timer's sounds and the AIS cue: npx tsx scripts/startSounds.ts
 import { RATE_HZ, writeSound } from "./wav";
 
 const FADE_S = 0.005;
-/** Pitch in hertz and length in seconds. The gun is the lowest and longest, like a horn. */
-const TONES = { pip: [1760, 0.12], signal: [880, 0.7], gun: [587, 1.6], silence: [0, 2] } as const;
 
-for (const [name, [pitchHz, lengthS]] of Object.entries(TONES)) {
+function tone(pitchHz: number, lengthS: number): Buffer {
   const count = Math.round(RATE_HZ * lengthS);
   const samples = Buffer.alloc(count * 2);
   for (let i = 0; i < count; i++) {
@@ -17,5 +15,12 @@ for (const [name, [pitchHz, lengthS]] of Object.entries(TONES)) {
       i * 2,
     );
   }
-  writeSound(`start_${name}`, samples);
+  return samples;
 }
+
+writeSound("start_pip", tone(1760, 0.12));
+writeSound("start_signal", tone(880, 0.7));
+// The gun is the lowest and longest, like a horn.
+writeSound("start_gun", tone(587, 1.6));
+writeSound("start_silence", tone(0, 2));
+writeSound("traffic", Buffer.concat([1320, 990, 0, 1320, 990].map((hz) => tone(hz, 0.16))));

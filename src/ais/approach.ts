@@ -50,14 +50,18 @@ export const NO_APPROACH: Approach = {
 
 /** Works on a plane about our own ship, with both carried forward to the present. */
 export function approachOf(own: Mover, other: Mover): Approach {
-  const [apartM, towards] = [distanceM(own.at, other.at), bearingDeg(own.at, other.at)];
-  const [ours, theirs] = [own.velocity, other.velocity];
+  // No array is taken apart here: that is slow on Hermes, and this runs for thousands a second.
+  const apartM = distanceM(own.at, other.at);
+  const towards = bearingDeg(own.at, other.at);
+  const ours = own.velocity;
+  const theirs = other.velocity;
   if (!ours || !theirs) return { ...NO_APPROACH, rangeM: apartM, bearingDeg: towards };
   const x =
     apartM * Math.sin(towards * RADIANS) + theirs.east * other.ageMs - ours.east * own.ageMs;
   const y =
     apartM * Math.cos(towards * RADIANS) + theirs.north * other.ageMs - ours.north * own.ageMs;
-  const [vx, vy] = [theirs.east - ours.east, theirs.north - ours.north];
+  const vx = theirs.east - ours.east;
+  const vy = theirs.north - ours.north;
   const closing = vx * vx + vy * vy;
   const tcpaMs = closing > 1e-14 ? -(x * vx + y * vy) / closing : null;
   const aheadMs = Math.max(0, tcpaMs ?? 0);

@@ -29,9 +29,13 @@ class Bits {
 
   unsigned(start: number, width: number): number {
     let value = 0;
-    for (let bit = start; bit < start + width; bit++) {
+    for (let bit = start, end = start + width; bit < end;) {
       const code = this.payload.charCodeAt((bit / 6) | 0);
-      value = (value << 1) | (((code - (code > 87 ? 56 : 48)) >> (5 - (bit % 6))) & 1);
+      const left = 6 - (bit % 6);
+      const taken = left < end - bit ? left : end - bit;
+      const six = code - (code > 87 ? 56 : 48);
+      value = (value << taken) | ((six >> (left - taken)) & ((1 << taken) - 1));
+      bit += taken;
     }
     return value;
   }
@@ -57,9 +61,11 @@ const placeAt = (bits: Bits, start: number) => ({
 });
 
 /** Classes A and B lay these out alike, from different starts. */
-const motionAt = (bits: Bits, start: number) => ({
+const motionAt = (bits: Bits, start: number, status?: number) => ({
+  status,
   speed: bits.unsigned(start, 10) / 10,
-  ...placeAt(bits, start + 11),
+  lon: bits.signed(start + 11, 28) / 600_000,
+  lat: bits.signed(start + 39, 27) / 600_000,
   course: bits.unsigned(start + 66, 12) / 10,
   heading: bits.unsigned(start + 78, 9),
 });
@@ -97,7 +103,7 @@ function bodyOf(type: number, bits: Bits): MessageFields {
         course: bits.unsigned(85, 9),
       };
     default:
-      return { status: bits.unsigned(38, 4), ...motionAt(bits, 50) };
+      return motionAt(bits, 50, bits.unsigned(38, 4));
   }
 }
 
@@ -107,5 +113,8 @@ export function unpackPayload(payload: string, fillBits: number): MessageFields 
   const bits = new Bits(payload, fillBits);
   const type = bits.unsigned(0, 6);
   if (!(bits.length >= LEAST_BITS[type])) return null;
-  return { type, mmsi: bits.unsigned(8, 30), ...bodyOf(type, bits) };
+  const fields = bodyOf(type, bits);
+  fields.type = type;
+  fields.mmsi = bits.unsigned(8, 30);
+  return fields;
 }

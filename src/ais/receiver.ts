@@ -37,7 +37,8 @@ export class AisReceiver {
       this.stations.delete(mmsi);
     }
     if (this.ownMmsis.has(mmsi)) return;
-    const station = { ...this.stations.get(mmsi), ...report, heardMs: nowMs };
+    const station: Station = this.stations.get(mmsi) ?? { mmsi, heardMs: nowMs };
+    Object.assign(station, report).heardMs = nowMs;
     if (report.at) station.placedMs = nowMs;
     this.stations.set(mmsi, station);
   }

@@ -56,14 +56,13 @@ export function reportOf(fields: MessageFields): StationReport | null {
     const status = below(fields.status, 16);
     if (status !== null) report.status = status;
   }
-  const texts = {
-    name: wordsOf(fields.shipname ?? fields.name),
-    callSign: wordsOf(fields.callsign),
-    destination: wordsOf(fields.destination),
-    text: wordsOf(fields.text),
-  };
-  for (const key of ["name", "callSign", "destination", "text"] as const) {
-    if (texts[key]) report[key] = texts[key];
-  }
+  const name = wordsOf(fields.shipname ?? fields.name);
+  const callSign = wordsOf(fields.callsign);
+  const destination = wordsOf(fields.destination);
+  const text = wordsOf(fields.text);
+  if (name) report.name = name;
+  if (callSign) report.callSign = callSign;
+  if (destination) report.destination = destination;
+  if (text) report.text = text;
   return report;
 }

@@ -24,7 +24,7 @@ export interface Target extends Station, Approach {
 
 /** A beacon is in distress unless it says that it is a test, and nothing says otherwise. */
 function beaconOf({ mmsi, status, text = "" }: Station): Target["beacon"] {
-  if (!BEACON_MMSI.test(mmsi)) return null;
+  if (mmsi[0] !== "9" || !BEACON_MMSI.test(mmsi)) return null;
   if (status === BEACON_ACTIVE) return "distress";
   const testing = text ? text.includes("TEST") : status === BEACON_TESTING;
   return testing ? "test" : "distress";

@@ -1,7 +1,7 @@
 import { startPurchases } from "@/account/purchase";
 import { account, loadAccount, refreshAccount } from "@/account/store";
 import { tierAllows } from "@/account/tiers";
-import { ownStation, startAis } from "@/ais/store";
+import { aisChoice, ownStation, startAis } from "@/ais/store";
 import { restoreWatch } from "@/anchor/store";
 import { loadPolars, polarReader } from "@/boat/polar/store";
 import { loadBoatProfile } from "@/boat/store";
@@ -70,6 +70,7 @@ async function start(): Promise<void> {
     startLive(),
     loadDisplayChoice(),
     persisted("ownStation", ownStation),
+    persisted("ais", aisChoice),
     persisted("view", lastView),
     persisted("weather", weatherChoice),
     persisted("download", downloadChoice),

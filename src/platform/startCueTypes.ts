@@ -1,6 +1,7 @@
 import type { SystemNotice } from "@/platform/noticeQueue";
 
-export type StartCue = "pip" | "signal" | "gun";
+/** "traffic" is the AIS warning, which must not be taken for a starting signal. */
+export type StartCue = "pip" | "signal" | "gun" | "traffic";
 
 export interface StartCues {
   /** A haptic pulse, with its sound if `aloud`. */

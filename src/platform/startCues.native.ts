@@ -15,7 +15,7 @@ import { SILENCE, START_SOUNDS } from "@/platform/startSounds";
 const MOST_NOTICES = 8;
 /** Clear of the point at which a notice is shown at once. */
 const TAKE_OVER_MS = LEAST_NOTICE_MS + 500;
-const PULSE_MS = { pip: 80, signal: 500, gun: 900 };
+const PULSE_MS = { pip: 80, signal: 500, gun: 900, traffic: [0, 200, 120, 200] };
 
 let beat = () => {};
 // Playing keeps a locked phone running the app, and its reports stand in for Android's timers.

@@ -2,6 +2,7 @@
 import { openApp } from "@tests/support/browser";
 import { chartSettled, viewChart } from "@tests/support/chart";
 import { corpusPath } from "@tests/support/corpus";
+import { amongTargets } from "@tests/measure/ais";
 import { fixToScreenMs } from "@tests/measure/startLine";
 
 const PAN_FRAMES = 240;
@@ -71,8 +72,14 @@ async function measure() {
   await page.locator('[aria-label="Chart"][aria-busy="false"]').waitFor({ state: "attached" });
   const usableMs = await page.evaluate(() => performance.now());
 
+  const ais = await amongTargets(app, async () => ({
+    aisPanFrameMs: (await scriptMsOf(pan)) / PAN_FRAMES,
+    aisTaskMs: await longestTaskOf(pan),
+  }));
+
   await app.close();
   return {
+    ...ais,
     usableMs,
     panFrameMs,
     chartPanFrameMs,

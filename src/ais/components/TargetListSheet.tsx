@@ -1,10 +1,11 @@
 import { router } from "expo-router";
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
+import { velocityOf } from "@/ais/approach";
 import { targetLink } from "@/ais/components/links";
 import { useTargets } from "@/ais/hooks/useTargets";
-import { ownStation } from "@/ais/store";
+import { aisChoice, ownStation, setCue } from "@/ais/store";
 import type { Target } from "@/ais/targets";
 import { approachWords, flagOf, isUrgent, titleOf } from "@/ais/words";
 import { boatData } from "@/position/store";
@@ -12,9 +13,10 @@ import { useFormat } from "@/settings/hooks/useFormat";
 import { Banner } from "@/ui/Banner";
 import { EmptyState } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
+import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
+import { SwitchRow } from "@/ui/SwitchRow";
 import { spacing } from "@/ui/theme";
-import { velocityOf } from "@/ais/approach";
 
 function TargetRow({ target }: { target: Target }) {
   const format = useFormat();
@@ -36,12 +38,10 @@ function BlindBanner() {
   const { fix, readings } = useSnapshot(boatData);
   if (fix && velocityOf(readings.sogKn, readings.cogDeg)) return null;
   const message = `No collision warnings without your own ${fix ? "speed and course" : "position"}.`;
-  return <Banner tone="warning" message={message} style={{ marginHorizontal: spacing.lg }} />;
+  return <Banner tone="warning" message={message} />;
 }
 
-function OwnStationRow() {
-  const { mmsi } = useSnapshot(ownStation);
-  if (!mmsi) return null;
+function OwnStationRow({ mmsi }: { mmsi: string }) {
   return (
     <Row
       icon="boat"
@@ -49,6 +49,22 @@ function OwnStationRow() {
       subtitle="Tap to treat it as a target again"
       onPress={() => void (ownStation.mmsi = "")}
     />
+  );
+}
+
+/** Above the targets, since nobody scrolls to the end of thousands. */
+function ListHead() {
+  const { cue } = useSnapshot(aisChoice);
+  const { mmsi } = useSnapshot(ownStation);
+  const isEmpty = useTargets().length === 0;
+  return (
+    <View style={styles.head}>
+      {!isEmpty && <BlindBanner />}
+      <Section>
+        <SwitchRow title="Sound for a new danger" value={cue} onChange={setCue} />
+        {!!mmsi && <OwnStationRow mmsi={mmsi} />}
+      </Section>
+    </View>
   );
 }
 
@@ -60,9 +76,8 @@ export function TargetListSheet() {
         data={targets}
         keyExtractor={({ mmsi }) => mmsi}
         renderItem={({ item }) => <TargetRow target={item} />}
-        windowSize={5}
-        ListHeaderComponent={targets.length > 0 ? BlindBanner : undefined}
-        ListFooterComponent={OwnStationRow}
+        windowSize={3}
+        ListHeaderComponent={ListHead}
         ListEmptyComponent={
           <EmptyState
             icon="ship"
@@ -75,3 +90,7 @@ export function TargetListSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

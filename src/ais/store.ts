@@ -51,8 +51,7 @@ export function refreshTargets(nowMs = monotonicMs()): void {
   const velocity = velocityOf(readings.sogKn, readings.cogDeg);
   const own = fix && { at: fix, velocity, ageMs: nowMs - fix.arrivedMs };
   const centre = lastFix ?? { lat: latAtY(lastView.camera.y), lon: lonAtX(lastView.camera.x) };
-  // Real ships are put aside, since their approach to a simulated boat means nothing.
-  targets = boatData.simulated ? [] : reviewTargets(receiver.stations, own, centre, nowMs);
+  targets = reviewTargets(receiver.stations, own, centre, nowMs);
   // The siren is never talked over. A danger that outlasts it has its cue then.
   const mayCue = aisChoice.cue && anchorWatch.state !== "alarming";
   if (mayCue && cueRule.isDue(targets, readings.sogKn ?? 0, nowMs)) giveCue();

@@ -1,5 +1,4 @@
 import { proxy } from "valtio/vanilla";
-import { subscribeKey } from "valtio/vanilla/utils";
 
 import { attempt, watchFaults } from "@/anchor/faults";
 import { advance, NO_WATCH, type Watch, type WatchEvent } from "@/anchor/rules";
@@ -11,7 +10,7 @@ import { newId } from "@/platform/ids";
 import { vigil } from "@/platform/vigil";
 import { monotonicMs } from "@/position/clock";
 import { wantInternalGps } from "@/position/sources/store";
-import { boatData, onFix } from "@/position/store";
+import { boatData, onFix, onSimulated } from "@/position/store";
 import { MINUTE_MS, SECOND_MS } from "@/units/measures";
 
 /** The time of the last fix is saved this often. Any other change is saved at once. */
@@ -108,7 +107,7 @@ function endPractice(): void {
 }
 
 async function restore(): Promise<void> {
-  subscribeKey(boatData, "simulated", (on) => on || endPractice(), true);
+  onSimulated((on) => on || endPractice());
   await attempt("reading", async () => (saved = watch = await loadWatch(Date.now())));
   dispatch({ kind: "tick" });
   if (watch.state === "off") return;

@@ -4,7 +4,7 @@ import { wrap180, wrap360 } from "@/geo/position";
 import { centreOn, currentProjection, lastView, mapView } from "@/map/store";
 import { following, toggleFollowing } from "@/position/follow";
 import type { Readings } from "@/position/feed";
-import { boatData, onFix } from "@/position/store";
+import { boatData, onFix, onSimulated } from "@/position/store";
 import { sheetCover } from "@/ui/sheetCover";
 
 /** Slower than this, a receiver's course is mostly noise. */
@@ -30,7 +30,7 @@ export class SteadyCourse {
 
 export const courseUp = proxy({ on: false });
 
-const course = new SteadyCourse();
+let course = new SteadyCourse();
 
 export function isTurned(upDeg: number): boolean {
   return Math.abs(wrap180(upDeg)) > 0.01;
@@ -53,11 +53,21 @@ export function turnNorthUp(): void {
 
 /** Returns the way to stop. */
 export function startCourseUp(): () => void {
-  return onFix((fix) => {
+  const stopSimulations = onSimulated(forgetCourse);
+  const stopFixes = onFix((fix) => {
     const { sogKn, cogDeg } = boatData.readings;
     course.add({ sogKn: fix.sogKn ?? sogKn, cogDeg: fix.cogDeg ?? cogDeg }, fix.arrivedMs);
     keepCourseUp();
   });
+  return () => [stopSimulations, stopFixes].forEach((stop) => stop());
+}
+
+/** North is up until the new boat has a course, which one at rest may never give. */
+function forgetCourse(): void {
+  course = new SteadyCourse();
+  if (!courseUp.on) return;
+  turnNorthUp();
+  courseUp.on = true;
 }
 
 /** A chart that the sailor has dragged away from the boat is being read, so it holds still. */

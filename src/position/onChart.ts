@@ -1,11 +1,10 @@
 import { snapshot, subscribe } from "valtio/vanilla";
-import { subscribeKey } from "valtio/vanilla/utils";
 
 import { boatProfile } from "@/boat/store";
 import { startCourseUp } from "@/position/courseUp";
 import { startFollowing } from "@/position/follow";
 import type { BoatFeed } from "@/position/layer";
-import { boatData, onFix } from "@/position/store";
+import { boatData, onFix, onSimulated } from "@/position/store";
 import { Trail } from "@/position/trail";
 import { setSunPosition } from "@/ui/theme";
 import { MINUTE_MS } from "@/units/measures";
@@ -44,7 +43,7 @@ export function startBoatOnChart(): void {
   let sunSetMs = -Infinity;
   startFollowing();
   startCourseUp();
-  subscribeKey(boatData, "simulated", (on) => (trail = on ? new Trail() : realTrail), true);
+  onSimulated((on) => (trail = on ? new Trail() : realTrail));
   onFix((fix) => {
     trail.add(fix);
     if (boatData.simulated || fix.arrivedMs - sunSetMs < MINUTE_MS) return;

@@ -1,4 +1,5 @@
 import { proxy, ref } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
 
 import { log } from "@/platform/log";
 import { monotonicMs } from "@/position/clock";
@@ -78,6 +79,11 @@ export function setSimulated(simulated: boolean): void {
   if (simulated === boatData.simulated) return;
   clearBoatData();
   boatData.simulated = simulated;
+}
+
+/** Calls back at once as a simulation starts or ends. Whatever remembers boat data must listen. */
+export function onSimulated(listener: (simulated: boolean) => void): () => void {
+  return subscribeKey(boatData, "simulated", listener, true);
 }
 
 /** The simulated boat stands in for the boat's network. */

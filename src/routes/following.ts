@@ -6,9 +6,9 @@ import { InputError, messageOf } from "@/bytes/errors";
 import { reportProblem } from "@/files/imports";
 import { RADIANS } from "@/geo/position";
 import { bearingDeg, distanceM } from "@/geo/sphere";
-import { boatData, type BoatFix } from "@/position/store";
+import { boatData, type BoatFix, onSimulated } from "@/position/store";
 import { lengthOf, offsetFrom } from "@/routes/legs";
-import { changeRecords } from "@/routes/library";
+import { changeRecords, keepRealLeg } from "@/routes/library";
 import { pointsOf, type Route, routeLibrary, type Waypoint } from "@/routes/store";
 import { KNOTS_PER_MPS, SECOND_MS } from "@/units/measures";
 
@@ -60,6 +60,8 @@ export const stopFollowing = (): Promise<void> =>
 /** Keeps `activeLeg` up to date. Returns the way to stop. */
 export function startFollowing(): () => void {
   const stops = [boatData, routeLibrary, account].map((store) => subscribe(store, refresh));
+  stops.push(onSimulated(keepRealLeg));
+  if (boatData.simulated) keepRealLeg(true);
   refresh();
   return () => stops.forEach((stop) => stop());
 }

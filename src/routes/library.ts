@@ -5,17 +5,20 @@ import { reportProblem } from "@/files/imports";
 import {
   NO_RECORDS,
   type Records,
+  type Route,
   routeTables,
   saveRecords,
   selectRecords,
   type Waypoint,
 } from "@/routes/tables";
 
-/** Shows only what is saved. `revision` rises with each change. */
+/** Shows only what is saved, but for a simulation's leg. `revision` rises with each change. */
 export const routeLibrary = proxy({ ...NO_RECORDS, revision: 0, loaded: false });
 
 let stored = NO_RECORDS;
 let points = new Map<string, Waypoint>();
+/** The routes as they were when a simulation began. Null outside one. */
+let realRoutes: readonly Route[] | null = null;
 let lastInLine: Promise<unknown> = Promise.resolve();
 
 /** A listed waypoint, or a route's own point. */
@@ -51,9 +54,36 @@ export function changeRecords(decide: (records: Records) => Partial<Records>): P
     const next = { ...stored, ...decide(stored) };
     const inUse = new Set(next.routes.flatMap(({ waypointIds }) => waypointIds));
     next.routePoints = next.routePoints.filter(({ id }) => inUse.has(id));
-    await routeTables.transaction((tx) => saveRecords(tx, stored, next));
+    await routeTables.transaction((tx) => saveRecords(tx, withRealLeg(stored), withRealLeg(next)));
     show(next);
   });
+}
+
+/** A simulated boat may follow any route and leg. That is never saved, and ends with it. */
+export function keepRealLeg(simulated: boolean): void {
+  void inTurn(async () => {
+    if (!simulated) show(withRealLeg(stored));
+    realRoutes = simulated ? stored.routes : null;
+  });
+}
+
+function withRealLeg(records: Records): Records {
+  if (!realRoutes) return records;
+  const real = realRoutes.find(({ activeLeg }) => activeLeg !== null);
+  const routes = records.routes.map((route) => {
+    const activeLeg = route.id === real?.id ? sameLeg(real, route.waypointIds) : null;
+    return activeLeg === route.activeLeg ? route : { ...route, activeLeg };
+  });
+  return { ...records, routes };
+}
+
+/** The route may have been edited meanwhile, so the leg is found by the point that it leads to. */
+function sameLeg({ waypointIds, activeLeg }: Route, ids: readonly string[]): number | null {
+  if (activeLeg === null) return null;
+  const to = waypointIds[activeLeg + 1];
+  const index = ids[activeLeg + 1] === to ? activeLeg + 1 : ids.indexOf(to, 1);
+  const leg = index > 0 ? index - 1 : activeLeg;
+  return leg < ids.length - 1 ? leg : null;
 }
 
 /** Shows records that another transaction has saved. */

@@ -9,12 +9,14 @@ export const storageFaults = proxy<Record<string, string>>({});
  * and never rejects: a fault goes to `storageFaults`, and the defaults stand.
  *
  * Saved fields replace the proxy's own, except those changed while the read was under way.
- * `repair` can correct the saved fields first.
+ * `repair` can correct the saved fields first. What `instead` gives is saved in place of the
+ * proxy's fields of the same names.
  */
 export async function persisted<T extends object>(
   key: string,
   store: T,
   repair: (saved: Partial<T>) => Partial<T> = (saved) => saved,
+  instead: () => Partial<T> = () => ({}),
 ): Promise<void> {
   const report = (error: unknown) => {
     storageFaults[key] = error instanceof Error ? error.message : String(error);
@@ -36,7 +38,7 @@ export async function persisted<T extends object>(
   let writing = Promise.resolve();
   const save = () => {
     writing = writing
-      .then(() => keyValue.setItem(key, JSON.stringify(snapshot(store))))
+      .then(() => keyValue.setItem(key, JSON.stringify({ ...snapshot(store), ...instead() })))
       .then(() => void delete storageFaults[key], report);
   };
   subscribe(store, save);

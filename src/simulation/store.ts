@@ -8,9 +8,7 @@ import * as api from "@/api/simulation";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { messageOf } from "@/bytes/errors";
 import { type GeoPoint, wrap180, wrap360 } from "@/geo/position";
-import { log } from "@/platform/log";
 import { setSimulated, takeSimulated } from "@/position/store";
-import { activeLeg, followRoute } from "@/routes/following";
 import { SECOND_MS } from "@/units/measures";
 
 export const NEEDS_CONNECTION = "Simulation needs a connection";
@@ -38,7 +36,6 @@ interface Run {
   /** Calls go one at a time, so that an old reply never lands last. */
   calls: Promise<void>;
   timer?: ReturnType<typeof setTimeout>;
-  realLeg: Pick<typeof activeLeg, "routeId" | "leg">;
 }
 
 let run: Run | undefined;
@@ -65,8 +62,7 @@ export async function startSimulation(): Promise<void> {
     const { id, ...report } = await callApi(api.startVoyage, { body });
     // It may have been armed during the call.
     refuseIfWatching();
-    const { routeId, leg } = activeLeg;
-    run = { params: { id }, calls: Promise.resolve(), realLeg: { routeId, leg } };
+    run = { params: { id }, calls: Promise.resolve() };
     setSimulated(true);
     show(report);
     pollSoon(run);
@@ -102,38 +98,32 @@ export const pauseSimulation = (paused: boolean) =>
 /** Takes effect at once, with or without a link. */
 export function endSimulation(): void {
   if (!run) return;
-  const { params, timer, realLeg } = run;
+  const { params, timer } = run;
   run = undefined;
   clearTimeout(timer);
   Object.assign(simulation, { report: null, problem: null });
   setSimulated(false);
-  // The simulated boat may have rounded points that the real one has not.
-  if (realLeg.routeId && realLeg.routeId === activeLeg.routeId && realLeg.leg !== activeLeg.leg) {
-    followRoute(realLeg.routeId, realLeg.leg ?? 0).catch((error) =>
-      log.error("The route's leg could not be put back", error),
-    );
-  }
   // If this fails, the server drops the voyage in a day.
   callApi(api.endVoyage, { params }, PROMPTLY).catch(() => {});
 }
 
 function pollSoon(polled: Run): void {
   polled.timer = setTimeout(async () => {
-    await send(({ params }) =>
-      simulation.offline
-        ? callApi(api.pauseVoyage, { params, body: { paused: true } }, PROMPTLY)
-        : callApi(api.getVoyage, { params }, PROMPTLY),
-    );
+    await send(({ params }) => callApi(api.getVoyage, { params }, PROMPTLY));
     if (run === polled) pollSoon(polled);
   }, SECOND_MS);
 }
+
+/** Takes the place of any call after a dropped link, so that no order sets the boat off again. */
+const pauseAfterDrop = ({ params }: Run) =>
+  callApi(api.pauseVoyage, { params, body: { paused: true } }, PROMPTLY);
 
 async function send(call: (run: Run) => Promise<api.VoyageReport>): Promise<void> {
   const sender = run;
   if (!sender) return;
   await (sender.calls = sender.calls.then(async () => {
     try {
-      const report = run === sender && (await call(sender));
+      const report = run === sender && (await (simulation.offline ? pauseAfterDrop : call)(sender));
       if (report && run === sender) show(report);
     } catch (error) {
       if (run !== sender) return;

@@ -1,6 +1,7 @@
 import { proxy, ref } from "valtio/vanilla";
 
 import type { GeoPoint } from "@/geo/position";
+import { boatData, onSimulated } from "@/position/store";
 import { persisted } from "@/settings/persisted";
 import { boatNow, bowOfBoat } from "@/startline/boat";
 import { nudged } from "@/startline/engine/ends";
@@ -24,7 +25,7 @@ const MOST_UNDOS = 20;
 /** No committee leaves its marks down so long. */
 const OLD_MS = 8 * HOUR_MS;
 
-/** The line in use: the real one or, during practice, the practice one. The timer keeps the gun. */
+/** The line in use: the real one, a simulation's or the practice one. The timer keeps the gun. */
 export const startLine = proxy({
   ...NO_ENDS,
   practice: false,
@@ -38,15 +39,18 @@ interface Change {
 }
 
 const realLine = proxy({ ...NO_ENDS });
-const histories = { real: [] as Change[], practice: [] as Change[] };
-const history = () => histories[startLine.practice ? "practice" : "real"];
+const simulatedLine = { ...NO_ENDS };
+const boatLine = () => (boatData.simulated ? simulatedLine : realLine);
+const histories = { real: [] as Change[], simulated: [] as Change[], practice: [] as Change[] };
+const history = () =>
+  histories[startLine.practice ? "practice" : boatData.simulated ? "simulated" : "real"];
 
 export const END_TITLES: Record<EndName, string> = { pin: "pin", committeeBoat: "committee boat" };
 
 function show({ pin, committeeBoat }: LineEnds): void {
   const ends = { pin: pin && ref(pin), committeeBoat: committeeBoat && ref(committeeBoat) };
   Object.assign(startLine, ends, { undoes: history().at(-1)?.title ?? null });
-  if (!startLine.practice) Object.assign(realLine, ends);
+  if (!startLine.practice) Object.assign(boatLine(), ends);
 }
 
 function change(title: string, ends: Partial<LineEnds>): void {
@@ -100,7 +104,7 @@ export function setLinePractice(practice: boolean): void {
   if (practice === startLine.practice) return;
   histories.practice = [];
   startLine.practice = practice;
-  show(practice ? NO_ENDS : realLine);
+  show(practice ? NO_ENDS : boatLine());
 }
 
 /** Starts practice on a line that is already laid. */
@@ -124,10 +128,18 @@ function soundEnd(end: LineEnd | null | undefined): LineEnd | null {
   return Math.abs(end.lat) <= 90 ? ref(end) : null;
 }
 
+/** A simulation begins with no line, and its own is never saved. */
+function changeBoat(): void {
+  Object.assign(simulatedLine, NO_ENDS);
+  histories.simulated = [];
+  if (!startLine.practice) show(boatLine());
+}
+
 export async function restoreLine(): Promise<void> {
+  onSimulated(changeBoat);
   await persisted("startLine", realLine, (saved) => ({
     pin: soundEnd(saved.pin),
     committeeBoat: soundEnd(saved.committeeBoat),
   }));
-  if (!startLine.practice) show(realLine);
+  if (!startLine.practice) show(boatLine());
 }

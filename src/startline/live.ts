@@ -1,7 +1,7 @@
 import { proxy, ref, subscribe } from "valtio/vanilla";
 
 import { boatProfile } from "@/boat/store";
-import { onFix } from "@/position/store";
+import { onFix, onSimulated } from "@/position/store";
 import {
   boatNow,
   FRESH_FIX_MS,
@@ -52,6 +52,7 @@ async function follow(): Promise<void> {
   const stores = [startLine, startTimer, startWind, startCurrent, startPerformance, boatProfile];
   for (const store of stores) subscribe(store, refreshLive);
   await restoreLine();
+  onSimulated(refreshLive);
   refreshLive();
 }
 

@@ -3,7 +3,13 @@ import { backendLink } from "@/platform/backend";
 import { keyValue } from "@/platform/keyValue";
 import { liveBoatFeed, startBoatOnChart } from "@/position/onChart";
 import { boatData, sinkFor } from "@/position/store";
-import { endSimulation, simulation, simulationChoice, startSimulation } from "@/simulation/store";
+import {
+  endSimulation,
+  simulation,
+  simulationChoice,
+  startSimulation,
+  turnSimulation,
+} from "@/simulation/store";
 
 const real = { lat: 50, lon: -5, sogKn: 0, cogDeg: 0 };
 let online, paused, lat;
@@ -50,6 +56,15 @@ test("a dropped link leaves it paused", async () => {
   expect(simulation.offline).toBe(true);
   online = true;
   await jest.advanceTimersByTimeAsync(2000);
+  expect(simulation).toMatchObject({ offline: false, report: { paused: true, lat: 11 } });
+});
+
+test("an order given as the link returns does not set it off again", async () => {
+  await startSimulation();
+  online = false;
+  await jest.advanceTimersByTimeAsync(1500);
+  online = true;
+  await turnSimulation(10);
   expect(simulation).toMatchObject({ offline: false, report: { paused: true, lat: 11 } });
 });
 

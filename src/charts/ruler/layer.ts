@@ -4,7 +4,7 @@ import { ruler } from "@/charts/ruler/store";
 import { greatCircleTrack } from "@/geo/sphere";
 import type { MapLayer } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
-import { boatData, onFix } from "@/position/store";
+import { boatData, onFix, onSimulated } from "@/position/store";
 import { PALETTES } from "@/ui/palettes";
 
 export const rulerLayer: MapLayer = {
@@ -13,6 +13,7 @@ export const rulerLayer: MapLayer = {
     const stops = [
       subscribe(ruler, changed),
       onFix(() => ruler.ends?.from === "boat" && changed()),
+      onSimulated(changed),
     ];
     return () => stops.forEach((stop) => stop());
   },

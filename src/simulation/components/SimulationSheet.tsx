@@ -50,7 +50,7 @@ export function SimulationSheet() {
         <Banner tone="warning" title={NEEDS_CONNECTION} action={report ? undefined : RETRY} />
       )}
       {!!problem && <Banner tone="danger" message={problem} />}
-      {report ? <VoyageHelm report={report} /> : <VoyageSetup />}
+      {report ? <VoyageHelm report={report} offline={offline} /> : <VoyageSetup />}
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ const STOPS = {
   forecast: "The forecast ends here. Steer back, or start another voyage.",
 };
 
-export function VoyageHelm({ report }: { report: VoyageReport }) {
+export function VoyageHelm({ report, offline }: { report: VoyageReport; offline: boolean }) {
   const format = useFormat();
   const { sog, cog, wind, helm, stoppedBy, forecast } = report;
   const twaDeg = wind && Math.round(wrap180(wind.twdDeg - cog));
@@ -38,7 +38,7 @@ export function VoyageHelm({ report }: { report: VoyageReport }) {
       {stoppedBy && <Banner tone="warning" message={STOPS[stoppedBy]} />}
       <Section padded>
         <View style={styles.line}>
-          <Stat label="Speed" value={format.speed(sog)} style={styles.part} />
+          <Stat label="Speed" value={format.speed(offline ? 0 : sog)} style={styles.part} />
           <Stat label="Heading" value={format.bearing(cog)} style={styles.part} />
           <Stat label="Wind angle" value={angle} unit={side} style={styles.part} />
         </View>
@@ -49,6 +49,7 @@ export function VoyageHelm({ report }: { report: VoyageReport }) {
             key={title}
             title={title}
             variant="secondary"
+            disabled={offline}
             style={styles.turn}
             onPress={() => turnSimulation(deg)}
           />

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { subscribe, useSnapshot } from "valtio";
 import { monotonicMs } from "@/position/clock";
+import { onSimulated } from "@/position/store";
 import { LineUp } from "@/startline/components/LineUp";
 import { facingDeg } from "@/startline/engine/bow";
 import { lineFrame } from "@/startline/engine/frame";
@@ -16,6 +17,7 @@ export function LiveLineUp() {
   const { pin, committeeBoat } = useSnapshot(startLine);
   const { boat, wind, solution } = useSnapshot(liveStart);
   const [wake, setWake] = useState<Wake>([]);
+  useEffect(() => onSimulated(() => setWake([])), []);
   useEffect(
     () =>
       subscribe(liveStart, () => {

@@ -105,10 +105,12 @@ function followClock(nowMs: number, gunMs: number | null): void {
   if (open) open = { start: { ...open.start, gunMs: open.start.gunMs + shiftMs }, savedMs: 0 };
 }
 
+/** A simulated boat or line must not be saved as a real start. */
+const isSimulated = () => boatData.simulated && !practice;
+
 function addSample(timeMs: number): void {
   const boat = boatNow();
-  // A simulated boat must not be saved as a real start.
-  if (!boat || (boatData.simulated && !practice)) return;
+  if (!boat || isSimulated()) return;
   const sample = {
     ...bowOfBoat(boat),
     timeMs,
@@ -122,7 +124,7 @@ function addSample(timeMs: number): void {
 
 function openStart(gunMs: number): void {
   const { pin, committeeBoat } = startLine;
-  if (!pin || !committeeBoat || track.length === 0) return;
+  if (!pin || !committeeBoat || track.length === 0 || isSimulated()) return;
   const placeOf = ({ lat, lon }: GeoPoint) => ({ lat, lon });
   const ends = { pin: placeOf(pin), committeeBoat: placeOf(committeeBoat) };
   const result = resultOf(ends, gunMs, track);

@@ -2,7 +2,7 @@ import { proxy } from "valtio/vanilla";
 
 import { log } from "@/platform/log";
 import { startCues } from "@/platform/startCues";
-import { onFix } from "@/position/store";
+import { onFix, onSimulated } from "@/position/store";
 import { persisted } from "@/settings/persisted";
 import { steadyClock, steadyLead } from "@/startline/timer/clock";
 import * as rules from "@/startline/timer/rules";
@@ -211,5 +211,11 @@ export async function restoreTimer(): Promise<void> {
     soundFault: null,
   }));
   onFix(({ timeOfDayMs }) => checkGpsTime(timeOfDayMs));
+  // A sequence that began in a simulation ends with it, or its gun would make a real start.
+  let wasIdle = false;
+  onSimulated((on) => {
+    if (on) wasIdle = startTimer.gunMs === null && !startTimer.hold;
+    else if (wasIdle) stopTimer();
+  });
   tick();
 }

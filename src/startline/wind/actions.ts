@@ -4,7 +4,7 @@ import { InputError } from "@/bytes/errors";
 import { wrap180, wrap360 } from "@/geo/position";
 import { runJob } from "@/jobs/runner";
 import { monotonicMs } from "@/position/clock";
-import { boatData } from "@/position/store";
+import { boatData, onSimulated } from "@/position/store";
 import { waterSpeedKn } from "@/startline/engine/waterSpeed";
 import {
   isAllowed,
@@ -32,6 +32,7 @@ export const TACK_KEEPS_MS = 10 * MINUTE_MS;
 export const firstTack = proxy({
   noted: null as { tack: Tack; deg: number; byCompass: boolean; atMs: number } | null,
 });
+onSimulated(() => (firstTack.noted = null));
 
 /** Changes settings, all or none. A figure out of range is an `InputError`. */
 export function changeWindChoice(change: Partial<WindChoice>): void {

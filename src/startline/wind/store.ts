@@ -1,21 +1,22 @@
-import { proxy, subscribe } from "valtio/vanilla";
+import { proxy, ref, subscribe } from "valtio/vanilla";
 
 import type { Polar } from "@/boat/polar/polar";
 import { boatPolar, polarChoice, polarLibrary } from "@/boat/polar/store";
 import { deriveValues } from "@/instruments/derive";
 import { instrumentLayout } from "@/instruments/layout";
 import { monotonicMs } from "@/position/clock";
-import { boatData } from "@/position/store";
+import { boatData, onSimulated } from "@/position/store";
 import { persisted } from "@/settings/persisted";
 import { polarBeat } from "@/startline/wind/beat";
 import {
   type CurrentSource,
   repairWindChoice,
   windChoice,
+  type WindChoice,
   type WindSource,
 } from "@/startline/wind/choice";
 import { DampedVector } from "@/startline/wind/damping";
-import { noteShift } from "@/startline/wind/shifts";
+import { noteShift, windShifts } from "@/startline/wind/shifts";
 import { HOUR_MS, SECOND_MS } from "@/units/measures";
 import { isKnown } from "@/units/missing";
 
@@ -24,6 +25,12 @@ export const EXPIRES_MS = 8 * HOUR_MS;
 /** Each tack upsets a worked-out current for a while, and a tide changes slowly. */
 const CURRENT_DAMPING_S = 30;
 const SHIFT_EVERY_MS = 5 * SECOND_MS;
+const NOTHING_TAKEN: Partial<WindChoice> = {
+  source: "instruments",
+  takenMs: null,
+  currentSource: "none",
+  currentTakenMs: null,
+};
 
 /** The wind in use. Null is unknown. */
 export const startWind = proxy({
@@ -54,6 +61,8 @@ export const startPerformance = proxy({
 
 const sensed = { wind: new DampedVector(), current: new DampedVector(), hasSpeed: false };
 let practice: { twdDeg: number; twsKn: number; polar: Polar } | null = null;
+/** The racer's own figures, put aside during a simulation. */
+let real: { choice: Partial<WindChoice>; shifts: typeof windShifts.samples } | null = null;
 let plottedMs: number | undefined;
 let starting: Promise<void> | undefined;
 
@@ -63,13 +72,32 @@ export function restoreWind(): Promise<void> {
 }
 
 async function follow(): Promise<void> {
-  await persisted("startWind", windChoice, repairWindChoice);
+  await persisted("startWind", windChoice, repairWindChoice, () => real?.choice ?? {});
+  onSimulated(changeBoat);
   for (const store of [windChoice, polarChoice, polarLibrary]) subscribe(store, publish, true);
   subscribe(boatData.readings, refreshWind);
   // Steady readings announce no change, yet the damping must settle and old figures expire.
   const timer = setInterval(refreshWind, SECOND_MS);
   (timer as { unref?: () => void }).unref?.();
   refreshWind();
+}
+
+/** Settings carry over between the real boat and a simulated one. What was measured does not. */
+function changeBoat(simulated: boolean): void {
+  sensed.wind.clear();
+  sensed.current.clear();
+  plottedMs = undefined;
+  if (simulated) {
+    const { dampingS, start, turnRateDegS, accelTauS, ...choice } = windChoice;
+    real = { choice, shifts: windShifts.samples };
+    windShifts.samples = ref([]);
+    Object.assign(windChoice, NOTHING_TAKEN);
+  } else if (real) {
+    windShifts.samples = real.shifts;
+    Object.assign(windChoice, real.choice);
+    real = null;
+  }
+  publish();
 }
 
 function refreshWind(): void {

@@ -26,7 +26,7 @@ export async function askAgain(past: PastCorridor, nowMs = Date.now()): Promise<
   );
   if (isQueued) return void (corridorNews.message = BUSY);
 
-  const { fix } = boatData;
+  const fix = boatData.simulated ? null : boatData.fix;
   const corridor = { ...request.corridor };
   if (fix) {
     corridor.via = trackAhead(corridor.via, fix, fix.cogDeg);

@@ -69,7 +69,8 @@ export function TrackSection() {
 
 /** Apart, so that each fix redraws this row alone. */
 function BoatRow() {
-  const hasFix = useSnapshot(boatData).fix !== null;
+  const boat = useSnapshot(boatData);
+  const hasFix = boat.fix !== null && !boat.simulated;
   return (
     <Row
       icon="boat"

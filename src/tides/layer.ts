@@ -11,7 +11,7 @@ import type { MapLayer, Scene } from "@/map/layer";
 import { formatters, settings } from "@/settings/store";
 import { setOf } from "@/tides/engine/station";
 import { valueAt } from "@/tides/prediction";
-import { allStations, type Station, tideDisplay, tideLibrary } from "@/tides/store";
+import { allStations, readTideFiles, type Station, tideDisplay, tideLibrary } from "@/tides/store";
 import { PALETTES } from "@/ui/palettes";
 
 const LEAST_ZOOM = 7;
@@ -25,6 +25,7 @@ let marks: { station: Station; value: number }[] = [];
 
 function stationsInView(projection: Projection): Station[] {
   if (!tideDisplay.shown || !isAllowed("tides") || projection.camera.zoom < LEAST_ZOOM) return [];
+  void readTideFiles();
   const { bbox } = projection;
   const spacing = new CollisionGrid();
   return allStations()

@@ -47,6 +47,8 @@ export interface TideSource extends Pick<SourceRow, "id" | "kind" | "name" | "st
   /** How many of the file's stations were unusable. */
   skipped?: number;
   error?: string;
+  /** A harmonic file waits until its stations are wanted. */
+  unread?: SourceRow;
 }
 
 export const tideLibrary = proxy({ sources: [] as TideSource[], loaded: false });
@@ -91,12 +93,28 @@ async function openSource(row: SourceRow): Promise<TideSource> {
   }
 }
 
+const reading = new WeakSet<SourceRow>();
+
+/** Reads the harmonic files that are still unread. A failure shows on the source's row. */
+export async function readTideFiles(): Promise<void> {
+  for (const { unread } of tideLibrary.sources) {
+    if (!unread || reading.has(unread)) continue;
+    reading.add(unread);
+    const source = ref(await openSource(unread));
+    // In its place, unless it was deleted meanwhile.
+    tideLibrary.sources = tideLibrary.sources.map((old) => (old.id === source.id ? source : old));
+  }
+}
+
 /** Never rejects: a failure shows in the import banner, or on the source's row. */
 export async function loadTides(): Promise<void> {
   await persisted("tides", tideDisplay);
   try {
     const rows = await tables.query<SourceRow>("SELECT * FROM tide_sources ORDER BY rowid");
-    for (const row of rows) publish(await openSource(row));
+    for (const row of rows) {
+      const { id, kind, name, prediction } = row;
+      publish(prediction ? await openSource(row) : { id, kind, name, stations: [], unread: row });
+    }
   } catch (error) {
     reportProblem("Storage", messageOf(error));
   }

@@ -14,7 +14,7 @@ export function SourceRow({ source, onDelete }: { source: TideSource; onDelete: 
   const format = useFormat();
   const [asking, setAsking] = useState(false);
   const nowMs = useNow(MINUTE_MS);
-  const { name, stations, endMs, skipped, error } = source;
+  const { name, stations, endMs, skipped, error, unread } = source;
   const unusable = skipped ? `, and ${skipped} left out as unusable` : "";
   const content =
     endMs === undefined
@@ -22,7 +22,11 @@ export function SourceRow({ source, onDelete }: { source: TideSource; onDelete: 
       : `${endMs < nowMs ? "Ended" : "Saved until"} ${format.fullTime(endMs)}`;
   return (
     <View>
-      <Row title={name} subtitle={error ?? content} tone={error ? "danger" : undefined}>
+      <Row
+        title={name}
+        subtitle={error ?? (unread ? "Reading…" : content)}
+        tone={error ? "danger" : undefined}
+      >
         {!asking && <IconButton icon="delete" label="Delete" onPress={() => setAsking(true)} />}
       </Row>
       {asking && (

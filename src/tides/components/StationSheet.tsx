@@ -8,8 +8,9 @@ import { chartTime, showTime } from "@/map/time";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { TideCurve } from "@/tides/components/TideCurve";
 import { EVENT_TITLES, setOf } from "@/tides/engine/station";
+import { useTideSources } from "@/tides/hooks/useTideSources";
 import { valueAt } from "@/tides/prediction";
-import { saveStation, type Station, tideLibrary, type TideSource } from "@/tides/store";
+import { saveStation, type Station, type TideSource } from "@/tides/store";
 import { Banner } from "@/ui/Banner";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
@@ -21,7 +22,7 @@ import { DAY_MS } from "@/units/measures";
 
 export function StationSheet() {
   const { id } = useLocalSearchParams();
-  const { sources, loaded } = useSnapshot(tideLibrary);
+  const { sources, loaded } = useTideSources();
   const station = sources.flatMap(({ stations }) => stations).find((one) => one.id === id);
   const source = sources.find((one) => one.id === station?.sourceId);
   return (

@@ -12,8 +12,9 @@ import { currentProjection, lastView } from "@/map/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { stationLink } from "@/tides/components/links";
 import { SourceRow } from "@/tides/components/SourceRow";
+import { useTideSources } from "@/tides/hooks/useTideSources";
 import { NEARBY_NM, stationsNear } from "@/tides/nearby";
-import { deleteTideSource, saveStation, tideLibrary } from "@/tides/store";
+import { deleteTideSource, saveStation } from "@/tides/store";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Row } from "@/ui/Row";
@@ -30,7 +31,7 @@ function chartCentre(): GeoPoint {
 
 export function TidesSheet() {
   const format = useFormat();
-  const { sources } = useSnapshot(tideLibrary);
+  const { sources, loaded } = useTideSources();
   useSnapshot(lastView.camera);
   const centre = chartCentre();
   const [found, setFound] = useState<StationFacts[]>();
@@ -94,7 +95,7 @@ export function TidesSheet() {
         title="On this device"
         footer="Import a .tcd file, harmonics.txt, or HARMONIC together with HARMONIC.IDX."
       >
-        {sources.length === 0 && <Row title="No tide data yet" tone="secondary" />}
+        {loaded && sources.length === 0 && <Row title="No tide data yet" tone="secondary" />}
         {sources.map((source) => (
           <SourceRow
             key={source.id}
@@ -103,7 +104,7 @@ export function TidesSheet() {
           />
         ))}
       </Section>
-      {sources.length > 0 && (
+      {loaded && sources.length > 0 && (
         <Section title="Nearby stations">
           {aboard.length === 0 && <Row title={none} tone="secondary" />}
           {aboard.map((station) => (

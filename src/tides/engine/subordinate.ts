@@ -1,20 +1,36 @@
 import { InputError } from "@/bytes/errors";
 import { checkCovered, type Curve, harmonicCurve } from "@/tides/engine/harmonic";
-import type { OffsetModel } from "@/tides/engine/station";
-import { findTurns, type Turn } from "@/tides/engine/turns";
+import { inNaturalOrder, type MovedTurn } from "@/tides/engine/order";
+import type { HarmonicModel, OffsetModel } from "@/tides/engine/station";
+import { findTurns, isSlack, type Turn } from "@/tides/engine/turns";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/units/measures";
 
-interface MovedTurn extends Turn {
-  source: Turn;
-  /** Its place among the reference's turns, since unequal offsets can change their order. */
-  order: number;
-}
-
 const LONGEST_GAP_MS = 16 * DAY_MS;
+/** Whether a turn stands depends on its neighbours, which lie within a tidal day. */
+const NEIGHBOURS_MS = 26 * HOUR_MS;
+const MOST_DAYS_KEPT = 64;
+
+/** Hundreds of stations may follow one reference, so they share its turns, a day at a time. */
+const shared = new WeakMap<HarmonicModel, { curve: Curve; days: Map<number, Turn[]> }>();
+
+function referenceOf(model: HarmonicModel, isCurrent: boolean) {
+  if (!shared.has(model)) shared.set(model, { curve: harmonicCurve(model), days: new Map() });
+  const { curve, days } = shared.get(model)!;
+  function turnsAround(fromMs: number, toMs: number): Turn[] {
+    if (days.size > MOST_DAYS_KEPT) days.clear();
+    const turns: Turn[] = [];
+    for (let day = Math.floor(fromMs / DAY_MS) * DAY_MS; day < toMs; day += DAY_MS) {
+      if (!days.has(day)) days.set(day, findTurns(curve, day, day + DAY_MS, isCurrent));
+      turns.push(...days.get(day)!);
+    }
+    return turns;
+  }
+  return { reference: curve, turnsAround };
+}
 
 /** A subordinate station's turns, and a curve through them. */
 export function subordinate(model: OffsetModel, isCurrent: boolean) {
-  const reference = harmonicCurve(model.reference);
+  const { reference, turnsAround } = referenceOf(model.reference, isCurrent);
   const { max, min } = model;
   const between = (max.minutes + min.minutes) / 2;
   const rise = model.floodBeginsMinutes ?? between;
@@ -23,9 +39,8 @@ export function subordinate(model: OffsetModel, isCurrent: boolean) {
 
   function move(source: Turn, order: number): MovedTurn {
     const { type, value } = source;
-    const isSlack = type === "rise" || type === "fall";
     // A lull in the flood is still flood, and takes the flood's corrections.
-    const { minutes, multiply, add } = isSlack
+    const { minutes, multiply, add } = isSlack(source)
       ? { minutes: type === "rise" ? rise : fall, multiply: 0, add: 0 }
       : (isCurrent ? value > 0 : type === "peak")
         ? max
@@ -38,10 +53,10 @@ export function subordinate(model: OffsetModel, isCurrent: boolean) {
     const [earlyMs, lateMs] = [fromMs - Math.max(...shiftsMs), toMs - Math.min(...shiftsMs)];
     checkCovered(model.reference.table, earlyMs);
     checkCovered(model.reference.table, lateMs - 1);
-    return findTurns(reference, earlyMs, lateMs, isCurrent)
-      .map(move)
-      .filter(({ timeMs }) => timeMs >= fromMs && timeMs < toMs)
-      .sort((a, b) => a.timeMs - b.timeMs || a.order - b.order);
+    const moved = turnsAround(earlyMs - NEIGHBOURS_MS, lateMs + NEIGHBOURS_MS).map(move);
+    return inNaturalOrder(moved, isCurrent).filter(
+      ({ timeMs }) => timeMs >= fromMs && timeMs < toMs,
+    );
   }
 
   let near: MovedTurn[] = [];

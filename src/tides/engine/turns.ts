@@ -8,6 +8,8 @@ export interface Turn {
   value: number;
 }
 
+export const isSlack = ({ type }: Turn) => type === "rise" || type === "fall";
+
 const STEP_MS = 10 * MINUTE_MS;
 
 /** The steps are fixed to the clock, so a turn has the same time whatever window finds it. */

@@ -1,5 +1,7 @@
 import { InputError } from "@/bytes/errors";
 
+const overrun = () => new InputError("The TCD file is damaged: a record runs past its end.");
+
 /** Reads numbers packed most significant bit first, up to a limit that the caller moves. */
 export class PackedBits {
   private at = 0;
@@ -16,8 +18,7 @@ export class PackedBits {
   unsigned(width: number): number {
     const { bytes, at } = this;
     const end = at + width;
-    if (end > this.end)
-      throw new InputError("The TCD file is damaged: a record runs past its end.");
+    if (end > this.end) throw overrun();
     this.at = end;
     let byte = at >> 3;
     let value = bytes[byte] & (0xff >> (at & 7));
@@ -38,7 +39,16 @@ export class PackedBits {
     return String.fromCharCode(...codes).trim();
   }
 
+  /** Most of a file is text that is not wanted, so this makes no call for each letter. */
   skipText(): void {
-    while (this.unsigned(8));
+    const { bytes } = this;
+    const shift = this.at & 7;
+    const head = 0xff >> shift;
+    const tail = 0xff - head;
+    let byte = this.at >> 3;
+    // Past the end of the file a byte is undefined, which masks to zero.
+    while (bytes[byte++] & head || bytes[byte] & tail);
+    this.at = byte * 8 + shift;
+    if (this.at > this.end) throw overrun();
   }
 }

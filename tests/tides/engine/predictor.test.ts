@@ -78,6 +78,29 @@ describeCorpus("the published database", () => {
     }
   });
 
+  test("corrections never give the same event twice running, or a reversal without a slack", () => {
+    const NEXT = {
+      high: ["low"],
+      low: ["high"],
+      maxFlood: ["slack", "minFlood"],
+      maxEbb: ["slack", "minEbb"],
+      minFlood: ["maxFlood"],
+      minEbb: ["maxEbb"],
+      slack: ["maxFlood", "maxEbb"],
+    };
+    const from = Date.UTC(2027, 0, 10);
+    const faulty = stations.filter((station) => {
+      if (station.model.type !== "offset") return false;
+      const events = predictorOf(station).events(from, from + 72 * HOUR);
+      return events.slice(1).some(({ kind, value, timeMs }, i) => {
+        const last = events[i];
+        if (!NEXT[last.kind].includes(kind) || timeMs <= last.timeMs) return true;
+        return (kind === "high" && value <= last.value) || (kind === "low" && value >= last.value);
+      });
+    });
+    expect(faulty.map(({ name }) => name)).toEqual([]);
+  });
+
   test("events lie on the curve and do not depend on the window, also at New Year", () => {
     const midnight = Date.UTC(2027, 0);
     fc.assert(

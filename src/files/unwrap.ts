@@ -7,7 +7,6 @@ import {
   checkEntryCount,
   checkEntryName,
   checkListedCount,
-  marksProtectedSet,
   MOST_ENTRIES,
   OverLimit,
 } from "@/files/archive/limits";

@@ -10,7 +10,7 @@ import { saveRecords } from "@/charts/s63/store";
 import { countOf } from "@/charts/summary";
 import { MOST_ENTRIES, OverLimit } from "@/files/archive/limits";
 import { causeOf } from "@/files/dispatch";
-import { type FoundFile, outermost } from "@/files/unwrap";
+import { outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
 import { filtered, visitAll } from "@/jobs/lists";
 

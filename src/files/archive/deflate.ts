@@ -1,5 +1,5 @@
 import CRC32 from "crc-32";
-import { FlateErrorCode, Gunzip } from "fflate";
+import { FlateErrorCode, Gunzip, inflateSync } from "fflate";
 import { Inflate } from "pako";
 
 import { type ByteSource, joinBytes, viewOf } from "@/bytes/source";
@@ -50,6 +50,18 @@ export function inflateStart(packed: Uint8Array, length: number): Uint8Array | u
   inflater.onEnd = () => {};
   inflater.push(packed);
   return start;
+}
+
+export const SMALL_BYTES = 2048;
+const smallOutput = new Uint8Array(SMALL_BYTES);
+
+/** The start of a small file, given whole. For one so small, fflate is the quicker to set up. */
+export function inflateSmall(packed: Uint8Array, length: number): Uint8Array | undefined {
+  try {
+    return inflateSync(packed, { out: smallOutput }).subarray(0, length).slice();
+  } catch {
+    return undefined;
+  }
 }
 
 /** Any number of gzip members, each checked against its CRC. Padding after the last is ignored. */

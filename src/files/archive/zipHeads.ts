@@ -1,5 +1,5 @@
 import { type ByteSource, viewOf } from "@/bytes/source";
-import { inflateStart } from "@/files/archive/deflate";
+import { inflateSmall, inflateStart, SMALL_BYTES } from "@/files/archive/deflate";
 import { LOCAL_HEADER, type ZipEntry } from "@/files/archive/zipDirectory";
 import { awaited, type Job } from "@/jobs/job";
 
@@ -19,7 +19,7 @@ export class ZipHeads {
   ) {}
 
   holds({ headerAt }: ZipEntry): boolean {
-    const end = Math.min(this.source.size, headerAt + HEADER_BYTES + TABLE_BYTES + 2 * this.length);
+    const end = Math.min(this.source.size, headerAt + HEADER_BYTES + SMALL_BYTES);
     return headerAt >= this.blockAt && end <= this.blockAt + this.block.length;
   }
 
@@ -40,7 +40,10 @@ export class ZipHeads {
     const end = (count: number) => start + Math.min(packedBytes, count);
     let head: Uint8Array | undefined;
     if (method === 0) head = block.slice(start, end(wanted));
-    if (method === 8) head = inflateStart(block.subarray(start, end(TABLE_BYTES + wanted)), wanted);
+    else if (method !== 8) return undefined;
+    else if (Math.max(size, packedBytes) <= SMALL_BYTES)
+      head = inflateSmall(block.subarray(start, end(SMALL_BYTES)), wanted);
+    else head = inflateStart(block.subarray(start, end(TABLE_BYTES + wanted)), wanted);
     return head?.length === wanted ? head : undefined;
   }
 }

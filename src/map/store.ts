@@ -8,6 +8,7 @@ import { sheetCover } from "@/ui/sheetCover";
 
 /** Room left for the data bar, the buttons and the slider when an area is fitted. */
 const FIT_MARGIN = { top: 130, bottom: 80, side: 40 };
+const PIN_ROOM = 16;
 
 /** Where the chart was left. It is kept across restarts. */
 export const lastView = proxy({ camera: cameraAt({ lat: 42, lon: -18 }, 3) });
@@ -50,13 +51,18 @@ export function centreOn(at: GeoPoint, view: Partial<Pick<Camera, "zoom" | "upDe
   moveCamera(clearOfSheet(cameraAt(at, zoom, upDeg)));
 }
 
+/** What the bars and notices over the chart hide, in points from its top and from any sheet. */
+export const barCover = { top: 0, bottom: 0 };
+
 export function showArea(box: Bbox): void {
+  const top = Math.max(FIT_MARGIN.top, barCover.top + PIN_ROOM);
+  const bottom = Math.max(FIT_MARGIN.bottom, barCover.bottom + PIN_ROOM);
   const { width, height } = mapView.size;
   const room = {
     width: Math.max(120, width - sheetCover.left - 2 * FIT_MARGIN.side),
-    height: Math.max(120, height - sheetCover.bottom - FIT_MARGIN.top - FIT_MARGIN.bottom),
+    height: Math.max(120, height - sheetCover.bottom - top - bottom),
   };
-  const lower = (FIT_MARGIN.top - FIT_MARGIN.bottom) / 2;
+  const lower = (top - bottom) / 2;
   moveCamera(dragged(clearOfSheet(cameraFitting(box, room)), 0, lower));
 }
 

@@ -12,7 +12,6 @@ import { forecastSources } from "@/routing/engine/forecastWind";
 import type { RoutingConstraints, RoutingResult, SailedPoint } from "@/routing/engine/types";
 import type { Forecast } from "@/weather/forecast";
 import { type CorridorWarning, corridorWarning } from "@/weather/greatCircle/passage/routeWarning";
-import type { Quantity } from "@/weather/quantities";
 import { openForecast } from "@/weather/store";
 
 export interface RoutingOrder {
@@ -35,8 +34,6 @@ export interface RoutingAnswer extends RoutingResult {
   currentFrom: string[];
   /** True if the current is known on only part of the route. */
   currentInPart: boolean;
-  /** A sentence for each limit that the files could not check all the way. */
-  unchecked: string[];
   warning: CorridorWarning | null;
 }
 
@@ -48,8 +45,9 @@ const LIMITED_FIELDS = [
 export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
   const { from, to, departureMs, stepMin, polar, limits } = order;
   const forecast = yield* stage(0, 0.05, openForecast(order.gribIds));
-  const limited = LIMITED_FIELDS.filter(({ name }) => limits[name] !== undefined);
-  const lacking = limited.find(({ quantity }) => !forecast.timeRange(quantity));
+  const lacking = LIMITED_FIELDS.find(
+    ({ name, quantity }) => limits[name] !== undefined && !forecast.timeRange(quantity),
+  );
   if (lacking) {
     throw new InputError(
       `No chosen weather file has ${lacking.noun}. Add one that does, or empty that limit.`,
@@ -64,15 +62,7 @@ export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
   const search = findRoute({ ...trip, ...sources, stepMin, polar, land, constraints: limits });
   const result = yield* stage(0.05, 0.99, search);
 
-  const along = (quantity: Quantity) => stage(0.99, 0.99, cover(forecast, quantity, result.points));
-  const unchecked: string[] = [];
-  for (const { quantity, noun } of limited) {
-    const { fileNames, hasGaps } = yield* along(quantity);
-    if (!hasGaps) continue;
-    const where = fileNames.length > 0 ? "part of this route" : "this route";
-    unchecked.push(`The files have no ${noun} for ${where}, so that limit was not checked there.`);
-  }
-  const current = yield* along("current");
+  const current = yield* stage(0.99, 0.99, currentAlong(forecast, result.points));
   return {
     ...result,
     warning: yield* stage(0.99, 1, corridorWarning(forecast, trip, result.points)),
@@ -82,19 +72,17 @@ export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
     limits,
     currentFrom: current.fileNames,
     currentInPart: current.hasGaps,
-    unchecked,
   };
 }
 
-/** Which files hold a quantity where and when the boat passes. */
-function* cover(
+/** Which files hold a current where and when the boat passes. */
+function* currentAlong(
   forecast: Forecast,
-  quantity: Quantity,
   points: readonly SailedPoint[],
 ): Job<{ fileNames: string[]; hasGaps: boolean }> {
   if (points.length === 0) return { fileNames: [], hasGaps: false };
   const [fromMs, toMs] = [points[0].timeMs, points[points.length - 1].timeMs];
-  const sampler = yield* forecast.sampler(quantity, fromMs, toMs, bboxOfTrack(points));
+  const sampler = yield* forecast.sampler("current", fromMs, toMs, bboxOfTrack(points));
   const value = new Float64Array(2);
   const origins = points.map(({ lat, lon, timeMs }) => sampler.trace(lat, lon, timeMs, value));
   return {

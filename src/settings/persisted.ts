@@ -38,7 +38,9 @@ export async function persisted<T extends object>(
   let writing = Promise.resolve();
   const save = () => {
     writing = writing
-      .then(() => keyValue.setItem(key, JSON.stringify({ ...snapshot(store), ...instead() })))
+      .then(() =>
+        keyValue.setItem(key, JSON.stringify({ ...(snapshot(store) as T), ...instead() })),
+      )
       .then(() => void delete storageFaults[key], report);
   };
   subscribe(store, save);

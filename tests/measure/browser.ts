@@ -3,6 +3,7 @@ import { openApp } from "@tests/support/browser";
 import { chartSettled, viewChart } from "@tests/support/chart";
 import { corpusPath } from "@tests/support/corpus";
 import { amongTargets } from "@tests/measure/ais";
+import { routingTasksMs } from "@tests/measure/routing";
 import { fixToScreenMs } from "@tests/measure/startLine";
 
 const PAN_FRAMES = 240;
@@ -85,6 +86,7 @@ async function measure() {
     chartPanFrameMs,
     sliderStepMs: sliderMs / SLIDER_STEPS,
     importTaskMs,
+    ...(await routingTasksMs()),
     fixToScreenMs: await fixToScreenMs(),
   };
 }

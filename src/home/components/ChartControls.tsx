@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSnapshot } from "valtio";
@@ -9,7 +9,7 @@ import { ChartNotices } from "@/home/components/ChartNotices";
 import { DataBar } from "@/home/components/DataBar";
 import { openSheet } from "@/home/components/openSheet";
 import { ScaleBar } from "@/map/components/ScaleBar";
-import { zoomBy } from "@/map/store";
+import { barCover, zoomBy } from "@/map/store";
 import { CompassButton } from "@/position/components/CompassButton";
 import { FollowButton } from "@/position/components/FollowButton";
 import { LegCard } from "@/routes/components/LegCard";
@@ -25,6 +25,10 @@ const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 /** With less chart than this above a sheet, only the slider stays; with less again, nothing. */
 const ROOM_FOR_BUTTONS = 560;
 const ROOM_FOR_SLIDER = 280;
+
+const measure = (edge: keyof typeof barCover, inset: number) => (event: LayoutChangeEvent) => {
+  barCover[edge] = inset + spacing.sm + event.nativeEvent.layout.height;
+};
 
 /** Everything that floats over the chart. It keeps to the part that no sheet covers. */
 export function ChartControls() {
@@ -45,7 +49,7 @@ export function ChartControls() {
       pointerEvents="box-none"
       style={[styles.frame, { top: insets.top, right: insets.right }, clear]}
     >
-      <View style={styles.column}>
+      <View style={styles.column} onLayout={measure("top", insets.top)}>
         <DataBar />
         {room >= ROOM_FOR_SLIDER && <LegCard onOpen={(id) => openSheet(routeLink(id))} />}
         <ChartNotices />
@@ -68,7 +72,7 @@ export function ChartControls() {
           </View>
         )}
         {room >= ROOM_FOR_SLIDER && (
-          <View style={styles.column}>
+          <View style={styles.column} onLayout={measure("bottom", marginBottom - bottom)}>
             <RulerBar />
             <WeatherBar compact={bottom > 0} />
             {!hasWeather && <TideBar compact={bottom > 0} />}

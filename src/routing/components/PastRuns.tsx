@@ -27,7 +27,7 @@ function PastRun({ run }: { run: RoutingRun }) {
   const ending = run.hasRoute ? "Stops short" : "Failed";
   const outcome = run.state === "done" ? `Arrives ${format.dateTime(run.eta)}` : ending;
   const to = format.position({ lat: run.endLat, lon: run.endLon });
-  const trip = `Leaves ${format.dateTime(run.departure)} for ${to}`;
+  const trip = `Leaves ${format.dateTime(run.departure)}\nfor ${to}`;
   const open = async () => {
     if (await reopenRun(run.id)) router.navigate("/routing/result");
   };

@@ -1,14 +1,14 @@
 import { Redirect } from "expo-router";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { bboxOfTrack } from "@/geo/bbox";
 import { showArea } from "@/map/store";
-import { showTime } from "@/map/time";
 import { SaveRouteButton } from "@/routes/components/SaveRouteButton";
 import type { RoutingAnswer } from "@/routing/answer";
-import { distancesToGoM, etaTable } from "@/routing/etaTable";
+import { EtaTable } from "@/routing/components/EtaTable";
+import { distancesToGoM } from "@/routing/etaTable";
 import { describeLimits } from "@/routing/limits";
 import { clearRouting, noteSavedRoute, routingChoice, routingRun } from "@/routing/store";
 import { useFormat } from "@/settings/hooks/useFormat";
@@ -17,7 +17,6 @@ import { Button } from "@/ui/Button";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Stat } from "@/ui/Stat";
-import { Table } from "@/ui/Table";
 import { CorridorRow } from "@/weather/greatCircle/ask/components/CorridorRow";
 import { CorridorWarningBanner } from "@/weather/greatCircle/passage/components/CorridorWarningBanner";
 
@@ -31,8 +30,6 @@ function Result({ answer }: { answer: RoutingAnswer }) {
   const format = useFormat();
   const { points, etaMs, reason } = answer;
   const { to } = useSnapshot(routingChoice);
-  const table = useMemo(() => etaTable(points, format), [points, format]);
-  const [row, setRow] = useState<number>();
   useEffect(() => showArea(bboxOfTrack(points)), [points]);
 
   const sailedMs = points[points.length - 1].timeMs - points[0].timeMs;
@@ -55,7 +52,7 @@ function Result({ answer }: { answer: RoutingAnswer }) {
       footer={<SaveRouteButton name={name} points={points} onSaved={noteSavedRoute} />}
     >
       {reason && <Banner tone="warning" message={reason} />}
-      {answer.unchecked.map((message) => (
+      {answer.warnings.map((message) => (
         <Banner key={message} tone="warning" message={message} />
       ))}
       {answer.warning && <CorridorWarningBanner warning={answer.warning} />}
@@ -72,15 +69,7 @@ function Result({ answer }: { answer: RoutingAnswer }) {
           />
         </View>
       </Section>
-      <Table
-        header={table.header}
-        rows={table.rows}
-        selectedRow={row}
-        onPressRow={(index) => {
-          setRow(index);
-          showTime(table.points[index].timeMs);
-        }}
-      />
+      <EtaTable points={points} />
       <Section>
         <CorridorRow along={etaMs === null && to ? [...points, to] : points} />
       </Section>

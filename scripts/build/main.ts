@@ -2,7 +2,10 @@ import { Argument, program } from "commander";
 import { messageOf } from "@/bytes/errors";
 import { runNode } from "./tools";
 
-/** Each is quick when it has nothing to do. The base chart always comes first. */
+/** The base chart and the tide stations always come first. */
+const DATA = ["scripts/baseChart/build.ts", "scripts/tideStations.ts"];
+
+/** Each is quick when it has nothing to do. */
 const PARTS: Record<string, () => Promise<void>> = {
   chart: async () => {},
   web: async () => (await import("./web")).buildWeb(),
@@ -13,7 +16,7 @@ program
   .name("npm run build --")
   .addArgument(new Argument("[part...]", "all of them by default").choices(Object.keys(PARTS)))
   .action(async (parts: string[]) => {
-    await runNode(["--import=tsx", "scripts/baseChart/build.ts"]);
+    await Promise.all(DATA.map((script) => runNode(["--import=tsx", script])));
     await Promise.all((parts.length > 0 ? parts : Object.keys(PARTS)).map((part) => PARTS[part]()));
   })
   .parseAsync()

@@ -1,6 +1,5 @@
-import path from "node:path";
-
 import type { AssetName, OpenAsset } from "@/platform/assetName";
+import { generatedPath } from "@/platform/generated";
 import { diskSource } from "@/platform/nodeStorage";
 
 const FILES: Record<AssetName, string> = {
@@ -9,6 +8,4 @@ const FILES: Record<AssetName, string> = {
   fontBold: "Inter_600SemiBold.ttf",
 };
 
-// The bundled command lies two folders deep, as this file does.
-export const openAsset: OpenAsset = async (name) =>
-  diskSource(path.join(__dirname, "../../generated", FILES[name]));
+export const openAsset: OpenAsset = async (name) => diskSource(generatedPath(FILES[name]));

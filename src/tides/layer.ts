@@ -10,6 +10,7 @@ import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
 import { formatters, settings } from "@/settings/store";
 import { setOf } from "@/tides/engine/station";
+import { withoutDeeper } from "@/tides/nearby";
 import { valueAt } from "@/tides/prediction";
 import { allStations, readTideFiles, type Station, tideDisplay, tideLibrary } from "@/tides/store";
 import { PALETTES } from "@/ui/palettes";
@@ -28,9 +29,9 @@ function stationsInView(projection: Projection): Station[] {
   void readTideFiles();
   const { bbox } = projection;
   const spacing = new CollisionGrid();
-  return allStations()
-    .filter((station) => bboxContains(bbox, station))
-    .filter((station) => spacing.claim(boxAround(projection.toScreen(station), SPACING)));
+  return withoutDeeper(allStations().filter((station) => bboxContains(bbox, station))).filter(
+    (station) => spacing.claim(boxAround(projection.toScreen(station), SPACING)),
+  );
 }
 
 /** The drawn station under a tap. */
@@ -73,8 +74,10 @@ export const tidesLayer: MapLayer = {
       } else {
         const setDeg = Math.abs(value) >= SLACK_KN ? setOf(station, value) : null;
         if (setDeg !== null) drawStream(canvas, scene, station, setDeg, Math.abs(value));
-        canvas.drawCircle(x, y, 4, graphics.fill(card));
-        canvas.drawCircle(x, y, 4, graphics.stroke(success, 2));
+        else {
+          canvas.drawCircle(x, y, 4, graphics.fill(card));
+          canvas.drawCircle(x, y, 4, graphics.stroke(success, 2));
+        }
       }
       // A bare height would read as a sounding.
       const words =

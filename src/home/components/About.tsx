@@ -22,6 +22,16 @@ const SOURCES = [
     url: "https://www.soest.hawaii.edu/pwessel/gshhg/",
   },
   { title: "Place names", credit: "GeoNames, CC BY 4.0", url: "https://www.geonames.org" },
+  {
+    title: "The server's tide stations",
+    credit: "Neaps tide database, CC BY 4.0, and NOAA, public domain. Selected and rounded",
+    url: "https://github.com/openwatersio/tide-database",
+  },
+  {
+    title: "TICON-4 tidal constants",
+    credit: "Hart-Davis, Dettmering and Seitz (2025), SEANOE, CC BY 4.0, modified",
+    url: "https://doi.org/10.17882/109129",
+  },
   { title: "S-57 object names", credit: "GDAL, MIT licence", url: "https://gdal.org" },
   {
     title: "World Magnetic Model",

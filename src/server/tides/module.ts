@@ -10,6 +10,7 @@ import { runJob } from "@/jobs/runner";
 import { diskSource } from "@/platform/nodeStorage";
 import { serverModule } from "@/server/core/module";
 import { Refusal } from "@/server/core/refusal";
+import { bundledStations } from "@/server/tides/bundled";
 import { predictorOf } from "@/tides/engine/predictor";
 import type { TideStation } from "@/tides/engine/station";
 import { harmonicSets, isNamedLikeHarmonics } from "@/tides/fileSets";
@@ -54,9 +55,12 @@ export const tidesModule = serverModule({
   name: "tides",
   settings: () => tideSettings,
   async start({ settings, handle }) {
-    const stations = settings.FAIRLEAD_TIDE_DIR ? await stationsIn(settings.FAIRLEAD_TIDE_DIR) : [];
+    const folder = settings.FAIRLEAD_TIDE_DIR;
+    let known = folder ? await stationsIn(folder) : undefined;
+    const allStations = () => (known ??= bundledStations());
 
     handle(findTideStations, ({ query }) => {
+      const stations = allStations();
       if (stations.length === 0) {
         throw new Refusal(503, "This server has no tide data. Import a harmonic file instead.");
       }
@@ -64,7 +68,9 @@ export const tidesModule = serverModule({
     });
 
     handle(getTidePrediction, ({ params: { stationId } }) => {
-      const [station, another] = stations.filter(({ id, code }) => [id, code].includes(stationId));
+      const [station, another] = allStations().filter(({ id, code }) =>
+        [id, code].includes(stationId),
+      );
       if (!station) throw new Refusal(404, "The server has no such tide station.");
       if (another) throw new Refusal(409, "Several stations have this number. Search by place.");
       try {

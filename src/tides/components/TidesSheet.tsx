@@ -71,6 +71,14 @@ export function TidesSheet() {
       }
     >
       {problem && <Banner tone="danger" message={problem} />}
+      {loaded && sources.length > 0 && (
+        <Section title="Nearby stations">
+          {aboard.length === 0 && <Row title={none} tone="secondary" />}
+          {aboard.map((station) => (
+            <Row key={station.id} {...rowOf(station)} chevron onPress={() => open(station.id)} />
+          ))}
+        </Section>
+      )}
       <Section
         title="From the server"
         footer={found?.length === 0 ? none : "A station is saved for 30 days of use offline."}
@@ -104,14 +112,6 @@ export function TidesSheet() {
           />
         ))}
       </Section>
-      {loaded && sources.length > 0 && (
-        <Section title="Nearby stations">
-          {aboard.length === 0 && <Row title={none} tone="secondary" />}
-          {aboard.map((station) => (
-            <Row key={station.id} {...rowOf(station)} chevron onPress={() => open(station.id)} />
-          ))}
-        </Section>
-      )}
     </Sheet>
   );
 }

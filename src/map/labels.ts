@@ -45,6 +45,8 @@ export interface LabelStyle {
   weight?: keyof Typefaces;
   color: string;
   halo: string;
+  /** Wider than the usual 3 points, it blots out what lower layers wrote there. */
+  haloWidth?: number;
   /** Where the text may lie from its point, best first. Centred by default. */
   sides?: readonly LabelSide[];
   /** Points between the point and the text. Leave 2 more than a reserved symbol's half width. */
@@ -76,7 +78,7 @@ export class Labels {
   /** Draws the text on the first side that has room. Gives whether there was one. */
   place(text: string, at: ScreenPoint, style: LabelStyle): boolean {
     const { canvas, graphics } = this;
-    const { size, weight = "regular", sides = ["centre"], gap = 0 } = style;
+    const { size, weight = "regular", sides = ["centre"], gap = 0, haloWidth = HALO_WIDTH } = style;
     const font = graphics.font(size, weight);
     const key = `${weight} ${size} ${text}`;
     let width = widths.get(key);
@@ -87,7 +89,7 @@ export class Labels {
       const y = at.y + dy * (gap + size / 2);
       if (!this.grid.claim(boxAround({ x, y }, width + 2 * PADDING, size + 2 * PADDING))) continue;
       const [left, baseline] = [x - width / 2, y + (size * CAP_HEIGHT) / 2];
-      canvas.drawText(text, left, baseline, graphics.stroke(style.halo, HALO_WIDTH), font);
+      canvas.drawText(text, left, baseline, graphics.stroke(style.halo, haloWidth), font);
       canvas.drawText(text, left, baseline, graphics.fill(style.color), font);
       return true;
     }

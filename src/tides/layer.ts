@@ -20,7 +20,12 @@ const SPACING = 48;
 const TAP_REACH = 22;
 /** Below this a stream has no direction worth drawing. */
 const SLACK_KN = 0.05;
-const LABEL = { size: 12, sides: ["right", "left", "below", "above"], gap: 18 } as const;
+const LABEL = {
+  size: 12,
+  sides: ["right", "left", "below", "above"],
+  gap: 18,
+  haloWidth: 7,
+} as const;
 
 let marks: { station: Station; value: number }[] = [];
 

@@ -18,6 +18,8 @@ const MOST_DETAILED = 60;
 const DETAIL_FROM_ZOOM = 10;
 /** Past this many in view, symbols would bury the chart, so the farther targets are specks. */
 const MOST_SYMBOLS = 250;
+/** On a smaller scale even those pile up, so a crowd has symbols only for the urgent. */
+const CROWD_SYMBOLS_FROM_ZOOM = 12;
 const SPECK_POINTS = 4;
 /** Skia's `PointMode.Points`. */
 const SEPARATE_POINTS = 0;
@@ -79,8 +81,9 @@ export function drawTargets(canvas: SkCanvas, scene: Scene, targets: readonly Ta
   const colors = PALETTES[scene.theme];
   const shown = inView(targets, scene.projection);
   if (shown.length === 0) return;
-  const symbols = Math.max(MOST_SYMBOLS, shown.filter(({ target }) => isUrgent(target)).length);
-  const specks = shown.splice(symbols);
+  const isHeap = shown.length > MOST_SYMBOLS && camera.zoom < CROWD_SYMBOLS_FROM_ZOOM;
+  const urgent = shown.filter(({ target }) => isUrgent(target)).length;
+  const specks = shown.splice(Math.max(urgent, isHeap ? 0 : MOST_SYMBOLS));
   if (specks.length > 0) {
     canvas.drawPoints(SEPARATE_POINTS, specks, scene.graphics.stroke(colors.success, SPECK_POINTS));
   }

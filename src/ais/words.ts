@@ -34,7 +34,7 @@ export const natureOf = ({ kind, status }: Target) =>
 export function tcpaWords({ tcpaMs }: Target, format: Formatters): string {
   if (tcpaMs === null) return DASH;
   if (tcpaMs <= 0) return "past";
-  return tcpaMs < MINUTE_MS ? "under 1 min" : format.duration(tcpaMs);
+  return tcpaMs < MINUTE_MS ? "<1 min" : format.duration(tcpaMs);
 }
 
 export const approachWords = (target: Target, format: Formatters) =>

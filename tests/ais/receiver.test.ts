@@ -98,6 +98,23 @@ test("over gpsd, the sentence before a report marks own ship", () => {
   expect(GPSD_WATCH).toContain('"nmea":true');
 });
 
+test("over gpsd, a long-range position comes from its sentence, not the rounded report", () => {
+  const payload = payloadOf([
+    [27, 6],
+    [0, 2],
+    [7, 30],
+    [0, 6],
+    [14_976, 18],
+    [36_099, 17],
+    [0, 17],
+  ]);
+  const report = JSON.stringify({ class: "AIS", type: 27, mmsi: 7, lat: 60.2, lon: 25 });
+  const { ais } = listenTo(gpsdDecoder).send(
+    `${sentence(vdmFields(payload).join(","))}${report}\n`,
+  );
+  expect(heard(ais).get("000000007").at).toEqual({ lat: 60.165, lon: 24.96 });
+});
+
 test("parts join only in order, and a short message is dropped", () => {
   const payload = namePayload(1, "TERN");
   const parts = [payload.slice(0, 9), payload.slice(9)].map((part, i) => [

@@ -6,8 +6,9 @@ import { lineSplitter } from "@/position/nmea/lines";
 import { sentenceReader, typeOf } from "@/position/nmea/sentences";
 import { DAY_MS, KNOTS_PER_MPS } from "@/units/measures";
 
-/** What to send on connecting, to make gpsd start reporting. The sentences come too. */
-export const GPSD_WATCH = '?WATCH={"enable":true,"json":true,"nmea":true,"scaled":true};\n';
+/** Makes gpsd report, with its sentences too, and without holding a class B name for its other half. */
+export const GPSD_WATCH =
+  '?WATCH={"enable":true,"json":true,"nmea":true,"scaled":true,"split24":true};\n';
 
 /** A report of every satellite in view runs to several kilobytes. */
 const LINE_LIMIT = 16_384;
@@ -17,6 +18,8 @@ const SAME_PLACE_DEG = 2e-5;
 const AWAIT_TIME_MS = 3000;
 const DEAD_RECKONED = 5;
 const SIMULATED = 8;
+/** gpsd rounds the position of this AIS type to 0.1°, which is miles. Its payload starts with K. */
+const LONG_RANGE = 27;
 
 type GpsdReport = Record<string, unknown>;
 
@@ -25,6 +28,7 @@ export function gpsdDecoder(sink: FeedSink): FeedDecoder {
   const split = lineSplitter(LINE_LIMIT);
   const counter = new FixCounter((fix) => sink.fix(fix), SAME_PLACE_DEG);
   let firstPositionMs: number | undefined;
+  let passesSentences = false;
 
   function report(name: keyof Readings, value: number | null, convert = (same: number) => same) {
     if (value !== null) sink.reading(name, convert(value));
@@ -44,7 +48,7 @@ export function gpsdDecoder(sink: FeedSink): FeedDecoder {
 
   function take(message: GpsdReport, nowMs: number) {
     if (message.class === "AIS") {
-      sink.ais(message);
+      if (message.type !== LONG_RANGE || !passesSentences) sink.ais(message);
     } else if (message.class === "TPV") {
       takePosition(message, nowMs);
       report("awaDeg", numberIn(message.wangler, -180, 360), wrap180);
@@ -60,7 +64,11 @@ export function gpsdDecoder(sink: FeedSink): FeedDecoder {
   // No report marks our own ship. Its VDO sentence does, and gpsd passes that on first.
   const readSentence = sentenceReader(({ text, fields }) => {
     sink.line(text, fields !== null);
-    if (fields && typeOf(fields) === "VDO") sink.ais(fields);
+    if (!fields) return;
+    passesSentences = true;
+    const type = typeOf(fields);
+    if (type === "VDO" || (type === "VDM" && fields[1] === "1" && fields[5]?.[0] === "K"))
+      sink.ais(fields);
   });
 
   return {

@@ -44,13 +44,37 @@ function stationOf(records: TcdRecord[], index: number): TideStation | string {
   if (!base.unit) return "its unit is unknown";
   const { kind } = base.unit;
   const { datum, model } = base.constants;
-  const station = { ...place, id: String(index), kind, datum: kind === "height" ? datum : null };
-  if (!offsets) return { ...station, model };
+  // Spelt out, since spreading objects is slow on Hermes.
+  const { name, code, lat, lon, timeZone, floodDeg, ebbDeg } = place;
+  const station: TideStation = {
+    id: String(index),
+    name,
+    code,
+    lat,
+    lon,
+    timeZone,
+    floodDeg,
+    ebbDeg,
+    kind,
+    datum: kind === "height" ? datum : null,
+    model,
+  };
+  if (!offsets) return station;
   if (unit && unit.kind !== kind) return "its unit does not suit its reference station";
   const { scale } = unit ?? base.unit;
-  const scaled = (given: Correction) => ({ ...given, add: given.add * scale });
+  const scaled = (given: Correction) =>
+    correction(given.minutes, given.multiply, given.add * scale);
   const [max, min] = [scaled(offsets.max), scaled(offsets.min)];
-  return { ...station, model: { ...offsets, type: "offset", reference: model, max, min } };
+  const { floodBeginsMinutes, ebbBeginsMinutes } = offsets;
+  station.model = {
+    type: "offset",
+    reference: model,
+    max,
+    min,
+    floodBeginsMinutes,
+    ebbBeginsMinutes,
+  };
+  return station;
 }
 
 function recordReader(header: TcdHeader) {

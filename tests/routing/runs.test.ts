@@ -1,10 +1,13 @@
 import { account } from "@/account/store";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
-import { startImports } from "@/files/imports";
+import { joinBytes } from "@/bytes/source";
+import { importFiles, startImports } from "@/files/imports";
 import { boatOnRoute } from "@/routing/boatLayer";
 import { pastRuns, recordStart } from "@/routing/runs";
 import * as routing from "@/routing/store";
-import { addSampleForecast, gribReader, loadWeatherLibrary } from "@/weather/store";
+import { addSampleForecast, gribReader, loadWeatherLibrary, weatherLibrary } from "@/weather/store";
+import { outside } from "@tests/support/archives";
+import { gridOf, message, RUN } from "@tests/support/grib";
 
 const { routingChoice, routingRun, routingFeed } = routing;
 const NOW = Date.UTC(2027, 0, 6, 12);
@@ -73,4 +76,35 @@ test("the boat crosses the date line with time, and is not shown beyond the rout
   ];
   expect(boatOnRoute(points, 75).at.lon).toBeCloseTo(-179.5);
   expect([boatOnRoute(points, -1), boatOnRoute(points, 101)]).toEqual([null, null]);
+});
+
+test("several files make one run, which names its current and a limit checked in part", async () => {
+  const file = (name, fields) => {
+    const messages = [0, 48].flatMap((hour) =>
+      fields.map(([value, rest]) => message(value, { hour, ...rest })),
+    );
+    return outside(name, joinBytes(messages));
+  };
+  const aloft = { levelType: 103, level: 10 };
+  await importFiles([
+    file("wind", [
+      [6, { code: [0, 2, 2], ...aloft }],
+      [0, { code: [0, 2, 3], ...aloft }],
+    ]),
+    file("current", [
+      [0, { code: [10, 1, 2] }],
+      [-1, { code: [10, 1, 3] }],
+    ]),
+    file("waves", [[1, { grid: gridOf(46.75, -10, 48, -6, 0.25) }]]),
+  ]);
+  const idsOf = (...names) =>
+    weatherLibrary.files.filter(({ name }) => names.includes(name)).map(({ id }) => id);
+  const still = await routing.startRouting(idsOf("wind"), RUN);
+  expect(still).toMatchObject({ currentFrom: [], warnings: [] });
+
+  routing.setLimit("maxWaveM", 3);
+  const carried = await routing.startRouting(idsOf("wind", "current", "waves"), RUN);
+  expect(carried.currentFrom).toEqual(["current"]);
+  expect(carried.warnings).toEqual([expect.stringMatching(/wave limit was not checked/)]);
+  expect(carried.etaMs - RUN).toBeLessThan((still.etaMs - RUN) * 0.85);
 });

@@ -4,8 +4,10 @@ import { type GeoPoint, wrap180, wrap360 } from "@/geo/position";
 export type Bbox = readonly [south: number, west: number, north: number, east: number];
 
 /** Degrees of longitude from the west edge eastward to the east edge. */
-export function bboxWidthDeg([, west, , east]: Bbox): number {
-  return east >= west ? east - west : east - west + 360;
+export function bboxWidthDeg(box: Bbox): number {
+  // Indexed, since destructuring an array runs its iterator, which is slow on Hermes.
+  const widthDeg = box[3] - box[1];
+  return widthDeg >= 0 ? widthDeg : widthDeg + 360;
 }
 
 /** A box from its west edge and width, with longitudes brought into range. */

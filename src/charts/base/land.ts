@@ -1,3 +1,5 @@
+import { LRUCache } from "lru-cache";
+
 import { BaseChartFile, type OpenSource } from "@/charts/base/file";
 import { FULL_DETAIL, type Polygon } from "@/charts/base/format";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
@@ -7,10 +9,27 @@ import type { Job } from "@/jobs/job";
 
 const SIDE = 2 ** FULL_DETAIL.zoom;
 const UNITS = SIDE * FULL_DETAIL.extent;
+const RECENT_BYTES = 4 * 1024 * 1024;
 
 /** The base chart's land at full detail, in pieces that overlap a little at the tiles' edges. */
 export function baseLand(openSource: OpenSource): LandSource {
   const file = new BaseChartFile(openSource);
+  // The router asks a degree at a time, so it comes back to each tile about ten times.
+  const recent = new LRUCache<number, LandShape[]>({
+    maxSize: RECENT_BYTES,
+    sizeCalculation: (shapes) =>
+      shapes.flatMap(({ rings }) => rings).reduce((sum, ring) => sum + ring.byteLength, 64),
+  });
+
+  function* shapesOfTile(x: number, y: number): Job<LandShape[]> {
+    const known = recent.get(y * SIDE + x);
+    if (known) return known;
+    const { polygons } = yield* file.read(FULL_DETAIL, x, y);
+    const shapes = polygons.map((polygon) => shapeOf(polygon, x, y));
+    recent.set(y * SIDE + x, shapes);
+    return shapes;
+  }
+
   return {
     name: "the base chart's coastline",
     *shapesIn(box: Bbox): Job<LandShape[]> {
@@ -21,8 +40,7 @@ export function baseLand(openSource: OpenSource): LandSource {
       for (let y = top; y <= bottom; y++) {
         for (let column = left; column <= Math.min(right, left + SIDE - 1); column++) {
           const x = ((column % SIDE) + SIDE) % SIDE;
-          const { polygons } = yield* file.read(FULL_DETAIL, x, y);
-          for (const polygon of polygons) shapes.push(shapeOf(polygon, x, y));
+          for (const shape of yield* shapesOfTile(x, y)) shapes.push(shape);
           yield (y - top) / (bottom - top + 1);
         }
       }

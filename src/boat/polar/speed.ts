@@ -47,3 +47,15 @@ export function speedFunction({ twsBins, twaBins, speeds }: PolarTable): SpeedFu
     return twsKn < twsBins[0] ? (speedKn * twsKn) / twsBins[0] : speedKn;
   };
 }
+
+/** The whole angle in a range that gains most up or down wind. Null if none makes way. */
+export function bestVmg(speedAt: SpeedFunction, twsKn: number, fromDeg: number, toDeg: number) {
+  let best: { twaDeg: number; targetKn: number } | null = null;
+  let bestVmgKn = 0;
+  for (let twaDeg = fromDeg; twaDeg <= toDeg; twaDeg++) {
+    const targetKn = speedAt(twsKn, twaDeg);
+    const vmgKn = Math.abs(targetKn * Math.cos(twaDeg * RADIANS));
+    if (vmgKn > bestVmgKn) [best, bestVmgKn] = [{ twaDeg, targetKn }, vmgKn];
+  }
+  return best;
+}

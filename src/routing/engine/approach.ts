@@ -1,12 +1,41 @@
-import { directionOf } from "@/geo/position";
+import { bestVmg } from "@/boat/polar/speed";
+import { directionOf, RADIANS } from "@/geo/position";
 import { crab } from "@/routing/engine/crab";
 import { EAST, FAN_STEP_DEG, NORTH } from "@/routing/engine/fan";
 import type { Passage, Reached } from "@/routing/engine/passage";
 import { gap, latAt, scaleAt } from "@/routing/engine/plane";
 import { HOUR_MS } from "@/units/measures";
 
+/** The velocities through the water that two tacks are chosen from, as east and north in turn. */
+type Tacks = (passage: Passage, bearingDeg: number) => number[];
+
+const fanTacks: Tacks = ({ fan }, bearingDeg) => {
+  const velocities: number[] = [];
+  const count = fan.pick(Math.floor(bearingDeg / FAN_STEP_DEG), 3);
+  for (let i = 0; i < count; i++) {
+    velocities.push(fan.pickedKn[i] * EAST[fan.picked[i]], fan.pickedKn[i] * NORTH[fan.picked[i]]);
+  }
+  return velocities;
+};
+
+/** Close-hauled or broad on each tack, at the very angle of the best VMG. */
+export const bestVmgTacks: Tacks = ({ fan, twsKn, twdDeg }, bearingDeg) => {
+  const fromDeg = Math.cos((bearingDeg - twdDeg) * RADIANS) > 0 ? 0 : 90;
+  const best = bestVmg(fan.exactSpeed, twsKn, fromDeg, fromDeg + 90);
+  if (!best) return [];
+  return [twdDeg - best.twaDeg, twdDeg + best.twaDeg].flatMap((deg) => [
+    best.targetKn * Math.sin(deg * RADIANS),
+    best.targetKn * Math.cos(deg * RADIANS),
+  ]);
+};
+
 /** The quickest way to end exactly on the goal before `byMs`, direct or on two tacks. */
-export function approach(passage: Passage, from: Reached, byMs: number): Reached | null {
+export function approach(
+  passage: Passage,
+  from: Reached,
+  byMs: number,
+  tacks = fanTacks,
+): Reached | null {
   const { goal, fan } = passage;
   const dx = goal.x - from.x;
   const dy = goal.y - from.y;
@@ -14,18 +43,17 @@ export function approach(passage: Passage, from: Reached, byMs: number): Reached
   if (!passage.readWind(latAt(middleY), from.x + dx / 2, (from.timeMs + byMs) / 2)) return null;
   fan.setWind(passage.twsKn, passage.twdDeg);
 
-  const count = fan.pick(Math.floor(directionOf(dx, dy) / FAN_STEP_DEG), 3);
-  const { picked, pickedKn } = fan;
+  const velocities = tacks(passage, directionOf(dx, dy));
   const { setEastKn, setNorthKn } = passage;
   let quickest = Infinity;
   let tackX = 0;
   let tackY = 0;
-  for (let i = 0; i < count; i++) {
-    for (let j = i + 1; j < count; j++) {
-      const eastA = pickedKn[i] * EAST[picked[i]] + setEastKn;
-      const northA = pickedKn[i] * NORTH[picked[i]] + setNorthKn;
-      const eastB = pickedKn[j] * EAST[picked[j]] + setEastKn;
-      const northB = pickedKn[j] * NORTH[picked[j]] + setNorthKn;
+  for (let i = 0; i < velocities.length; i += 2) {
+    for (let j = i + 2; j < velocities.length; j += 2) {
+      const eastA = velocities[i] + setEastKn;
+      const northA = velocities[i + 1] + setNorthKn;
+      const eastB = velocities[j] + setEastKn;
+      const northB = velocities[j + 1] + setNorthKn;
       const cross = eastA * northB - northA * eastB;
       const onA = (dx * northB - dy * eastB) / cross;
       const onB = (dy * eastA - dx * northA) / cross;

@@ -15,14 +15,20 @@ export const NORTH = Float64Array.from({ length: HEADINGS }, (_, h) =>
 const TICKS_PER_DEG = 2;
 const TICKS = 360 * TICKS_PER_DEG;
 const TICKS_PER_HEADING = FAN_STEP_DEG * TICKS_PER_DEG;
+/** Tables go round three times, so that half a turn either way from the middle one stays inside. */
+const TABLE_TICKS = 3 * TICKS;
+const HALF_TURN = HEADINGS / 2;
 /** The fan seldom has the very angle of a corner of the hull, so angles this close count too. */
 const BESIDE_TICKS = 3.5 * TICKS_PER_DEG;
 
 /** The polar at one of its wind speeds, all the way round. */
 interface Curve {
   speedsKn: Float64Array;
-  /** 1 on or beside the convex hull. Two tacks beat any other angle. */
-  useful: Uint8Array;
+  /**
+   * How many headings it is to a useful one, turning down and then turning up. Those are on or
+   * beside the convex hull, since two tacks beat any other angle.
+   */
+  skips: Uint8Array;
   topKn: number;
 }
 
@@ -66,20 +72,37 @@ export class Fan {
    */
   pick(heading: number, eachSide: number, stride = 0): number {
     const { picked, pickedKn, share, northTick } = this;
-    const { speedsKn: lightKn, useful: lightUseful } = this.lighter;
-    const { speedsKn: strongKn, useful: strongUseful } = this.stronger;
+    const { speedsKn: lightKn, skips: lightSkips } = this.lighter;
+    const { speedsKn: strongKn, skips: strongSkips } = this.stronger;
     let count = 0;
-    for (let side = -1; side <= 1; side += 2) {
+    // No remainders or calls in the inner loop, since both are slow on Hermes.
+    for (let side = -1, way = 0; side <= 1; side += 2, way += TABLE_TICKS) {
+      const first = (side < 0 ? heading : heading + 1) % HEADINGS;
+      const firstTick = TICKS + ((northTick + first * TICKS_PER_HEADING) % TICKS);
+      const ticksPerTurn = side * TICKS_PER_HEADING;
       let wanted = eachSide;
-      let h = side < 0 ? heading + HEADINGS : heading + 1;
-      for (let turned = 0; turned < HEADINGS / 2; turned++, h += side) {
-        if (wanted === 0 && stride === 0) break;
-        const tick = (northTick + h * TICKS_PER_HEADING) % TICKS;
-        if (wanted > 0 && lightUseful[tick] + strongUseful[tick] > 0) wanted--;
-        else if (stride === 0 || turned % stride !== 0) continue;
-        const speedKn = lightKn[tick] + (strongKn[tick] - lightKn[tick]) * share;
+      let nextStride = stride > 0 ? 0 : HALF_TURN;
+      for (let from = 0; from < HALF_TURN;) {
+        let turned = nextStride;
+        if (wanted > 0) {
+          const at = way + firstTick + from * ticksPerTurn;
+          const light = lightSkips[at];
+          const strong = strongSkips[at];
+          const useful = from + (light < strong ? light : strong);
+          if (useful <= turned) {
+            turned = useful;
+            wanted--;
+          }
+        }
+        if (turned >= HALF_TURN) break;
+        if (turned === nextStride) nextStride += stride;
+        from = turned + 1;
+        const tick = firstTick + turned * ticksPerTurn;
+        const light = lightKn[tick];
+        const speedKn = light + (strongKn[tick] - light) * share;
         if (speedKn <= 0) continue;
-        picked[count] = h % HEADINGS;
+        const h = first + side * turned;
+        picked[count] = h < 0 ? h + HEADINGS : h < HEADINGS ? h : h - HEADINGS;
         pickedKn[count++] = speedKn;
       }
     }
@@ -92,7 +115,7 @@ export class Fan {
 }
 
 function curveAt(speedAt: SpeedFunction, twsKn: number): Curve {
-  const speedsKn = new Float64Array(TICKS);
+  const speedsKn = new Float64Array(TABLE_TICKS);
   const hull: { tick: number; x: number; y: number }[] = [];
   let topKn = 0;
   for (let tick = 0; tick <= TICKS / 2; tick++) {
@@ -124,5 +147,17 @@ function curveAt(speedAt: SpeedFunction, twsKn: number): Curve {
       if (speedsKn[at] > 0) useful[at] = useful[(TICKS - at) % TICKS] = 1;
     }
   }
-  return { speedsKn, useful, topKn };
+  speedsKn.copyWithin(TICKS, 0, TICKS).copyWithin(2 * TICKS, 0, TICKS);
+  return { speedsKn, skips: skipsTo(useful), topKn };
+}
+
+function skipsTo(useful: Uint8Array): Uint8Array {
+  const skips = new Uint8Array(2 * TABLE_TICKS).fill(HALF_TURN);
+  for (let tick = TICKS_PER_HEADING; tick < TABLE_TICKS; tick++) {
+    const before = skips[tick - TICKS_PER_HEADING];
+    skips[tick] = useful[tick % TICKS] ? 0 : before < HALF_TURN ? before + 1 : HALF_TURN;
+    // The polar is the same on both tacks, so turning up mirrors turning down.
+    skips[2 * TABLE_TICKS - tick] = skips[tick];
+  }
+  return skips;
 }

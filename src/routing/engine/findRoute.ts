@@ -2,6 +2,7 @@ import { InputError } from "@/bytes/errors";
 import { DEGREES, wrap180 } from "@/geo/position";
 import { distanceM } from "@/geo/sphere";
 import { type Job, stage } from "@/jobs/job";
+import { approach, bestVmgTacks } from "@/routing/engine/approach";
 import { CONSTRAINT_RANGES, validateConstraints } from "@/routing/engine/limits";
 import {
   MAX_DAYS,
@@ -17,7 +18,7 @@ import { MAX_LAT } from "@/routing/engine/plane";
 import { refine } from "@/routing/engine/refine";
 import { type Survey, survey } from "@/routing/engine/survey";
 import type { RoutingRequest, RoutingResult } from "@/routing/engine/types";
-import { DAY_MS } from "@/units/measures";
+import { DAY_MS, HOUR_MS } from "@/units/measures";
 
 export const MIN_STEP_MIN = 1;
 export const MAX_STEP_MIN = 1440;
@@ -26,6 +27,7 @@ const FINE_SURVEY = 3;
 const REFINE_WIDTHS = [3, 1, 2, 1, 2, 1, 2, 1];
 /** A refinement that gains less than this share of the time is the last. */
 const WORTHWHILE_GAIN = 0.004;
+const LAST_APPROACH_MS = 2 * HOUR_MS;
 
 /** The quickest route by the isochrone method. Throws `InputError` for a malformed request. */
 export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
@@ -63,7 +65,8 @@ export function* findRoute(request: RoutingRequest): Job<RoutingResult> {
     };
   }
 
-  const arrival = yield* stage(0.8, 1, refined(passage, found.arrival));
+  const best = yield* stage(0.8, 1, refined(passage, found.arrival));
+  const arrival = yield* closedUp(passage, best);
   const points = pointsTo(arrival);
   const last = Object.assign(points[points.length - 1], { lat: to.lat, lon: wrap180(to.lon) });
   const isochrones = found.isochrones.filter(({ timeMs }) => timeMs <= last.timeMs);
@@ -108,6 +111,21 @@ function* refined(passage: Passage, arrival: Reached): Job<Reached> {
     const gain = (before - best.timeMs) / (before - passage.request.departureMs);
     // A first pass that found nothing proves nothing, so it gets a narrower one.
     if ((i > 0 || gain > 0) && gain < WORTHWHILE_GAIN) break;
+  }
+  return best;
+}
+
+/** The last approach may leave the fan, so it is tried again from further out, at the best angles. */
+function* closedUp(passage: Passage, arrival: Reached): Job<Reached> {
+  const fromMs = arrival.timeMs - LAST_APPROACH_MS;
+  const starts = trackTo(arrival)
+    .filter(({ timeMs }) => timeMs >= fromMs)
+    .slice(0, -1);
+  let best = arrival;
+  for (const from of starts) {
+    yield* passage.loadWind(from.timeMs, arrival.timeMs);
+    best = approach(passage, from, best.timeMs - 1000, bestVmgTacks) ?? best;
+    yield;
   }
   return best;
 }

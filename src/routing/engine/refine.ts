@@ -11,9 +11,11 @@ const EFFORT = { lanes: LANES, coastalStride: 4, tries: 64 };
 /** Lanes point along the route's run over this many steps each way, which evens out its tacks. */
 const SPAN_STEPS = 6;
 const MIN_STEP_MS = MINUTE_MS / 2;
+/** In shifting wind a longer step tacks too seldom, which can cost 2%. */
+const LONG_STEP_MS = 30 * MINUTE_MS;
 
 /**
- * Searches again in narrow lanes that follow a known route, with half steps beside land. `width`
+ * Searches again in narrow lanes that follow a known route, with shorter steps. `width`
  * is the half-width of the closest lanes, in steps. Returns an earlier arrival, or null.
  */
 export function* refine(
@@ -82,13 +84,14 @@ class Guide {
     return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
   }
 
-  /** The step to take at a share of the way: the one this route took, halved beside land. */
+  /** The step to take at a share of the way: the one this route took, halved beside land or if long. */
   stepMsAt(share: number): number {
     const { times, track } = this;
     const timeMs = times[0] + share * (times[times.length - 1] - times[0]);
     // The last two legs are the approach, whose length is no guide.
     const index = Math.max(0, Math.min(binAt(times, timeMs), times.length - 4));
     const coastal = track[index].coastal || track[index + 1].coastal;
-    return Math.max(MIN_STEP_MS, Math.ceil((times[index + 1] - times[index]) / (coastal ? 2 : 1)));
+    const stepMs = times[index + 1] - times[index];
+    return Math.max(MIN_STEP_MS, Math.ceil(coastal || stepMs > LONG_STEP_MS ? stepMs / 2 : stepMs));
   }
 }

@@ -8,7 +8,7 @@ import { EARTH_RADIUS_NM, gap, latAt, MAX_LAT, scaleAt } from "@/routing/engine/
 import { HOUR_MS } from "@/units/measures";
 
 /** Useful headings tried each side of the one that the boat is on. */
-const EACH_SIDE = 5;
+const EACH_SIDE = 4;
 /** Once a weather limit has turned a leg away, every so many headings are tried, to go round. */
 const LIMITED_STRIDE = 6;
 const BECALMED_KN = 0.02;
@@ -38,6 +38,9 @@ export class Stepper {
   readonly topKn: number[] = [];
   /** So many of the front, from its first point, may heave to for a weather limit. */
   mayHeaveTo = Infinity;
+  /** 1 where a lane's winner got no further than an earlier one had. */
+  readonly stalled: Uint8Array;
+  private readonly records: Float64Array;
   private stepMs = 0;
 
   constructor(
@@ -47,6 +50,8 @@ export class Stepper {
     public byMs: number,
   ) {
     this.candidates = new Candidates(effort.lanes);
+    this.stalled = new Uint8Array(effort.lanes);
+    this.records = new Float64Array(effort.lanes);
   }
 
   /** Returns the winners by lane, with null for an empty lane. */
@@ -138,7 +143,7 @@ export class Stepper {
   }
 
   private chooseWinners(winners: (Reached | null)[], toLane: number): void {
-    const { candidates } = this;
+    const { candidates, stalled, records } = this;
     const mostTries = this.passage.limits.isSet ? Infinity : this.effort.tries;
     for (let lane = winners.length; lane < toLane; lane++) {
       let winner: Reached | null = null;
@@ -146,6 +151,10 @@ export class Stepper {
         const best = candidates.takeBest(lane);
         if (best < 0) break;
         winner = this.sail(best);
+        if (!winner) continue;
+        const score = candidates.score[best];
+        stalled[lane] = score > records[lane] ? 0 : 1;
+        if (score > records[lane]) records[lane] = score;
       }
       winners.push(winner);
     }

@@ -10,7 +10,7 @@ import type { Isochrone } from "@/routing/engine/types";
 import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 
 export const MAX_FRONT_POINTS = 20_000;
-const LANES = 160;
+const LANES = 120;
 /** Wind half way along a longer leg says too little about the rest of it. */
 const MAX_STEP_MS = HOUR_MS;
 const MIN_STEP_MS = MINUTE_MS / 2;
@@ -21,6 +21,8 @@ const COASTAL_STRIDE = 5;
 const TRIES = 10;
 /** While the lead runs free, explorers this share of the passage behind it are dropped. */
 const LEFT_BEHIND = 1 / 8;
+/** So are leaders that land has stopped, if this far behind too. They try many legs that fail. */
+const STALLED_BEHIND_NM = 200;
 const ROOMS_NM = [16, 8, 4, 2, 1, 0.5, 0.25];
 
 export interface Survey {
@@ -51,6 +53,7 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
     yield* roomAt(passage, goal),
   );
   const place = arcLanes(start, goal);
+  const toGoal = ({ x, y }: Spot) => gap(x, y, goal.x, goal.y);
   const isochrones: Isochrone[] = [];
   let nearest = passage.departure();
   let leaders = [nearest];
@@ -79,7 +82,15 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
     }
     while (shore.settle(stepper, BATCH, explorers)) yield;
     const wings = stepper.candidates.wings().map((wing) => stepper.sail(wing));
-    leaders = winners.concat(wings).filter((point) => point !== null);
+    const toGo = toGoal(nearest);
+    const leadIsFree = fineness === 1 && !nearest.coastal && nearest.timeMs === timeMs;
+    const limit = leadIsFree ? toGo + passage.length * LEFT_BEHIND : Infinity;
+    explorers = explorers.filter((point) => toGoal(point) < limit);
+    const stalledLimit = Math.max(limit, toGo + STALLED_BEHIND_NM * scaleAt(nearest.y));
+    const isSpent = (point: Reached | null, lane: number) =>
+      point && stepper.stalled[lane] && isShutIn(point) && toGoal(point) > stalledLimit;
+    const going = winners.filter((point, lane) => !isSpent(point, lane));
+    leaders = going.concat(wings).filter((point) => point !== null);
 
     timeMs += stepMs;
     if (stayer && passage.readWind(stayer.lat, stayer.x, timeMs)) {
@@ -92,11 +103,6 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
       end = front.some((point) => point.coastal) ? "land" : "forecastEdge";
       break;
     }
-    const toGo = gap(nearest.x, nearest.y, goal.x, goal.y);
-    if (fineness === 1 && !nearest.coastal && nearest.timeMs === timeMs - stepMs) {
-      const limit = toGo + passage.length * LEFT_BEHIND;
-      explorers = explorers.filter(({ x, y }) => gap(x, y, goal.x, goal.y) < limit);
-    }
     yield Math.max(
       1 - toGo / passage.length,
       (timeMs - request.departureMs) / (endMs - request.departureMs),
@@ -105,8 +111,7 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
   if (end === "time") {
     yield* passage.loadWind(timeMs, timeMs);
     for (const point of leaders) {
-      const isNearer =
-        gap(point.x, point.y, goal.x, goal.y) < gap(nearest.x, nearest.y, goal.x, goal.y);
+      const isNearer = toGoal(point) < toGoal(nearest);
       if (isNearer && passage.readWind(point.lat, point.x, timeMs)) nearest = point;
     }
   }

@@ -22,8 +22,19 @@ function tableSpeed({ twsBins, twaBins, speeds }, tws, twa) {
   return row(speeds[r]) * (1 - a) + row(speeds[r + 1]) * a;
 }
 
+/** The speed made good on a course by a boat that tacks or gybes, at no cost, where that is quicker. */
+export function tackingSpeed(polar, tws, twa) {
+  let best = tableSpeed(polar, tws, twa);
+  for (let deg = 1; deg < 180; deg++) {
+    const isInside = deg < 90 ? twa < deg : deg > 90 && twa > deg;
+    const vmg = tableSpeed(polar, tws, deg) * Math.cos(deg * RAD);
+    if (isInside) best = Math.max(best, vmg / Math.cos(twa * RAD));
+  }
+  return best;
+}
+
 /** Hours to sail the points in turn, holding each leg's course whatever the wind does. */
-export function replayHours(points, polar, sampler) {
+export function replayHours(points, polar, sampler, speedOf = tableSpeed) {
   const wind = new Float64Array(2);
   let timeMs = points[0].timeMs;
   for (let i = 1; i < points.length; i++) {
@@ -33,7 +44,7 @@ export function replayHours(points, polar, sampler) {
       const course = bearingDeg(at, points[i]);
       const from = Math.atan2(-wind[0], -wind[1]);
       const twa = Math.acos(Math.cos(from - course * RAD)) / RAD;
-      const run = (tableSpeed(polar, Math.hypot(wind[0], wind[1]), twa) * 1852) / 30;
+      const run = (speedOf(polar, Math.hypot(wind[0], wind[1]), twa) * 1852) / 30;
       timeMs += 120_000 * Math.min(1, left / run);
       if (timeMs > points[0].timeMs + 20 * 86_400_000) return Infinity;
       if (run >= left) break;

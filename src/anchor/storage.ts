@@ -1,11 +1,21 @@
 import { attempt, type FaultKind } from "@/anchor/faults";
 import { isRadius, NO_WATCH, SILENCE_MS, type Watch } from "@/anchor/rules";
 import { replaceSwing, swingTrack } from "@/anchor/swing";
+import { ALARM_WORDS } from "@/anchor/words";
 import type { GeoPoint } from "@/geo/position";
 import { keyValue } from "@/platform/keyValue";
 
 const WATCH_KEY = "anchor";
 const SWING_KEY = "anchorSwing";
+const STATES: Watch["state"][] = ["off", "armed", "alarming"];
+
+/** A watch as stored. The place is null until an anchor is dropped. */
+interface AnchorWatch extends Omit<Watch, "anchor" | "armedAtMs"> {
+  lat: number | null;
+  lon: number | null;
+  /** Milliseconds since 1970. */
+  armedAt: number;
+}
 
 let writing = Promise.resolve();
 
@@ -15,7 +25,11 @@ function save(kind: FaultKind, key: string, value: unknown): Promise<void> {
   return (writing = writing.then(() => attempt(kind, () => keyValue.setItem(key, text))));
 }
 
-export const saveWatch = (watch: Watch) => save("saving", WATCH_KEY, watch);
+export function saveWatch({ anchor, armedAtMs, ...rest }: Watch): Promise<void> {
+  const place = { lat: anchor?.lat ?? null, lon: anchor?.lon ?? null };
+  return save("saving", WATCH_KEY, { ...rest, ...place, armedAt: armedAtMs } satisfies AnchorWatch);
+}
+
 export const saveSwing = () => save("track", SWING_KEY, swingTrack());
 export const whenSaved = () => writing;
 
@@ -24,9 +38,13 @@ const isPlace = (at: GeoPoint | null) => Number.isFinite(at?.lat) && Number.isFi
 export async function loadWatch(nowMs: number): Promise<Watch> {
   const text = await keyValue.getItem(WATCH_KEY);
   if (text === null) return NO_WATCH;
-  const saved: Watch = JSON.parse(text);
+  const { lat, lon, armedAt, ...rest }: AnchorWatch = JSON.parse(text);
+  const anchor = lat === null || lon === null ? null : { lat, lon };
+  const saved: Watch = { ...rest, anchor, armedAtMs: armedAt };
   const placed = isPlace(saved.anchor) || (saved.state === "off" && saved.anchor === null);
-  if (!placed || !isRadius(saved.radiusM) || !Number.isFinite(saved.lastFixMs + saved.outside)) {
+  const counts = [saved.lastFixMs, saved.outside, saved.silencedUntilMs ?? 0];
+  const known = STATES.includes(saved.state) && (!saved.cause || saved.cause in ALARM_WORDS);
+  if (!placed || !known || !isRadius(saved.radiusM) || !counts.every(Number.isFinite)) {
     throw new Error("Its record is damaged");
   }
   // A clock that was set back meanwhile must not put the alarm off.

@@ -24,7 +24,7 @@ const reportSchema = z.object({
   wind: z.object({ twdDeg: z.number(), twsKn: z.number() }).nullable(),
   helm: helmSchema,
   speedFactor,
-  paused: z.boolean(),
+  state: z.enum(["running", "paused"]),
   stoppedBy: z.enum(["land", "forecast"]).nullable(),
   forecast: z.object({ name: z.string(), isSample: z.boolean() }),
 });
@@ -87,5 +87,5 @@ export const endVoyage = endpoint({
   method: "DELETE",
   path: "/sim/{id}",
   summary: "End a voyage and delete it",
-  reply: z.object({ ended: z.literal(true) }),
+  reply: z.object({ state: z.literal("ended") }),
 });

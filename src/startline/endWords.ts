@@ -1,4 +1,5 @@
-import { endIsOld, type LineEnd } from "@/startline/line";
+import { endIsOld } from "@/startline/line";
+import type { LineEnd } from "@/startline/record";
 import { MINUTE_MS, SECOND_MS } from "@/units/measures";
 import { formatAge } from "@/units/times";
 

@@ -2,21 +2,13 @@ import { proxy, ref } from "valtio/vanilla";
 
 import type { GeoPoint } from "@/geo/position";
 import { boatData, onSimulated } from "@/position/store";
-import { persisted } from "@/settings/persisted";
 import { boatNow, bowOfBoat } from "@/startline/boat";
 import { nudged } from "@/startline/engine/ends";
+import { type LineEnd, loadSavedLine, savedEnd, saveEnd } from "@/startline/record";
 import { HOUR_MS } from "@/units/measures";
 
 export const END_NAMES = ["pin", "committeeBoat"] as const;
 export type EndName = (typeof END_NAMES)[number];
-
-export interface LineEnd extends GeoPoint {
-  /** When it was set, by the device's clock. */
-  timeMs: number;
-  /** Null unless it was pinged with a receiver that gives one. */
-  accuracyM: number | null;
-  source: "ping" | "chart" | "waypoint" | "bearings";
-}
 
 export type LineEnds = Record<EndName, LineEnd | null>;
 
@@ -38,9 +30,9 @@ interface Change {
   before: LineEnds;
 }
 
-const realLine = proxy({ ...NO_ENDS });
 const simulatedLine = { ...NO_ENDS };
-const boatLine = () => (boatData.simulated ? simulatedLine : realLine);
+const boatLine = (): LineEnds =>
+  boatData.simulated ? simulatedLine : { pin: savedEnd("pin"), committeeBoat: savedEnd("boat") };
 const histories = { real: [] as Change[], simulated: [] as Change[], practice: [] as Change[] };
 const history = () =>
   histories[startLine.practice ? "practice" : boatData.simulated ? "simulated" : "real"];
@@ -50,7 +42,10 @@ export const END_TITLES: Record<EndName, string> = { pin: "pin", committeeBoat: 
 function show({ pin, committeeBoat }: LineEnds): void {
   const ends = { pin: pin && ref(pin), committeeBoat: committeeBoat && ref(committeeBoat) };
   Object.assign(startLine, ends, { undoes: history().at(-1)?.title ?? null });
-  if (!startLine.practice) Object.assign(boatLine(), ends);
+  if (startLine.practice) return;
+  if (boatData.simulated) return void Object.assign(simulatedLine, ends);
+  saveEnd("pin", pin);
+  saveEnd("boat", committeeBoat);
 }
 
 function change(title: string, ends: Partial<LineEnds>): void {
@@ -123,11 +118,6 @@ export function endIsOld(end: LineEnd | null, nowMs: number): boolean {
   return ageMs > (anotherDay ? HOUR_MS : OLD_MS);
 }
 
-function soundEnd(end: LineEnd | null | undefined): LineEnd | null {
-  if (!end || ![end.lat, end.lon, end.timeMs].every(Number.isFinite)) return null;
-  return Math.abs(end.lat) <= 90 ? ref(end) : null;
-}
-
 /** A simulation begins with no line, and its own is never saved. */
 function changeBoat(): void {
   Object.assign(simulatedLine, NO_ENDS);
@@ -137,9 +127,6 @@ function changeBoat(): void {
 
 export async function restoreLine(): Promise<void> {
   onSimulated(changeBoat);
-  await persisted("startLine", realLine, (saved) => ({
-    pin: soundEnd(saved.pin),
-    committeeBoat: soundEnd(saved.committeeBoat),
-  }));
+  await loadSavedLine();
   if (!startLine.practice) show(boatLine());
 }

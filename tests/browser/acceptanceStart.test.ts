@@ -2,7 +2,7 @@ import { describeBrowser } from "@tests/support/browser";
 import { openStart } from "@tests/support/startLine";
 
 const savedGunMs = async ({ page }) => {
-  const read = () => JSON.parse(localStorage.startTimer ?? "{}").gunMs;
+  const read = () => JSON.parse(localStorage.startLine ?? "{}").gunTime;
   return (await page.waitForFunction(read)).jsonValue();
 };
 

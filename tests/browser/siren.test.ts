@@ -5,8 +5,8 @@ describeBrowser("the browser's siren", () => {
     const { page, launcher, button } = await openApp();
     await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
     await page.evaluate(() => {
-      const watch = { id: "watch", anchor: { lat: 50, lon: -4 }, radiusM: 30, state: "armed" };
-      const history = { armedAtMs: 0, lastFixMs: 0, outside: 0, silencedUntilMs: null };
+      const watch = { id: "watch", lat: 50, lon: -4, radiusM: 30, state: "armed" };
+      const history = { armedAt: 0, lastFixMs: 0, outside: 0, silencedUntilMs: null };
       localStorage.anchor = JSON.stringify({ ...watch, ...history, cause: null });
     });
     await launcher.stop();

@@ -1,14 +1,14 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
 
-const end = (lon) => ({ lat: 50.77, lon, timeMs: Date.now(), accuracyM: null });
+const origin = { timeMs: Date.now(), accuracyM: null, source: "chart" };
 
 describeBrowser("the start's wind", () => {
   test("a typed wind gives the favoured end and survives a reload", async () => {
     const app = await openApp({ at: "/startline/wind", tier: "full" });
     const { page } = app;
     await page.evaluate((line) => localStorage.setItem("startLine", JSON.stringify(line)), {
-      pin: end(-1.304),
-      committeeBoat: end(-1.3),
+      ...{ pinLat: 50.77, pinLon: -1.304, pinOrigin: origin },
+      ...{ boatLat: 50.77, boatLon: -1.3, boatOrigin: origin },
     });
     await page.reload();
     await app.button("Head to wind").click();

@@ -6,10 +6,10 @@ const ANCHOR = { lat: 50, lon: -4 };
 const northOfAnchor = (metres) => ({ lat: 50 + metres / 111_195, lon: -4 });
 const WATCH = {
   id: "watch",
-  anchor: ANCHOR,
+  ...ANCHOR,
   radiusM: 30,
   state: "armed",
-  armedAtMs: START_MS,
+  armedAt: START_MS,
   lastFixMs: START_MS,
   outside: 0,
   cause: null,

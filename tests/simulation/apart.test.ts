@@ -82,11 +82,26 @@ test("a simulation has a start line of its own", async () => {
   pingEnd("committeeBoat");
   await wait();
   expect(startLine.committeeBoat.lat).toBeCloseTo(10);
-  expect(await saved("startLine")).toEqual({ pin, committeeBoat: null });
+  expect(await saved("startLine")).toMatchObject({ pinLat: pin.lat, boatLat: null });
   setSimulated(false);
   expect(startLine).toMatchObject({ pin, committeeBoat: null });
   undoPing();
   expect(startLine.pin).toBeNull();
+});
+
+test("the line and its gun are stored as one record", async () => {
+  await sailReal();
+  pingEnd("pin");
+  pingEnd("committeeBoat");
+  setGunIn(300);
+  await wait();
+  const { pin, committeeBoat } = startLine;
+  expect(await saved("startLine")).toMatchObject({
+    ...{ pinLat: pin.lat, pinLon: pin.lon, boatLat: committeeBoat.lat, boatLon: committeeBoat.lon },
+    gunTime: startTimer.gunMs,
+  });
+  expect(await saved("startTimer")).not.toHaveProperty("gunMs");
+  stopTimer();
 });
 
 test("only a sequence that began in the simulation ends with it", async () => {

@@ -20,7 +20,8 @@ async function scripted(url, { body }) {
   if (url.endsWith("/pause")) ({ paused } = JSON.parse(body));
   if (!paused) lat += 1;
   return Response.json({
-    ...{ id: "secret", lat, lon: -20, sog: 6, cog: 0, time: "2026-05-01T06:00:00Z", paused },
+    ...{ id: "secret", lat, lon: -20, sog: 6, cog: 0, time: "2026-05-01T06:00:00Z" },
+    state: paused ? "paused" : "running",
     ...{ wind: { twdDeg: 90, twsKn: 12 }, helm: { by: "wind", deg: 90 }, speedFactor: 10 },
     ...{ stoppedBy: null, forecast: { name: "GFS", isSample: false } },
   });
@@ -56,7 +57,7 @@ test("a dropped link leaves it paused", async () => {
   expect(simulation.offline).toBe(true);
   online = true;
   await jest.advanceTimersByTimeAsync(2000);
-  expect(simulation).toMatchObject({ offline: false, report: { paused: true, lat: 11 } });
+  expect(simulation).toMatchObject({ offline: false, report: { state: "paused", lat: 11 } });
 });
 
 test("an order given as the link returns does not set it off again", async () => {
@@ -65,7 +66,7 @@ test("an order given as the link returns does not set it off again", async () =>
   await jest.advanceTimersByTimeAsync(1500);
   online = true;
   await turnSimulation(10);
-  expect(simulation).toMatchObject({ offline: false, report: { paused: true, lat: 11 } });
+  expect(simulation).toMatchObject({ offline: false, report: { state: "paused", lat: 11 } });
 });
 
 test("a real watch forbids it, even one armed while it starts", async () => {
@@ -84,8 +85,8 @@ test("a practice watch rings, is never saved, and ends with it", async () => {
   await armWatch();
   await jest.advanceTimersByTimeAsync(3000);
   expect(anchorWatch.cause).toBe("dragging");
-  const before = { state: "off", cause: null, anchor: { lat: 50 } };
-  expect(JSON.parse(await keyValue.getItem("anchor"))).toMatchObject(before);
+  const before = { state: "off", cause: null };
+  expect(JSON.parse(await keyValue.getItem("anchor"))).toMatchObject({ ...before, lat: 50 });
   endSimulation();
-  expect(anchorWatch).toMatchObject(before);
+  expect(anchorWatch).toMatchObject({ ...before, anchor: { lat: 50 } });
 });

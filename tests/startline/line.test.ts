@@ -147,7 +147,8 @@ test("the line survives a restart, and is old the next day", async () => {
 });
 
 test("a damaged end is dropped and the other kept", async () => {
-  disk.set("startLine", JSON.stringify({ pin: { lat: 1 }, committeeBoat: { ...pin, timeMs: 0 } }));
+  const boat = { boatLat: pin.lat, boatLon: pin.lon, boatOrigin: { timeMs: 0 } };
+  disk.set("startLine", JSON.stringify({ pinLat: 1, pinOrigin: { timeMs: 0 }, ...boat }));
   await launch();
   expect(app.startLine).toMatchObject({ pin: null, committeeBoat: pin });
 });

@@ -4,6 +4,7 @@ import { checkPolarSize, readPolar, startsLikePolar } from "@/boat/polar/formats
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import type { Polar } from "@/boat/polar/polar";
 import { messageOf } from "@/bytes/errors";
+import { withoutDamaged } from "@/files/damaged";
 import { featureTables } from "@/files/database";
 import { reportProblem } from "@/files/imports";
 import type { FileReader } from "@/files/reader";
@@ -12,7 +13,9 @@ import { filtered } from "@/jobs/lists";
 import { persisted } from "@/settings/persisted";
 
 const tables = featureTables("polars", [
-  "CREATE TABLE polars (id TEXT PRIMARY KEY, name TEXT NOT NULL, figures TEXT NOT NULL)",
+  `CREATE TABLE polars (
+     id TEXT PRIMARY KEY, name TEXT NOT NULL,
+     twsBins TEXT NOT NULL, twaBins TEXT NOT NULL, speeds TEXT NOT NULL)`,
 ]);
 
 /** The imported polars, oldest first. */
@@ -28,15 +31,24 @@ export const polarWithId = (id: string | null): Polar | null =>
 
 export const boatPolar = (): Polar | null => polarWithId(polarChoice.polarId);
 
+const ROWS = { tables, table: "polars", columns: ["figures"], noun: "polar", advice: "Import it again." };
+
 /** Never rejects: a failure shows in the import banner. */
 export async function loadPolars(): Promise<void> {
   await persisted("polar", polarChoice);
   try {
-    const rows = await tables.query<{ id: string; name: string; figures: string }>(
+await withoutDamaged(ROWS, async () => {
+    const rows = await tables.query<Record<keyof Polar, string>>(
       "SELECT * FROM polars ORDER BY rowid",
     );
-    polarLibrary.polars = rows.map(({ id, name, figures }) =>
-      ref<Polar>({ id, name, ...JSON.parse(figures) }),
+    polarLibrary.polars = rows.map(({ id, name, twsBins, twaBins, speeds }) =>
+      ref<Polar>({
+        id,
+        name,
+        twsBins: JSON.parse(twsBins),
+        twaBins: JSON.parse(twaBins),
+        speeds: JSON.parse(speeds),
+      }),
     );
   } catch (error) {
     reportProblem("Storage", messageOf(error));
@@ -73,9 +85,9 @@ export const polarReader: FileReader = {
     checkPolarSize(source.size);
     const table = readPolar(yield* awaited(source.read(0, source.size)));
     const name = freeName(file.name);
+    const figures = [table.twsBins, table.twaBins, table.speeds].map((it) => JSON.stringify(it));
     return {
-      save: (tx) =>
-        tx.query("INSERT INTO polars VALUES (?, ?, ?)", [id, name, JSON.stringify(table)]),
+      save: (tx) => tx.query("INSERT INTO polars VALUES (?, ?, ?, ?, ?)", [id, name, ...figures]),
       publish() {
         polarLibrary.polars.push(ref({ id, name, ...table }));
         polarChoice.polarId ??= id;

@@ -53,22 +53,22 @@ export const simulationModule = serverModule({
       if (!offer) throw new Refusal(410, "This voyage's forecast is gone. Start another.");
       const { name, isSample, from } = offer.model;
       const timeMs = Math.max(before.timeMs, Date.parse(from));
-      const paused = before.paused || unseenMs > DROPPED_MS;
-      const spanMs = paused ? 0 : Math.round(unseenMs * before.speedFactor);
+      const state = unseenMs > DROPPED_MS ? "paused" : before.state;
+      const spanMs = state === "paused" ? 0 : Math.round(unseenMs * before.speedFactor);
       const sea = await seaAround(offer, before, timeMs, spanMs);
       const speedAt = speedsOf(before.polarId);
-      const sailed = sail({ ...before, timeMs, paused }, spanMs, speedAt, sea).voyage;
+      const sailed = sail({ ...before, timeMs, state }, spanMs, speedAt, sea).voyage;
       const { voyage, wind, sogKn, stoppedBy } = sail({ ...sailed, ...orders }, 0, speedAt, sea);
       const report: VoyageReport = {
         lat: voyage.lat,
         lon: voyage.lon,
-        sog: voyage.paused ? 0 : sogKn,
+        sog: voyage.state === "paused" ? 0 : sogKn,
         cog: voyage.headingDeg,
         time: new Date(voyage.timeMs).toISOString(),
         wind,
         helm: voyage.helm,
         speedFactor: voyage.speedFactor,
-        paused: voyage.paused,
+        state: voyage.state,
         stoppedBy,
         forecast: { name, isSample },
       };
@@ -83,7 +83,7 @@ export const simulationModule = serverModule({
       const { offer, timeMs } = await departureFrom(shelves, body, Date.now());
       const weather = { modelId: offer.model.id, runTimeMs: Date.parse(offer.model.run), timeMs };
       const { voyage, report } = await sailOn(
-        { ...body, ...weather, helm: { by: "wind", deg: 90 }, headingDeg: 0, paused: false },
+        { ...body, ...weather, helm: { by: "wind", deg: 90 }, headingDeg: 0, state: "running" },
         0,
       );
       return { ...report, id: await addVoyage(db, voyage) };
@@ -93,10 +93,12 @@ export const simulationModule = serverModule({
       return order(params.id);
     });
     handle(steerVoyage, ({ params, body }) => order(params.id, body));
-    handle(pauseVoyage, ({ params, body }) => order(params.id, body));
+    handle(pauseVoyage, ({ params, body }) =>
+      order(params.id, { state: body.paused ? "paused" : "running" }),
+    );
     handle(endVoyage, async ({ params }) => {
       await removeVoyage(db, params.id);
-      return { ended: true as const };
+      return { state: "ended" as const };
     });
   },
 });

@@ -17,7 +17,8 @@ export interface Voyage extends GeoPoint {
   helm: Helm;
   headingDeg: number;
   speedFactor: number;
-  paused: boolean;
+  /** A voyage that has ended is deleted. */
+  state: VoyageReport["state"];
 }
 
 export interface Sea {

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { eq, lt } from "drizzle-orm";
 import { jsonb, pgTable, text, timestamp } from "drizzle-orm/pg-core";
 
@@ -10,7 +10,7 @@ import { DAY_MS } from "@/units/measures";
 
 export const voyages = pgTable("voyages", {
   secretHash: text("secret_hash").primaryKey(),
-  state: jsonb("state").$type<Voyage>().notNull(),
+  session: jsonb("session").$type<Voyage>().notNull(),
   seenAt: timestamp("seen_at", { withTimezone: true }).notNull(),
 });
 
@@ -19,7 +19,7 @@ export const voyageMigrations: Migration[] = [
     name: "voyages",
     sql: `create table voyages (
         secret_hash text primary key,
-        state jsonb not null,
+        session jsonb not null,
         seen_at timestamptz not null);
       create index on voyages (seen_at)`,
   },
@@ -29,10 +29,10 @@ const hashOf = (secret: string) => createHash("sha256").update(secret).digest("h
 const having = (secret: string) => eq(voyages.secretHash, hashOf(secret));
 
 /** Returns its secret. Voyages left for a day are dropped. */
-export async function addVoyage(db: Database, state: Voyage): Promise<string> {
+export async function addVoyage(db: Database, session: Voyage): Promise<string> {
   await db.delete(voyages).where(lt(voyages.seenAt, new Date(Date.now() - DAY_MS)));
-  const secret = randomBytes(24).toString("base64url");
-  await db.insert(voyages).values({ secretHash: hashOf(secret), state, seenAt: new Date() });
+  const secret = randomUUID();
+  await db.insert(voyages).values({ secretHash: hashOf(secret), session, seenAt: new Date() });
   return secret;
 }
 
@@ -46,8 +46,8 @@ export function changeVoyage<T extends { voyage: Voyage }>(
     const [row] = await tx.select().from(voyages).where(having(secret)).for("update");
     if (!row) throw new Refusal(404, "This voyage has ended. Start another.");
     const seenAt = new Date();
-    const changed = await change(row.state, Math.max(0, +seenAt - +row.seenAt));
-    await tx.update(voyages).set({ state: changed.voyage, seenAt }).where(having(secret));
+    const changed = await change(row.session, Math.max(0, +seenAt - +row.seenAt));
+    await tx.update(voyages).set({ session: changed.voyage, seenAt }).where(having(secret));
     return changed;
   });
 }

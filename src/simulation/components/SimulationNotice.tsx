@@ -8,7 +8,8 @@ const STOPS = { land: "stopped at land", forecast: "stopped where the forecast e
 export function SimulationNotice({ onPress }: { onPress: () => void }) {
   const { report, offline } = useSnapshot(simulation);
   if (!report) return null;
-  const { paused, stoppedBy, speedFactor } = report;
+  const { stoppedBy, speedFactor } = report;
+  const paused = report.state === "paused";
   const state = offline || paused ? "paused" : stoppedBy ? STOPS[stoppedBy] : `×${speedFactor}`;
   return (
     <>

@@ -24,7 +24,7 @@ export function SimulationSheet() {
   const { report, starting, offline, problem } = useSnapshot(simulation);
   const { from } = useSnapshot(simulationChoice);
   const { state } = useSnapshot(anchorWatch);
-  const paused = offline || !!report?.paused;
+  const paused = offline || report?.state === "paused";
   const footer = report ? (
     <View style={styles.pair}>
       <Button title="End" variant="destructive" onPress={endSimulation} style={styles.half} />

@@ -1,9 +1,10 @@
-import { proxy } from "valtio/vanilla";
+import { proxy, subscribe } from "valtio/vanilla";
 
 import { log } from "@/platform/log";
 import { startCues } from "@/platform/startCues";
 import { onFix, onSimulated } from "@/position/store";
 import { persisted } from "@/settings/persisted";
+import { loadSavedLine, savedLine } from "@/startline/record";
 import { steadyClock, steadyLead } from "@/startline/timer/clock";
 import * as rules from "@/startline/timer/rules";
 import { clockJumpWords, gpsLeadWords, signalNotices } from "@/startline/timer/words";
@@ -33,6 +34,14 @@ export const startTimer = proxy({
   message: null as string | null,
   soundFault: null as string | null,
 });
+
+/** The gun is stored with the line, and the rest follows from the clock. */
+const NOT_SAVED = {
+  gunMs: undefined,
+  allowedLeadMs: undefined,
+  second: undefined,
+  soundFault: undefined,
+};
 
 const secondListeners = new Set<(second: number | null) => void>();
 const gunListeners = new Set<(gunMs: number) => void>();
@@ -205,11 +214,20 @@ export function checkGpsTime(timeOfDayMs: number | null): void {
 }
 
 export async function restoreTimer(): Promise<void> {
-  await persisted("startTimer", startTimer, (saved) => ({
-    ...saved,
-    second: null,
-    soundFault: null,
-  }));
+  await Promise.all([
+    loadSavedLine(),
+    persisted("startTimer", startTimer, undefined, () => NOT_SAVED),
+  ]);
+  if (startTimer.gunMs === null && Number.isFinite(savedLine.gunTime)) {
+    Object.assign(startTimer, { gunMs: savedLine.gunTime, allowedLeadMs: savedLine.allowedLeadMs });
+  }
+  const saveGun = () =>
+    Object.assign(savedLine, {
+      gunTime: startTimer.gunMs,
+      allowedLeadMs: startTimer.allowedLeadMs,
+    });
+  saveGun();
+  subscribe(startTimer, saveGun, true);
   onFix(({ timeOfDayMs }) => checkGpsTime(timeOfDayMs));
   // A sequence that began in a simulation ends with it, or its gun would make a real start.
   let wasIdle = false;

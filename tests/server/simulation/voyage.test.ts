@@ -56,13 +56,13 @@ describe("the API", () => {
 
     await leave(60_000);
     expect(await call(id)).toMatchObject({
-      paused: true,
+      state: "paused",
       sog: 0,
       lat: later.lat,
       time: later.time,
     });
     expect((await call(`${id}/steer`, { helm: { by: "heading", deg: 200 } })).cog).toBe(200);
-    expect((await call(`${id}/pause`, { paused: false })).paused).toBe(false);
+    expect((await call(`${id}/pause`, { paused: false })).state).toBe("running");
     await backend.request(`/sim/${id}`, { method: "DELETE" });
     expect((await backend.request(`/sim/${id}`)).status).toBe(404);
   }, 60_000);

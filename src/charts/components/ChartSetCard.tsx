@@ -42,6 +42,7 @@ export function ChartSetCard({ set }: { set: ChartSet }) {
       set.status === "ready" && "Ready",
       format.fileSize(set.sizeBytes),
     ),
+    set.bbox ? format.area(set.bbox) : "",
     scaleWords(charts),
     charts.length === 1
       ? editionWords(charts[0])

@@ -31,25 +31,32 @@ export const polarWithId = (id: string | null): Polar | null =>
 
 export const boatPolar = (): Polar | null => polarWithId(polarChoice.polarId);
 
-const ROWS = { tables, table: "polars", columns: ["figures"], noun: "polar", advice: "Import it again." };
+const ROWS = {
+  tables,
+  table: "polars",
+  columns: ["twsBins", "twaBins", "speeds"],
+  noun: "polar",
+  advice: "Import it again.",
+};
 
 /** Never rejects: a failure shows in the import banner. */
 export async function loadPolars(): Promise<void> {
   await persisted("polar", polarChoice);
   try {
-await withoutDamaged(ROWS, async () => {
-    const rows = await tables.query<Record<keyof Polar, string>>(
-      "SELECT * FROM polars ORDER BY rowid",
-    );
-    polarLibrary.polars = rows.map(({ id, name, twsBins, twaBins, speeds }) =>
-      ref<Polar>({
-        id,
-        name,
-        twsBins: JSON.parse(twsBins),
-        twaBins: JSON.parse(twaBins),
-        speeds: JSON.parse(speeds),
-      }),
-    );
+    await withoutDamaged(ROWS, async () => {
+      const rows = await tables.query<Record<keyof Polar, string>>(
+        "SELECT * FROM polars ORDER BY rowid",
+      );
+      polarLibrary.polars = rows.map(({ id, name, twsBins, twaBins, speeds }) =>
+        ref<Polar>({
+          id,
+          name,
+          twsBins: JSON.parse(twsBins),
+          twaBins: JSON.parse(twaBins),
+          speeds: JSON.parse(speeds),
+        }),
+      );
+    });
   } catch (error) {
     reportProblem("Storage", messageOf(error));
   }

@@ -1,4 +1,5 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
+import { longPressChart, tapChart, viewChart } from "@tests/support/chart";
 import { wakeDatabase } from "@tests/support/tier";
 
 describeBrowser("the purchase sheet", () => {
@@ -21,5 +22,27 @@ describeBrowser("the purchase sheet", () => {
     await app.button("Unlock the full tier").click();
     await page.getByText("Routing needs a weather file").waitFor();
     expect(new URL(page.url()).pathname).toBe("/routing");
+  });
+
+  test("a link to a full feature leads through the purchase sheet", async () => {
+    const app = await openApp({ at: "/routing" });
+    await app.button("Unlock the full tier").click();
+    await app.page.getByText("Routing needs a weather file").waitFor();
+  });
+
+  test("a newcomer goes from the sample, through one tap to unlock, to a route", async () => {
+    const app = await openApp({ at: "/weather" });
+    await app.button("Load sample forecast").click();
+    await app.page.getByText("Sample forecast: not real weather").waitFor();
+    await viewChart(app, { lat: 44, lon: -6 }, 5);
+    await longPressChart(app, { lat: 48, lon: -8 });
+    await app.button("Route from here, locked").click();
+    await app.button("Unlock the full tier").click();
+
+    // The start that was pressed before the purchase is already in place.
+    await app.button(/^Destination, Tap the chart/).waitFor();
+    await tapChart(app, { lat: 46.5, lon: -5 });
+    await app.button("Run routing").click();
+    await app.page.getByText("ETA (Sample)").waitFor();
   });
 });

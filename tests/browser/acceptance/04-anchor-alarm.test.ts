@@ -19,7 +19,7 @@ const sounding = () =>
 const quiet = () => window.players.every((it) => it.paused);
 
 describeBrowser("acceptance", () => {
-  test("4: three fixes 40 m from a 30 m watch sound the alarm, also after a reload", async () => {
+  test("4. three fixes 40 m from a 30 m watch sound the alarm, also after a reload", async () => {
     const boat = await standInBoat();
     let awayM = 0;
     const feed = setInterval(() => {

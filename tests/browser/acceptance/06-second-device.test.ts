@@ -15,7 +15,7 @@ async function signIn(app, name: string) {
   await app.page.getByText("This device", { exact: true }).waitFor();
 }
 
-describeBrowser("the account", () => {
+describeBrowser("acceptance", () => {
   test("6. after a purchase, signing in on a second device opens routing there, offline too", async () => {
     const first = await openApp({ at: "/account" });
     await first.screenshot("account-signed-out");

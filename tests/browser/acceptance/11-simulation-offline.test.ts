@@ -1,6 +1,6 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
 
-describeBrowser("simulation", () => {
+describeBrowser("acceptance", () => {
   test("11. offline it needs a connection, and online it sails a voyage", async () => {
     const app = await openApp({ at: "/?at=47,-10&zoom=9" });
     const { page, context } = app;

@@ -4,7 +4,7 @@ import { tapChart } from "@tests/support/chart";
 import { rmc, standInBoat } from "@tests/support/nmea";
 import { connectTcp } from "@tests/support/source";
 
-describeBrowser("acceptance: AIS", () => {
+describeBrowser("acceptance", () => {
   let boat, ticker;
   afterEach(() => {
     clearInterval(ticker);

@@ -5,27 +5,10 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { describeBrowser, openApp } from "@tests/support/browser";
-import { rmc, standInBoat } from "@tests/support/nmea";
-import { connectFeed, connectTcp, sourceShows } from "@tests/support/source";
+import { standInBoat } from "@tests/support/nmea";
+import { boatIsAt, connectFeed, emitFixes, fixAt, shows, sourceShows } from "@tests/support/source";
 
 const hasGpsfake = !spawnSync("gpsfake", ["-V"]).error;
-const report = (lat, timeMs = Date.now()) =>
-  `${rmc({ lat, lon: -1.3, sogKn: 6.2, cogDeg: 0, timeMs }).trim()}\r\n`;
-const shows = (app, text) => app.page.getByText(text).first().waitFor({ state: "attached" });
-
-/** Reads the boat's position where a sailor does, in the unfolded data bar. */
-async function boatIsAt(app, latitude) {
-  const bar = app.page.getByTestId("data-bar");
-  if ((await bar.getAttribute("aria-expanded")) !== "true") await bar.click();
-  await shows(app, latitude);
-}
-
-/** Sends a new fix twice a second until the returned function is called. */
-function emit(send, lat = () => 50.75) {
-  let timeMs = Date.now();
-  const timer = setInterval(() => send(report(lat(), (timeMs += 1000))), 500).unref();
-  return () => clearInterval(timer);
-}
 
 async function freeUdpPort() {
   const probe = createSocket("udp4").bind(0, "127.0.0.1");
@@ -36,38 +19,6 @@ async function freeUdpPort() {
 }
 
 describeBrowser("position sources", () => {
-  test("3. a TCP feed goes live, moves the boat, and is stale 10 s after it stops", async () => {
-    const boat = await standInBoat();
-    let lat = 50.75;
-    const stop = emit(
-      (text) => boat.send(text),
-      () => lat,
-    );
-    try {
-      const app = await openApp({ device: "tablet" });
-      await connectTcp(app, boat.port);
-      await sourceShows(app, "Live");
-      await boatIsAt(app, /50°\s?45\.0/);
-      lat = 50.8;
-      await boatIsAt(app, /50°\s?48\.0/);
-      await app.screenshot("position-live");
-
-      await app.page.reload();
-      await sourceShows(app, "Live");
-      stop();
-      const stoppedMs = Date.now();
-      await sourceShows(app, "Stale");
-      expect(Date.now() - stoppedMs).toBeGreaterThan(9000);
-      await app.screenshot("position-stale");
-
-      await app.button("Disconnect").click();
-      await sourceShows(app, "Off");
-    } finally {
-      stop();
-      await boat.close();
-    }
-  });
-
   test("UDP goes live, after a wrong port is explained", async () => {
     const app = await openApp({ device: "tablet" });
     await connectFeed(app, "UDP", 65536);
@@ -77,7 +28,7 @@ describeBrowser("position sources", () => {
     await app.button("Connect").click();
     await app.button("Disconnect").waitFor();
     const sender = createSocket("udp4");
-    const stop = emit((text) => sender.send(text, port, "127.0.0.1"));
+    const stop = emitFixes((text) => sender.send(text, port, "127.0.0.1"));
     try {
       await sourceShows(app, "Live");
       await boatIsAt(app, /50°\s?45\.0/);
@@ -101,7 +52,7 @@ describeBrowser("position sources", () => {
   (hasGpsfake ? test : test.skip)("a real gpsd goes live", async () => {
     const folder = mkdtempSync(path.join(os.tmpdir(), "fairlead-gpsd-"));
     const log = path.join(folder, "boat.nmea");
-    const lines = Array.from({ length: 600 }, (_, i) => report(50.75, Date.now() + i * 1000));
+    const lines = Array.from({ length: 600 }, (_, i) => fixAt(50.75, Date.now() + i * 1000));
     writeFileSync(log, lines.join(""));
     const spare = await standInBoat();
     const { port } = spare;

@@ -1,7 +1,7 @@
 import { describeBrowser, openApp } from "@tests/support/browser";
 import { chartSettled, countPixels } from "@tests/support/chart";
 
-describeBrowser("saved routings", () => {
+describeBrowser("acceptance", () => {
   test("7. a routing ends done, draws isochrones, and saves as a route", async () => {
     const app = await openApp({ at: "/weather", tier: "full" });
     const { page } = app;

@@ -1,6 +1,7 @@
 import { proxy } from "valtio/vanilla";
 
 import type { FAULT_WORDS } from "@/anchor/words";
+import { messageOf } from "@/bytes/errors";
 
 export type FaultKind = keyof typeof FAULT_WORDS;
 
@@ -13,6 +14,6 @@ export async function attempt(kind: FaultKind, work: () => Promise<unknown>): Pr
     await work();
     delete watchFaults[kind];
   } catch (error) {
-    watchFaults[kind] = error instanceof Error ? error.message : String(error);
+    watchFaults[kind] = messageOf(error);
   }
 }

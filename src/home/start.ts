@@ -5,6 +5,7 @@ import { aisChoice, ownStation, startAis } from "@/ais/store";
 import { restoreWatch } from "@/anchor/store";
 import { loadPolars, polarReader } from "@/boat/polar/store";
 import { loadBoatProfile } from "@/boat/store";
+import { messageOf } from "@/bytes/errors";
 import { loadChartChoice } from "@/charts/style";
 import { loadHarbourCatalogue } from "@/charts/harbour/catalogue";
 import { harbourTransfers } from "@/charts/harbour/harbourTransfers";
@@ -13,7 +14,7 @@ import { startOverviews } from "@/charts/raster/start";
 import { startIdentity } from "@/charts/s63/identity";
 import { checkClock } from "@/charts/s63/notices";
 import { startProtectedCharts } from "@/charts/s63/start";
-import { startImports } from "@/files/imports";
+import { reportProblem, startImports } from "@/files/imports";
 import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
 import { advanceChartClock } from "@/map/time";
@@ -52,10 +53,19 @@ export function startApp(): Promise<void> {
   return (starting ??= start());
 }
 
+/** A part that fails is reported, and keeps neither the chart nor the other parts from starting. */
+async function alone(part: Promise<unknown> | (() => unknown)): Promise<void> {
+  try {
+    await (typeof part === "function" ? part() : part);
+  } catch (error) {
+    reportProblem("Part of Fairlead did not start", `Restart the app. ${messageOf(error)}`);
+  }
+}
+
 async function start(): Promise<void> {
   startAis();
   startBoatOnChart();
-  await Promise.all([
+  const restoring = [
     loadSettings(),
     loadAccount(),
     startSatelliteLink(() => tierAllows("satellite", account)),
@@ -77,12 +87,13 @@ async function start(): Promise<void> {
     persisted("corridor", corridorDraft),
     persisted("routeDisplay", routeDisplay),
     persisted("routing", routingChoice),
-  ]);
+  ];
+  await Promise.all(restoring.map(alone));
   setInterval(() => advanceChartClock(Date.now()), MINUTE_MS);
   void whenOffSatellite().then(refreshAccount).then(startPurchases);
-  void restoreRouting();
-  void startIdentity();
-  void startRecording();
+  void alone(restoreRouting);
+  void alone(startIdentity);
+  void alone(startRecording);
   // The libraries load behind the chart, so that a slow disk does not hold it up.
   void loadLibraries();
 }
@@ -91,11 +102,9 @@ async function loadLibraries(): Promise<void> {
   await Promise.all([loadChartLibrary(), loadWeatherLibrary(), loadPolars()]);
   await loadRouteLibrary();
   void loadTides();
-  startFollowing();
-  startOverviews();
-  followWeatherLibrary();
+  for (const part of [startFollowing, startOverviews, followWeatherLibrary]) void alone(part);
   onFix(({ timeMs }) => checkClock(timeMs, Date.now()));
-  await startProtectedCharts();
+  await alone(startProtectedCharts);
   await loadDownloadRequests();
   await startTransfers([forecastTransfers, corridorTransfers, harbourTransfers]);
   await startImports([gribReader, gpxReader, tideReader, chartReader, polarReader]);

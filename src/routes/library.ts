@@ -1,6 +1,7 @@
 import { proxy, ref } from "valtio/vanilla";
 
 import { messageOf } from "@/bytes/errors";
+import { withoutDamaged } from "@/files/damaged";
 import { reportProblem } from "@/files/imports";
 import {
   NO_RECORDS,
@@ -20,6 +21,8 @@ let points = new Map<string, Waypoint>();
 /** The routes as they were when a simulation began. Null outside one. */
 let realRoutes: readonly Route[] | null = null;
 let lastInLine: Promise<unknown> = Promise.resolve();
+
+const ROWS = { tables: routeTables, table: "routes", columns: ["waypointIds"], noun: "route" };
 
 /** A listed waypoint, or a route's own point. */
 export const waypointById = (id: string): Waypoint | undefined => points.get(id);
@@ -42,7 +45,7 @@ function inTurn(work: () => Promise<void>): Promise<void> {
 
 /** Never rejects: a failure shows in the import banner. */
 export function loadRouteLibrary(): Promise<void> {
-  return inTurn(async () => show(await selectRecords())).catch((error) =>
+  return inTurn(async () => show(await withoutDamaged(ROWS, selectRecords))).catch((error) =>
     reportProblem("Storage", messageOf(error)),
   );
 }

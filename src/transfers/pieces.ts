@@ -15,7 +15,7 @@ export async function storePiece(id: string, offset: number, bytes: Uint8Array):
     const writer = await fileStore.create(`${TRANSFERS_FOLDER}/${id}/${offset}`);
     await writer.write(bytes).finally(() => writer.close());
   } catch (error) {
-    throw new InputError(`It could not be saved. Free some storage and retry. ${messageOf(error)}`);
+    throw new InputError(`It could not be saved. ${messageOf(error)}`);
   }
 }
 

@@ -1,6 +1,7 @@
 import { proxy } from "valtio/vanilla";
 
 import { messageOf } from "@/bytes/errors";
+import { withoutDamaged } from "@/files/damaged";
 import { reportProblem } from "@/files/imports";
 import { closeImport } from "@/files/library";
 import { fileStore } from "@/platform/files";
@@ -20,6 +21,14 @@ import type { Transfer, TransferKind } from "@/transfers/types";
 /** In the order asked for. A transfer leaves when it is complete or cancelled. */
 export const transferQueue = proxy({ transfers: [] as Transfer[] });
 
+const ROWS = {
+  tables: transferTables,
+  table: "transfers",
+  columns: ["record"],
+  noun: "download",
+  advice: "Ask for it again.",
+};
+
 let kinds: readonly TransferKind[] = [];
 let markLoaded: () => void;
 const loaded = new Promise<void>((resolve) => (markLoaded = resolve));
@@ -29,7 +38,7 @@ const active = new Map<string, { kind: TransferKind; stop: AbortController; end:
 export async function startTransfers(known: readonly TransferKind[]): Promise<void> {
   kinds = known;
   try {
-    const transfers = await selectTransfers();
+    const transfers = await withoutDamaged(ROWS, selectTransfers);
     for (const transfer of transfers) {
       // The transfer hands its file over again, so the importer must not carry on with it too.
       await closeImport(transfer.id);

@@ -3,6 +3,7 @@ import { proxy } from "valtio/vanilla";
 import { isAllowed } from "@/account/gate";
 import { InputError, messageOf } from "@/bytes/errors";
 import { memorySource } from "@/bytes/source";
+import { withoutDamaged } from "@/files/damaged";
 import { dismissProblem, importFiles, reportProblem } from "@/files/imports";
 import { deleteEntry } from "@/files/library";
 import { awaited, type Job, JobCancelled, stage } from "@/jobs/job";
@@ -16,6 +17,7 @@ import {
   selectGribFiles,
   updateEnsembleChoice,
   updateGribName,
+  weatherTables,
 } from "@/weather/gribFiles";
 import { createGribReader } from "@/weather/gribReader";
 import type { EnsembleChoice } from "@/weather/quantities";
@@ -25,6 +27,14 @@ export type { GribFile };
 
 /** The last added comes first. `loaded` tells an empty library from one not yet read. */
 export const weatherLibrary = proxy({ files: [] as GribFile[], loaded: false });
+
+const ROWS = {
+  tables: weatherTables,
+  table: "grib_files",
+  columns: ["bbox", "params", "ensembleChoice"],
+  noun: "weather file",
+  advice: "Import it again.",
+};
 
 /** Built on import or on first use. Too large for the proxy. */
 const indexes = new Map<string, GribIndex>();
@@ -42,7 +52,7 @@ export const isInService = (file: GribFile) => file.status === "ready" && !isLoc
 /** Never rejects: a failure shows in the import banner. */
 export async function loadWeatherLibrary(): Promise<void> {
   try {
-    weatherLibrary.files = await selectGribFiles();
+    weatherLibrary.files = await withoutDamaged(ROWS, selectGribFiles);
     weatherLibrary.loaded = true;
   } catch (error) {
     reportProblem("Storage", messageOf(error));

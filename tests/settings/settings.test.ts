@@ -1,7 +1,7 @@
 import { proxy } from "valtio/vanilla";
 import { keyValue } from "@/platform/keyValue";
 import { defaultUnits } from "@/settings/defaults";
-import { persisted, storageFaults } from "@/settings/persisted";
+import { persisted, saveAgain, storageFaults } from "@/settings/persisted";
 import { changeSetting, formatters, loadSettings, settings } from "@/settings/store";
 import { appearance } from "@/ui/theme";
 
@@ -32,7 +32,28 @@ test("damaged text leaves the defaults, and is reported", async () => {
   const store = proxy({ a: 0 });
   await persisted("damaged", store);
   expect(store.a).toBe(0);
-  expect(storageFaults.damaged).toMatch(/JSON/);
+  expect(storageFaults.damaged).toMatch(/"damaged" settings were damaged/);
+});
+
+test("a field of the wrong shape takes its default alone, until saving settles it", async () => {
+  const usual = { view: { x: 1 }, ids: ["a"], via: [], on: true, mode: "wind", width: 5, step: 1 };
+  const saved = {
+    view: { x: null },
+    ids: [7],
+    via: {},
+    on: "no",
+    mode: null,
+    width: null,
+    step: 3,
+  };
+  await keyValue.setItem("shape", JSON.stringify(saved));
+  const store = proxy({ ...usual });
+  await persisted("shape", store);
+  expect(store).toEqual({ ...usual, mode: null, step: 3 });
+  expect(storageFaults.shape).toMatch(/damaged/);
+  saveAgain();
+  await written();
+  expect([storageFaults, JSON.parse(await keyValue.getItem("shape"))]).toEqual([{}, store]);
 });
 
 test("a failed save is reported until one succeeds", async () => {

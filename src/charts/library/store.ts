@@ -14,10 +14,11 @@ import {
   summariseSet,
   withChanges,
 } from "@/charts/library/sets";
-import { saveChanges, selectSets, updateVisible } from "@/charts/library/tables";
+import { chartTables, saveChanges, selectSets, updateVisible } from "@/charts/library/tables";
 import { asOf } from "@/charts/s63/expiry";
 import { loadPermits } from "@/charts/s63/store";
 import { CHART_KINDS } from "@/charts/summary";
+import { withoutDamaged } from "@/files/damaged";
 import { reportProblem } from "@/files/imports";
 import { libraryTables, removeDiscarded } from "@/files/library";
 import { endTurn, takeTurn } from "@/files/turns";
@@ -65,9 +66,25 @@ export const allCharts = (): ChartInfo[] => everyChart;
 
 export const openChartFile: OpenFile = ({ path }) => fileStore.open(path);
 
+const CHARTS = {
+  tables: chartTables,
+  table: "charts",
+  columns: ["info"],
+  noun: "chart",
+  advice: "Import it again.",
+};
+
+const PERMITS = {
+  tables: chartTables,
+  table: "s63_records",
+  columns: ["record"],
+  noun: "S-63 permit",
+  advice: "Import your permits again.",
+};
+
 async function readLibrary(): Promise<void> {
-  await loadPermits();
-  show(await selectSets());
+  await withoutDamaged(PERMITS, loadPermits);
+  show(await withoutDamaged(CHARTS, selectSets));
   chartLibrary.loaded = true;
 }
 

@@ -28,7 +28,8 @@ export async function selectSets(): Promise<StoredSet[]> {
       [label.id],
     );
     const charts = rows.map(({ info }) => JSON.parse(info) as ChartInfo).sort(byName);
-    sets.push({ label: { ...label, visible: Boolean(label.visible) }, charts });
+    if (charts.length > 0)
+      sets.push({ label: { ...label, visible: Boolean(label.visible) }, charts });
   }
   return sets;
 }

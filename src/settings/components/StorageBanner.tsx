@@ -1,6 +1,14 @@
 import { useSnapshot } from "valtio";
-import { storageFaults } from "@/settings/persisted";
+import { saveAgain, storageFaults } from "@/settings/persisted";
 import { Banner } from "@/ui/Banner";
+import { Notice } from "@/ui/Notice";
+
+const TITLE = "Settings could not be read or saved";
+
+export function StorageNotice({ onPress }: { onPress: () => void }) {
+  const faulty = Object.keys(useSnapshot(storageFaults)).length > 0;
+  return faulty && <Notice tone="warning" text={TITLE} onPress={onPress} />;
+}
 
 export function StorageBanner() {
   const [cause] = Object.values(useSnapshot(storageFaults));
@@ -8,8 +16,9 @@ export function StorageBanner() {
   return (
     <Banner
       tone="warning"
-      title="Settings could not be read or saved"
-      message={`Check your settings and the device's free space. The cause: ${cause}`}
+      title={TITLE}
+      message={cause}
+      action={{ title: "Save now", onPress: saveAgain }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { proxy, ref } from "valtio/vanilla";
 
+import { withoutDamaged } from "@/files/damaged";
 import { featureTables } from "@/files/database";
 import type { Sample, SavedStart } from "@/startline/starts/types";
 
@@ -17,10 +18,14 @@ function list(starts: SavedStart[]): void {
 
 const allBut = (id: string) => startLibrary.starts.filter((start) => start.id !== id);
 
+const ROWS = { tables, table: "starts", columns: ["record"], noun: "start" };
+
 export async function loadStarts(): Promise<void> {
   try {
-    const rows = await tables.query<{ record: string }>("SELECT record FROM starts");
-    list(rows.map(({ record }) => JSON.parse(record)));
+    await withoutDamaged(ROWS, async () => {
+      const rows = await tables.query<{ record: string }>("SELECT record FROM starts");
+      list(rows.map(({ record }) => JSON.parse(record)));
+    });
   } finally {
     startLibrary.loaded = true;
   }

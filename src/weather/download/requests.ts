@@ -2,6 +2,7 @@ import { proxy } from "valtio/vanilla";
 
 import type { ForecastRequest } from "@/api/forecasts";
 import { messageOf } from "@/bytes/errors";
+import { withoutDamaged } from "@/files/damaged";
 import { featureTables, type Transaction } from "@/files/database";
 import { reportProblem } from "@/files/imports";
 
@@ -23,13 +24,22 @@ export function insertOrder(tx: Transaction, fileId: string, order: ForecastOrde
   return tx.query("INSERT INTO forecast_orders VALUES (?, ?)", [fileId, JSON.stringify(order)]);
 }
 
+const ROWS = {
+  tables: orderTables,
+  table: "forecast_orders",
+  columns: ["record"],
+  noun: "download request",
+};
+
 /** Never rejects: a failure shows in the import banner. */
 export async function loadDownloadRequests(): Promise<void> {
   try {
-    const rows = await orderTables.query<{ fileId: string; record: string }>(
-      "SELECT * FROM forecast_orders",
-    );
-    for (const { fileId, record } of rows) pastOrders[fileId] = JSON.parse(record);
+    await withoutDamaged(ROWS, async () => {
+      const rows = await orderTables.query<{ fileId: string; record: string }>(
+        "SELECT * FROM forecast_orders",
+      );
+      for (const { fileId, record } of rows) pastOrders[fileId] = JSON.parse(record);
+    });
   } catch (error) {
     reportProblem("Storage", messageOf(error));
   }

@@ -40,7 +40,9 @@ export function AnchorAlarm() {
             </Text>
             <Text style={styles.centred}>{message}</Text>
           </View>
-          <WatchFaults />
+          <ErrorBoundary>
+            <WatchFaults />
+          </ErrorBoundary>
           <ErrorBoundary>
             <AnchorFigures />
           </ErrorBoundary>

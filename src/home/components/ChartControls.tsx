@@ -15,6 +15,7 @@ import { FollowButton } from "@/position/components/FollowButton";
 import { LegCard } from "@/routes/components/LegCard";
 import { routeLink } from "@/routes/components/links";
 import { TideBar } from "@/tides/components/TideBar";
+import { Guarded } from "@/ui/Guarded";
 import { RoundButton } from "@/ui/RoundButton";
 import { sheetCover } from "@/ui/sheetCover";
 import { spacing } from "@/ui/theme";
@@ -50,32 +51,40 @@ export function ChartControls() {
       style={[styles.frame, { top: insets.top, right: insets.right }, clear]}
     >
       <View style={styles.column} onLayout={measure("top", insets.top)}>
-        <DataBar />
-        {room >= ROOM_FOR_SLIDER && <LegCard onOpen={(id) => openSheet(routeLink(id))} />}
+        <Guarded name="A bar">
+          <DataBar />
+          {room >= ROOM_FOR_SLIDER && <LegCard onOpen={(id) => openSheet(routeLink(id))} />}
+        </Guarded>
         <ChartNotices />
       </View>
       <View style={styles.foot}>
         {room >= ROOM_FOR_BUTTONS && (
           <View style={styles.buttons}>
             <View style={styles.stack}>
-              <CompassButton />
-              <AnchorButton onPress={() => openSheet("/anchor")} />
-              <RoundButton icon="layers" label="Layers" onPress={() => openSheet("/layers")} />
-              <ScaleBar />
+              <Guarded name="A button">
+                <CompassButton />
+                <AnchorButton onPress={() => openSheet("/anchor")} />
+                <RoundButton icon="layers" label="Layers" onPress={() => openSheet("/layers")} />
+                <ScaleBar />
+              </Guarded>
             </View>
             <View style={styles.stack}>
               <RoundButton icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />
               <RoundButton icon="minus" label="Zoom out" onPress={() => zoomBy(-1)} />
-              <FollowButton onNoBoat={() => openSheet("/position")} />
+              <Guarded name="A button">
+                <FollowButton onNoBoat={() => openSheet("/position")} />
+              </Guarded>
               <RoundButton icon="menu" label="Menu" onPress={() => openSheet("/menu")} />
             </View>
           </View>
         )}
         {room >= ROOM_FOR_SLIDER && (
           <View style={styles.column} onLayout={measure("bottom", marginBottom - bottom)}>
-            <RulerBar />
-            <WeatherBar compact={bottom > 0} />
-            {!hasWeather && <TideBar compact={bottom > 0} />}
+            <Guarded name="A bar">
+              <RulerBar />
+              <WeatherBar compact={bottom > 0} />
+              {!hasWeather && <TideBar compact={bottom > 0} />}
+            </Guarded>
           </View>
         )}
       </View>

@@ -9,16 +9,18 @@ import { ImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
 import { NoPositionNotice } from "@/position/components/NoPositionNotice";
+import { StorageNotice } from "@/settings/components/StorageBanner";
 import { SimulationNotice } from "@/simulation/components/SimulationNotice";
 import { TimerNotice } from "@/startline/components/TimerNotice";
 import { SatelliteNotice } from "@/transfers/satellite/components/SatelliteNotice";
+import { Guarded, GuardedFaults } from "@/ui/Guarded";
 import { Notice } from "@/ui/Notice";
 import { WeatherNotices } from "@/weather/components/WeatherNotices";
 
 export function ChartNotices() {
   const { failures } = useSnapshot(mapView);
   return (
-    <>
+    <Guarded name="A notice">
       <SimulationNotice onPress={() => openSheet("/simulation")} />
       <AnchorNotices />
       <AisNotices onOpen={openSheet} />
@@ -27,12 +29,14 @@ export function ChartNotices() {
       {Object.entries(failures).map(([layer, cause]) => (
         <Notice key={layer} tone="danger" text={`${layer} could not be drawn: ${cause}`} />
       ))}
+      <GuardedFaults />
+      <StorageNotice onPress={() => openSheet("/settings")} />
       <QuiltNotices onOpen={() => openSheet("/charts/here")} />
       <ProtectionNotices onOpen={openSheet} />
       <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />
       <SatelliteNotice onPress={() => openSheet("/satellite")} />
       <WeatherNotices />
       <ImportBanner />
-    </>
+    </Guarded>
   );
 }

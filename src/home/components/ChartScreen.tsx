@@ -22,6 +22,7 @@ import { RoutePins } from "@/routes/components/RoutePins";
 import { RoutingPins } from "@/routing/components/RoutingPins";
 import { LinePins } from "@/startline/components/LinePins";
 import { stationLinkAt } from "@/tides/components/links";
+import { Guarded } from "@/ui/Guarded";
 import { AreaPins } from "@/weather/download/components/AreaPins";
 import { CorridorPins } from "@/weather/greatCircle/ask/components/CorridorPins";
 
@@ -51,25 +52,34 @@ function useLinkedView(): void {
 }
 
 export function ChartScreen() {
-  const [graphics, setGraphics] = useState<Graphics | Error>();
-  useEffect(() => void loadGraphics().then(setGraphics, setGraphics), []);
   useLinkedView();
-  if (graphics instanceof Error) throw graphics;
   return (
     <>
-      {graphics && (
-        <MapView graphics={graphics} layers={CHART_LAYERS} onTap={tap} onLongPress={longPress}>
-          <RoutingPins />
-          <RoutePins />
-          <AreaPins />
-          <CorridorPins />
-          <LinePins />
-          <AnchorPin />
-          <RulerPins />
-          <PlaceMark />
-        </MapView>
-      )}
+      <Guarded name="The chart">
+        <Chart />
+      </Guarded>
       <ChartControls />
     </>
+  );
+}
+
+function Chart() {
+  const [graphics, setGraphics] = useState<Graphics | Error>();
+  useEffect(() => void loadGraphics().then(setGraphics, setGraphics), []);
+  if (graphics instanceof Error) throw graphics;
+  if (!graphics) return null;
+  return (
+    <MapView graphics={graphics} layers={CHART_LAYERS} onTap={tap} onLongPress={longPress}>
+      <Guarded name="A pin">
+        <RoutingPins />
+        <RoutePins />
+        <AreaPins />
+        <CorridorPins />
+        <LinePins />
+        <AnchorPin />
+        <RulerPins />
+        <PlaceMark />
+      </Guarded>
+    </MapView>
   );
 }

@@ -1,6 +1,6 @@
 import { Stack, usePathname } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
@@ -11,9 +11,22 @@ import { SafetyNotice } from "@/home/components/SafetyNotice";
 import { SignInPrompt } from "@/home/components/SignInPrompt";
 import { startApp } from "@/home/start";
 import { AirtimeWarning } from "@/transfers/satellite/components/AirtimeWarning";
-import { ErrorBoundary } from "@/ui/ErrorBoundary";
+import { ErrorBoundary, NotShown } from "@/ui/ErrorBoundary";
+import { Guarded } from "@/ui/Guarded";
+import { Sheet } from "@/ui/Sheet";
 import { SheetHost } from "@/ui/SheetHost";
 import { useAppearance } from "@/ui/useAppearance";
+
+const failedSheet = (failure: string, retry: () => void) => (
+  <Sheet title="Fault">
+    <NotShown failure={failure} retry={retry} />
+  </Sheet>
+);
+
+/** A sheet guards its body, but a route can throw before it has drawn its sheet. */
+const guardRoute = ({ children }: { children: ReactNode }) => (
+  <ErrorBoundary fallback={failedSheet}>{children}</ErrorBoundary>
+);
 
 /** The chart, which never unmounts, with every route as a sheet over it. */
 export function Shell() {
@@ -31,12 +44,14 @@ export function Shell() {
         <ChartScreen />
       </ErrorBoundary>
       <SheetHost open={pathname !== "/"}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={guardRoute} />
       </SheetHost>
-      <PurchasePrompt />
-      <SignInPrompt />
-      <AirtimeWarning />
-      <SafetyNotice />
+      <Guarded name="A question">
+        <PurchasePrompt />
+        <SignInPrompt />
+        <AirtimeWarning />
+        <SafetyNotice />
+      </Guarded>
       <AnchorAlarm />
     </GestureHandlerRootView>
   );

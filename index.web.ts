@@ -19,15 +19,31 @@ function hasWebGl(): boolean {
   return context !== null;
 }
 
+/** After a reload, the page before this one takes a moment to let go. */
+const HANDOVER_MS = 3000;
+const OTHER_TAB =
+  "Fairlead is open in another tab, and any anchor watch carries on there. To use this tab, close that one and reload.";
+
+/** A second app would keep its own anchor watch, and save its settings over the first one's. */
+function isOnlyTab(): Promise<boolean> {
+  return new Promise((resolve) => {
+    if (!navigator.locks) return resolve(true);
+    const holdForever = () => new Promise(() => resolve(true));
+    navigator.locks
+      .request("fairlead-tab", { signal: AbortSignal.timeout(HANDOVER_MS) }, holdForever)
+      .catch(() => resolve(false));
+  });
+}
+
 if (location.pathname === OAUTH.browserRedirectPath) {
   // The sign-in window hands its answer to the app that opened it, and must not start a second one.
   if (maybeCompleteAuthSession().type === "failed")
     explain("Close this window, and sign in again from Fairlead.");
 } else if (hasWebGl()) {
   // Skia reads its engine from a global as it is imported, so the app loads only after it.
-  LoadSkiaWeb({ locateFile: (file) => `/${file}` })
+  Promise.all([isOnlyTab(), LoadSkiaWeb({ locateFile: (file) => `/${file}` })])
     // eslint-disable-next-line @typescript-eslint/no-require-imports
-    .then(() => require("expo-router/entry"))
+    .then(([alone]) => (alone ? require("expo-router/entry") : explain(OTHER_TAB)))
     .catch((error: Error) => explain(`Fairlead could not start: ${error.message}. Try reloading.`));
 } else {
   explain("Fairlead draws its chart with WebGL. Turn on graphics acceleration in this browser.");

@@ -18,16 +18,6 @@ const POOL_FOLDER = "sql";
 const HANDOVER_MS = 3000;
 const OTHER_TAB = "Fairlead is open in another tab. Close that tab, then reload this one.";
 
-function holdLock(): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const signal = AbortSignal.timeout(HANDOVER_MS);
-    const holdForever = () => new Promise(() => resolve());
-    navigator.locks
-      .request("fairlead-storage", { signal }, holdForever)
-      .catch(() => reject(new Error(OTHER_TAB)));
-  });
-}
-
 /** The pool tries to delete its folder if it fails to start, so first see that it will not. */
 async function awaitPoolFiles(): Promise<void> {
   const folder = `${POOL_FOLDER}/.opaque`;
@@ -52,10 +42,10 @@ Object.assign(globalThis, { sqlite3ApiConfig });
 const loaded = loadSqlite();
 
 async function openPool() {
-  if (!navigator.storage || !navigator.locks) {
+  if (!navigator.storage) {
     throw new Error("This browser stores files only for pages on localhost or HTTPS.");
   }
-  const [sqlite] = await Promise.all([loaded, holdLock().then(awaitPoolFiles)]);
+  const [sqlite] = await Promise.all([loaded, awaitPoolFiles()]);
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_FOLDER });
   return new pool.OpfsSAHPoolDb("/fairlead.db");
 }

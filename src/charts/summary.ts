@@ -1,17 +1,20 @@
 import type { Feature } from "@/account/tiers";
-import type { ChartInfo } from "@/charts/chart";
+import type { ChartFormatName, ChartInfo } from "@/charts/chart";
 
 /** How each kind of set is named, and what the tier must hold for it to draw. */
 export const CHART_KINDS = {
   s57: { title: "S-57", feature: "s57Charts" },
   s63: { title: "S-63", feature: "s63Charts" },
   raster: { title: "Raster", feature: "rasterCharts" },
-  kap: { title: "KAP raster", feature: "rasterCharts" },
-  geotiff: { title: "GeoTIFF", feature: "rasterCharts" },
   mbtiles: { title: "MBTiles", feature: "mbtiles" },
   shapefile: { title: "Shapefile", feature: "shapefiles" },
   harbour: { title: "Harbour chart", feature: "harbourCharts" },
 } as const satisfies Record<string, { title: string; feature: Feature }>;
+
+export type ChartKind = keyof typeof CHART_KINDS;
+
+export const kindOf = (format: ChartFormatName): ChartKind =>
+  format === "kap" || format === "geotiff" ? "raster" : format;
 
 /** The formats whose depths are coloured by the safety depth. */
 export function followsSafetyDepth(kindOrFormat: string): boolean {

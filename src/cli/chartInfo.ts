@@ -4,6 +4,7 @@ import { openStoredKap } from "@/charts/kap/format";
 import type { Cell } from "@/charts/s57/cell";
 import { openCell } from "@/charts/s57/parts";
 import { openProtectedCell } from "@/charts/s63/format";
+import { kindOf } from "@/charts/summary";
 import { loadCharts, type ProtectionOptions } from "@/cli/charts";
 import { columns, printResult } from "@/cli/output";
 import type { Job } from "@/jobs/job";
@@ -60,7 +61,16 @@ export async function chartInfo(path: string, options: InfoOptions): Promise<voi
     const isWanted = options.json && status === "ready";
     const details = isWanted ? await runJob(DETAILS[format](chart, openFile)) : {};
     const facts = { bbox, edition, updateNumber, scale, date, sse: chart.sse };
-    listed.push({ name, kind: format, status, error, warnings, ...facts, ...details });
+    listed.push({
+      name,
+      kind: kindOf(format),
+      format,
+      status,
+      error,
+      warnings,
+      ...facts,
+      ...details,
+    });
   }
   printResult(options, { charts: listed }, () => columns(charts.map(rowOf)));
 }

@@ -1,6 +1,7 @@
 import type { Arrival } from "@/charts/library/importer";
 import { CHART_IMPORTERS } from "@/charts/library/importers";
 import type { SetChange, SetLabel, StoredSet } from "@/charts/library/sets";
+import { kindOf } from "@/charts/summary";
 import { type FoundFile, outermost } from "@/files/unwrap";
 import { newId } from "@/platform/ids";
 
@@ -26,24 +27,26 @@ export function placeCharts(arrivals: readonly Arrival[], sets: readonly StoredS
   for (const arrival of arrivals) {
     const { chart, from, replaces } = arrival;
     const name = packageOf(from);
+    const kind = kindOf(chart.format);
     // Loose cells belong together, but a loose raster is shown, hidden and deleted by itself.
-    const isAlone = !name && CHART_IMPORTERS[chart.format].feature === "rasterCharts";
-    const key = isAlone ? chart.id : `${chart.format}/${name}`;
+    const isAlone = !name && kind === "raster";
+    const key = isAlone ? chart.id : `${kind}/${name}`;
     const group = packages.get(key) ?? { name, fresh: [] };
     packages.set(key, group);
 
     const home = replaces && homes.get(replaces);
     if (home) changeOf(home).removed.push(replaces);
-    if (home?.name === name && home.kind === chart.format) group.home = home;
+    if (home?.name === name && home.kind === kind) group.home = home;
     const staysPut = replaces?.bbox || replaces?.protection;
-    if (home?.kind === chart.format && staysPut) changeOf(home).added.push(chart);
+    if (home?.kind === kind && staysPut) changeOf(home).added.push(chart);
     else group.fresh.push(arrival);
   }
 
   for (const { name, home, fresh } of packages.values()) {
     if (fresh.length === 0) continue;
-    const { format: kind, name: firstName } = fresh[0].chart;
-    const counted = `${fresh.length} ${CHART_IMPORTERS[kind].label} charts`;
+    const { format, name: firstName } = fresh[0].chart;
+    const kind = kindOf(format);
+    const counted = `${fresh.length} ${CHART_IMPORTERS[format].label} charts`;
     // Every exchange set has a folder of this name, so it tells the sailor nothing.
     const given = /^enc_root$/i.test(name) ? "" : name;
     const setName = given || (fresh.length === 1 ? firstName : counted);

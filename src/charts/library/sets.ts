@@ -1,4 +1,5 @@
-import type { ChartFormatName, ChartInfo } from "@/charts/chart";
+import type { ChartInfo } from "@/charts/chart";
+import type { ChartKind } from "@/charts/summary";
 import { type Bbox, bboxUnion } from "@/geo/bbox";
 
 /** One entry of the library. It is ready if any of its charts is. */
@@ -19,7 +20,7 @@ export interface ChartSet extends SetLabel {
 /** The part of an entry that does not follow from its charts. */
 export interface SetLabel {
   id: string;
-  kind: ChartFormatName | "harbour";
+  kind: ChartKind;
   name: string;
   visible: boolean;
 }

@@ -61,7 +61,7 @@ describeCorpus("GeoTIFFs of the corpus", () => {
     const [west, south, east, north] = imageBbox;
     const bbox = [south, west, north, east].map((degrees) => expect.closeTo(degrees, 5));
     expect(charts).toMatchObject([
-      { kind: "geotiff", status: "ready", warnings: [], width, height, bbox },
+      { kind: "raster", format: "geotiff", status: "ready", warnings: [], width, height, bbox },
     ]);
 
     const { x, y, RGB } = colourProbes[2];

@@ -2,6 +2,7 @@
 import type { Database, Sqlite3Static } from "@sqlite.org/sqlite-wasm";
 import { LRUCache } from "lru-cache";
 
+import { SHARE_BYTES } from "@/bytes/cache";
 import type { FileRequest } from "@/platform/sqlFileQueue";
 import { MAX_OPEN_FILES, WORKER_OPENING_SQL } from "@/platform/sqlFileTypes";
 
@@ -10,7 +11,7 @@ declare const FileReaderSync: new () => { readAsArrayBuffer(blob: Blob): ArrayBu
 const VFS = "blob";
 /** Each read is a trip to another process, and a tile's pages mostly lie together. */
 const BLOCK_BYTES = 65536;
-const MAX_BLOCKS = 64;
+const MAX_BLOCKS = SHARE_BYTES.fileBlocks / BLOCK_BYTES;
 
 export function blobDatabases(sqlite: Sqlite3Static): (file: FileRequest["file"]) => Database {
   const { capi, wasm } = sqlite;

@@ -1,5 +1,4 @@
-import { LRUCache } from "lru-cache";
-
+import { boundedCache } from "@/bytes/cache";
 import { BaseChartFile, type OpenSource } from "@/charts/base/file";
 import { FULL_DETAIL, type Polygon } from "@/charts/base/format";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
@@ -9,24 +8,25 @@ import type { Job } from "@/jobs/job";
 
 const SIDE = 2 ** FULL_DETAIL.zoom;
 const UNITS = SIDE * FULL_DETAIL.extent;
-const RECENT_BYTES = 4 * 1024 * 1024;
+
+// The router asks a degree at a time, so it comes back to each tile about ten times.
+const recent = boundedCache<LandShape[]>("baseLand", (shapes) =>
+  shapes.flatMap(({ rings }) => rings).reduce((sum, ring) => sum + ring.byteLength, 256),
+);
+let fileCount = 0;
 
 /** The base chart's land at full detail, in pieces that overlap a little at the tiles' edges. */
 export function baseLand(openSource: OpenSource): LandSource {
   const file = new BaseChartFile(openSource);
-  // The router asks a degree at a time, so it comes back to each tile about ten times.
-  const recent = new LRUCache<number, LandShape[]>({
-    maxSize: RECENT_BYTES,
-    sizeCalculation: (shapes) =>
-      shapes.flatMap(({ rings }) => rings).reduce((sum, ring) => sum + ring.byteLength, 64),
-  });
+  const serial = fileCount++;
 
   function* shapesOfTile(x: number, y: number): Job<LandShape[]> {
-    const known = recent.get(y * SIDE + x);
+    const key = `${serial} ${x} ${y}`;
+    const known = recent.get(key);
     if (known) return known;
     const { polygons } = yield* file.read(FULL_DETAIL, x, y);
     const shapes = polygons.map((polygon) => shapeOf(polygon, x, y));
-    recent.set(y * SIDE + x, shapes);
+    recent.set(key, shapes);
     return shapes;
   }
 

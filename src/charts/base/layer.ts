@@ -1,6 +1,6 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
-import { LRUCache } from "lru-cache";
 
+import { boundedCache } from "@/bytes/cache";
 import { paintCoast } from "@/charts/base/coast";
 import { BaseChartFile, type OpenSource } from "@/charts/base/file";
 import { type BaseTile, type Level, levelFor, type Place, slotOf } from "@/charts/base/format";
@@ -20,7 +20,8 @@ import {
 } from "@/map/tiles";
 
 /** Enough for a desktop's view of the most broken coast. */
-const STORED_BYTES_KEPT = 8 * 1024 * 1024;
+const stored = boundedCache<BaseTile>("baseChart", (tile) => bytesOf(tile));
+let fileCount = 0;
 
 /**
  * The world's sea, land, graticule and coastal towns. It is opaque, so it goes first.
@@ -28,16 +29,13 @@ const STORED_BYTES_KEPT = 8 * 1024 * 1024;
  */
 export function baseChartLayer(openSource: OpenSource, { isBare = false } = {}): MapLayer {
   const file = new BaseChartFile(openSource);
-  const stored = new LRUCache<number, BaseTile>({
-    maxSize: STORED_BYTES_KEPT,
-    sizeCalculation: bytesOf,
-  });
+  const serial = fileCount++;
   let places: Place[] = [];
 
   function* storedTile(level: Level, x: number, y: number): Job<BaseTile> {
-    const slot = slotOf(level, x, y);
-    let tile = stored.get(slot);
-    if (!tile) stored.set(slot, (tile = yield* file.read(level, x, y)));
+    const key = `${serial} ${slotOf(level, x, y)}`;
+    let tile = stored.get(key);
+    if (!tile) stored.set(key, (tile = yield* file.read(level, x, y)));
     return tile;
   }
 

@@ -1,14 +1,12 @@
-import { boundedCache } from "@/bytes/cache";
+import { boundedCache, SHARE_BYTES } from "@/bytes/cache";
 import type { ChartInfo, OpenChart, OpenFile } from "@/charts/chart";
 import { CHART_FORMATS } from "@/charts/formats";
 import type { Job } from "@/jobs/job";
 
-// A chart larger than the whole share still has to stay, or every tile would read it again.
-const cache = boundedCache<OpenChart>("charts", ({ bytes }): number =>
-  Math.min(bytes, cache.maxSize),
-);
+export const OPEN_CHART_BYTES = SHARE_BYTES.charts;
 
-export const OPEN_CHART_BYTES = cache.maxSize;
+// A chart larger than the whole share still has to stay, or every tile would read it again.
+const cache = boundedCache<OpenChart>("charts", ({ bytes }) => Math.min(bytes, OPEN_CHART_BYTES));
 
 /** Takes a chart out of memory now, rather than when its room is needed. */
 export function closeChart({ id }: ChartInfo): void {

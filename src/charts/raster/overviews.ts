@@ -1,5 +1,4 @@
-import { LRUCache } from "lru-cache";
-
+import { boundedCache } from "@/bytes/cache";
 import type { BlockStore } from "@/charts/raster/blockStore";
 import type { RasterLevel } from "@/charts/raster/image";
 import {
@@ -22,10 +21,7 @@ const [BLOCK_WIDTH, BLOCK_HEIGHT] = [512, 128];
 /** Finer levels are quick to make from the file, and would take most of the space. */
 export const FIRST_LEVEL = 2;
 
-const recent = new LRUCache<string, Picture>({
-  maxSize: 16 * 1024 * 1024,
-  sizeCalculation: ({ words }) => words.byteLength,
-});
+const recent = boundedCache<Picture>("rasterBlocks", ({ words }) => words.byteLength);
 /** By chart and theme. It outlives an open chart, so that opening again starts no second build. */
 const builds = new Map<string, Promise<void>>();
 

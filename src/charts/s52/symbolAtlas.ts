@@ -1,5 +1,6 @@
 import type { SkCanvas, SkImage, SkRect, SkSurface } from "@shopify/react-native-skia";
 
+import { SHARE_BYTES } from "@/bytes/cache";
 import { s52Colour } from "@/charts/s52/palette";
 import type { ChartSymbol, ColourOf } from "@/charts/s52/symbol";
 import { RADIANS } from "@/geo/position";
@@ -8,7 +9,7 @@ import type { Graphics } from "@/map/graphics";
 import type { Scene } from "@/map/layer";
 
 const PAGE_PIXELS = 1024;
-export const MAX_PAGES = 4;
+export const MAX_PAGES = SHARE_BYTES.symbols / (PAGE_PIXELS * PAGE_PIXELS * 4);
 /** Larger symbols are mostly empty, such as a light's ring, and are painted in place. */
 const MAX_SPRITE_POINTS = 96;
 /** Shelves come in steps of this height, so that symbols of like size share one. */

@@ -73,11 +73,7 @@ export function tooManyBytes(): TooLargeError {
   return new TooLargeError(`This forecast would be over ${MAX_FORECAST_BYTES / 2 ** 20} MB.`);
 }
 
-/** The likely size of the file, or 0 outside the model's area. Calm weather and land make it less. */
-export function estimateBytes(request: ForecastRequest, model: ForecastModel): number {
-  return plannedBytes(layOut(request, model));
-}
-
+/** The likely size of the file. Calm weather and land make it less. */
 export function plannedBytes({ quantities, steps }: CutPlan): number {
   const products = quantities.flatMap((quantity) => PRODUCTS[quantity]);
   let [bits, bytes] = [0, 0];

@@ -8,7 +8,7 @@ import { memorySource } from "@/bytes/source";
 import { runJob } from "@/jobs/runner";
 import { forecastsModule } from "@/server/forecasts/module";
 import { HOUR_MS } from "@/units/measures";
-import { estimateBytes } from "@/weather/cut/plan";
+import { planCut, plannedBytes } from "@/weather/cut/plan";
 import { indexGrib } from "@/weather/grib/gribIndex";
 import { summariseGrib } from "@/weather/grib/summary";
 import { testBackend } from "@tests/support/backend";
@@ -85,8 +85,9 @@ test("a sample stays marked, is clipped to its area and is near its estimate", a
   const summary = await summaryOf(bytes);
   expect(summary).toMatchObject({ isSample: true, bbox: [43, -12, 59, 5], layers: model.layers });
   expect(summary.validTimesMs).toHaveLength(13);
-  expect(bytes.length / estimateBytes(request as any, model)).toBeGreaterThan(0.7);
-  expect(bytes.length / estimateBytes(request as any, model)).toBeLessThan(1.1);
+  const estimate = plannedBytes(planCut(request as any, model));
+  expect(bytes.length / estimate).toBeGreaterThan(0.7);
+  expect(bytes.length / estimate).toBeLessThan(1.1);
 });
 
 describeEccodes("ecCodes", () => {

@@ -1,5 +1,4 @@
-import { LRUCache } from "lru-cache";
-
+import { boundedCache, SHARE_BYTES } from "@/bytes/cache";
 import type { OpenChart } from "@/charts/chart";
 import { readContent, type VectorContent } from "@/charts/mbtiles/vector/content";
 import { listMarks } from "@/charts/mbtiles/vector/marks";
@@ -22,18 +21,15 @@ export interface VectorTiles {
 
 /** How far out from a file's first zoom it still draws: 64 stored tiles to one shown. */
 const UNDERZOOM_LEVELS = 3;
-const CACHE_BYTES = 24 * 1024 * 1024;
 const ENTRY_BYTES = 1024;
 
 /** Shared by all files, so that opening more of them takes no more memory. */
-const decoded = new LRUCache<string, { content: VectorContent | null }>({
-  maxSize: CACHE_BYTES,
-  sizeCalculation: ({ content }) =>
-    Math.min(
-      CACHE_BYTES,
-      ENTRY_BYTES + (content ? content.nautical.bytes + content.general.bytes : 0),
-    ),
-});
+const decoded = boundedCache<{ content: VectorContent | null }>("vectorTiles", ({ content }) =>
+  Math.min(
+    SHARE_BYTES.vectorTiles,
+    ENTRY_BYTES + (content ? content.nautical.bytes + content.general.bytes : 0),
+  ),
+);
 let fileCount = 0;
 
 const keyOf = ({ zoom, x, y }: TileAddress) => `${zoom}/${x}/${y}`;

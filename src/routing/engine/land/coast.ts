@@ -1,3 +1,4 @@
+import { reserve, SHARE_BYTES } from "@/bytes/cache";
 import type { LandShape, LandSource } from "@/geo/land";
 import { type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
 import type { Job } from "@/jobs/job";
@@ -6,7 +7,7 @@ import { legNearsCoast } from "@/routing/engine/land/clearance";
 
 /** About 5 m, which keeps a route off the coast after its positions are rounded. */
 const BERTH_DEG = 0.00005;
-const MAX_BYTES = 48 * 1024 * 1024;
+const MAX_BYTES = SHARE_BYTES.routingCoast;
 
 const UNREAD = 0;
 const WANTED = 1;
@@ -129,6 +130,7 @@ export class Coast {
 
   /** Forgets the oldest blocks when there are too many. Call it between steps. */
   trim(): void {
+    reserve("routingCoast", Math.min(this.bytes, MAX_BYTES));
     if (this.bytes <= MAX_BYTES) return;
     for (const [key, block] of this.blocks) {
       this.blocks.delete(key);

@@ -44,7 +44,9 @@ export async function writeCorridor(paths: string[], options: CorridorOptions): 
     step: options.stepHours,
     ...{ resolution, days, params, outerPressure, maxBytes },
   };
-  const { bytes, chosen } = await runWithProgress("Cutting", cutCorridor(request, sources));
+  const { bytes, chosen } = await aboutFile(paths.join(", "), () =>
+    runWithProgress("Cutting", cutCorridor(request, sources)),
+  );
   await aboutFile(options.out, () => writeFile(options.out, bytes));
   printResult(options, { bytes: bytes.length, halfWidthNm, ...chosen }, (file) =>
     columns([

@@ -1,5 +1,5 @@
 // Makes the server's tide stations, unless they are up to date.
-import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 
@@ -15,6 +15,7 @@ const stamp = fingerprint([
 
 if (!existsSync(OUTPUT) || !existsSync(STAMP) || readFileSync(STAMP, "utf8") !== stamp) {
   void import("./tides/stations").then(({ stationFile }) => {
+    mkdirSync(path.dirname(OUTPUT), { recursive: true });
     writeFileSync(`${OUTPUT}.${process.pid}`, gzipSync(JSON.stringify(stationFile())));
     renameSync(`${OUTPUT}.${process.pid}`, OUTPUT);
     writeFileSync(STAMP, stamp);

@@ -2,6 +2,7 @@ import { chmodSync } from "node:fs";
 import path from "node:path";
 import { build } from "esbuild";
 import packageJson from "../../package.json";
+import { writeNotices } from "./notices";
 import { root } from "./tools";
 
 /**
@@ -11,11 +12,12 @@ import { root } from "./tools";
  */
 export async function buildCli(): Promise<void> {
   const outfile = path.join(root, packageJson.bin.fairlead);
-  await build({
+  const { metafile } = await build({
     absWorkingDir: root,
     entryPoints: ["src/cli/main.ts"],
     outfile,
     bundle: true,
+    metafile: true,
     platform: "node",
     target: "node20",
     external: Object.keys(packageJson.dependencies),
@@ -24,4 +26,5 @@ export async function buildCli(): Promise<void> {
     logLevel: "warning",
   });
   chmodSync(outfile, 0o755);
+  writeNotices(path.dirname(outfile), Object.keys(metafile.inputs));
 }

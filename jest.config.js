@@ -19,6 +19,7 @@ const onNode = {
 
 /** Packages that the phone gets as ES modules, beyond those that jest-expo knows. */
 const PHONE_MODULES = [
+  "@exodus/bytes",
   "@mapbox/point-geometry",
   "@mapbox/vector-tile",
   "@shopify/react-native-skia",

@@ -3,10 +3,15 @@ import iconv from "iconv-lite";
 import { InputError } from "@/bytes/errors";
 
 /** An XML file states its encoding, by a byte order mark or in its declaration. */
-export function xmlText(bytes: Uint8Array, what: string): string {
+export function xmlEncoding(bytes: Uint8Array, what: string): string {
   const head = String.fromCharCode(...bytes.subarray(0, 200));
-  const declared = /^\s*<\?xml[^>]*encoding=["']([\w-]+)/.exec(head)?.[1] ?? "utf-8";
-  const encoding = /^(\xff\xfe|\xfe\xff)/.test(head) ? "utf-16" : declared;
-  if (iconv.encodingExists(encoding)) return iconv.decode(bytes, encoding);
+  if (head.startsWith("\xff\xfe")) return "utf-16le";
+  if (head.startsWith("\xfe\xff")) return "utf-16be";
+  // .NET writes "utf-16" into UTF-8 files. Were it true, the declaration would not read as ASCII.
+  const declared = /^\s*<\?xml[^>]*encoding=["'](?!utf-?16)([\w-]+)/i.exec(head)?.[1] ?? "utf-8";
+  if (iconv.encodingExists(declared)) return declared;
   throw new InputError(`The ${what} is in an unknown encoding, ${declared}.`);
 }
+
+export const xmlText = (bytes: Uint8Array, what: string): string =>
+  iconv.decode(bytes, xmlEncoding(bytes, what));

@@ -2,6 +2,7 @@ import { readFile, stat, writeFile } from "node:fs/promises";
 import { basename } from "node:path";
 
 import { InputError } from "@/bytes/errors";
+import { fileText } from "@/bytes/text";
 import { baseLand } from "@/charts/base/land";
 import { openGrib } from "@/cli/gribFile";
 import { aboutFile, columns, printResult, runWithProgress } from "@/cli/output";
@@ -126,5 +127,5 @@ async function textOf(path: string, maxBytes: number): Promise<string> {
   if ((await stat(path)).size > maxBytes) {
     throw new InputError(`The file is over the limit of ${maxBytes / 1024 / 1024} MB`);
   }
-  return new TextDecoder().decode(await readFile(path));
+  return fileText(await readFile(path));
 }

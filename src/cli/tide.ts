@@ -6,6 +6,7 @@ import { aboutFile, columns, printResult, runWithProgress } from "@/cli/output";
 import { diskSource } from "@/platform/nodeStorage";
 import { predictorOf } from "@/tides/engine/predictor";
 import { EVENT_TITLES, setOf, type TideStation } from "@/tides/engine/station";
+import { harmonicSets } from "@/tides/fileSets";
 import { readHarmonics } from "@/tides/formats/harmonics";
 import { formatDirection, formatNumber } from "@/units/quantities";
 
@@ -48,11 +49,13 @@ export async function printTide(
 /** HARMONIC and its index lie side by side, and either names the pair. */
 async function withPartner(path: string) {
   if (!(await stat(path)).isFile()) throw new InputError("This is not a file.");
-  const own = basename(path).toLowerCase();
-  const wanted = own.endsWith(".idx") ? own.slice(0, -4) : `${own}.idx`;
-  const partner = (await readdir(dirname(path))).find((name) => name.toLowerCase() === wanted);
-  const paths = partner ? [path, join(dirname(path), partner)] : [path];
-  return paths.map((file) => ({ name: basename(file), source: diskSource(file) }));
+  const own = basename(path);
+  const beside = (await readdir(dirname(path))).map((name) => ({ name }));
+  const set = harmonicSets(beside).find((files) =>
+    files.some(({ name }) => name.toLowerCase() === own.toLowerCase()),
+  );
+  const names = set && set.length > 1 ? set.map(({ name }) => name) : [own];
+  return names.map((name) => ({ name, source: diskSource(join(dirname(path), name)) }));
 }
 
 /** Never picks among several, since the wrong station's tide looks as good as the right one's. */

@@ -17,7 +17,7 @@ import { persisted } from "@/settings/persisted";
 import { predictorOf } from "@/tides/engine/predictor";
 import type { TidePredictor } from "@/tides/engine/station";
 import { harmonicSets, isNamedLikeHarmonics } from "@/tides/fileSets";
-import { harmonicFormat, readHarmonics } from "@/tides/formats/harmonics";
+import { startsLikeHarmonics, readHarmonics } from "@/tides/formats/harmonics";
 import { lastTimeOf, tablePredictor } from "@/tides/prediction";
 
 const tables = featureTables("tides", [
@@ -147,12 +147,10 @@ export const tideReader: FileReader = {
   isNamedLike: isNamedLikeHarmonics,
 
   *claim(files) {
-    // The text formats may open with pages of comments, so only their names tell.
     return harmonicSets(
       yield* filtered(
         files,
-        ({ name, head }) =>
-          (head[0] === 0x5b && harmonicFormat(head) === "tcd") || isNamedLikeHarmonics(name),
+        ({ name, head }) => startsLikeHarmonics(head) || isNamedLikeHarmonics(name),
       ),
     );
   },

@@ -12,6 +12,8 @@ export function isTableHeader(line: string): boolean {
 /** Each line is split by itself, since real files change separator after the header. */
 export function cellsOf(line: string): string[] {
   const tidy = line
+    .replace(/[\u00a0\u202f]/g, " ")
+    .replace(/(\d)[\s,;|]+#\s.*/, "$1")
     .replace(/\s*([\\/])\s*/, "$1")
     .replace(/ ?(°|º|\uFFFD|(kts?|kn|knots)\b)/gi, "");
   const spaced = /\d +\d/.test(tidy);
@@ -21,7 +23,7 @@ export function cellsOf(line: string): string[] {
     : spaced
       ? tidy.trim().split(/\s+/)
       : tidy.split(/,(?=(?:[^"]*"[^"]*")*[^"]*$)/);
-  const bare = cells.map((cell) => cell.replace(/["']/g, "").trim());
+  const bare = cells.map((cell) => cell.replace(/^[\s"']+|[\s"']+$/g, ""));
   while (bare[bare.length - 1] === "") bare.pop();
   // A line that closes with its separator has blank cells there, not missing ones.
   return bare.length > 0 && bare.length < cells.length && /\d/.test(bare[0]) && !isTableHeader(line)

@@ -14,7 +14,11 @@ export function isPairsLine(line: string): boolean {
 export function readPairs(text: string): PolarTable {
   const lines = linesOf(text);
   const curves: WindCurve[] = [];
-  for (let i = Math.max(lines.findIndex(isPairsLine), 0); i < lines.length; i++) {
+  // A first line that is short or damaged must be refused, not passed over as a title.
+  const first = lines.findIndex(
+    (line) => isPairsLine(line) || /^([\d.,]+\n){3}/.test(`${filledCells(line).join("\n")}\n`),
+  );
+  for (let i = Math.max(first, 0); i < lines.length; i++) {
     const cells = filledCells(lines[i]);
     if (cells.length > 0) curves.push(curveOf(cells, i + 1));
   }

@@ -45,6 +45,11 @@ export function readPolarTable(text: string): PolarTable {
     }
   });
   if (rows.length < 2) throw new InputError("A polar needs lines for at least two wind angles");
+  if (twsBins[twsBins.length - 1] >= 90 && rows[rows.length - 1].twaDeg < 90) {
+    throw new InputError(
+      `Line ${headerAt + 1}: these look like wind angles. Put wind speeds across the top, and a line for each angle`,
+    );
+  }
 
   const speeds = rows.map((row) => withoutBlanks(row.speeds, twsBins));
   if (!speeds.some((row) => row.some((kn) => kn > 0))) {

@@ -1,11 +1,10 @@
-import { strFromU8 } from "fflate";
 import { decode, decodeImage, toRGBA8 } from "utif2";
 
 import { InputError } from "@/bytes/errors";
-import { viewOf } from "@/bytes/source";
+import { fileText } from "@/bytes/text";
 import type { ChartInfo, OpenFile } from "@/charts/chart";
 import { awaited, type Job } from "@/jobs/job";
-import type { Graphics } from "@/map/graphics";
+import { dataOf, type Graphics } from "@/map/graphics";
 
 const MOST_BYTES = 20_000_000;
 const MOST_PIXELS = 25_000_000;
@@ -41,14 +40,7 @@ export function* readAttachment(
 
 /** Notes are Latin-1, unless a byte order mark says UCS-2 or UTF-8. */
 function noteText(bytes: Uint8Array): string {
-  const mark = (bytes[0] << 8) | bytes[1];
-  let text = "";
-  if (mark === 0xfffe || mark === 0xfeff) {
-    const view = viewOf(bytes);
-    for (let i = 2; i + 1 < bytes.length; i += 2) {
-      text += String.fromCharCode(view.getUint16(i, mark === 0xfffe));
-    }
-  } else text = strFromU8(bytes, mark !== 0xefbb);
+  const text = fileText(bytes, "latin1");
   return text.replace(/[ \t]*(\r\n?|\n)/g, "\n").trim();
 }
 
@@ -56,7 +48,7 @@ function pictureOf(bytes: Uint8Array, isTiff: boolean, graphics: Graphics, tint?
   const { skia } = graphics;
   const image = isTiff
     ? tiffImage(bytes, graphics)
-    : skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes));
+    : skia.Image.MakeImageFromEncoded(dataOf(skia, bytes));
   if (!image) throw new Error("Not a picture");
   const [width, height] = [image.width(), image.height()];
   const shown = graphics.rasterise(width, height, (canvas) => {

@@ -1,3 +1,4 @@
+import { fileText } from "@/bytes/text";
 import { baseName } from "@/charts/library/importer";
 import {
   folderOf,
@@ -27,8 +28,9 @@ export const isNamedLikePermits = (name: string) => /(^|\/)permit[^/]*\.txt$/i.t
 
 export function isPermitFile({ name, head }: FoundFile): boolean {
   if (isNamedLikePermits(name)) return true;
-  if (findBytes(head, SECTION) < 0 && findBytes(head, SMALL_SECTION) < 0) return false;
-  return /:ENC\s+\w{8}\d{8}[0-9A-F]{48},/i.test(String.fromCharCode(...head));
+  const isWide = head[0] + head[1] === 0xff + 0xfe;
+  if (!isWide && findBytes(head, SECTION) < 0 && findBytes(head, SMALL_SECTION) < 0) return false;
+  return /:ENC[\s",;]+\w{8}\d{8}[0-9A-F]{48}\b/i.test(fileText(head));
 }
 
 /** A download may have added to the name, as in "US5BOSCD (1).000". */

@@ -1,11 +1,11 @@
 import { InputError } from "@/bytes/errors";
 import { type ByteSource, viewOf } from "@/bytes/source";
+import { fileText } from "@/bytes/text";
 import type { ChartFile, OpenFile } from "@/charts/chart";
 import type { Crs } from "@/charts/crs";
 import { readRows, readTable, Rows, type Table } from "@/charts/shapefile/dbf";
 import { encodingNamed } from "@/charts/shapefile/encoding";
 import { type Block, emptyExtent, type Extent, widen } from "@/charts/shapefile/layer";
-import { readPrj } from "@/charts/shapefile/prj";
 import {
   type Geometry,
   HEADER_BYTES,
@@ -14,6 +14,7 @@ import {
   RECORD_HEADER_BYTES,
   type ShpHeader,
 } from "@/charts/shapefile/shp";
+import { placeByWkt } from "@/charts/wkt";
 import { worldX, worldY } from "@/geo/mercator";
 import { awaited, type Job } from "@/jobs/job";
 
@@ -59,13 +60,13 @@ export function* openLayerFiles(files: readonly ChartFile[], openFile: OpenFile)
   function* textIn(extension: string): Job<string> {
     const source = sources.get(extension);
     if (!source) return "";
-    return new TextDecoder().decode(yield* awaited(source.read(0, MOST_TEXT_BYTES))).trim();
+    return fileText(yield* awaited(source.read(0, MOST_TEXT_BYTES))).trim();
   }
   const [shp, shx, dbf] = ["shp", "shx", "dbf"].map((extension) => sources.get(extension));
   if (!shp) throw new InputError("Its .shp file is missing. Import all its files together.");
   const header = readHeader(yield* awaited(shp.read(0, HEADER_BYTES)));
   const [prj, cpg] = [yield* textIn("prj"), yield* textIn("cpg")];
-  const placing = prj ? readPrj(prj) : null;
+  const placing = prj ? placeByWkt(prj, header.middle) : null;
   const warnings: string[] = placing?.warning ? [placing.warning] : [];
   if (cpg && !encodingNamed(cpg)) {
     warnings.push("Its .cpg file names no known encoding, so some letters may be wrong.");

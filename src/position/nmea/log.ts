@@ -38,7 +38,9 @@ export class LogReader {
   finish(): LogSummary {
     this.push(Uint8Array.of(10));
     if (this.believed + this.verdicts.badChecksum === 0) {
-      throw new InputError("It holds no NMEA 0183 sentences.");
+      throw new InputError(
+        "It holds no NMEA 0183 sentences in plain ASCII text. A log in UTF-16 must be saved as UTF-8.",
+      );
     }
     const runs = POSITION_TYPES.map((type) => this.runs.get(type));
     const best = runs.find(Boolean);

@@ -4,7 +4,7 @@ export const NMEA_LINE_LIMIT = 1024;
 export type Verdict = "valid" | "recovered" | "badChecksum" | "noChecksum" | "other";
 
 export interface Sentence {
-  /** Without its tag block. */
+  /** Without its timestamp and tag block. */
   text: string;
   verdict: Verdict;
   /** The address (such as "$GPRMC") and then the data. Null if it is not to be believed. */
@@ -17,8 +17,9 @@ const WHOLE_LENGTH: Record<string, number | undefined> = {
   VWR: 9, MWD: 9, DPT: 3, DBT: 7, MDA: 21, MTW: 3, XDR: 5, VDM: 7, VDO: 7,
 }; // prettier-ignore
 
-/** A byte order mark, as Latin-1 shows it, or a tag block. */
-const PREFIX = /^(?:\xef\xbb\xbf)?(?:\\[^\\]*\\)*/;
+/** A byte order mark, as Latin-1 shows it, a logger's timestamp, and tag blocks. */
+const PREFIX =
+  /^(?:\xef\xbb\xbf)?(?:[[(]?(?:(?:[\d./-]{8,10}[T ,;\t])?\d\d?:\d\d:\d\d|\d{10})[^$!*\\]{0,40}(?=[$!\\]))?(?:\\[^\\]*\\)*/;
 const EMBEDDED = /[$!][A-Z0-9]{5},[^$!*]*\*[0-9A-Fa-f]{2}/g;
 const UNDAMAGED = /^[$!][A-Z0-9]{5},[^$!\\\0-\x1f\x7f-\uffff]*$/;
 const COMMA = 44;

@@ -1,74 +1,144 @@
-import { XMLParser, XMLValidator } from "fast-xml-parser";
+import iconv from "iconv-lite";
+import sax from "sax";
 
 import { InputError } from "@/bytes/errors";
-import { xmlText } from "@/bytes/xmlText";
-import type { GpxContent, GpxPoint } from "@/routes/gpx/write";
+import type { ByteSource } from "@/bytes/source";
+import { xmlEncoding } from "@/bytes/xmlText";
+import { streamOf } from "@/files/archive/stream";
+import type { Job } from "@/jobs/job";
+import type { GpxPoint } from "@/routes/gpx/write";
 
-type XmlNode = { [child: string]: unknown };
+const BYTES_A_STEP = 4096;
+const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+/** Faults that change no figure: a bare "&" in a name, and words before or after the XML. */
+const HARMLESS = /entity|before first tag|outside of root node/;
+/** The path of an element that holds points, and not of one in some maker's extension. */
+const HOLDER = /^\/gpx(\/rte|\/trk|\/trk\/trkseg)?$/;
 
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+export interface GpxFile {
+  waypoints: GpxPoint[];
+  routes: { name: string; points: GpxPoint[] }[];
+  tracks: { name: string; segments: GpxPoint[][] }[];
+}
+
+/** An open element. `named` is the point or line that a <name> in it would name. */
+interface Element {
+  path: string;
+  named?: { name?: string };
+}
 
 /** Throws `InputError` at the first fault, so that a file is read whole or not at all. */
-export function readGpx(bytes: Uint8Array): Required<GpxContent> {
-  const [gpx] = children(parse(xmlText(bytes, "GPX file").trimStart()), "gpx");
-  if (!gpx) throw new InputError("This is not a GPX file: it has no <gpx> element.");
+export function* readGpx(source: ByteSource): Job<GpxFile> {
+  const input = streamOf(source, BYTES_A_STEP);
+  const parser = gpxParser();
+  let piece = yield* input();
+  const decoder = iconv.getDecoder(xmlEncoding(piece ?? new Uint8Array(), "GPX file"));
+  for (; piece; piece = yield* input()) parser.write(decoder.write(piece));
+  parser.write(decoder.end() ?? "");
+  return parser.finish();
+}
+
+function gpxParser() {
+  const parser = sax.parser(true);
+  const file: GpxFile = { waypoints: [], routes: [], tracks: [] };
+  const open: Element[] = [{ path: "" }];
+  let isGpx = false;
+  let name: string | null = null;
+
+  parser.onerror = ({ message }) => {
+    if (HARMLESS.test(message)) return void parser.resume();
+    const [cause] = message.split("\n");
+    throw new InputError(`The GPX file is broken at line ${parser.line + 1}: ${cause}`);
+  };
+  parser.ondoctype = (doctype) => {
+    if (doctype.includes("<!ENTITY")) {
+      throw new InputError("GPX files may not declare XML entities.");
+    }
+  };
+  parser.onopentag = (node) => {
+    const tag = node.name.slice(node.name.indexOf(":") + 1).toLowerCase();
+    const parent = open[open.length - 1];
+    const path = `${parent.path}/${tag}`;
+    const named = add(file, path, (node as sax.Tag).attributes);
+    if (!named && /^(wpt|rtept|trkpt|rte|trk)$/.test(tag) && HOLDER.test(parent.path)) {
+      throw new InputError(`The GPX file has a <${tag}> out of place at line ${parser.line + 1}.`);
+    }
+    if (path === "/gpx") isGpx = true;
+    if (!isGpx) throw notGpx();
+    if (tag === "name" && parent.named) name = "";
+    open.push({ path, named });
+  };
+  parser.ontext = parser.oncdata = (text) => {
+    if (name !== null) name += text;
+  };
+  parser.onclosetag = () => {
+    open.pop();
+    const { named } = open[open.length - 1];
+    if (name === null || !named) return;
+    named.name ||= name.trim().replace(/\r\n?/g, "\n");
+    name = null;
+  };
+
   return {
-    waypoints: children(gpx, "wpt").map((node, i) => pointOf(node, `Waypoint ${i + 1}`)),
-    routes: children(gpx, "rte").map((route, i) =>
-      lineOf(route, children(route, "rtept"), `route ${i + 1}`),
-    ),
-    tracks: children(gpx, "trk").map((track, i) => {
-      const nodes = children(track, "trkseg").flatMap((part) => children(part, "trkpt"));
-      return lineOf(track, nodes, `track ${i + 1}`);
-    }),
+    write: (text: string) => void parser.write(text),
+    finish(): GpxFile {
+      if (!isGpx) throw notGpx();
+      if (open.length > 1) throw new InputError("The GPX file is cut off before its end.");
+      return file;
+    },
   };
 }
 
-function parse(xml: string): XmlNode {
-  if (/<!ENTITY/.test(xml)) throw new InputError("GPX files may not declare XML entities.");
-  const verdict = XMLValidator.validate(xml);
-  if (verdict !== true) {
-    const { line, msg } = verdict.err;
-    throw new InputError(
-      /<gpx\b/.test(xml) && !/<\/gpx>/.test(xml)
-        ? "The GPX file is cut off before its end."
-        : `The GPX file is broken at line ${line}: ${msg}`,
-    );
+const notGpx = () => new InputError("This is not a GPX file: it has no <gpx> element.");
+
+function pushed<T>(list: T[], item: T): T {
+  list.push(item);
+  return item;
+}
+
+/** Adds the element to the file, and gives it if it is a point or a line. */
+function add(file: GpxFile, path: string, attributes: Record<string, string>): Element["named"] {
+  const { waypoints, routes, tracks } = file;
+  switch (path) {
+    case "/gpx/trk/trkseg/trkpt":
+    case "/gpx/trk/trkpt": {
+      const { segments } = tracks[tracks.length - 1];
+      const points = segments[segments.length - 1] ?? pushed(segments, []);
+      const label = () => `Point ${segments.flat().length + 1} of track ${tracks.length}`;
+      return pushed(points, pointOf(attributes, label));
+    }
+    case "/gpx/rte/rtept": {
+      const { points } = routes[routes.length - 1];
+      const label = () => `Point ${points.length + 1} of route ${routes.length}`;
+      return pushed(points, pointOf(attributes, label));
+    }
+    case "/gpx/wpt": {
+      const label = () => `Waypoint ${waypoints.length + 1}`;
+      return pushed(waypoints, pointOf(attributes, label));
+    }
+    case "/gpx/rte":
+      return pushed(routes, { name: "", points: [] });
+    case "/gpx/trk":
+      return pushed(tracks, { name: "", segments: [] });
+    case "/gpx/trk/trkseg":
+      tracks[tracks.length - 1].segments.push([]);
   }
-  return new XMLParser({
-    ignoreAttributes: false,
-    removeNSPrefix: true,
-    parseTagValue: false,
-    // Also turns on numbered characters, such as &#233;.
-    htmlEntities: true,
-  }).parse(xml);
 }
 
-/** An empty element is parsed as "", and still counts. */
-const children = (node: XmlNode, tag: string): XmlNode[] =>
-  [node[tag] ?? []].flat().map((child) => Object(child));
-
-function nameOf(node: XmlNode): string {
-  const [name] = [node.name ?? ""].flat();
-  return String(typeof name === "string" ? name : ((name as XmlNode)["#text"] ?? "")).trim();
-}
-
-const lineOf = (line: XmlNode, nodes: XmlNode[], label: string) => ({
-  name: nameOf(line),
-  points: nodes.map((node, i) => pointOf(node, `Point ${i + 1} of ${label}`)),
-});
-
-function pointOf(node: XmlNode, label: string): GpxPoint {
-  const degrees = (value: unknown, what: string, limit: number) => {
-    if (typeof value !== "string") throw new InputError(`${label} has no ${what}.`);
-    if (DECIMAL.test(value) && Math.abs(Number(value)) <= limit) return Number(value);
-    throw new InputError(
-      `${label} has the ${what} "${value.slice(0, 30)}", which is not a number from -${limit} to ${limit}.`,
-    );
-  };
+function pointOf(attributes: Record<string, string>, label: () => string): GpxPoint {
   return {
-    name: nameOf(node),
-    lat: degrees(node["@_lat"], "latitude", 90),
-    lon: degrees(node["@_lon"], "longitude", 180),
+    name: "",
+    lat: degrees(attributes.lat ?? attributes.LAT ?? attributes.Lat, "latitude", 90, label),
+    lon: degrees(attributes.lon ?? attributes.LON ?? attributes.Lon, "longitude", 180, label),
   };
+}
+
+/** Some programs write the decimal comma of their language. */
+function degrees(text: string | undefined, what: string, limit: number, label: () => string) {
+  if (text === undefined) throw new InputError(`${label()} has no ${what}.`);
+  const value = Number(text.replace(",", "."));
+  if (DECIMAL.test(text.trim()) && Math.abs(value) <= limit) return value;
+  throw new InputError(
+    `${label()} has the ${what} "${text.slice(0, 30)}", which is not a number from -${limit} to ${limit}.`,
+  );
 }

@@ -12,8 +12,15 @@ export function shareGpx(
 ): Promise<void> {
   const lines = routes.map((route) => ({ name: route.name, points: pointsOf(route) }));
   const all = [...routes, ...waypoints];
-  const name = all.length === 1 ? all[0].name.slice(0, 60) : "Fairlead";
+  const name = all.length === 1 ? all[0].name : "Fairlead";
   return shareGpxFile(name, { waypoints, routes: lines });
+}
+
+/** A name that every file system takes, cut between whole characters. */
+export function fileStem(name: string): string {
+  const plain = name.replace(/[\0-\x1f\x7f/\\:*?"<>|\u202a-\u202e\u2066-\u2069]/g, "-");
+  const stem = [...plain].slice(0, 60).join("");
+  return stem.replace(/^[.\s]+|[.\s]+$/g, "") || "Fairlead";
 }
 
 export async function shareGpxFile(name: string, content: GpxContent): Promise<void> {
@@ -23,5 +30,5 @@ export async function shareGpxFile(name: string, content: GpxContent): Promise<v
   } finally {
     await writer.close();
   }
-  await shareFile(EXPORT_PATH, `${name}.gpx`, "application/gpx+xml");
+  await shareFile(EXPORT_PATH, `${fileStem(name)}.gpx`, "application/gpx+xml");
 }

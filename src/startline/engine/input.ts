@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { InputError, messageOf } from "@/bytes/errors";
+import { fileText } from "@/bytes/text";
 import type { StartInput } from "@/startline/engine/types";
 
 const position = z.object({
@@ -43,9 +44,9 @@ const startInput = z.strictObject({
 export function readStartInput(bytes: Uint8Array): StartInput {
   let json: unknown;
   try {
-    json = JSON.parse(new TextDecoder().decode(bytes));
+    json = JSON.parse(fileText(bytes));
   } catch (error) {
-    throw new InputError(`This is not JSON in UTF-8: ${messageOf(error)}`, { cause: error });
+    throw new InputError(`This is not JSON: ${messageOf(error)}`, { cause: error });
   }
   const { data, error } = startInput.safeParse(json);
   if (data) return data;

@@ -1,5 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
+import { fileText } from "@/bytes/text";
 import { awaited, type Job, stage } from "@/jobs/job";
 import type { TideStation } from "@/tides/engine/station";
 import { isPosition, latin1, type OnSkipped } from "@/tides/formats/fields";
@@ -8,6 +9,8 @@ import { readStationIndex } from "@/tides/formats/stationIndex";
 import { readTcd } from "@/tides/formats/tcd";
 import { readHarmonicText } from "@/tides/formats/text";
 
+/** "[", "#", the "X" of XREF, and byte order marks. */
+const OPENINGS = [0x5b, 0x23, 0x58, 0xef, 0xfe, 0xff];
 const MOST_BYTES = 64 * 1024 * 1024;
 /** Enough for `harmonicFormat` to see past the pages of comments that open a text file. */
 export const HARMONIC_HEAD_BYTES = 64 * 1024;
@@ -23,6 +26,19 @@ export function harmonicFormat(head: Uint8Array): "tcd" | "text" | "index" | nul
   const first = lines.next() ?? "";
   if (/^(XREF\b|[TCItc]\w*:\w*:\w*:?\s)/.test(first)) return "index";
   return /^\d+$/.test(first) && /^\S+\s+\d+\.\d+$/.test(lines.next() ?? "") ? "text" : null;
+}
+
+/** By a file's first kilobyte, which in a text file may all be comments. */
+export function startsLikeHarmonics(head: Uint8Array): boolean {
+  // The first bytes rule out most other files before any text is made.
+  if (
+    !OPENINGS.includes(head[0]) &&
+    !head.subarray(1, 5).some((byte) => byte === 10 || byte === 13)
+  )
+    return false;
+  if (harmonicFormat(head)) return true;
+  const text = fileText(head, "latin1");
+  return /^(#.*[\r\n]+)*#.*(xtide|harmonics? (file|data)|number of constituents)/i.test(text);
 }
 
 /** Reads one set of stations: a .tcd, a harmonics.txt, or HARMONIC with its index in any order. */

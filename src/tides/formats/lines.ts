@@ -1,8 +1,7 @@
 import { InputError } from "@/bytes/errors";
-import { latin1 } from "@/tides/formats/fields";
+import { fileText } from "@/bytes/text";
 
-/** A byte order mark and DOS's end-of-file mark are no part of the text. */
-const MARKS = /^\xef\xbb\xbf|\cZ$/g;
+const DOS_END_MARK = /\cZ$/;
 
 /** A text file's lines, without blanks and comments. */
 export class HarmonicLines {
@@ -11,7 +10,7 @@ export class HarmonicLines {
   private lineNumber = 0;
 
   constructor(bytes: Uint8Array) {
-    this.text = latin1.decode(bytes).replace(MARKS, "");
+    this.text = fileText(bytes, "latin1").replace(DOS_END_MARK, "");
   }
 
   get progress(): number {

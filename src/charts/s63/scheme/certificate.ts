@@ -1,3 +1,4 @@
+import { fileText } from "@/bytes/text";
 import { asciiBytes, isDate, upperHex } from "@/charts/s63/scheme/text";
 
 const DSA_OID = "2A8648CE380401";
@@ -24,7 +25,7 @@ export function readCertificate(
   bytes: Uint8Array,
 ): { numbers: string[]; expiry: string } | undefined {
   try {
-    const pem = PEM.exec(new TextDecoder().decode(bytes));
+    const pem = PEM.exec(fileText(bytes));
     const [body] = valuesOf(valuesOf(pem ? asciiBytes(atob(pem[1].replace(/\s/g, ""))) : bytes)[0]);
     const [, , , validity, , keyInfo] = valuesOf(body).slice(body[0] === VERSION_TAG ? 1 : 0);
     const [algorithm, bits] = valuesOf(keyInfo);

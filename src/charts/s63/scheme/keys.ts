@@ -1,3 +1,4 @@
+import { fileText } from "@/bytes/text";
 import { readCertificate } from "@/charts/s63/scheme/certificate";
 import type { DsaKey } from "@/charts/s63/scheme/dsa";
 import { SseError } from "@/charts/s63/scheme/sse";
@@ -31,7 +32,7 @@ export function keyOf(numbers: string[]): DsaKey {
 
 /** The numbers of a key or signature file. `names` has a letter for each, "?" for a bad one. */
 export function readItems(bytes: Uint8Array): { names: string; numbers: string[] } {
-  const text = bytes.length > MAX_BYTES ? "" : new TextDecoder().decode(bytes);
+  const text = bytes.length > MAX_BYTES ? "" : fileText(bytes);
   const items = text
     .trim()
     .split(/(?=\/\/)/)

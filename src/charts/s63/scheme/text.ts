@@ -1,12 +1,14 @@
 import { bytesToHex } from "@noble/hashes/utils";
 
+import { fileText } from "@/bytes/text";
+
 export const asciiBytes = (text: string) => Uint8Array.from(text, (letter) => letter.charCodeAt(0));
 
 export const upperHex = (bytes: Uint8Array) => bytesToHex(bytes).toUpperCase();
 
 /** The scheme's text files in upper case, line by line, whatever ends the lines. */
 export function linesOf(bytes: Uint8Array): string[] {
-  const text = new TextDecoder().decode(bytes).toUpperCase();
+  const text = fileText(bytes).toUpperCase();
   return text.split(/\r\n|\r|\n/).map((line) => line.trim());
 }
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { InputError, messageOf } from "@/bytes/errors";
+import { fileText } from "@/bytes/text";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
 import { MERCATOR_LIMIT_DEG } from "@/geo/mercator";
 
@@ -69,7 +70,7 @@ export type TileService = HarbourList["service"];
 export function readHarbourList(bytes: Uint8Array): HarbourList {
   let json: unknown;
   try {
-    json = JSON.parse(new TextDecoder().decode(bytes));
+    json = JSON.parse(fileText(bytes));
   } catch (error) {
     throw new InputError(`The list of harbours is not JSON in UTF-8 (${messageOf(error)}).`);
   }

@@ -3,6 +3,7 @@
 const { spawnSync } = require("node:child_process");
 const { existsSync, readFileSync } = require("node:fs");
 const path = require("node:path");
+const { undoGlobalLink } = require("./undoGlobalLink");
 
 const root = path.resolve(__dirname, "..");
 const json = (name) => JSON.parse(readFileSync(path.join(root, name), "utf8"));
@@ -16,6 +17,7 @@ function isInstalled() {
   );
 }
 
+undoGlobalLink(root, json("package.json").name);
 if (!isInstalled()) {
   console.log("Installing packages…");
   // `npm ci` would throw away what is already there.

@@ -30,7 +30,8 @@ def pack(edition, packing, bits=16, shape="smooth", holes=False, size=(61, 37), 
     eccodes.codes_set(message, "packingType", packing)
     for key, value in keys.items():
         eccodes.codes_set(message, key, value)
-    if keys:
+    # On a change to GRIB 2's second order, ecCodes loses the scale until it packs again.
+    if keys or (edition == 2 and "second_order" in packing):
         eccodes.codes_set_values(message, values)
     return eccodes.codes_get_message(message)
 

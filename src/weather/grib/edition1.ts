@@ -21,6 +21,9 @@ const STATISTICS: Record<number, Interval["statistic"] | undefined> = {
   5: "other",
 };
 
+/** ECMWF's own use of two more. */
+const ECMWF_STATISTICS: typeof STATISTICS = { ...STATISTICS, 118: "maximum", 119: "minimum" };
+
 /** Level types of code table 3 whose two octets are the top and bottom of a layer. */
 const LAYER_TYPES = new Set([101, 104, 106, 108, 110, 112, 114, 116, 120, 121, 128, 141]);
 
@@ -90,7 +93,7 @@ export function* readEdition1(scanner: Scanner, grids: GridReader, start: number
 function readProduct(section: Uint8Array, runTimeMs: number): Product {
   const unit = section[17];
   const range = section[20];
-  const statistic = STATISTICS[range];
+  const statistic = (section[4] === 98 ? ECMWF_STATISTICS : STATISTICS)[range];
   const step = range === 10 ? unsigned(section, 18, 2) : section[statistic ? 19 : 18];
   return {
     code: [section[3], section[8]],
@@ -109,8 +112,10 @@ function readPacking(header: Uint8Array, decimalScale: number): PackingHeader {
   // ECMWF marks plain floats with the flags for integers and for more flags.
   const plainKind = (flags & 0x30) === 0x30 ? "ieee" : isMatrix ? "matrix" : "simple";
   const gridKind = flags & 0x40 ? "second-order" : plainKind;
+  // ECMWF's archive fills the scale and reference with ones for a field that it does not have.
+  const isAbsent = header.subarray(4, 10).every((octet) => octet === 0xff);
   return {
-    kind: flags & 0x80 ? "1.spectral" : `1.${gridKind}`,
+    kind: isAbsent ? "1.absent" : flags & 0x80 ? "1.spectral" : `1.${gridKind}`,
     reference: ibmFloat(header, 6),
     binaryScale: signed(header, 4, 2),
     decimalScale,

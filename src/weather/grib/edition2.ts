@@ -61,8 +61,10 @@ function readField(
     discipline,
     runTimeMs,
   );
-  const { grid, problem } = grids.read(2, required(sections[3], 14, "grid definition"));
+  const gridSection = required(sections[3], 14, "grid definition");
+  const { grid, problem } = grids.read(2, gridSection);
   const packing = readPacking(required(sections[5], 12, "packing definition"));
+  if (packing.kind === "2.50002") packing.gridSection = copyOf(gridSection);
   const indicator = required(sections[6], 6, "bitmap section")[5];
   const bitmap =
     indicator === BITMAP_FOLLOWS || indicator === BITMAP_AS_BEFORE ? lastBitmap : undefined;

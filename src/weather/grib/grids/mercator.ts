@@ -8,7 +8,7 @@ import {
 } from "@/weather/grib/grids/earth";
 import { type Grid, senseless } from "@/weather/grib/grids/grid";
 import { type Corners, regularGrid } from "@/weather/grib/grids/regular";
-import { SCANS_WESTWARD } from "@/weather/grib/grids/scanning";
+import { SCANS_NORTHWARD, SCANS_WESTWARD } from "@/weather/grib/grids/scanning";
 import { stretchedGrid } from "@/weather/grib/grids/stretched";
 
 /** Fits northings up to 89.9° into the 90 units that a regular grid allows. */
@@ -30,7 +30,12 @@ export function mercatorGrid(
   const height = (((rows - 1) * dyM) / radiusM) * UNITS_PER_NORTHING;
   if (widthDeg > 360.1) throw senseless("steps");
   const eastward = sheet.scanningMode & SCANS_WESTWARD ? -1 : 1;
-  const northward = sheet.lastLat < firstLat ? -1 : 1;
+  // GDAL has written a last corner that is off the Earth. The flag then gives the direction.
+  const isNorthward =
+    Math.abs(sheet.lastLat) <= 90
+      ? sheet.lastLat >= firstLat
+      : sheet.scanningMode & SCANS_NORTHWARD;
+  const northward = isNorthward ? 1 : -1;
   const even = regularGrid({
     ...sheet,
     firstLat: toEven(firstLat),

@@ -28,16 +28,23 @@ const GRIDS: Record<string, { name: string; read?: GridKind; reason?: string } |
   "2.0": { name: "latitude and longitude", read: latLon2 },
   "2.1": { name: "rotated", read: latLon2 },
   "2.10": { name: "Mercator", read: mercator2 },
+  "2.12": { name: "transverse Mercator" },
   "2.20": { name: "polar stereographic", read: polar2 },
   "2.30": { name: "Lambert", read: lambert2 },
+  "2.31": { name: "Albers" },
   "2.40": { name: "Gaussian", read: latLon2 },
   "2.41": { name: "rotated Gaussian", read: latLon2 },
   "2.50": SPECTRAL,
   "2.51": SPECTRAL,
   "2.52": SPECTRAL,
   "2.53": SPECTRAL,
+  "2.90": { name: "satellite view" },
   "2.100": { name: "triangular (icosahedral)" },
   "2.101": ICOSAHEDRAL,
+  "2.140": { name: "Lambert equal-area" },
+  "2.150": { name: "HEALPix" },
+  "2.32768": { name: "NCEP rotated" },
+  "2.32769": { name: "NCEP rotated" },
 };
 
 /** A grid, or why there is none. */

@@ -13,7 +13,7 @@ export interface PackingHeader {
   bits: number;
   /** GRIB 2 section 5, or the first 14 octets of GRIB 1's data section. */
   section: Uint8Array;
-  /** GRIB 1's grid section, kept for second-order packing, which goes by rows. */
+  /** The grid section, kept for second-order packing, which goes by rows. */
   gridSection?: Uint8Array;
 }
 

@@ -15,6 +15,7 @@ import {
   IS_EXTENDED,
   valuesByRow,
 } from "@/weather/grib/packings/secondOrderRows";
+import { simple } from "@/weather/grib/packings/simple";
 
 /** The data starts at this octet of its section. */
 const FIRST_OCTET = 12;
@@ -37,12 +38,44 @@ export function* secondOrder(
   bitmap?: Uint8Array,
 ): Job<Float32Array> {
   requireBits(data, 10 * 8);
-  const { base, step } = scaling(header);
   const groupCount = unsigned(data, 5, 2) + 65536 * data[9];
   const layout =
     data[2] & IS_EXTENDED
       ? extendedLayout(header, data, groupCount, count)
       : plainLayout(header, data, groupCount, count, bitmap);
+  return yield* unpackGroups(header, data, count, layout);
+}
+
+/** ECMWF's templates 5.50001 and 5.50002: the extended kind, with its sizes and seeds in section 5. */
+export function* secondOrder2(
+  header: PackingHeader,
+  data: Uint8Array,
+  count: number,
+): Job<Float32Array> {
+  const { section } = header;
+  if (header.bits === 0) return yield* simple(header, data, count);
+  const orderAt = header.kind === "2.50002" ? 32 : 31;
+  const [order, groupCount] = [section[orderAt], unsigned(section, 21, 4)];
+  const seedBits = order > 0 ? section[orderAt + 1] : 0;
+  const seedsAt = (orderAt + (order > 0 ? 2 : 1)) * 8;
+  const isWhole = seedsAt + (order + 1) * seedBits <= section.length * 8;
+  if (!isWhole || order > 3 || seedBits > 32 || groupCount > count) throw damagedValues();
+  const lists = new ListReader(data, 0, groupCount);
+  const widths = lists.next(section[29]);
+  const lengths = lists.next(section[30]);
+  const references = lists.next(section[20]);
+  const start = readSeeds(section, seedsAt, order, seedBits);
+  const layout = { ...start, references, widths, lengths, position: lists.position };
+  return yield* unpackGroups(header, data, count, layout);
+}
+
+function* unpackGroups(
+  header: PackingHeader,
+  data: Uint8Array,
+  count: number,
+  layout: Layout,
+): Job<Float32Array> {
+  const { base, step } = scaling(header);
   const { seeds, bias, references, widths, lengths } = layout;
   requireGroups(data, layout, count - seeds.length);
 
@@ -85,17 +118,21 @@ function extendedLayout(
   const start = (order > 0 ? 15 : 14) * 8;
   const biasAt = start + order * seedBits;
   requireBits(data, biasAt + seedBits);
-  const seeds = [0, 1, 2]
-    .slice(0, order)
-    .map((n) => readBits(data, start + n * seedBits, seedBits));
-  const size = seedBits > 0 ? readBits(data, biasAt + 1, seedBits - 1) : 0;
-  const bias = readBits(data, biasAt, 1) ? 0 - size : size;
+  const { seeds, bias } = readSeeds(data, start, order, seedBits);
 
   const lists = new ListReader(data, biasAt + seedBits, groupCount);
   const widths = lists.next(data[10]);
   const lengths = lists.next(data[11]);
   const references = lists.next(header.bits);
   return { seeds, bias, references, widths, lengths, position: lists.position };
+}
+
+/** The seeds, then the bias as a sign and a size, all of one width. */
+function readSeeds(bytes: Uint8Array, start: number, order: number, bits: number) {
+  const seeds = [0, 1, 2].slice(0, order).map((n) => readBits(bytes, start + n * bits, bits));
+  const biasAt = start + order * bits;
+  const size = bits > 0 ? readBits(bytes, biasAt + 1, bits - 1) : 0;
+  return { seeds, bias: readBits(bytes, biasAt, 1) ? 0 - size : size };
 }
 
 function plainLayout(

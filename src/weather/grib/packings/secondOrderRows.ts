@@ -38,13 +38,30 @@ export function valuesByRow(header: PackingHeader, bitmap?: Uint8Array): Int32Ar
   });
 }
 
+/** The points in each row of a GRIB 2 grid. Rows that differ are listed at the section's end. */
+function rowLengths2({ gridSection }: PackingHeader, points: number): Int32Array {
+  if (!gridSection) throw damagedValues();
+  const [columns, rows] = [unsigned(gridSection, 30, 4), unsigned(gridSection, 34, 4)];
+  if (columns * rows === points) return new Int32Array(rows).fill(columns);
+  const size = gridSection[10];
+  const list = gridSection.length - rows * size;
+  return new Int32Array(rows).map((_, row) => unsigned(gridSection, list + row * size, size));
+}
+
+function isBackAndForth({ kind, section }: PackingHeader): boolean {
+  if (kind === "2.50002") return (section[31] & 0x80) !== 0;
+  if (kind !== "1.second-order") return false;
+  const flags = section[13];
+  return (flags & IS_BACK_AND_FORTH) !== 0 && (flags & (IS_EXTENDED | HAS_GROUP_BITMAP)) !== 0;
+}
+
 /** Turns every other row back, if it was packed in reverse. As in ecCodes, its bitmap was too. */
 export function straightenRows(header: PackingHeader, values: Float32Array): void {
-  if (header.kind !== "1.second-order") return;
-  const flags = header.section[13];
-  if (!(flags & IS_BACK_AND_FORTH) || !(flags & (IS_EXTENDED | HAS_GROUP_BITMAP))) return;
+  if (!isBackAndForth(header)) return;
+  const lengths =
+    header.kind === "2.50002" ? rowLengths2(header, values.length) : lineLengths(header, false);
   let at = 0;
-  lineLengths(header, false).forEach((length, row) => {
+  lengths.forEach((length, row) => {
     if (row % 2) values.subarray(at, at + length).reverse();
     at += length;
   });

@@ -11,6 +11,7 @@ import { indexOf } from "@tests/support/grib";
 const SECOND_ORDER = ["", "_no_SPD", "_SPD1", "_SPD3"].map((kind) => `grid_second_order${kind}`);
 const KINDS = [
   ...["grid_simple", "grid_ieee", ...SECOND_ORDER].map((packing) => ({ edition: 1, packing })),
+  { edition: 2, packing: "grid_second_order" },
   ...["simple", "complex", "complex_spatial_differencing", "png", "ccsds", "ieee"].map((kind) => ({
     edition: 2,
     packing: `grid_${kind}`,
@@ -31,12 +32,11 @@ const RECIPES = [
     { edition: 2, packing, shape: "constant" },
     ...[25, 26, 31, 32].map((bits) => ({ edition: 2, packing, bits })),
   ]),
-  ...[false, true].map((holes) => ({
-    edition: 1,
-    packing: "grid_second_order",
-    holes,
-    keys: { boustrophedonicOrdering: 1 },
-  })),
+  ...[false, true].flatMap((holes) => [
+    { edition: 1, packing: "grid_second_order", holes, keys: { boustrophedonicOrdering: 1 } },
+    { edition: 2, packing: "grid_second_order", holes, keys: { secondOrderFlags: 128 } },
+    { edition: 2, packing: "grid_second_order_no_boustrophedonic", holes },
+  ]),
   { edition: 2, packing: "grid_ieee", keys: { precision: 2 } },
   ...[8, 16, 64].flatMap((ccsdsBlockSize) =>
     [1, 3, 200].map((ccsdsRsi) => ({

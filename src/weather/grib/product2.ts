@@ -60,7 +60,7 @@ export function readProduct(section: Uint8Array, discipline: number, runTimeMs: 
   product.process = section[13];
   product.levelType = section[22];
   product.level = readLevel(section);
-  product.validTimeMs = addTime(runTimeMs, signed(section, 18, 4), section[17], 2);
+  product.validTimeMs = addTime(runTimeMs, timeCount(section, 18), section[17], 2);
   if (memberAt) product.member = section[memberAt];
   if (derivationAt) product.derivation = section[derivationAt];
   if (intervalAt) readInterval(section, intervalAt, product);
@@ -69,6 +69,12 @@ export function readProduct(section: Uint8Array, discipline: number, runTimeMs: 
 
 export function productProblem({ template = 0 }: Product): string | undefined {
   return LAYOUTS[template] ? undefined : `Product template 4.${template} is not supported.`;
+}
+
+/** GRIB has a sign bit, but NCEP and Canada also write negative times in two's complement. */
+function timeCount(section: Uint8Array, at: number): number {
+  const bits = unsigned(section, at, 4);
+  return bits >= 0xc0000000 ? bits - 2 ** 32 : signed(section, at, 4);
 }
 
 function readLevel(section: Uint8Array): number {
@@ -81,11 +87,15 @@ function readLevel(section: Uint8Array): number {
 
 /** The forecast time is the interval's start, and the field is valid at its end. */
 function readInterval(section: Uint8Array, at: number, product: Product): void {
-  const startMs = product.validTimeMs;
+  let startMs = product.validTimeMs;
   const statedEndMs = dateAt(section, at + 2, unsigned(section, at, 2));
-  product.validTimeMs =
-    statedEndMs !== undefined && statedEndMs >= startMs
-      ? statedEndMs
-      : addTime(startMs, unsigned(section, at + 15, 4), section[at + 14], 2);
+  const length = timeCount(section, at + 15);
+  if (statedEndMs !== undefined && statedEndMs >= startMs) product.validTimeMs = statedEndMs;
+  else if (length >= 0) product.validTimeMs = addTime(startMs, length, section[at + 14], 2);
+  else {
+    // An analysis of the hours just past counts back from its end.
+    product.validTimeMs = statedEndMs ?? startMs;
+    startMs = addTime(product.validTimeMs, length, section[at + 14], 2);
+  }
   product.interval = { statistic: STATISTICS[section[at + 12]] ?? "other", startMs };
 }

@@ -29,7 +29,7 @@ export interface Recipe extends Conversion {
   levels: readonly Level[];
 }
 
-const SURFACE: Level[] = ["surface", "seaLevel", "topOfSea"];
+const SURFACE: Level[] = ["surface", "seaLevel", "topOfSea", "unstated"];
 const WIND = { levels: ["tenMetres", "surface", "seaLevel"], scale: KNOTS_PER_MPS } as const;
 const CURRENT = { levels: SURFACE, scale: KNOTS_PER_MPS, believable: [-20, 20] } as const;
 const WAVES = { levels: [...SURFACE, "firstTrain"], scale: 1 } as const;
@@ -65,9 +65,18 @@ export const RECIPES: Record<NamedQuantity, readonly Recipe[]> = {
     { ...WAVE_SIZE, parts: ["primaryWavePeriod"] },
     { ...WAVE_SIZE, parts: ["peakWavePeriod"] },
   ],
-  swell: [{ ...WAVE_SIZE, parts: ["swellHeight"] }],
-  swellDirection: [{ ...WAVE_DIRECTION, parts: ["swellDirection"] }],
-  swellPeriod: [{ ...WAVE_SIZE, parts: ["swellPeriod"] }],
+  swell: [
+    { ...WAVE_SIZE, parts: ["swellHeight"] },
+    { ...WAVE_SIZE, parts: ["firstSwellHeight"] },
+  ],
+  swellDirection: [
+    { ...WAVE_DIRECTION, parts: ["swellDirection"] },
+    { ...WAVE_DIRECTION, parts: ["firstSwellDirection"] },
+  ],
+  swellPeriod: [
+    { ...WAVE_SIZE, parts: ["swellPeriod"] },
+    { ...WAVE_SIZE, parts: ["firstSwellPeriod"] },
+  ],
   current: [
     { ...CURRENT, parts: ["currentEast", "currentNorth"] },
     { ...CURRENT, parts: ["currentSpeed", "currentSet"], bearing: "towards" },
@@ -76,6 +85,8 @@ export const RECIPES: Record<NamedQuantity, readonly Recipe[]> = {
     { ...RAIN, parts: ["rainRate"], scale: 3600 },
     { ...RAIN, parts: ["rainMm"], scale: 1, isAmount: true },
     { ...RAIN, parts: ["rainMetres"], scale: 1000, isAmount: true },
+    { ...RAIN, parts: ["liquidRainRate"], scale: 3600 },
+    { ...RAIN, parts: ["liquidRainMm"], scale: 1, isAmount: true },
   ],
   cloud: [
     { ...CLOUD, parts: ["cloudPercent"], scale: 1 },
@@ -87,6 +98,7 @@ export const RECIPES: Record<NamedQuantity, readonly Recipe[]> = {
   ],
   seaTemperature: [
     { ...KELVIN, parts: ["seaTemperature"], levels: SURFACE, believable: [260, 320] },
+    { parts: ["seaTemperatureInCelsius"], levels: SURFACE, scale: 1, believable: [-5, 45] },
   ],
   cape: [{ parts: ["cape"], levels: ["surface", "wholeSky", "liftedParcel"], scale: 1 }],
 };

@@ -135,6 +135,7 @@ function pairUp(xs: UsableField[], ys: UsableField[] | undefined): Step[] {
       ?.filter(
         (y) =>
           y.runTimeMs === x.runTimeMs &&
+          y.product.level === x.product.level &&
           y.product.member === x.product.member &&
           y.product.derivation === x.product.derivation,
       );
@@ -163,12 +164,13 @@ function byArea(steps: Step[], choice: EnsembleChoice): Step[][] {
   return areas;
 }
 
-/** By time, and within it the one to keep first: newest run, best for the choice, shortest span. */
+/** By time, then the one to keep: newest run, best for the choice, shallowest, shortest span. */
 function inOrder(a: Step, b: Step, choice: EnsembleChoice): number {
   return (
     a.timeMs - b.timeMs ||
     b.x.runTimeMs - a.x.runTimeMs ||
     rankFor(a.x, choice) - rankFor(b.x, choice) ||
+    a.x.product.level - b.x.product.level ||
     intervalStartMs(b.x) - intervalStartMs(a.x) ||
     (a.x.product.member ?? 0) - (b.x.product.member ?? 0)
   );
@@ -191,6 +193,7 @@ function isFellow(last: Step, next: Step): boolean {
   return (
     (next.x.product.member ?? NaN) > (last.x.product.member ?? NaN) &&
     next.x.runTimeMs === last.x.runTimeMs &&
+    next.x.product.level === last.x.product.level &&
     next.y?.grid === last.y?.grid &&
     intervalStartMs(next.x) === intervalStartMs(last.x)
   );

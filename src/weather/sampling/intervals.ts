@@ -10,13 +10,13 @@ import type { Span } from "@/weather/sampling/spans";
 const POINTS_CHECKED = 1_000_000;
 const FEWEST_PAIRS = 8;
 
-const runningTotals = new WeakMap<Series, boolean>();
+const rising = new WeakMap<Series, boolean>();
 
 /**
  * Gives the mean over a span, from a reader of its two steps in the quantity's unit. It takes off
- * the part that the earlier step has already accounted for.
+ * the part that the earlier step has already accounted for, unless each total is its step's own.
  */
-export function meanReader(series: Series, span: Span, steps: Reader): Reader {
+export function meanReader(series: Series, span: Span, steps: Reader, areOwn: boolean): Reader {
   const { before, after } = span;
   const [least, most] = series.recipe.meanWithin ?? [-Infinity, Infinity];
   const hoursOf = (step: Step) => (step.timeMs - intervalStartMs(step.x)) / HOUR_MS;
@@ -29,7 +29,7 @@ export function meanReader(series: Series, span: Span, steps: Reader): Reader {
   };
   const hours = before === after ? hoursOf(after) : (after.timeMs - before.timeMs) / HOUR_MS;
   const afterWeight = toTotal(after) / hours;
-  const beforeWeight = before === after ? 0 : toTotal(before) / hours;
+  const beforeWeight = before === after || areOwn ? 0 : toTotal(before) / hours;
   return (lat, lon, _along, out) => {
     if (!steps(lat, lon, 1, out)) return false;
     let mean = out[0] * afterWeight;
@@ -49,7 +49,24 @@ export function meanReader(series: Series, span: Span, steps: Reader): Reader {
 export function* isRunningTotal(series: Series): Job<boolean> {
   const { steps, recipe } = series;
   if (!recipe.isAmount || steps[0].x.product.interval?.statistic !== "unstated") return false;
-  const known = runningTotals.get(series);
+  return yield* onlyRises(series);
+}
+
+/**
+ * The opposite fault. A total that states no interval should run from the start of the forecast,
+ * but Harmonie as converted for sailors holds each hour's own rain. Such a total falls somewhere.
+ */
+export function* areOwnTotals(series: Series): Job<boolean> {
+  const { steps, recipe } = series;
+  const isBare = ({ x }: Step) => !x.product.interval && x.runTimeMs === steps[0].x.runTimeMs;
+  const isInMm = recipe.isAmount && recipe.scale === 1;
+  if (!isInMm || steps.length < 2 || !steps.every(isBare)) return false;
+  return !(yield* onlyRises(series));
+}
+
+function* onlyRises(series: Series): Job<boolean> {
+  const { steps, recipe } = series;
+  const known = rising.get(series);
   if (known !== undefined) return known;
 
   const affordable = Math.floor(POINTS_CHECKED / steps[0].x.grid.pointCount);
@@ -65,7 +82,7 @@ export function* isRunningTotal(series: Series): Job<boolean> {
     isRunning = neverFalls(from, yield* fieldValues(series.index, later), slack);
     yield;
   }
-  runningTotals.set(series, isRunning);
+  rising.set(series, isRunning);
   return isRunning;
 }
 

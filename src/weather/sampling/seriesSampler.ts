@@ -5,7 +5,7 @@ import type { UsableField } from "@/weather/grib/field";
 import type { Series, Step } from "@/weather/grib/series";
 import type { Sampler } from "@/weather/sampler";
 import { type Plane, type Reader, readerOf } from "@/weather/sampling/interpolate";
-import { isRunningTotal, meanReader } from "@/weather/sampling/intervals";
+import { areOwnTotals, isRunningTotal, meanReader } from "@/weather/sampling/intervals";
 import { type Parts, planesOf } from "@/weather/sampling/planes";
 import { finished } from "@/weather/sampling/results";
 import type { Span } from "@/weather/sampling/spans";
@@ -24,6 +24,7 @@ export function* seriesSampler(series: Series, spans: Span[], area?: Bbox): Job<
     const earlier = new Map(series.steps.map((step, at) => [step, series.steps[at - 1] ?? step]));
     spans = spans.map((span) => ({ ...span, before: earlier.get(span.after) as Step }));
   }
+  const areOwn = yield* areOwnTotals(series);
   const steps = Array.from(new Set(spans.flatMap((span) => [span.before, span.after])));
   const parts = partsOf(
     steps.flatMap((step) => fieldsOf(series, step)),
@@ -38,7 +39,7 @@ export function* seriesSampler(series: Series, spans: Span[], area?: Bbox): Job<
     const at = (step: Step) => planes.get(step) as Plane[];
     const reader = readerOf(at(span.before), at(span.after), series.recipe.scale);
     return series.isOverIntervals
-      ? meanReader(series, span, reader)
+      ? meanReader(series, span, reader, areOwn)
       : finished(reader, series.recipe);
   });
   return overTime(spans, readers);

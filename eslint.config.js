@@ -10,12 +10,19 @@ const hermesGlobals = [
 ].map((name) => ({ name, message: NOT_ON_HERMES }));
 const hermesProperties = [
   { property: "toSorted" },
+  { object: "Intl", property: "Locale" },
+  { object: "Intl", property: "DisplayNames" },
+  { object: "Intl", property: "DurationFormat" },
   { object: "Array", property: "fromAsync" },
   { object: "Intl", property: "RelativeTimeFormat" },
   { object: "Intl", property: "PluralRules" },
   { object: "Intl", property: "ListFormat" },
   { object: "Intl", property: "Segmenter" },
 ].map((use) => ({ ...use, message: NOT_ON_HERMES }));
+const wholeBuffer = {
+  selector: "MemberExpression[object.property.name='Data'][property.name='fromBytes']",
+  message: "The phone's Skia ignores a view's offset and length. Use dataOf from @/map/graphics.",
+};
 
 const PLAIN = "Outside hooks/ and components/, a feature is plain TypeScript that runs anywhere.";
 const notPlain = [
@@ -81,6 +88,7 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-globals": ["error", ...hermesGlobals],
       "no-restricted-properties": ["error", ...hermesProperties],
+      "no-restricted-syntax": ["error", wholeBuffer],
     },
   },
   {

@@ -1,5 +1,6 @@
 import type {
   SkCanvas,
+  SkData,
   SkFont,
   Skia,
   SkImage,
@@ -20,6 +21,13 @@ const NO_MIPMAPS = 0;
 export interface Typefaces {
   regular: SkTypeface;
   bold: SkTypeface;
+}
+
+/** The phone's Skia reads the whole buffer behind a view, so a part is given one of its own. */
+export function dataOf(skia: SkiaApi, bytes: Uint8Array): SkData {
+  const isWhole = bytes.byteLength === bytes.buffer.byteLength;
+  // eslint-disable-next-line no-restricted-syntax -- the one place
+  return skia.Data.fromBytes(isWhole ? bytes : new Uint8Array(bytes));
 }
 
 /** Skia as the phone, the browser or Node gives it, with the paints and fonts that layers share. */
@@ -87,9 +95,10 @@ export class Graphics {
 
   /** An image from straight RGBA bytes. The caller disposes of it. */
   imageOf(rgba: Uint8Array, width: number, height: number): SkImage {
-    const data = this.skia.Data.fromBytes(rgba);
+    const data = dataOf(this.skia, rgba);
     const info = { width, height, colorType: RGBA_8888, alphaType: UNPREMULTIPLIED };
     const image = this.skia.Image.MakeImage(info, data, width * 4);
+    data.dispose();
     if (!image) throw new Error(`No memory for a ${width} by ${height} picture`);
     return image;
   }

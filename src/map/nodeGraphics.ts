@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Skia's index would load React Native */
-import { Graphics, type SkiaApi } from "@/map/graphics";
+import { dataOf, Graphics, type SkiaApi } from "@/map/graphics";
 import type { AssetName } from "@/platform/assetName";
 import { openAsset } from "@/platform/assets";
 
@@ -16,7 +16,7 @@ async function load(): Promise<Graphics> {
   const skia: SkiaApi = JsiSkApi(canvasKit);
   const typeface = async (name: AssetName) => {
     const source = await openAsset(name);
-    const data = skia.Data.fromBytes(await source.read(0, source.size));
+    const data = dataOf(skia, await source.read(0, source.size));
     const face = skia.Typeface.MakeFreeTypeFaceFromData(data);
     if (!face) throw new Error("The chart's font is damaged. Install Fairlead again.");
     return face;

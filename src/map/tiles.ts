@@ -5,6 +5,7 @@ import type { Job } from "@/jobs/job";
 import { MAX_ZOOM, type Projection, TILE_POINTS } from "@/map/camera";
 import type { Box } from "@/map/graphics";
 import type { Preparation, Scene } from "@/map/layer";
+import { returnSurface, takeSurface } from "@/map/surfaces";
 
 /** One of the 2 ** zoom by 2 ** zoom squares of the world, counted from the north-west. */
 export interface TileAddress {
@@ -165,16 +166,17 @@ function piecesOf(content: Pick<TileContent, "key">, tile: TileAddress): Piece[]
 }
 
 function* paintTile(content: TileContent, tile: Tile, scene: Scene): Job<SkImage | undefined> {
-  const surface = scene.graphics.skia.Surface.Make(tile.pixels, tile.pixels);
-  if (!surface) throw new Error("No memory for a chart tile");
+  const surface = takeSurface(scene.graphics, tile.pixels);
+  const canvas = surface.getCanvas();
+  const saved = canvas.save();
   try {
-    const canvas = surface.getCanvas();
     canvas.clear(scene.graphics.skia.Color("transparent"));
     canvas.scale(tile.pixels / TILE_POINTS, tile.pixels / TILE_POINTS);
     const drew = yield* content.paint(canvas, tile);
     return drew === false ? undefined : surface.makeImageSnapshot();
   } finally {
-    surface.dispose();
+    canvas.restoreToCount(saved);
+    returnSurface(scene.graphics, surface);
   }
 }
 

@@ -1,5 +1,6 @@
 import { runJob } from "@/jobs/runner";
 import { cameraAt } from "@/map/camera";
+import { dataOf } from "@/map/graphics";
 import { drawTiles, prepareTiles } from "@/map/tiles";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
 
@@ -69,4 +70,28 @@ test("stops when a newer scene waits, and skips what the content does not cover"
   };
   await runJob(prepareTiles({ ...tiles, covers: ({ x }) => x === 32 }, scene, preparation));
   expect(painted.map(({ x }) => x)).toEqual([32]);
+});
+
+test("tiles share a surface, and one that fails leaves no clip or paint for the next", async () => {
+  const scene = await sceneOf(cameraAt({ lat: 0, lon: 0 }, 5));
+  const broken = content(scene);
+  broken.tiles.paint = function* (canvas) {
+    canvas.drawPaint(scene.graphics.fill("#0000FF"));
+    canvas.save();
+    canvas.clipRect({ x: 0, y: 0, width: 1, height: 1 }, 1, false);
+    throw new Error("Damaged");
+  };
+  await expect(pictureOf([broken.layer], scene)).rejects.toThrow("Damaged");
+
+  const make = jest.spyOn(scene.graphics.skia.Surface, "Make");
+  const { rgba } = await pictureOf([content(scene, () => "#FF000080").layer], scene);
+  expect(new Set(new Uint32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4)).size).toBe(1);
+  expect([rgba[2], rgba[3]]).toEqual([0, 128]);
+  expect(make.mock.calls).toEqual([[400, 400]]);
+  make.mockRestore();
+});
+
+test("part of a buffer reaches the phone's Skia without the rest", () => {
+  const phone = { Data: { fromBytes: ({ buffer }) => [...new Uint8Array(buffer)] } };
+  expect(dataOf(phone, Uint8Array.of(1, 2, 3, 4).subarray(1, 3))).toEqual([2, 3]);
 });

@@ -6,7 +6,7 @@ import type { OpenChart } from "@/charts/chart";
 import { readTile, type TileLayout, tilesWithin } from "@/charts/mbtiles/tileFile";
 import { dimmed } from "@/charts/raster/chart";
 import { TILE_POINTS } from "@/map/camera";
-import type { Graphics } from "@/map/graphics";
+import { dataOf, type Graphics } from "@/map/graphics";
 import type { TileAddress } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 
@@ -54,7 +54,7 @@ function draw(
   onto: TileAddress,
 ): void {
   const { skia } = graphics;
-  const data = skia.Data.fromBytes(bytes);
+  const data = dataOf(skia, bytes);
   const image = skia.Image.MakeImageFromEncoded(data);
   try {
     if (!image || Math.max(image.width(), image.height()) > MAX_SIDE) {

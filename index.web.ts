@@ -5,12 +5,13 @@ import { maybeCompleteAuthSession } from "expo-web-browser";
 
 import { OAUTH } from "@/api/account";
 
-function explain(message: string): void {
+function explain(message: string): HTMLElement {
   const note = document.createElement("p");
   note.setAttribute("role", "alert");
   note.style.cssText = "font: 17px system-ui; margin: 20vh auto; max-width: 26em; padding: 1em";
   note.textContent = message;
-  document.body.replaceChildren(note);
+  document.body.prepend(note);
+  return note;
 }
 
 function hasWebGl(): boolean {
@@ -22,17 +23,21 @@ function hasWebGl(): boolean {
 /** After a reload, the page before this one takes a moment to let go. */
 const HANDOVER_MS = 3000;
 const OTHER_TAB =
-  "Fairlead is open in another tab, and any anchor watch carries on there. To use this tab, close that one and reload.";
+  "Fairlead is open in another tab, and any anchor watch carries on there. To use this tab, close that one.";
 
-/** A second app would keep its own anchor watch, and save its settings over the first one's. */
-function isOnlyTab(): Promise<boolean> {
-  return new Promise((resolve) => {
-    if (!navigator.locks) return resolve(true);
-    const holdForever = () => new Promise(() => resolve(true));
-    navigator.locks
-      .request("fairlead-tab", { signal: AbortSignal.timeout(HANDOVER_MS) }, holdForever)
-      .catch(() => resolve(false));
-  });
+/**
+ * A second app would keep its own anchor watch, and save its settings over the first one's. This
+ * never gives up, so that a slow handover cannot leave an armed watch with no tab.
+ */
+async function whenOnlyTab(): Promise<void> {
+  if (!navigator.locks) return;
+  let note: HTMLElement | undefined;
+  const timer = setTimeout(() => (note = explain(OTHER_TAB)), HANDOVER_MS);
+  await new Promise<void>((resolve, reject) => {
+    const holdForever = () => new Promise(() => resolve());
+    navigator.locks.request("fairlead-tab", holdForever).catch(reject);
+  }).finally(() => clearTimeout(timer));
+  note?.remove();
 }
 
 if (location.pathname === OAUTH.browserRedirectPath) {
@@ -41,9 +46,9 @@ if (location.pathname === OAUTH.browserRedirectPath) {
     explain("Close this window, and sign in again from Fairlead.");
 } else if (hasWebGl()) {
   // Skia reads its engine from a global as it is imported, so the app loads only after it.
-  Promise.all([isOnlyTab(), LoadSkiaWeb({ locateFile: (file) => `/${file}` })])
+  Promise.all([whenOnlyTab(), LoadSkiaWeb({ locateFile: (file) => `/${file}` })])
     // eslint-disable-next-line @typescript-eslint/no-require-imports
-    .then(([alone]) => (alone ? require("expo-router/entry") : explain(OTHER_TAB)))
+    .then(() => require("expo-router/entry"))
     .catch((error: Error) => explain(`Fairlead could not start: ${error.message}. Try reloading.`));
 } else {
   explain("Fairlead draws its chart with WebGL. Turn on graphics acceleration in this browser.");

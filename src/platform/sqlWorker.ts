@@ -15,7 +15,7 @@ export type SqlAnswer = { rows: unknown[] } | { error: string };
 
 const POOL_FOLDER = "sql";
 /** After a reload, the page before this one takes a moment to let go. */
-const HANDOVER_MS = 3000;
+const HANDOVER_MS = 15_000;
 const OTHER_TAB = "Fairlead is open in another tab. Close that tab, then reload this one.";
 
 /** The pool tries to delete its folder if it fails to start, so first see that it will not. */

@@ -5,7 +5,7 @@ import { abandonImport, dismissProblem, importQueue } from "@/files/imports";
 import { Banner } from "@/ui/Banner";
 import { spacing } from "@/ui/theme";
 
-/** More would cover the chart. The next shows as one is dismissed. */
+/** More would cover the chart. The latest show, since they answer what was just done. */
 const MOST_PROBLEMS = 2;
 
 interface ImportBannerProps {
@@ -16,7 +16,7 @@ interface ImportBannerProps {
 /** Imports under way, each with a way to cancel, and those that failed. */
 export function ImportBanner({ listedKind }: ImportBannerProps) {
   const { running, problems } = useSnapshot(importQueue);
-  const shown = problems.filter(({ kind }) => !kind || kind !== listedKind).slice(0, MOST_PROBLEMS);
+  const shown = problems.filter(({ kind }) => !kind || kind !== listedKind).slice(-MOST_PROBLEMS);
   if (running.length + shown.length === 0) return null;
   return (
     <View style={styles.stack}>

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
 import { messageOf } from "@/bytes/errors";
+import { ImportBanner } from "@/files/components/ImportBanner";
 import { parsePosition } from "@/geo/parsePosition";
 import type { GeoPoint } from "@/geo/position";
 import { useChartTaps, useMarkedPlace } from "@/map/hooks/useChartFocus";
@@ -52,6 +53,7 @@ export function WaypointFormSheet() {
       parent="/waypoints"
       footer={<Button title={moving ? "Move waypoint" : "Add waypoint"} onPress={save} />}
     >
+      <ImportBanner />
       <Section
         footer={readsAs ? `Reads as ${format.position(at)}` : "Type a position or tap the chart."}
       >

@@ -7,8 +7,9 @@ const NOTICE_FILE = /^(licen[cs]e|copying|notice)/i;
 
 /** Writes `licences.txt` for the packages that a bundle was made from. Paths are from the root. */
 export function writeNotices(folder: string, bundled: string[]): void {
-  const packages = new Set(bundled.flatMap((file) => PACKAGE_FOLDER.exec(file)?.[0] ?? []));
-  const notices = [...packages].sort().map((name) => noticeOf(path.join(root, name)));
+  const folders = bundled.flatMap((file) => PACKAGE_FOLDER.exec(file)?.[0] ?? []);
+  const packages = new Set(folders.map((name) => path.join(root, name)));
+  const notices = [...packages].sort().map(noticeOf);
   const heading = "Fairlead includes the following packages, under their own licences.";
   const rule = `\n\n${"=".repeat(80)}\n`;
   writeFileSync(path.join(folder, "licences.txt"), `${[heading, ...notices].join(rule)}\n`);

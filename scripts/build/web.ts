@@ -4,11 +4,14 @@ import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import { isHashedName, webFolder } from "@/server/launcher/folders";
 import { writeWebStatic } from "../webStatic";
+import { writeNotices } from "./notices";
 import { filesUnder, fingerprint, root, runNode } from "./tools";
 
 const STAMP = "build-id.txt";
 const WORKER = "service-worker.js";
 const COMPRESSIBLE = /\.(js|mjs|css|wasm|ttf)$/;
+/** Shipped beside Metro's bundles. */
+const UNBUNDLED = ["node_modules/canvaskit-wasm", "node_modules/@sqlite.org/sqlite-wasm"];
 const INPUTS = [
   ...fs
     .readdirSync(path.join(root, "src"))
@@ -35,9 +38,10 @@ export async function buildWeb(): Promise<void> {
   const draft = fs.mkdtempSync(path.join(root, ".cache/web-"));
   try {
     const cli = require.resolve("expo/bin/cli");
-    await runNode([cli, "export", "--platform=web", `--output-dir=${draft}`]);
+    await runNode([cli, "export", "--platform=web", "--source-maps", `--output-dir=${draft}`]);
     fs.rmSync(path.join(draft, "metadata.json"), { force: true });
     await writeWebStatic(draft);
+    writeNotices(draft, [...takeSourceMaps(draft), ...UNBUNDLED]);
     addServiceWorker(draft, id);
     await compress(draft);
     fs.writeFileSync(path.join(draft, STAMP), id);
@@ -46,6 +50,25 @@ export async function buildWeb(): Promise<void> {
   } finally {
     fs.rmSync(draft, { recursive: true, force: true });
   }
+}
+
+/** Removes the source maps, which are made only to learn which files went into the bundles. */
+function takeSourceMaps(folder: string): string[] {
+  const maps = filesUnder(folder).filter((name) => name.endsWith(".js.map"));
+  return maps.flatMap((name) => {
+    const [map, script] = [name, name.slice(0, -4)].map((each) => path.join(folder, each));
+    const sources = sourcesOf(JSON.parse(fs.readFileSync(map, "utf8")));
+    fs.rmSync(map);
+    const code = fs.readFileSync(script, "utf8");
+    fs.writeFileSync(script, code.replace(/^\/\/# (sourceMappingURL|debugId)=.*$/gm, ""));
+    return sources;
+  });
+}
+
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function sourcesOf(map: SourceMap): string[] {
+  return "sections" in map ? map.sections.flatMap((part) => sourcesOf(part.map)) : map.sources;
 }
 
 /** Only an exported app gets one: under the development server it would serve stale code. */

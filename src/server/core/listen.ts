@@ -26,8 +26,11 @@ export async function drain(server: Server): Promise<void> {
 
 /** Winds down and exits on Ctrl+C or a service manager's signal. A second one ends it at once. */
 export function onStopSignal(windDown: () => Promise<unknown>): void {
+  let isStopping = false;
+  // It keeps listening, since the file locks' library kills a process that has no other listener.
   const stop = () => {
-    process.off("SIGINT", stop).off("SIGTERM", stop);
+    if (isStopping) process.exit(1);
+    isStopping = true;
     void windDown().then(() => process.exit());
   };
   process.on("SIGINT", stop).on("SIGTERM", stop);

@@ -20,7 +20,7 @@ const withProtection = (command: Command) =>
     .option("--today <DATE>", "the day to judge expiry by", parseTime);
 
 export function addChartCommands(program: Command): void {
-  const chart = program.command("chart").description("draw charts");
+  const chart = program.command("chart").description("Look into and draw charts");
 
   withProtection(chart.command("pick"))
     .description("tell what the most detailed chart has at a place")

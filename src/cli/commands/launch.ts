@@ -9,6 +9,7 @@ const DEFAULT_PORT = 7245;
 export function addLaunchCommands(program: Command): void {
   program
     .option("--port <number>", "the port to serve the app on", integerIn(0, 65535), DEFAULT_PORT)
+    .addHelpText("after", "\nWith no command, it serves the app to this machine's browser.")
     .helpCommand(true)
     .allowExcessArguments()
     .action(async ({ port }: { port: number }) => {

@@ -9,7 +9,7 @@ const tcp = (NativeModules.TcpSockets = calls(
   "addListener",
   "removeListeners",
 ));
-const udp = (NativeModules.UdpSockets = calls("createSocket", "bind", "close"));
+const udp = (NativeModules.UdpSockets = calls("createSocket", "bind", "addMembership", "close"));
 const { openSocket } = require("@/platform/sockets");
 
 const lastId = () => tcp.connect.mock.lastCall[0];
@@ -38,17 +38,33 @@ test("TCP carries bytes both ways, and ends once", () => {
   expect(tcp.destroy).toHaveBeenCalledTimes(1);
 });
 
-test("Android tries Wi-Fi first, and no socket is destroyed before it exists", () => {
+test("Android falls back on Wi-Fi, and no socket is destroyed before it exists", () => {
   const listeners = DeviceEventEmitter.listenerCount("data");
   const { events } = open(GATEWAY);
-  if (Platform.OS === "android") emit("error", { error: "Interface wifi unreachable" });
+  if (Platform.OS === "android") emit("error", { error: "failed to connect after 4000ms" });
   emit("error", { error: "Connection refused" });
   expect(tcp.connect.mock.calls.map((call) => call[3].interface)).toEqual(
-    Platform.OS === "android" ? ["wifi", undefined] : [undefined],
+    Platform.OS === "android" ? [undefined, "wifi"] : [undefined],
   );
+  // A host beside the interface would tie every download to that Wi-Fi.
+  expect(tcp.connect.mock.calls.filter(([, , , o]) => o.interface && o.host)).toEqual([]);
+  expect(tcp.connect.mock.lastCall.slice(1, 3)).toEqual([GATEWAY.host, GATEWAY.port]);
   expect(events.closed.mock.calls).toEqual([[expect.stringMatching(/refused/)]]);
   expect(tcp.destroy).not.toHaveBeenCalled();
   expect(DeviceEventEmitter.listenerCount("data")).toBe(listeners);
+});
+
+test("a night without the boat's Wi-Fi leaves Android most of its 100 network requests", () => {
+  let nowMs = Date.now();
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => nowMs);
+  for (let minute = 0; minute < 12 * 60; minute++, nowMs += 60_000) {
+    const { events } = open(GATEWAY);
+    while (!events.closed.mock.lastCall) emit("error", { error: "Network is unreachable" });
+  }
+  clock.mockRestore();
+  const requests = tcp.connect.mock.calls.filter((call) => call[3].interface).length;
+  expect(requests).toBeLessThan(35);
+  expect(requests > 20).toBe(Platform.OS === "android");
 });
 
 test("a socket closed while it connects is dropped when it opens", () => {
@@ -69,5 +85,8 @@ test("UDP listens on the port", () => {
   log.mockRestore();
   expect([port, address, textOf(events.data)]).toEqual([2000, "0.0.0.0", "$II"]);
   expect(events.opened).toHaveBeenCalled();
+  expect(udp.addMembership.mock.calls).toEqual(
+    Platform.OS === "android" ? [[id, "224.0.0.1"]] : [],
+  );
   expect(udp.close).toHaveBeenCalledTimes(1);
 });

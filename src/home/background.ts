@@ -1,19 +1,23 @@
 // The system can relaunch the app with no screen, just to hand over locations. Nothing renders
 // then, and Expo drops a task that it cannot find, so this loads before the router.
-import { checkWatch, restoreWatch } from "@/anchor/store";
+import { watchFaults } from "@/anchor/faults";
+import { anchorWatch, checkWatch, restoreWatch } from "@/anchor/store";
 import { defineLocationTask } from "@/platform/locationTask";
 import { log } from "@/platform/log";
 import { sustainSiren } from "@/platform/phoneSiren";
+import { vigil } from "@/platform/vigil";
 import { acceptDeviceLocation, checkSource, restoreSource } from "@/position/sources/store";
 import { loadSettings } from "@/settings/store";
 
 let restoring: Promise<void> | undefined;
 
 async function restore(): Promise<void> {
-  await loadSettings();
-  // A source that cannot be restored must not take the watch with it.
+  // What cannot be restored must not take the watch with it.
+  await loadSettings().catch(log.error);
   await restoreSource().catch(log.error);
   await restoreWatch();
+  // The system keeps the task and the deadline of an app that died while it was disarming.
+  if (anchorWatch.state === "off" && !watchFaults.reading) await vigil.end().catch(log.warn);
 }
 
 /** Timers stop in the background, so locations are the clock. */

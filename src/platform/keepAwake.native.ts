@@ -2,5 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 import type { KeepAwake } from "@/platform/keepAwake";
 
-export const keepAwake: KeepAwake = (reason, on) =>
-  on ? activateKeepAwakeAsync(reason) : deactivateKeepAwake(reason);
+/** Off first: Android remembers a reason beyond its window, and would not flag a new one. */
+export const keepAwake: KeepAwake = async (reason, on) => {
+  await Promise.all([deactivateKeepAwake(reason), on && activateKeepAwakeAsync(reason)]);
+};

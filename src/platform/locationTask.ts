@@ -6,21 +6,16 @@ import type { DeviceLocation } from "@/platform/boatTypes";
 import { deviceLocationOf } from "@/platform/locationFields";
 import { log } from "@/platform/log";
 
+// This is the task of iOS. Expo's newer interface, which Android uses, pauses there at rest.
 const TASK = "anchor-watch";
 
 const OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
-  timeInterval: 1000,
   // The default filter would starve a still boat of fixes.
   distanceInterval: 0,
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.OtherNavigation,
   showsBackgroundLocationIndicator: true,
-  foregroundService: {
-    notificationTitle: "Anchor watch is on",
-    notificationBody: "Fairlead is following the boat's position.",
-    killServiceOnDestroy: false,
-  },
 };
 
 /** Call it as the bundle loads. A receiver's error arrives as a batch without locations. */
@@ -31,7 +26,7 @@ export function defineLocationTask(run: (batch: DeviceLocation[]) => Promise<voi
   });
 }
 
-/** Answers whether the task runs. Android starts its service only from the foreground. */
+/** Answers whether the task runs. It can be started only from the foreground. */
 export async function runLocationTask(): Promise<boolean> {
   if (!(await Location.getForegroundPermissionsAsync()).granted) return false;
   if (AppState.currentState !== "background") {

@@ -65,9 +65,9 @@ export async function readHindrances(): Promise<Hindrance[]> {
     powerSaving: power.lowPowerMode,
     batteryOptimised: optimised,
   };
-  const pluggedIn =
-    power.batteryState === Battery.BatteryState.CHARGING ||
-    power.batteryState === Battery.BatteryState.FULL;
+  // Android is "not charging" while it holds a plugged-in battery back for the night.
+  const { CHARGING, FULL, NOT_CHARGING } = Battery.BatteryState;
+  const pluggedIn = [CHARGING, FULL, NOT_CHARGING].includes(power.batteryState);
   return [
     ...phoneHindrances(faults, (fault) => () => void putRight(fault).catch(log.warn)),
     ...batteryHindrances({ level: power.batteryLevel, pluggedIn }),

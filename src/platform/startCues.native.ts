@@ -7,7 +7,7 @@ import { log } from "@/platform/log";
 import { LEAST_NOTICE_MS, noticeQueue, type SystemNotice } from "@/platform/noticeQueue";
 import { askToNotify, startNotifier } from "@/platform/phoneNotifier";
 import { sirenIsRinging } from "@/platform/phoneSiren";
-import { loopingSound } from "@/platform/phoneSound";
+import { allowSound, loopingSound } from "@/platform/phoneSound";
 import type { StartCue, StartCues } from "@/platform/startCueTypes";
 import { SILENCE, START_SOUNDS } from "@/platform/startSounds";
 
@@ -61,7 +61,8 @@ export const startCues: StartCues = {
     if (AppState.currentState === "active" && cue === "pip") buzz().catch(log.warn);
     else Vibration.vibrate(PULSE_MS[cue]);
     if (!aloud) return;
-    await playerOf(cue).seekTo(0);
+    // The traffic warning can be the app's first sound.
+    await Promise.all([allowSound(), playerOf(cue).seekTo(0)]);
     playerOf(cue).play();
   },
 };

@@ -16,7 +16,7 @@ const WATCH = {
   silencedUntilMs: null,
 };
 
-let phone, android, nowMs;
+let phone, android, nowMs, vibrate, openRuns;
 
 /** A relaunch with no screen: only the entry loads, and no timer ever fires. */
 async function launch(stored, appState = "background") {
@@ -26,7 +26,9 @@ async function launch(stored, appState = "background") {
   jest.spyOn(Date, "now").mockImplementation(() => nowMs);
   jest.spyOn(performance, "now").mockImplementation(() => nowMs - START_MS);
   phone = standInPhone();
-  const { AppState, Platform } = require("react-native");
+  const { AppState, Platform, Vibration } = require("react-native");
+  vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation(() => {});
+  openRuns = new Set();
   AppState.currentState = appState;
   android = Platform.OS === "android";
   const { keyValue } = require("@/platform/keyValue");
@@ -34,12 +36,21 @@ async function launch(stored, appState = "background") {
   require("../../index");
 }
 
-const runTask = (body) => [...phone.tasks.values()][0](body);
+const settle = () => new Promise(require("node:timers").setImmediate);
+
+function runTask(body) {
+  const run = [...phone.tasks.values()][0](body);
+  openRuns.add(run);
+  run.then(() => openRuns.delete(run));
+  return android ? settle() : run;
+}
 
 function locate(metres, afterS = 1) {
   nowMs += afterS * 1000;
   const { lat, lon } = northOfAnchor(metres);
-  const coords = { latitude: lat, longitude: lon, speed: -1, heading: -1, accuracy: 5 };
+  const coordinates = { latitude: lat, longitude: lon };
+  if (android) return runTask({ data: { coordinates, timestamp: nowMs, horizontalAccuracy: 5 } });
+  const coords = { ...coordinates, speed: -1, heading: -1, accuracy: 5 };
   return runTask({ data: { locations: [{ timestamp: nowMs, coords }] } });
 }
 
@@ -60,15 +71,21 @@ test("a stored watch rings on the third fix outside, by sound and by notificatio
   expect(phone.audioMode).toEqual({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: android ? "doNotMix" : "duckOthers",
+    interruptionMode: "mixWithOthers",
   });
-  expect(phone.buzzes).toBeGreaterThan(0);
+  expect(vibrate).toHaveBeenCalled();
   expect(phone.shown).toHaveLength(1);
   expect(waitingTimes()[0]).toBe(START_MS + 10_000);
 
   // A call takes the speaker, and the next location takes it back.
   phone.player.pause();
   await locate(41);
+  expect(phone.player.playing).toBe(true);
+
+  // Headphones come off, and no location follows.
+  phone.player.report({ playing: true });
+  phone.player.pause();
+  phone.player.report({ playing: false });
   expect(phone.player.playing).toBe(true);
 });
 
@@ -108,8 +125,35 @@ test("a run without locations still applies the 60 seconds", async () => {
   await launch({ anchor: WATCH });
   await locate(5);
   nowMs += 60_000;
-  await runTask({ data: null });
+  jest.spyOn(console, "log").mockImplementation(() => {});
+  await runTask({ data: {}, error: { message: "Location is currently unavailable." } });
   expect(phone.player.playing).toBe(true);
+});
+
+test("Android keeps a run open for its timers, and renews it within Expo's 10 minutes", async () => {
+  await launch({ anchor: WATCH });
+  const idleAtMinutes = [];
+  for (let minute = 0.5; minute <= 9; minute += 0.5) {
+    await locate(5, 30);
+    await settle();
+    expect(openRuns.size).toBeLessThan(2);
+    if (openRuns.size === 0) idleAtMinutes.push(minute);
+  }
+  if (android) expect(idleAtMinutes).toEqual([4, 8]);
+  else expect(idleAtMinutes).toHaveLength(18);
+
+  await require("@/anchor/store").disarmWatch();
+  await locate(5);
+  await settle();
+  expect(openRuns.size).toBe(0);
+});
+
+test("a task that outlived its watch is stopped, with its deadline", async () => {
+  await launch({});
+  phone.taskOptions = {};
+  phone.waiting.set("deadline", {});
+  await locate(5);
+  expect([phone.taskOptions, phone.waiting.size]).toEqual([null, 0]);
 });
 
 test("a stored NMEA source is reconnected, and its fixes ring the alarm", async () => {
@@ -133,15 +177,14 @@ test("arming starts a task that a still boat keeps fed", async () => {
   await launch({}, "active");
   const { vigil } = require("@/platform/vigil");
   expect(await vigil.begin()).toBe(true);
-  expect(phone.taskOptions).toMatchObject({
-    accuracy: 6,
-    distanceInterval: 0,
-    pausesUpdatesAutomatically: false,
-    foregroundService: { killServiceOnDestroy: false },
-  });
+  expect(phone).toMatchObject(
+    android
+      ? { taskOptions: { profile: "automotiveNavigation" }, service: { stopOnTaskRemoved: false } }
+      : { taskOptions: { accuracy: 6, distanceInterval: 0, pausesUpdatesAutomatically: false } },
+  );
   expect([phone.awake, await vigil.hindrances()]).toEqual([false, []]);
   await vigil.end();
-  expect(phone.taskOptions).toBe(null);
+  expect([phone.taskOptions, phone.service]).toEqual([null, null]);
 });
 
 test("refusals keep the screen awake and are listed", async () => {

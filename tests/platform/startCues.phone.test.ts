@@ -1,5 +1,18 @@
 import { standInPhone } from "@tests/support/standInPhone";
 
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.resetModules();
+});
+
+test("the traffic warning sounds in silent mode, with no start timer before it", async () => {
+  const phone = standInPhone();
+  jest.spyOn(require("react-native").Vibration, "vibrate").mockImplementation(() => {});
+  await require("@/platform/startCues").startCues.give("traffic", true);
+  expect(phone.audioMode).toMatchObject({ playsInSilentMode: true, shouldPlayInBackground: true });
+  expect(phone.player.playing).toBe(true);
+});
+
 test("a locked phone sounds the start with no timers, and gives way to the anchor", async () => {
   jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "performance"] });
   const startMs = Date.now();
@@ -43,7 +56,7 @@ test("a locked phone sounds the start with no timers, and gives way to the ancho
   expect(waitingS()).toEqual([60, 240, 300]);
   for (let s = 1; s <= 300; s++) {
     jest.setSystemTime(startMs + s * 1000);
-    listeners[0]();
+    listeners[0]({ playing: true });
     await settle();
   }
   expect([sounded, vibrate.mock.calls.length]).toEqual([14, 14]);

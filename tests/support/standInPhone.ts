@@ -4,13 +4,13 @@ export function standInPhone() {
     granted: { foreground: true, background: true, notifications: true, exact: true },
     tasks: new Map(),
     taskOptions: null,
+    service: null,
     waiting: new Map(),
     shown: [],
     channel: null,
     audioMode: null,
     player: null,
     awake: false,
-    buzzes: 0,
     sockets: [],
   };
   const permission = (name) => async () => ({ granted: phone.granted[name] });
@@ -30,6 +30,21 @@ export function standInPhone() {
     hasStartedLocationUpdatesAsync: async () => phone.taskOptions !== null,
     startLocationUpdatesAsync: async (_, options) => void (phone.taskOptions = options),
     stopLocationUpdatesAsync: async () => void (phone.taskOptions = null),
+  }));
+  jest.doMock("expo-location/next", () => ({
+    ...enumsOf("expo-location/src/next/types/Position.types"),
+    Location: {
+      getBackgroundPermissions: permission("background"),
+      ensureBackgroundSessionStarted: async (options) => void (phone.service = options),
+      stopBackgroundSession: async () => void (phone.service = null),
+      getBackgroundSessionStatus: () => ({ unthrottled: phone.service !== null }),
+    },
+    LocationUpdatesHandle: class {
+      withProfile = (profile) => Object.assign(this, { profile });
+      start = async () => void (phone.taskOptions = { profile: this.profile });
+      stop = async () => void (phone.taskOptions = null);
+      hasStarted = async () => phone.taskOptions !== null;
+    },
   }));
   jest.doMock("expo-notifications", () => ({
     ...enumsOf("expo-notifications/src/Notifications.types"),
@@ -56,13 +71,15 @@ export function standInPhone() {
         pause: () => (phone.player.playing = false),
         setActiveForLockScreen: (on) => (phone.player.onLockScreen = on),
         clearLockScreenControls: () => (phone.player.onLockScreen = false),
+        addListener: (_, listener) => (phone.player.report = listener),
+        seekTo: async () => {},
         remove() {},
         release() {},
       }),
   }));
   jest.doMock("expo-haptics", () => ({
     NotificationFeedbackType: { Error: "error" },
-    notificationAsync: async () => void phone.buzzes++,
+    notificationAsync: async () => {},
   }));
   jest.doMock("expo-keep-awake", () => ({
     activateKeepAwakeAsync: async () => void (phone.awake = true),

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withInfoPlist } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APP_ID = "org.fairlead.app";
@@ -48,6 +49,15 @@ const MIME_TYPES = [
 const LOCATION_USAGE = "Fairlead shows your boat on the chart.";
 const ANCHOR_USAGE = "Fairlead watches your anchor while the screen is off.";
 const MOTION_USAGE = "Fairlead reads heading, heel and pressure from this phone's sensors.";
+
+/** What Expo's template and libraries ask for, for features that are not used. */
+const UNUSED_PERMISSIONS = [
+  "android.permission.ACTIVITY_RECOGNITION",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "com.google.android.c2dm.permission.RECEIVE",
+];
 
 const config: ExpoConfig = {
   name: "Fairlead",
@@ -102,8 +112,7 @@ const config: ExpoConfig = {
       "android.permission.VIBRATE",
       "android.permission.WAKE_LOCK",
     ],
-    // expo-sensors asks for this for its step counter, which is not used.
-    blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
+    blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ICON_GROUND },
     intentFilters: [
       {
@@ -121,8 +130,17 @@ const config: ExpoConfig = {
     ["expo-router", { asyncRoutes: false }],
     "expo-dev-client",
     "expo-asset",
-    // Android can only list hosts at build time, and the hotspot's address is the sailor's setting.
-    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
+    [
+      "expo-build-properties",
+      {
+        android: {
+          // Hosts can only be listed at build time, and the hotspot's address is the sailor's setting.
+          usesCleartextTraffic: true,
+          // The anchor's location task is made by reflection, so a release build must keep it.
+          extraProguardRules: "-keep class expo.modules.location.next.**TaskConsumer { *; }",
+        },
+      },
+    ],
     "expo-font",
     "expo-iap",
     "expo-localization",
@@ -143,7 +161,13 @@ const config: ExpoConfig = {
       },
     ],
     "expo-task-manager",
-    ["expo-notifications", { sounds: ["./assets/alarm.wav", "./assets/start_signal.wav"] }],
+    [
+      "expo-notifications",
+      {
+        sounds: ["./assets/alarm.wav", "./assets/start_signal.wav"],
+        enableRemoteNotifications: false,
+      },
+    ],
     [
       "expo-audio",
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
@@ -151,4 +175,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-task-manager adds the "fetch" mode, and App Review refuses a mode that is not used.
+export default withInfoPlist(config, (plist) => {
+  plist.modResults.UIBackgroundModes = ["audio", "location"];
+  return plist;
+});

@@ -1,7 +1,6 @@
 import proj4 from "proj4";
 
 import { InputError } from "@/bytes/errors";
-import { epsgDefinition } from "@/charts/epsg";
 import type { GeoPoint } from "@/geo/position";
 
 /** Between WGS 84 and a file's own coordinates. Both give NaN where there is no answer. */
@@ -12,19 +11,19 @@ export interface Crs {
   isGeographic: boolean;
 }
 
-export function crsFromEpsg(code: number): Crs {
-  const definition = epsgDefinition(code);
-  if (definition) return crsFromProj(definition);
-  throw new InputError(
-    `Its coordinate system, EPSG:${code}, is not one that Fairlead knows. Convert it to WGS 84.`,
-  );
+type Projection = InstanceType<typeof proj4.Proj>;
+
+/** Sets right what proj4 takes otherwise than the programs that write the files. */
+function mend(own: Projection & { standard_parallel_1?: number }): void {
+  const trueScale = { lat_ts: ((own.standard_parallel_1 ?? 0) * Math.PI) / 180 };
+  // On the ellipsoid, this one would be up to 21 km out.
+  if (own.names.includes("eqc")) Object.assign(own, { es: 0 }).init();
+  else if (own.names.includes("merc") && trueScale.lat_ts) Object.assign(own, trueScale).init();
 }
 
-/** Takes OGC's and Esri's dialects. */
-export const crsFromWkt = (text: string): Crs => crsFromProj(text.trim());
-
+/** Takes a PROJ string or WKT. */
 export function crsFromProj(text: string): Crs {
-  let own: InstanceType<typeof proj4.Proj>;
+  let own: Projection;
   try {
     own = new proj4.Proj(text);
   } catch {
@@ -32,6 +31,7 @@ export function crsFromProj(text: string): Crs {
       `Its coordinate system is not one that Fairlead knows: ${text.slice(0, 60)}`,
     );
   }
+  mend(own);
   const converter = proj4(new proj4.Proj("WGS84"), own);
   const convert = (way: "forward" | "inverse", x: number, y: number) => {
     try {

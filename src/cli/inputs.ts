@@ -72,11 +72,19 @@ async function filesAt(path: string, isNamed = true): Promise<string[]> {
   return files;
 }
 
-/** A shapefile is named by its .shp, and its other files lie beside it. */
+const SIDE_FILES: Record<string, RegExp | undefined> = {
+  ".shp": /^(shx|dbf|prj|cpg)$/,
+  ".000": /^(?!000)\d{3}$/,
+};
+
+/** A shapefile is named by its .shp and a cell by its .000, and their other files lie beside. */
 async function withSideFiles(path: string): Promise<string[]> {
-  if (!/\.shp$/i.test(path)) return [path];
+  const sides = SIDE_FILES[path.slice(-4).toLowerCase()];
+  if (!sides) return [path];
   const [folder, stem] = [resolve(path, ".."), basename(path).slice(0, -3).toLowerCase()];
-  const sides = ["shx", "dbf", "prj", "cpg"].map((extension) => stem + extension);
-  const names = (await readdir(folder)).filter((name) => sides.includes(name.toLowerCase()));
+  const names = (await readdir(folder)).filter(
+    (name) =>
+      name.toLowerCase().startsWith(stem) && sides.test(name.slice(stem.length).toLowerCase()),
+  );
   return [path, ...names.map((name) => join(folder, name))];
 }

@@ -1,4 +1,7 @@
 import { createHash } from "node:crypto";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { basename, join } from "node:path";
 import { gunzipSync } from "node:zlib";
 
 import { unzipSync } from "fflate";
@@ -16,6 +19,15 @@ const digests = async (name) =>
 
 test("a missing path is named", async () => {
   await expect(openInputs("no-such.grb")).rejects.toThrow("no-such.grb: no such file or folder");
+});
+
+test("a cell named by its base file comes with its updates", async () => {
+  const folder = mkdtempSync(join(tmpdir(), "cell-"));
+  for (const name of ["A.000", "A.001", "A.002", "A.TXT", "B.001"])
+    writeFileSync(join(folder, name), name);
+  const inputs = await openInputs(join(folder, "A.000"));
+  rmSync(folder, { recursive: true });
+  expect(inputs.map(({ name }) => basename(name))).toEqual(["A.000", "A.001", "A.002"]);
 });
 
 describeCorpus("real archives", () => {

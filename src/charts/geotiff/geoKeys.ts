@@ -15,6 +15,7 @@ const KEY_NAMES = {
 type KeyName = (typeof KEY_NAMES)[keyof typeof KEY_NAMES];
 
 const TO_WGS84 = 2062;
+const [FOOT, US_FOOT] = [9002, 9003];
 const NUMBERS_TAG = 34736;
 const USER_DEFINED = 32767;
 
@@ -26,7 +27,11 @@ export type GeoKeys = Partial<Record<KeyName, number>> & {
 };
 
 export function geoKeysOf({ geoKeys, geoNumbers, geoText }: Tags): GeoKeys {
-  const keys: GeoKeys = { wkt: geoText && /ESRI PE String = ([^|\0]+)/.exec(textOf(geoText))?.[1] };
+  const citations = geoText ? textOf(geoText) : "";
+  const keys: GeoKeys = { wkt: /ESRI PE String = ([^|\0]+)/.exec(citations)?.[1] };
+  // ERDAS IMAGINE gives a metric system's code, and says only in words that the file is in feet.
+  const feet = /\nUnits = (\w*)f[eo]+t/i.exec(citations);
+  if (feet) keys.linearUnit = /^international/i.test(feet[1]) ? FOOT : US_FOOT;
   if (!geoKeys) return keys;
   for (let at = 4; at + 4 <= geoKeys.length; at += 4) {
     const [id, location, count, value] = geoKeys.subarray(at, at + 4);

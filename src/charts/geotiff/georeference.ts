@@ -1,5 +1,5 @@
 import { InputError } from "@/bytes/errors";
-import { type Crs, crsFromEpsg } from "@/charts/crs";
+import { type Crs, crsFromProj } from "@/charts/crs";
 import type { Tags } from "@/charts/geotiff/directory";
 import { geoKeysOf } from "@/charts/geotiff/geoKeys";
 import { systemOf } from "@/charts/geotiff/system";
@@ -8,13 +8,11 @@ import type { RasterImage } from "@/charts/raster/image";
 import { wrap180 } from "@/geo/position";
 
 const PIXEL_IS_POINT = 2;
-const WORLD_MERCATOR = 3395;
+const WORLD_MERCATOR = "+proj=merc +datum=WGS84";
 const POOR_FIT_PX = 5;
 
 export const NO_GEOREFERENCE =
   "This TIFF is only a picture: it has no georeference, so it cannot be placed on the chart.";
-const UNKNOWN_DATUM =
-  "Its datum is unknown, so it may lie hundreds of metres from where GPS puts you.";
 
 /** x = a + b × column + c × row, and y likewise from the other three. */
 type Affine = [number, number, number, number, number, number];
@@ -40,23 +38,23 @@ export function georeferenceOf(tags: Tags, width: number, height: number): Geore
   const stated = statedAffine(tags, ties);
   if (!stated && ties.length < 3) throw new InputError(NO_GEOREFERENCE);
   const keys = geoKeysOf(tags);
-  const system = systemOf(keys);
+  const system = systemOf(keys, stated ? pointAt(stated, width / 2, height / 2) : ties[0]);
   const { crs, affine, missPx } = stated
     ? { crs: system.crs, affine: stated, missPx: 0 }
     : bestFit(ties, system.crs);
-  const [x0, xColumn, xRow, y0, yColumn, yRow] = affine;
+  const [, xColumn, xRow, y0, yColumn, yRow] = affine;
   if (!affine.every(Number.isFinite) || xColumn * yRow === xRow * yColumn) {
     throw new InputError("Its georeference is damaged: it gives the picture no area.");
   }
 
   const half = keys.rasterType === PIXEL_IS_POINT ? 0.5 : 0;
   const lap = lapOf(crs);
-  const middle = x0 + (xColumn * width + xRow * height) / 2;
+  const middle = pointAt(affine, width / 2, height / 2).x;
   const latitudes = [0, width].flatMap((x) => [0, height].map((y) => y0 + yColumn * x + yRow * y));
   if (crs.isGeographic && (Math.abs(middle) > 540 || latitudes.some((lat) => Math.abs(lat) > 91))) {
     throw new InputError("It claims to be in degrees, but its coordinates are not.");
   }
-  const warnings = system.isDatumKnown ? [] : [UNKNOWN_DATUM];
+  const warnings = system.warning ? [system.warning] : [];
   if (missPx > POOR_FIT_PX) {
     warnings.push(`Its tie points fit poorly: it may be ${Math.round(missPx)} pixels out.`);
   }
@@ -70,11 +68,8 @@ export function georeferenceOf(tags: Tags, width: number, height: number): Geore
       return { x: pixel.x + half, y: pixel.y + half };
     },
     toPlace(x, y) {
-      const [column, row] = [x - half, y - half];
-      const { lat, lon } = crs.inverse(
-        x0 + xColumn * column + xRow * row,
-        y0 + yColumn * column + yRow * row,
-      );
+      const point = pointAt(affine, x - half, y - half);
+      const { lat, lon } = crs.inverse(point.x, point.y);
       return { lat, lon: wrap180(lon) };
     },
   };
@@ -91,6 +86,11 @@ function statedAffine(
   }
   return m?.length === 16 ? [m[3], m[0], m[1], m[7], m[4], m[5]] : undefined;
 }
+
+const pointAt = ([x0, xColumn, xRow, y0, yColumn, yRow]: Affine, column: number, row: number) => ({
+  x: x0 + xColumn * column + xRow * row,
+  y: y0 + yColumn * column + yRow * row,
+});
 
 function invert([x0, xColumn, xRow, y0, yColumn, yRow]: Affine, x: number, y: number) {
   const area = xColumn * yRow - xRow * yColumn;
@@ -113,7 +113,7 @@ function lapOf(crs: Crs): number {
 function bestFit(ties: TiePoint[], crs: Crs) {
   const plain = fit(ties, crs);
   if (!crs.isGeographic) return plain;
-  const mercator = crsFromEpsg(WORLD_MERCATOR);
+  const mercator = crsFromProj(WORLD_MERCATOR);
   const projected = ties.map((tie) => {
     const { lat, lon } = crs.inverse(tie.x, tie.y);
     return { ...tie, ...mercator.forward(lat, wrap180(lon)) };

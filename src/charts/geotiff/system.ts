@@ -1,10 +1,12 @@
 import { InputError } from "@/bytes/errors";
-import { type Crs, crsFromEpsg, crsFromProj, crsFromWkt } from "@/charts/crs";
-import { epsgDatum, epsgDefinition } from "@/charts/epsg";
+import { crsFromProj } from "@/charts/crs";
+import { onDatum, type Placed } from "@/charts/datum";
+import { epsgDatum, epsgSystem } from "@/charts/epsg";
 import type { GeoKeys } from "@/charts/geotiff/geoKeys";
+import { placeByWkt } from "@/charts/wkt";
 
 const GEOGRAPHIC_MODEL = 2;
-const [WGS84, GREENWICH, METRE] = [4326, 8901, 9001];
+const [WGS84, GREENWICH] = [4326, 8901];
 const DEGREE_UNITS = [9102, 9122];
 const UNIT_METRES: Record<number, number> = {
   9001: 1,
@@ -21,71 +23,70 @@ const ELLIPSOIDS: Record<number, string> = {
 // prettier-ignore
 const METHODS: Record<number, string> = {
   1: "tmerc", 7: "merc", 8: "lcc", 9: "lcc", 10: "laea", 11: "aea", 12: "aeqd", 13: "eqdc", 14: "stere",
-  15: "stere", 16: "sterea", 17: "eqc", 18: "cass", 19: "gnom", 22: "poly", 24: "sinu",
+  15: "stere", 16: "sterea", 17: "eqc", 18: "cass", 19: "gnom", 22: "poly", 24: "sinu", 26: "nzmg",
 };
 const [LAMBERT_ONE_PARALLEL, POLAR_STEREOGRAPHIC] = [9, 15];
 
-export interface CoordinateSystem {
-  crs: Crs;
-  name: string;
-  /** False when it is taken for WGS 84 for want of a shift. */
-  isDatumKnown: boolean;
-}
+const UNKNOWN_DATUM =
+  "Its datum is unknown, so it may lie hundreds of metres from where GPS puts you.";
 
 const unknown = (what: string) =>
   new InputError(`Its ${what} is not one that Fairlead knows. Convert it to WGS 84.`);
 
-export function systemOf(keys: GeoKeys): CoordinateSystem {
+/** `middle` is a point of the picture in its own coordinates. */
+export function systemOf(
+  keys: GeoKeys,
+  middle: { x: number; y: number },
+): Placed & { name: string } {
   const isGeographic = keys.modelType === GEOGRAPHIC_MODEL;
   const code = isGeographic ? keys.geographic : keys.projected;
-  const own = isGeographic ? "+proj=longlat" : projectionOf(keys);
-  const datum = datumOf(keys);
-  const definition = code && epsgDefinition(code);
+  const listed = code ? epsgSystem(code) : undefined;
+  if (!listed && keys.wkt) {
+    return { ...placeByWkt(keys.wkt, middle), name: /"([^"]*)/.exec(keys.wkt)?.[1] ?? "" };
+  }
+  const spelled = isGeographic ? "+proj=longlat" : projectionOf(keys);
+  // A projection or a unit beside the code overrides the code's own.
+  const projection =
+    (keys.method && spelled) || (listed ? inUnit(listed.projection, keys) : spelled);
+  if (!projection && code) throw unknown(`coordinate system, EPSG:${code},`);
+  if (!projection) {
+    throw new InputError(
+      "This TIFF has coordinates but names no coordinate system, so it cannot be placed.",
+    );
+  }
+  const isListed = listed && !keys.method;
+  if (!isListed && keys.angularUnit && !DEGREE_UNITS.includes(keys.angularUnit)) {
+    throw unknown("unit of angle");
+  }
+  if (keys.primeMeridianLon || (keys.primeMeridian ?? GREENWICH) !== GREENWICH) {
+    throw unknown("prime meridian");
+  }
 
-  if (code && definition) {
-    // A unit or a shift beside the code overrides the code's own.
-    const unit = !isGeographic && keys.linearUnit && keys.linearUnit !== METRE;
-    const stated = unit ? `${definition} +to_meter=${unitOf(keys)}` : definition;
-    const shifted = keys.toWgs84
-      ? stated.replace(/\+towgs84=\S+/, `+towgs84=${keys.toWgs84}`)
-      : stated;
-    return { crs: crsFromProj(shifted), name: `EPSG:${code}`, isDatumKnown: true };
-  }
-  if (keys.wkt) {
-    const isDatumKnown =
-      /TOWGS84|DATUM\["[^"]*(WGS.?(19)?84|1983|ETRS|GDA|NZGD.?2000|SIRGAS)/i.test(keys.wkt);
-    return { crs: crsFromWkt(keys.wkt), name: /"([^"]*)/.exec(keys.wkt)?.[1] ?? "", isDatumKnown };
-  }
-  if (own && datum) {
-    if (keys.angularUnit && !DEGREE_UNITS.includes(keys.angularUnit))
-      throw unknown("unit of angle");
-    if (keys.primeMeridianLon || (keys.primeMeridian ?? GREENWICH) !== GREENWICH) {
-      throw unknown("prime meridian");
-    }
-    const text = `${own} ${datum.text}`;
-    if (/NaN|Infinity/.test(text)) throw new InputError("Its coordinate system is damaged.");
-    return { crs: crsFromProj(text), name: text, isDatumKnown: datum.isKnown };
-  }
-  if (code) return { crs: crsFromEpsg(code), name: `EPSG:${code}`, isDatumKnown: true };
-  if (own) throw unknown("datum");
-  throw new InputError(
-    "This TIFF has coordinates but names no coordinate system, so it cannot be placed.",
-  );
+  const datumCode = keys.geographic ?? (keys.datum && keys.datum + DATUM_TO_SYSTEM);
+  const isBareWgs84 = ELLIPSOIDS[keys.ellipsoid ?? 0] === "WGS84";
+  const datum = listed?.datum ?? epsgDatum(datumCode ?? (isBareWgs84 ? WGS84 : 0));
+  // A named datum without its shift is known to be wrong, and is refused.
+  const ellipsoid =
+    datum?.ellipsoid ?? (datumCode && !keys.toWgs84 ? undefined : ellipsoidOf(keys));
+  if (ellipsoid === undefined) throw unknown(datumCode ? `datum, EPSG:${datumCode},` : "datum");
+  const text = `${projection} ${ellipsoid}${keys.toWgs84 ? ` +towgs84=${keys.toWgs84}` : ""}`;
+  if (/NaN|Infinity/.test(text)) throw new InputError("Its coordinate system is damaged.");
+  const [crs, name] = [crsFromProj(text), isListed ? `EPSG:${code}` : text];
+  if (keys.toWgs84) return { crs, name, warning: null };
+  return datum ? { ...onDatum(crs, datum, middle), name } : { crs, name, warning: UNKNOWN_DATUM };
 }
 
-function datumOf(keys: GeoKeys): { text: string; isKnown: boolean } | undefined {
-  const { semiMajor, semiMinor, inverseFlattening, toWgs84 } = keys;
-  const named = ELLIPSOIDS[keys.ellipsoid ?? 0];
+function inUnit(projection: string, keys: GeoKeys): string {
+  if (!keys.linearUnit || projection === "+proj=longlat") return projection;
+  return `${projection.replace(/ \+(units|to_meter)=\S+/, "")} +to_meter=${unitOf(keys)}`;
+}
+
+function ellipsoidOf({ ellipsoid, semiMajor, semiMinor, inverseFlattening }: GeoKeys) {
+  const named = ELLIPSOIDS[ellipsoid ?? 0];
   const flattening = inverseFlattening
     ? `+rf=${inverseFlattening}`
     : `+b=${semiMinor ?? semiMajor}`;
-  const shape = semiMajor ? `+a=${semiMajor} ${flattening}` : named && `+ellps=${named}`;
-  if (shape && toWgs84) return { text: `${shape} +towgs84=${toWgs84}`, isKnown: true };
-  const code = keys.geographic ?? (keys.datum && keys.datum + DATUM_TO_SYSTEM);
-  const known = epsgDatum(code ?? (named === "WGS84" ? WGS84 : 0));
-  if (known) return { text: known, isKnown: true };
-  // A named datum without its shift is known to be wrong, and is refused.
-  return shape && !code ? { text: shape, isKnown: false } : undefined;
+  return semiMajor ? `+a=${semiMajor} ${flattening}` : named && `+ellps=${named}`;
 }
 
 function unitOf({ linearUnit, linearUnitM }: GeoKeys): number {

@@ -1,4 +1,6 @@
 import { InputError } from "@/bytes/errors";
+import { shiftAt, shiftWarning } from "@/charts/datum";
+import { datumNamed } from "@/charts/epsg";
 import type { KapHeader } from "@/charts/kap/header";
 import {
   fitsIn,
@@ -9,7 +11,7 @@ import {
   statedProjection,
 } from "@/charts/kap/placements";
 import type { RasterImage } from "@/charts/raster/image";
-import { wrap180 } from "@/geo/position";
+import { type GeoPoint, wrap180 } from "@/geo/position";
 
 /** Half a millimetre of paper at the usual 254 dots an inch. */
 const POOR_FIT_PIXELS = 5;
@@ -35,23 +37,16 @@ interface Judged {
 
 export function georeference(header: KapHeader): Georeference {
   const warnings: string[] = [];
-  const { placement, residualPx } = place(header, warnings);
+  const refs = referencesOf(header);
+  const { placement, residualPx } = place(header, refs, warnings);
   if (residualPx > POOR_FIT_PIXELS) {
     warnings.push(
       `Its reference points disagree by up to ${Math.round(residualPx)} pixels, so positions on it may be that far out.`,
     );
   }
 
-  const [north, east] = (header.lists("DTM", 2)[0] ?? [0, 0]).map((seconds) => seconds / 3600);
-  const isShifted = north !== 0 || east !== 0;
-  const datum = header.field("KNP", "GD");
-  if (!isShifted && !LIKE_WGS84.test((datum ?? "").toUpperCase().replace(/[^A-Z\d]/g, ""))) {
-    const cause = datum
-      ? `Its datum, ${datum}, comes with no shift to WGS 84`
-      : "Its datum is unknown";
-    warnings.push(`${cause}, so it may be hundreds of metres out of place.`);
-  }
-
+  const mean = (key: "x" | "y") => refs.reduce((sum, ref) => sum + ref[key], 0) / refs.length;
+  const { north, east } = shiftOf(header, placement.toPlace(mean("x"), mean("y")), warnings);
   const border = header
     .lists("PLY", 3)
     .filter(([, lat, lon]) => isPlace(lat, lon))
@@ -64,14 +59,37 @@ export function georeference(header: KapHeader): Georeference {
     },
     border: new Set(border.map(({ lat, lon }) => `${lat},${lon}`)).size >= 3 ? border : null,
     residualPx,
-    isShifted,
+    isShifted: north !== 0 || east !== 0,
     warnings,
   };
 }
 
+/** Degrees to add to the chart's own: its DTM record, or else its datum's shift at a point on it. */
+function shiftOf(header: KapHeader, at: GeoPoint, warnings: string[]) {
+  const [north, east] = (header.lists("DTM", 2)[0] ?? [0, 0]).map((seconds) => seconds / 3600);
+  const name = header.field("KNP", "GD") ?? "";
+  if (north || east || LIKE_WGS84.test(name.toUpperCase().replace(/[^A-Z\d]/g, ""))) {
+    return { north, east };
+  }
+  const datum = datumNamed(name);
+  const shift = datum && shiftAt(datum, at);
+  if (shift) {
+    warnings.push(shiftWarning(datum, shift));
+    const moved = shift.crs.inverse(at.lon, at.lat);
+    return { north: moved.lat - at.lat, east: wrap180(moved.lon - at.lon) };
+  }
+  if (datum?.shifts.length !== 0) {
+    const cause = name
+      ? `Its datum, ${name}, comes with no shift to WGS 84`
+      : "Its datum is unknown";
+    warnings.push(`${cause}, so it may be hundreds of metres out of place.`);
+  }
+  return { north, east };
+}
+
 const isPlace = (lat: number, lon: number) => Math.abs(lat) <= 90 && Math.abs(lon) <= 360;
 
-function place(header: KapHeader, warnings: string[]): Judged {
+function referencesOf(header: KapHeader): Reference[] {
   // A repeated point would count twice in the fit.
   const byPixel = new Map<string, Reference>();
   for (const [, x, y, lat, lon] of header.lists("REF", 5)) {
@@ -81,7 +99,10 @@ function place(header: KapHeader, warnings: string[]): Judged {
   if (refs.length < 2) {
     throw new InputError("The chart has too few reference points to be placed on the earth.");
   }
+  return refs;
+}
 
+function place(header: KapHeader, refs: Reference[], warnings: string[]): Judged {
   const projection = statedProjection(header);
   const fitTo = (points: Reference[]) =>
     bestOf(

@@ -24,6 +24,8 @@ export interface ShpHeader {
   kind: ShapeKind;
   hasZ: boolean;
   statedBytes: number;
+  /** Of its bounds, in its own coordinates. */
+  middle: { x: number; y: number };
 }
 
 const NOTHING: Geometry = { xy: new Float64Array(0), z: null, parts: [0] };
@@ -43,7 +45,9 @@ export function readHeader(head: Uint8Array): ShpHeader {
     throw new InputError(`It holds ${what}. Fairlead draws points, lines and polygons.`);
   }
   const hasZ = shapeType > 10 && shapeType < 20;
-  return { shapeType, kind, hasZ, statedBytes: 2 * view.getUint32(24) };
+  const between = (at: number) => (view.getFloat64(at, true) + view.getFloat64(at + 16, true)) / 2;
+  const middle = { x: between(36), y: between(44) };
+  return { shapeType, kind, hasZ, middle, statedBytes: 2 * view.getUint32(24) };
 }
 
 /** One record's content, or null if it is damaged. Measures come last, and are not needed. */

@@ -1,3 +1,5 @@
+import { geoKeysOf } from "@/charts/geotiff/geoKeys";
+import { systemOf } from "@/charts/geotiff/system";
 import { distanceM } from "@/geo/sphere";
 
 import { bytesOf, gdal, open, write } from "./gdal";
@@ -38,6 +40,8 @@ test.each([
   [own("lcc +lat_0=46 +lat_1=46 +lon_0=2 +k_0=0.9998"), NEAR],
   [own("poly +lat_0=42 +lon_0=-83"), NEAR],
   [own("aea +lat_0=50 +lon_0=-154 +lat_1=55 +lat_2=65"), NEAR],
+  [own("eqc +lat_ts=30 +lon_0=10"), "-a_ullr 410000 5000000 430000 4990000"],
+  ["EPSG:2249", "-a_ullr 770000 2960000 780000 2955000"],
   [own("laea +lat_0=52 +lon_0=11"), NEAR],
   [own("stere +lat_0=-90 +lat_ts=-65 +lon_0=20"), NEAR],
   [own("stere +lat_0=90 +k=0.994 +lon_0=20"), NEAR],
@@ -50,6 +54,16 @@ test.each([
 ])("places %s %s as GDAL does", async (system, options) => {
   gdal(`gdal_translate ${options} blank.tif out.tif`, ["-a_srs", system]);
   expect((await expectPlacedAsByGdal()).warnings).toEqual([]);
+});
+
+test("takes feet from a citation of ERDAS IMAGINE", () => {
+  const geoText = Buffer.from("IMAGINE GeoTIFF Support\nUnits = international_feet\n|");
+  const keys = geoKeysOf({ geoText, geoKeys: Uint16Array.of(1, 1, 0, 1, 3072, 0, 1, 2838) });
+  const [x, y] = [7656814, 714289.5];
+  expect(systemOf(keys, { x, y }).crs.inverse(x, y)).toEqual({
+    lat: expect.closeTo(45.60617, 4),
+    lon: expect.closeTo(-122.63092, 4),
+  });
 });
 
 test("follows a rotated transformation matrix", async () => {
@@ -100,7 +114,7 @@ test("never guesses a coordinate system in silence", async () => {
   };
   await expect(placed("")).rejects.toThrow("names no coordinate system");
   await expect(placed("EPSG:4326")).rejects.toThrow("degrees");
-  await expect(placed("EPSG:29101")).rejects.toThrow("EPSG:29101");
+  await expect(placed("EPSG:8441")).rejects.toThrow("EPSG:8441");
   expect((await placed("+proj=merc +ellps=intl")).warnings).toEqual([
     expect.stringContaining("datum is unknown"),
   ]);

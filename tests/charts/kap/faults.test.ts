@@ -102,7 +102,13 @@ describe("the place", () => {
 
   test("another datum is shifted, or else warned of", async () => {
     const knp = "GD=ED50,PR=MERCATOR";
-    expect((await open(writeKap({ knp }))).warnings[0]).toMatch(/ED50, comes with no shift/);
+    // From GDAL's gdaltransform.
+    const byTable = await expectPixel({ knp }, 50.009081, -1.021374, 0, 0);
+    expect(byTable.warnings).toEqual([expect.stringMatching(/moved from its old datum, ED50/)]);
+    for (const datum of ["LOCAL", "NAD27"]) {
+      const unshifted = await expectPixel({ knp: `GD=${datum},PR=MERCATOR` }, 50.01, -1.02, 0, 0);
+      expect(unshifted.warnings[0]).toMatch(`${datum}, comes with no shift`);
+    }
     const image = await expectPixel({ knp, lines: ["DTM/36,-36"] }, 50.02, -1.03, 0, 0);
     expect(image.warnings).toEqual([]);
   });

@@ -43,6 +43,12 @@ export function openCellFile(bytes: Uint8Array): CellFile {
   const identity = cursor.next() && cursor.find(tagOf("DSID"));
   if (!identity) throw new InputError("This is not an S-57 chart cell: it has no data set header.");
 
+  // S-100 has the same container, and names itself where S-57 has a cell's purpose and band.
+  if (textSubfields(identity.subarray(5))().startsWith("S-100")) {
+    throw new InputError(
+      "This is an S-101 chart, a newer format that Fairlead does not read. Ask for the S-57 cell.",
+    );
+  }
   const next = textSubfields(identity.subarray(7));
   const [fileName, edition, update, , issued] = [next(), next(), next(), next(8), next(8)];
   if (!fileName || !/^\d+$/.test(edition) || !/^\d*$/.test(update)) {

@@ -112,6 +112,8 @@ function parameterByCode(field: GribField): Parameter | undefined {
   const local = owners.map((owner) => BY_KEY.get(`${owner}.${key}`)).find(Boolean);
   // Harmonie gives the rate of the moment under the same number as the total.
   if (local === "liquidRainMm" && !interval) return undefined;
+  // Averaged, ECMWF's number for metres of rain is metres a second.
+  if (local === "rainMetres" && interval?.statistic === "average") return undefined;
   if (local || field.edition === 2) return local ?? BY_KEY.get(key);
   const [table, number] = code;
   const keepsWmoNumbers =

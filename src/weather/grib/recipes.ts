@@ -32,7 +32,8 @@ export interface Recipe extends Conversion {
 const SURFACE: Level[] = ["surface", "seaLevel", "topOfSea", "unstated"];
 const WIND = { levels: ["tenMetres", "surface", "seaLevel"], scale: KNOTS_PER_MPS } as const;
 const CURRENT = { levels: SURFACE, scale: KNOTS_PER_MPS, believable: [-20, 20] } as const;
-const WAVES = { levels: [...SURFACE, "firstTrain"], scale: 1 } as const;
+/** MET Norway states its waves at a height above the ground. */
+const WAVES = { levels: [...SURFACE, "firstTrain", "twoMetres", "tenMetres"], scale: 1 } as const;
 const WAVE_SIZE = { ...WAVES, believable: [-0.5, 900] } as const;
 const WAVE_DIRECTION = { ...WAVES, bearing: "from", result: "unitVector" } as const;
 const RAIN = { levels: SURFACE, meanWithin: [0, Infinity] } as const;

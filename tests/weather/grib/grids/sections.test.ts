@@ -53,6 +53,16 @@ test("GRIB 1 without increments is placed by its corners", () => {
   expect(read([plane(mercator, SIX)], 35.26439, -6)[0]).toBeCloseTo(6, 4);
 });
 
+test("a Mercator grid whose last corner is off the Earth runs as its flag says", () => {
+  const steps = [
+    [23, 3, 0],
+    [28, 3, 1e5],
+    [31, 3, 1e5],
+  ];
+  const { bbox } = gridOf(section1(1, [3, 2], [0, -8, -2072, -4], 0x40, steps));
+  expect([bbox[0], bbox[2]]).toEqual([expect.closeTo(0), expect.closeTo(0.9)]);
+});
+
 test("u and v on offset grids are each read on their own", () => {
   const planes = [
     plane(regular([50, 0, 48, 2], 0), SIX),

@@ -116,6 +116,13 @@ describeEccodes("fields packed by ecCodes", () => {
     }
   });
 
+  test("a field that ECMWF's archive marks as absent has no values", async () => {
+    const bytes = made[0].bytes.slice();
+    const { offset } = (await indexOf(bytes)).fields[0].data;
+    bytes.fill(0xff, offset - 7, offset - 1);
+    expect(new Set(await unpack(bytes))).toEqual(new Set([NaN]));
+  });
+
   test("damaged bytes give an InputError or a whole field", async () => {
     const small = made.filter(({ values }) => values.length < 5000);
     const edit = fc.tuple(fc.oneof(fc.nat(70), fc.nat(20_000)), fc.nat(255));

@@ -55,7 +55,11 @@ export function callApi<E extends Endpoint & { reply: z.ZodType }>(
   input: InputOf<E>,
   options: CallOptions = {},
 ): Promise<ReplyOf<E>> {
-  return exchange(endpoint, input as Input, options, async (response) => {
+  const timeoutMs = Math.max(
+    options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    backendLink.leastTimeoutMs ?? 0,
+  );
+  return exchange(endpoint, input as Input, { ...options, timeoutMs }, async (response) => {
     const reply = endpoint.reply.safeParse(jsonIn(await response.text()));
     if (!reply.success) throw new ApiError("offline", STRANGE_REPLY);
     return reply.data as ReplyOf<E>;

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { apiFetch, callApi, configureApi } from "@/api/client";
 import { endpoint } from "@/api/endpoint";
+import { backendLink } from "@/platform/backend";
 import { serverModule } from "@/server/core/module";
 import { type TestBackend, testBackend } from "@tests/support/backend";
 
@@ -103,6 +104,14 @@ test("only the server's own 401 signs the user out", async () => {
   expect(onUnauthorised).not.toHaveBeenCalled();
   await expect(callApi(paid, {})).rejects.toMatchObject({ kind: "refused", status: 401 });
   expect(onUnauthorised).toHaveBeenCalledTimes(1);
+});
+
+test("a link that is only ever slow outwaits a call's own timeout", async () => {
+  backendLink.leastTimeoutMs = 60_000;
+  const body = { text: "late" };
+  const call = callApi(save, { body }, { timeoutMs: 0 });
+  delete backendLink.leastTimeoutMs;
+  expect(await call).toEqual(body);
 });
 
 test("the client says why a call was not answered", async () => {

@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readFile, stat } from "node:fs/promises";
 
 import { InputError } from "@/bytes/errors";
 import { aboutFile, columns, printResult } from "@/cli/output";
@@ -7,9 +7,15 @@ import { solveStart } from "@/startline/engine/solve";
 import type { Bias, Crossing, StartSolution, TackSolution } from "@/startline/engine/types";
 import { DASH } from "@/units/missing";
 
+const MOST_BYTES = 1024 * 1024;
+
 export async function printStart(path: string, options: { json?: boolean }): Promise<void> {
   const answer = solveStart(
-    await aboutFile(path, async () => readStartInput(await readFile(path))),
+    await aboutFile(path, async () => {
+      if ((await stat(path)).size > MOST_BYTES)
+        throw new InputError("The file is over the limit of 1 MB.");
+      return readStartInput(await readFile(path));
+    }),
   );
   printResult(options, answer, (start) => {
     if ("error" in start)

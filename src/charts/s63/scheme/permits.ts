@@ -8,6 +8,8 @@ import { asciiBytes, fieldsOf, isDate, linesOf, upperHex } from "@/charts/s63/sc
 export const FIVE_HEX = /^[0-9A-F]{5}$/;
 const CELL_PERMIT = /^[A-Z0-9_]{8}\d{8}[0-9A-F]{48}$/;
 const KEY_BYTES = 5;
+/** Several times the number of cells in the world. */
+const MOST_LINES = 100_000;
 
 /** One line of PERMIT.TXT. Its keys stay encrypted, so it may be stored as it is. */
 export interface CellPermit {
@@ -30,7 +32,11 @@ export const crcHex = (text: string) =>
 export function readPermitFile(bytes: Uint8Array): { permits: CellPermit[]; errors: SseError[] } {
   const permits: CellPermit[] = [];
   const errors: SseError[] = [];
-  linesOf(bytes).forEach((line, index) => {
+  const lines = linesOf(bytes, MOST_LINES + 2);
+  // The last line's end leaves an empty one.
+  if (lines.length > MOST_LINES + 1)
+    return { permits, errors: [new SseError(12, "the file is over the limit of 100,000 lines")] };
+  lines.forEach((line, index) => {
     const fields = fieldsOf(line);
     const [text, service = "", , supplier = ""] = fields;
     if (/^:(DATE|VERSION|ENC|ECS)\b/.test(text) || !fields.some(Boolean)) return;

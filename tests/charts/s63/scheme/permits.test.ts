@@ -39,6 +39,12 @@ test("an impossible date and an empty file are named", () => {
   expect(readPermitFile(permitFile([])).errors[0].code).toBe(11);
 });
 
+test("a file of countless lines is refused whole, with the limit", () => {
+  const { permits, errors } = readPermitFile(Buffer.from(lines[0] + "\nx".repeat(100_001)));
+  expect(permits).toEqual([]);
+  expect(errors.map(String)).toEqual([expect.stringContaining("limit of 100,000 lines")]);
+});
+
 test("a damaged permit is refused, spoils no other, and shows no secret", () => {
   const damage = fc.tuple(fc.nat(63), fc.constantFrom("", "0", "7", "F", "Z", ",", ":", "00"));
   const holds = ([at, put]) => {

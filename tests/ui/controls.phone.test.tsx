@@ -1,8 +1,12 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
+import { BackHandler, PixelRatio, Platform } from "react-native";
+import { AirtimeWarning } from "@/transfers/satellite/components/AirtimeWarning";
+import { askAboutAirtime } from "@/transfers/satellite/airtime";
 import { ChoiceRow } from "@/ui/ChoiceRow";
 import { ConfirmButton } from "@/ui/ConfirmButton";
 import { ErrorBoundary } from "@/ui/ErrorBoundary";
+import { Icon } from "@/ui/Icon";
 import { NumberField } from "@/ui/NumberField";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
@@ -73,3 +77,21 @@ test("a fault is shown in place, and can be tried again", async () => {
   await fireEvent.press(screen.getByText("Try again"));
   expect(screen.getByText("Plot")).toBeTruthy();
 });
+
+if (Platform.OS === "android") {
+  test("Back answers no to the airtime warning", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    const answer = askAboutAirtime(20_000);
+    await render(<AirtimeWarning />);
+    await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+    expect(await answer).toBe(false);
+  });
+
+  test("large text leaves an icon its size", async () => {
+    jest.spyOn(PixelRatio, "getFontScale").mockReturnValue(2);
+    await render(<Icon name="anchor" size={20} />);
+    const letter = await screen.findByText(/./, { includeHiddenElements: true });
+    expect(letter).toHaveStyle({ fontSize: 10 });
+    expect(letter.parent).toHaveStyle({ width: 20, height: 20 });
+  });
+}

@@ -14,6 +14,7 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
+import { useBackButton } from "@/ui/useBackButton";
 
 /** Covers every screen while the alarm rings. */
 export function AnchorAlarm() {
@@ -22,6 +23,7 @@ export function AnchorAlarm() {
   const { simulated } = useSnapshot(boatData);
   // An open keyboard would hide the buttons.
   useEffect(() => void (cause && Keyboard.dismiss()), [cause]);
+  useBackButton(!!cause);
   if (!cause) return null;
   const { title, message } = ALARM_WORDS[cause];
   return (

@@ -1,9 +1,9 @@
-import { useEffect } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
+import { useBackButton } from "@/ui/useBackButton";
 
 /** Longer than a splash or a brushing sleeve. */
 const HOLD_MS = 1000;
@@ -11,11 +11,7 @@ const HOLD_MS = 1000;
 /** Takes the place of the controls while the screen is locked. */
 export function TouchLock({ onUnlock }: { onUnlock: () => void }) {
   const { colors } = useAppearance();
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => true);
-    return () => listener.remove();
-  }, []);
+  useBackButton(true);
   return (
     <Pressable
       role="button"

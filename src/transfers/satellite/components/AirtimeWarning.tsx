@@ -7,12 +7,14 @@ import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
+import { useBackButton } from "@/ui/useBackButton";
 import { formatFileSize } from "@/units/quantities";
 
 export function AirtimeWarning() {
   const { colors } = useAppearance();
   const { rehearsing } = useSnapshot(satelliteLink);
   const [question] = useSnapshot(airtimeQuestions).open;
+  useBackButton(!!question, () => question.answer(false));
   if (!question) return null;
   const { bytes, name, answer } = question;
   return (

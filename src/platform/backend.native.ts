@@ -7,6 +7,6 @@ export const backendLink: BackendLink = {
     // Plain HTTP is open for the satellite hotspot, but a release must never send a token over it.
     return __DEV__ || url?.startsWith("https://") ? url : undefined;
   },
-  // React Native's own fetch cannot stream a reply.
-  fetch: async (url, init) => (await import("expo/fetch")).fetch(url, init) as Promise<Response>,
+  // Expo puts its own fetch here, which streams a reply as React Native's cannot.
+  fetch: (url, init) => fetch(url, init),
 };

@@ -1,5 +1,6 @@
 import { Directory, FileMode, Paths } from "expo-file-system";
 
+import { closeSqlFiles } from "@/platform/phoneSqlFiles";
 import { phoneSource, storedFile, targetFile } from "@/platform/phoneStorage";
 import type { FileStore } from "@/platform/types";
 
@@ -15,9 +16,14 @@ export const fileStore: FileStore = {
     const handle = file.open(FileMode.WriteOnly);
     return { write: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
   },
-  move: async (from, to) => storedFile(from).move(targetFile(to), { overwrite: true }),
+  async move(from, to) {
+    const file = storedFile(from);
+    await closeSqlFiles(file.uri);
+    await file.move(targetFile(to), { overwrite: true });
+  },
   async remove(path) {
     const file = storedFile(path);
+    await closeSqlFiles(file.uri);
     const found = file.exists ? file : new Directory(Paths.document, path);
     if (found.exists) found.delete();
   },

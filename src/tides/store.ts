@@ -17,7 +17,7 @@ import { persisted } from "@/settings/persisted";
 import { predictorOf } from "@/tides/engine/predictor";
 import type { TidePredictor } from "@/tides/engine/station";
 import { harmonicSets, isNamedLikeHarmonics } from "@/tides/fileSets";
-import { startsLikeHarmonics, readHarmonics } from "@/tides/formats/harmonics";
+import { readHarmonics, startsLikeHarmonics } from "@/tides/formats/harmonics";
 import { lastTimeOf, tablePredictor } from "@/tides/prediction";
 
 const tables = featureTables("tides", [

@@ -60,6 +60,8 @@ test("an index finds its file after Notepad has added to their names", () => {
 test.each([
   POLAR.replace(/;/g, "\u00a0"),
   POLAR.replace("6.5", "6.5 # reefed"),
+  POLAR.replace(";12", ";12;20").replace(/\.5$/gm, ".5;"),
+  `${POLAR.replace(";6;", ";6\x02;")}\n\x1a`,
   `# Converted from m/s\n${POLAR}`,
 ])("the polar %j", async (text) => {
   expect(await messagesFor(text)).toEqual([]);
@@ -70,6 +72,7 @@ test.each([
   [POLAR.replace("TWS", "TWS (m/s)"), /Line 1: speeds must be in knots, not m\/s/],
   [POLAR.replace("6.5", "6'5"), /Line 2: "6'5"/],
   ["TWA\\TWS;45;90;150\n6;4;5;3\n12;6;7;7", /look like wind angles/],
+  ["TWS\\TWA;45;90;150\n6;4;5;3\n12;6;7;7", /look like wind angles/],
   ["!Expedition polar\n6 45 4\n12 40 6 90 8 150 7", /Line 2: expected a wind speed/],
 ])("the polar %j is refused", async (text, message) => {
   expect(await messagesFor(text)).toEqual([expect.stringMatching(message)]);

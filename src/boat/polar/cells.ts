@@ -6,13 +6,14 @@ export const MAX_WIND_KN = 200;
 export const linesOf = (text: string) => text.split(/\r\n|\r|\n/);
 
 export function isTableHeader(line: string): boolean {
-  return /^[\s"',;|]*twa[^\d]*[\s,;|]["']?\d/i.test(line);
+  return /^[\s"',;|]*(tws ?[\\/] ?)?twa[^\d]*[\s,;|]["']?\d/i.test(line);
 }
 
 /** Each line is split by itself, since real files change separator after the header. */
 export function cellsOf(line: string): string[] {
   const tidy = line
-    .replace(/[\u00a0\u202f]/g, " ")
+    // Hard spaces, and control characters such as DOS's end-of-file mark, are invisible to the user.
+    .replace(/[\0-\x08\x0e-\x1f\u00a0\u202f]/g, " ")
     .replace(/(\d)[\s,;|]+#\s.*/, "$1")
     .replace(/\s*([\\/])\s*/, "$1")
     .replace(/ ?(°|º|\uFFFD|(kts?|kn|knots)\b)/gi, "");
@@ -23,7 +24,7 @@ export function cellsOf(line: string): string[] {
     : spaced
       ? tidy.trim().split(/\s+/)
       : tidy.split(/,(?=(?:[^"]*"[^"]*")*[^"]*$)/);
-  const bare = cells.map((cell) => cell.replace(/^[\s"']+|[\s"']+$/g, ""));
+  const bare = cells.map((cell) => cell.replace(/"|^ ?'|' ?$/g, "").trim());
   while (bare[bare.length - 1] === "") bare.pop();
   // A line that closes with its separator has blank cells there, not missing ones.
   return bare.length > 0 && bare.length < cells.length && /\d/.test(bare[0]) && !isTableHeader(line)

@@ -51,6 +51,12 @@ export function readPolarTable(text: string): PolarTable {
     );
   }
 
+  // A sheet's last columns may never have been filled in, which is not to say that the boat stops.
+  while (twsBins.length > 1 && rows.every((row) => row.speeds[twsBins.length - 1] === null)) {
+    twsBins.pop();
+    for (const row of rows) row.speeds.pop();
+  }
+
   const speeds = rows.map((row) => withoutBlanks(row.speeds, twsBins));
   if (!speeds.some((row) => row.some((kn) => kn > 0))) {
     throw new InputError("Every boat speed in the polar is zero");

@@ -18,7 +18,7 @@ const POOL_FOLDER = "sql";
 const HANDOVER_MS = 15_000;
 const OTHER_TAB = "Fairlead is open in another tab. Close that tab, then reload this one.";
 
-/** The pool tries to delete its folder if it fails to start, so first see that it will not. */
+/** The pool starts only once the page before this one has let go of its files. */
 async function awaitPoolFiles(): Promise<void> {
   const folder = `${POOL_FOLDER}/.opaque`;
   const deadline = Date.now() + HANDOVER_MS;
@@ -41,12 +41,28 @@ const sqlite3ApiConfig = { disable: { vfs: { opfs: true, "opfs-wl": true } } };
 Object.assign(globalThis, { sqlite3ApiConfig });
 const loaded = loadSqlite();
 
+/**
+ * The pool's first act is to test the browser by making a file. On a full disk that fails, and
+ * nothing stored could be read, so the test is given a folder that makes none.
+ */
+function skipPoolProbe(): void {
+  const file = { createSyncAccessHandle: () => ({ close() {} }) };
+  const folder = { getFileHandle: () => file, removeEntry() {} };
+  navigator.storage.getDirectory = async () => {
+    Reflect.deleteProperty(navigator.storage, "getDirectory");
+    return folder as unknown as FileSystemDirectoryHandle;
+  };
+}
+
 async function openPool() {
   if (!navigator.storage) {
     throw new Error("This browser stores files only for pages on localhost or HTTPS.");
   }
   const [sqlite] = await Promise.all([loaded, awaitPoolFiles()]);
-  const pool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_FOLDER });
+  // By default, a pool that fails to start deletes its folder.
+  const options = { directory: POOL_FOLDER, preserveOnInitFailure: true };
+  skipPoolProbe();
+  const pool = await sqlite.installOpfsSAHPoolVfs(options);
   return new pool.OpfsSAHPoolDb("/fairlead.db");
 }
 

@@ -88,7 +88,7 @@ describeBrowser("faults", () => {
     }
   }, 120_000);
 
-  test("a full disk refuses an import and says why, and nothing stored is lost", async () => {
+  test("a full disk refuses an import and says why, and what is stored still opens", async () => {
     const app = await openApp({ at: "/weather" });
     const { page } = app;
     const devTools = await app.context.newCDPSession(page);
@@ -101,6 +101,8 @@ describeBrowser("faults", () => {
     await devTools.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: 1 });
     await pick("second.grb2");
     await page.getByText(FULL).first().waitFor();
+    await page.reload();
+    await app.button(/^first\.grb2/).waitFor();
 
     await devTools.send("Storage.overrideQuotaForOrigin", { origin });
     await pick("third.grb2");

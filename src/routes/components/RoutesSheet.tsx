@@ -16,7 +16,7 @@ import { Sheet } from "@/ui/Sheet";
 
 export function RoutesSheet() {
   const format = useFormat();
-  const { routes } = useLibrary();
+  const { routes, loaded } = useLibrary();
   return (
     <Sheet
       title="Routes"
@@ -24,11 +24,13 @@ export function RoutesSheet() {
     >
       <ImportBanner />
       {routes.length === 0 ? (
-        <EmptyState
-          icon="route"
-          title="No routes yet"
-          message="Tap one out on the chart, import one, or save a routing."
-        />
+        loaded && (
+          <EmptyState
+            icon="route"
+            title="No routes yet"
+            message="Tap one out on the chart, import one, or save a routing."
+          />
+        )
       ) : (
         <Section>
           {routes.map((route) => (

@@ -21,7 +21,7 @@ const PAGE = 40;
 export function WaypointsSheet() {
   const format = useFormat();
   const fromBoat = useFromBoat();
-  const { waypoints } = useLibrary();
+  const { waypoints, loaded } = useLibrary();
   const [search, setSearch] = useState("");
   const [limit, setLimit] = useState(PAGE);
   const wanted = search.trim().toLowerCase();
@@ -36,11 +36,13 @@ export function WaypointsSheet() {
     >
       <ImportBanner />
       {waypoints.length === 0 ? (
-        <EmptyState
-          icon="pin"
-          title="No waypoints yet"
-          message="Press and hold the chart, or type a position."
-        />
+        loaded && (
+          <EmptyState
+            icon="pin"
+            title="No waypoints yet"
+            message="Press and hold the chart, or type a position."
+          />
+        )
       ) : (
         <Section footer={found.length === 0 ? "No waypoint has that name." : undefined}>
           {(waypoints.length >= SEARCH_FROM || !!search) && (

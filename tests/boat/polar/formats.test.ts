@@ -54,6 +54,13 @@ test("an imported polar becomes the boat's, is stored and can be deleted", async
   expect([boatPolar(), polarLibrary.polars.length]).toEqual([null, 0]);
 });
 
+test.each([
+  ["\n".repeat(1_000_001), /limit of a million cells/],
+  [",".repeat(20_001), /limit of 20,000 characters/],
+])("text that would fill the memory is refused before it is split, case %#", (tail, message) =>
+  expect(() => speedIn(PAIRS + tail)).toThrow(message),
+);
+
 describeCorpus("real polars", () => {
   test.each(corpusJson("polars/expected.json"))("$file", ({ file, probes }) => {
     const bytes = corpusBytes(`polars/${file}`);

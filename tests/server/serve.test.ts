@@ -39,6 +39,8 @@ test("the launcher describes every endpoint, and starts no database until it is 
     expect(existsSync(path.join(launcher.dataFolder, "database"))).toBe(false);
     expect((await fetch(`${launcher.url}/api/health`)).status).toBe(200);
     expect(existsSync(path.join(launcher.dataFolder, "database"))).toBe(true);
+    // It closes the database and exits, and is not killed by the signal.
+    expect(await launcher.stop()).toBe(0);
   } finally {
     await launcher.stop();
   }

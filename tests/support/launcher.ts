@@ -11,7 +11,10 @@ export async function launch({ port = 0, env = {} } = {}) {
     cwd: path.resolve(__dirname, "../.."),
     env: { ...process.env, FAIRLEAD_DATA_DIR: dataFolder, ...env },
   });
-  const closed = once(child, "close").then(() => rmSync(dataFolder, { recursive: true }));
+  const closed = once(child, "close").then(([code]) => {
+    rmSync(dataFolder, { recursive: true });
+    return code as number | null;
+  });
   let output = "";
   child.stderr.on("data", (text) => (output += text));
   const url = await new Promise<string>((resolve, reject) => {

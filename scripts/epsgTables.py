@@ -78,7 +78,8 @@ for code, name, datum_code, datum_name in db.execute(
        where c.auth_name = 'EPSG' and type = 'geographic 2D' and not c.deprecated
          and prime_meridian_code = 8901 and coordinate_system_code = 6422""").fetchall():
     own, found = system(code), list(shifts(code))
-    is_modern = abs(own.GetSemiMajor() - 6378137) < 1 and all(
+    # An "Intermediate" system is on GRS 1980, but a grid moves it tens of metres.
+    is_modern = "Intermediate" not in name and abs(own.GetSemiMajor() - 6378137) < 1 and all(
         abs(metres) < 5 for shift in found for metres in shift[5:8])
     if not is_modern and not found:
         continue

@@ -12,7 +12,7 @@ const WORLD_MERCATOR = "+proj=merc +datum=WGS84";
 const POOR_FIT_PX = 5;
 
 export const NO_GEOREFERENCE =
-  "This TIFF is only a picture: it has no georeference, so it cannot be placed on the chart.";
+  "This TIFF is only a picture: it has no georeference, so it cannot be placed on the chart. If it came with a .tfw file, save it as a GeoTIFF.";
 
 /** x = a + b × column + c × row, and y likewise from the other three. */
 type Affine = [number, number, number, number, number, number];

@@ -24,10 +24,21 @@ export function* readMetadata(source: ByteSource): Job<Metadata> {
   const rows = yield* ask<{ name: string; value: string | null }>(
     source,
     `SELECT lower(name) AS name, substr(CAST(value AS TEXT), 1, 200000) AS value FROM metadata
-     WHERE lower(name) IN ('name', 'bounds', 'center', 'scheme', 'type', 'attribution', 'json')
+     WHERE lower(name) IN ('name', 'bounds', 'center', 'scheme', 'type', 'attribution', 'json',
+       'crs', 'srs', 'profile')
      LIMIT 32`,
   );
   return new Map(rows.map(({ name, value }) => [name, value?.trim() ?? ""]));
+}
+
+/** Web Mercator's codes, and Esri's for a Mercator on a sphere, which has the same tiles. */
+const WEB_MERCATOR = /\b(3857|3785|900913|102100|102113|53004)\b/;
+
+/** The grid that the tiles are cut on, if it is not the format's own. SAS.Planet writes others. */
+export function foreignGrid(metadata: Metadata): string | undefined {
+  const system = metadata.get("crs") || metadata.get("srs") || "";
+  if (/^EPSG:\d+$/i.test(system) && !WEB_MERCATOR.test(system)) return system;
+  return /geodetic/i.test(metadata.get("profile") ?? "") ? "degrees" : undefined;
 }
 
 /** The words of a value that may be HTML. */

@@ -1,7 +1,12 @@
 import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
 import { blocksOf, type Footprint, reachesBeyond } from "@/charts/mbtiles/footprint";
-import { type Metadata, provenRowOrder, readMetadata } from "@/charts/mbtiles/metadata";
+import {
+  foreignGrid,
+  type Metadata,
+  provenRowOrder,
+  readMetadata,
+} from "@/charts/mbtiles/metadata";
 import { solidShare } from "@/charts/mbtiles/opacity";
 import { ask, formatOf, readTile, type TileLayout, turnRow } from "@/charts/mbtiles/tileFile";
 import type { Job } from "@/jobs/job";
@@ -47,6 +52,12 @@ export function* surveyTiles(source: ByteSource): Job<Survey> {
   }
   const hasMetadata = yield* hasColumns("metadata", "name", "value");
   const metadata: Metadata = hasMetadata ? yield* readMetadata(source) : new Map();
+  const grid = foreignGrid(metadata);
+  if (grid) {
+    throw new InputError(
+      `Its tiles are in ${grid}, and would be drawn out of place. Export it again in Web Mercator (EPSG:3857).`,
+    );
+  }
   const levels = yield* ask<Level>(
     source,
     `SELECT zoom_level + 0 AS zoom, count(*) AS count, min(tile_row + 0) AS firstRow,

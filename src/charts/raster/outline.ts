@@ -21,6 +21,16 @@ export function sheetOf(image: RasterImage): { bbox: Bbox; coverage: number[][] 
     .map(({ x, y }) => image.toPlace(x, y))
     .filter(({ lat, lon }) => Number.isFinite(lat + lon));
   if (places.length < 3) throw new InputError("Its georeference puts it nowhere on the earth.");
+  const bbox = bboxOfTrack(places);
+  const turn = places.reduce(
+    (sum, { lon }, i) => sum + wrap180(places[(i + 1) % places.length].lon - lon),
+    0,
+  );
+  // An edge that goes once round the earth has a pole inside it.
+  if (Math.abs(turn) > 180 && (bbox[0] > 0 || bbox[2] < 0)) {
+    const cap: Bbox = bbox[0] > 0 ? [bbox[0], -180, 90, 180] : [-90, -180, bbox[2], 180];
+    return { bbox: cap, coverage: [] };
+  }
   return outlineOf(places);
 }
 

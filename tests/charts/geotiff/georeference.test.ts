@@ -1,5 +1,6 @@
 import { geoKeysOf } from "@/charts/geotiff/geoKeys";
 import { systemOf } from "@/charts/geotiff/system";
+import { sheetOf } from "@/charts/raster/outline";
 import { distanceM } from "@/geo/sphere";
 
 import { bytesOf, gdal, open, write } from "./gdal";
@@ -64,6 +65,12 @@ test("takes feet from a citation of ERDAS IMAGINE", () => {
     lat: expect.closeTo(45.60617, 4),
     lon: expect.closeTo(-122.63092, 4),
   });
+});
+
+test("a picture round a pole covers the pole", async () => {
+  gdal("gdal_translate -a_srs EPSG:3413 -a_ullr -1e6 1e6 1e6 -1e6 blank.tif out.tif");
+  const { bbox } = sheetOf(await open(bytesOf("out.tif")));
+  expect(bbox).toEqual([expect.closeTo(77, 1), -180, 90, 180]);
 });
 
 test("follows a rotated transformation matrix", async () => {

@@ -82,6 +82,15 @@ test.each([
   expect(await painted(file, { zoom: 4, x: 8, y: 5 })).toEqual([255, 0, 0, 255]);
 });
 
+test.each([
+  [{ crs: "EPSG:3395" }, expect.stringMatching(/in EPSG:3395/)],
+  [{ profile: "geodetic" }, expect.stringMatching(/in degrees/)],
+  [{ crs: "EPSG:3785", profile: "mercator" }, null],
+])("only Web Mercator tiles are drawn: %j", async (metadata, error) => {
+  const file = writeMbtiles({ tiles: [[4, 8, 5, await png("#FF0000")]], metadata });
+  expect((await chartOf(file)).error).toEqual(error);
+});
+
 test("no name or bounds, in WAL mode", async () => {
   const schema = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; ${TILES_TABLE} DROP TABLE metadata`;
   const chart = await chartOf(writeMbtiles({ schema, tiles: [[2, 2, 2, await png("#FF0000")]] }));

@@ -139,6 +139,9 @@ test("what is not a readable cell is named", () => {
   expect(() => cellOf(new Uint8Array(2 ** 26 + 1))).toThrow(/64 MB/);
   expect(() => cellOf(update(1))).toThrow(/needs its base cell/);
   expect(() => cellOf(s57File([]))).toThrow(/nothing to draw/);
+  const s101 = Buffer.from(s57File([], { name: "ABCDEFGH" }));
+  s101.write("S-100 Part", s101.indexOf("ABCDEFGH") - 2);
+  expect(() => cellOf(s101)).toThrow(/S-101/);
   expect(foreignChartMessage("OC-49-1.oesu")).toMatch(/oeSENC/);
   expect(foreignChartMessage("cm93/00300000/Z/00300000.Z")).toMatch(/CM93/);
   expect(foreignChartMessage("US5MD1MC.000")).toBeUndefined();

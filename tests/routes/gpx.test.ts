@@ -106,3 +106,10 @@ test("a track of more turns than a route holds says how far off the route is", a
   expect(points).toHaveLength(1000);
   expect(offM).toBeGreaterThan(distanceM(track[0], { lat: 0.0009, lon: 0 }));
 });
+
+test.each([
+  ["<a>", 101, /limit of 100 levels/],
+  ["<rte/>", 200_001, /limit of 200,000/],
+])("refuses %s times %d before it fills the memory", (tag, count, message) =>
+  expect(read(`<gpx>${tag.repeat(count)}`)).rejects.toThrow(message),
+);

@@ -9,6 +9,10 @@ import type { Job } from "@/jobs/job";
 import type { GpxPoint } from "@/routes/gpx/write";
 
 const BYTES_A_STEP = 4096;
+/** Each takes more memory than its text, and all but track points are stored one by one. */
+const MOST_TRACK_POINTS = 1_000_000;
+const MOST_RECORDS = 200_000;
+const MOST_DEPTH = 100;
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 /** Faults that change no figure: a bare "&" in a name, and words before or after the XML. */
 const HARMLESS = /entity|before first tag|outside of root node/;
@@ -43,6 +47,7 @@ function gpxParser() {
   const file: GpxFile = { waypoints: [], routes: [], tracks: [] };
   const open: Element[] = [{ path: "" }];
   let isGpx = false;
+  let [trackPoints, records] = [0, 0];
   let name: string | null = null;
 
   parser.onerror = ({ message }) => {
@@ -62,6 +67,12 @@ function gpxParser() {
     const named = add(file, path, (node as sax.Tag).attributes);
     if (!named && /^(wpt|rtept|trkpt|rte|trk)$/.test(tag) && HOLDER.test(parent.path)) {
       throw new InputError(`The GPX file has a <${tag}> out of place at line ${parser.line + 1}.`);
+    }
+    if (open.length > MOST_DEPTH) throw overLimit("100 levels of elements");
+    if (tag === "trkpt" || tag === "trkseg") {
+      if (++trackPoints > MOST_TRACK_POINTS) throw overLimit("a million track points");
+    } else if (named && ++records > MOST_RECORDS) {
+      throw overLimit("200,000 waypoints, routes and route points");
     }
     if (path === "/gpx") isGpx = true;
     if (!isGpx) throw notGpx();
@@ -89,6 +100,7 @@ function gpxParser() {
   };
 }
 
+const overLimit = (limit: string) => new InputError(`The GPX file is over the limit of ${limit}.`);
 const notGpx = () => new InputError("This is not a GPX file: it has no <gpx> element.");
 
 function pushed<T>(list: T[], item: T): T {

@@ -24,6 +24,7 @@ function fillSettings() {
 
 /** Whatever shows a figure then throws as it is drawn: sheets, bars, notices and layers. */
 function breakFigures() {
+  /* eslint-disable no-extend-native */
   const { toFixed } = Number.prototype;
   window.mendFigures = () => void (Number.prototype.toFixed = toFixed);
   Number.prototype.toFixed = function (decimals) {

@@ -42,7 +42,8 @@ export function ChartSetCard({ set }: { set: ChartSet }) {
       set.status === "ready" && "Ready",
       format.fileSize(set.sizeBytes),
     ),
-    set.bbox ? format.area(set.bbox) : "",
+    // Latitudes and longitudes each take a line, or a phone breaks a range in the middle.
+    ...(set.bbox ? format.area(set.bbox).split(", ") : []),
     scaleWords(charts),
     charts.length === 1
       ? editionWords(charts[0])

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -18,7 +18,7 @@ import {
 } from "@/ui/detents";
 import { SheetControlsContext } from "@/ui/sheetControls";
 import { sheetCover } from "@/ui/sheetCover";
-import { SheetDragArea } from "@/ui/SheetDragArea";
+import { SheetGrabber } from "@/ui/SheetGrabber";
 import { radii, spacing } from "@/ui/theme";
 import { useKeyboardHeight } from "@/ui/useKeyboardHeight";
 import { usePageColors } from "@/ui/usePageColors";
@@ -114,18 +114,7 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
         ]}
       >
         <SheetControlsContext value={controls}>
-          {open && !wide && !screen && (
-            <SheetDragArea>
-              <Pressable
-                role="button"
-                aria-label={detent === "full" ? "Lower the sheet" : "Raise the sheet"}
-                onPress={toggle}
-                style={styles.grip}
-              >
-                <View style={[styles.grabber, { backgroundColor: colors.secondary }]} />
-              </Pressable>
-            </SheetDragArea>
-          )}
+          {open && !wide && !screen && <SheetGrabber raised={detent === "full"} onPress={toggle} />}
           <ThemeProvider
             value={{ ...stock, colors: { ...stock.colors, background: colors.surface } }}
           >
@@ -143,6 +132,4 @@ const styles = StyleSheet.create({
   screen: { left: 0, right: 0, bottom: 0, borderWidth: 0 },
   sheet: { bottom: 0, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   panel: { width: PANEL_WIDTH, borderRadius: radii.sheet, paddingTop: spacing.md },
-  grip: { alignItems: "center", paddingTop: 7, paddingBottom: spacing.xs },
-  grabber: { width: 38, height: 5, borderRadius: radii.round, opacity: 0.45 },
 });

@@ -34,6 +34,11 @@ const SOURCES = [
   },
   { title: "S-57 object names", credit: "GDAL, MIT licence", url: "https://gdal.org" },
   {
+    title: "Map projections and datums",
+    credit: "Derived from the EPSG Dataset, owned by the IOGP, under its terms of use",
+    url: "https://epsg.org/terms-of-use.html",
+  },
+  {
     title: "World Magnetic Model",
     credit: "NOAA and the British Geological Survey, public domain",
     url: "https://www.ncei.noaa.gov/products/world-magnetic-model",

@@ -115,10 +115,13 @@ export function refreshBoatData(nowMs = monotonicMs()): void {
   const internal = receivers.internal.readings.fresh(nowMs);
   const network = receivers.network.readings.fresh(nowMs);
   // Speed and course belong to the receiver that gives the position.
-  const unused = fix?.origin === "internal" ? network : fix ? internal : {};
-  delete unused.sogKn;
-  delete unused.cogDeg;
+  // They lapse with its fix, since a frozen receiver can go on sending them.
   const { lastFix, readings } = boatData;
+  for (const [origin, values] of Object.entries({ network, internal })) {
+    if (!lastFix || origin === fix?.origin) continue;
+    delete values.sogKn;
+    delete values.cogDeg;
+  }
   const variationDeg = lastFix ? modelVariationDeg(lastFix, Date.now()) : undefined;
   const merged = mergeReadings(network, internal, variationDeg);
   for (const name of Object.keys({ ...readings, ...merged }) as ReadingName[]) {
@@ -171,6 +174,8 @@ function takeFix(fix: BoatFix): void {
 }
 
 function takeReading(origin: FixOrigin, name: ReadingName, value: number): void {
+  // A compass that was never given the variation sends zero, which would pass magnetic for true.
+  if (name === "variationDeg" && value === 0) return;
   const nowMs = monotonicMs();
   receivers[origin].readings.set(name, value, nowMs);
   const waitMs = refreshedMs + BATCH_MS - nowMs;

@@ -132,3 +132,23 @@ test("a listener that throws keeps no fix from the next", () => {
   logged.mockRestore();
   expect(next).toHaveBeenCalledTimes(1);
 });
+
+test("speed and course go with the fix, even if a frozen receiver goes on sending them", () => {
+  network.fix(fix(50, { sogKn: 5, cogDeg: 90 }));
+  for (let s = 0; s < 12; s++) {
+    wait(1);
+    network.reading("sogKn", 5);
+    network.reading("cogDeg", 90);
+    network.reading("stwKn", 4);
+  }
+  wait(1);
+  const { sogKn, cogDeg, stwKn } = boatData.readings;
+  expect([boatData.fix, sogKn, cogDeg, stwKn]).toEqual([null, undefined, undefined, 4]);
+});
+
+test("a compass's variation of zero gives way to the model", () => {
+  network.reading("variationDeg", 0);
+  network.reading("headingMagneticDeg", 25);
+  network.fix(fix(47.6, { lon: -122.4 }));
+  expect(boatData.readings.headingTrueDeg).toBeCloseTo(40, 0);
+});

@@ -6,6 +6,7 @@ import { readStartInput } from "@/startline/engine/input";
 import { solveStart } from "@/startline/engine/solve";
 import type { Bias, Crossing, StartSolution, TackSolution } from "@/startline/engine/types";
 import { DASH } from "@/units/missing";
+import { formatMinutesSeconds } from "@/units/times";
 
 const MOST_BYTES = 1024 * 1024;
 
@@ -43,8 +44,7 @@ function rowsOf(start: StartSolution): string[][] {
 
 function clock(seconds: number | null): string {
   if (seconds === null) return DASH;
-  const whole = Math.round(Math.abs(seconds));
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}`;
+  return formatMinutesSeconds(Math.round(Math.abs(seconds)));
 }
 
 function burnText(burnS: number | null): string {

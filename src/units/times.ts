@@ -48,6 +48,11 @@ export function daysWithin(fromMs: number, toMs: number, units: UnitPreferences)
   return days;
 }
 
+/** "1:03", from a count of whole seconds. */
+export function formatMinutesSeconds(whole: number): string {
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}`;
+}
+
 function formatPair(count: number, perLarge: number, large: string, small: string): string {
   const rest = count % perLarge;
   return `${Math.floor(count / perLarge)} ${large}${rest ? ` ${rest} ${small}` : ""}`;

@@ -7,6 +7,7 @@ import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { useNow } from "@/ui/useNow";
 import { SECOND_MS } from "@/units/measures";
+import { formatMinutesSeconds } from "@/units/times";
 
 /** Where the boat lies from the anchor. An old fix gives nothing, so that it never reassures. */
 export function useBoatAtAnchor() {
@@ -23,10 +24,7 @@ export function useBoatAtAnchor() {
     towardDeg: fix && anchor && bearingDeg(fix, anchor),
     onBackupGps: kind !== "internal" && fix?.origin === "internal",
     /** What is left of a silence, as "1:59". */
-    quietFor:
-      quietS && quietS > 0
-        ? `${Math.floor(quietS / 60)}:${String(quietS % 60).padStart(2, "0")}`
-        : null,
+    quietFor: quietS && quietS > 0 ? formatMinutesSeconds(quietS) : null,
     /** In whole metres or feet, which suit a rode better than miles. */
     length: (metres: number | null | undefined) => format.height(metres, 0),
   };

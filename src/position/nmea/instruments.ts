@@ -3,6 +3,7 @@ import type { Readings } from "@/position/feed";
 import { decimal, direction, easterly, magnitude, sided, within } from "@/position/nmea/fields";
 import { isMeasured } from "@/position/nmea/positions";
 import { KNOTS_PER_MPS, METRES_PER_NM } from "@/units/measures";
+import { METRES_PER_FOOT } from "@/units/preferences";
 
 /** Takes a value, or null for a field that was empty or unreadable. */
 export type Report = (name: keyof Readings, value: number | null) => void;
@@ -14,7 +15,6 @@ const KNOTS_PER: Record<string, number | undefined> = {
   K: KNOTS_PER_KMH,
   S: 1609.344 / METRES_PER_NM,
 };
-const METRES_PER_FOOT = 0.3048;
 const HPA_PER_BAR = 1000;
 const HPA_PER_INCH = 33.8639;
 

@@ -49,7 +49,7 @@ export function EndByBearings({ name }: { name: EndName }) {
       >
         {first && (
           <Row
-            title={`First: ${format.number(first.bearingDeg, 0)}° true`}
+            title={`First: ${format.bearing(first.bearingDeg)} true`}
             value="Start again"
             onPress={() => startWith(null)}
           />

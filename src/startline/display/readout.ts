@@ -2,6 +2,7 @@ import type { BurnRule } from "@/startline/display/choice";
 import type { Crossing, StartSolution } from "@/startline/engine/types";
 import { DASH, isKnown, type Reading } from "@/units/missing";
 import { formatNumber } from "@/units/quantities";
+import { formatMinutesSeconds } from "@/units/times";
 
 /** Less than this in hand either way is as near as a helm can steer. */
 const ON_TIME_S = 1;
@@ -19,7 +20,7 @@ export function formatSeconds(seconds: Reading): string {
   const whole = Math.round(Math.abs(seconds));
   const sign = seconds < 0 && whole > 0 ? "−" : "";
   if (whole >= LONGEST_S) return `${sign}99:59+`;
-  return `${sign}${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}`;
+  return `${sign}${formatMinutesSeconds(whole)}`;
 }
 
 /** Tenths appear close to the line, where they decide a start. */

@@ -1,5 +1,6 @@
 import type { SavedStart, StartResult } from "@/startline/starts/types";
 import { DASH } from "@/units/missing";
+import { formatMinutesSeconds } from "@/units/times";
 
 export const wasOver = ({ distanceM }: StartResult) => distanceM !== null && distanceM < 0;
 
@@ -26,7 +27,7 @@ export function placeOf({ alongLineM, lineLengthM }: StartResult): string {
 export function fromGun(seconds: number): string {
   const whole = Math.abs(Math.round(seconds));
   if (whole === 0) return "Gun";
-  return `${seconds < 0 ? "−" : "+"}${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, "0")}`;
+  return `${seconds < 0 ? "−" : "+"}${formatMinutesSeconds(whole)}`;
 }
 
 export const kindOf = ({ practice }: SavedStart) => (practice ? "Practice start" : "Start");

@@ -5,6 +5,7 @@ import { wrap180, wrap360 } from "@/geo/position";
 import { runJob } from "@/jobs/runner";
 import { monotonicMs } from "@/position/clock";
 import { boatData, onSimulated } from "@/position/store";
+import type { Tack } from "@/startline/engine/types";
 import { waterSpeedKn } from "@/startline/engine/waterSpeed";
 import {
   isAllowed,
@@ -20,8 +21,6 @@ import { MINUTE_MS } from "@/units/measures";
 import { isKnown } from "@/units/missing";
 import { activeWeather } from "@/weather/active";
 import { readPoint } from "@/weather/point";
-
-export type Tack = "starboard" | "port";
 
 /** Below this a course over the ground is mostly noise. */
 const LEAST_WAY_KN = 1;

@@ -5,7 +5,7 @@ import { wrap180 } from "@/geo/position";
 import { crossingOf, looksReversed, nudged } from "@/startline/engine/ends";
 import { lineFrame } from "@/startline/engine/frame";
 import { readStartInput } from "@/startline/engine/input";
-import { laylinesOf } from "@/startline/engine/laylines";
+import { laylineDeg } from "@/startline/engine/laylines";
 import { moved, rangeTo } from "@/startline/engine/plane";
 import { solveStart } from "@/startline/engine/solve";
 
@@ -147,7 +147,11 @@ test("a line of six miles follows the geodesic", () => {
 
 test("a boat on a layline fetches its end, in a current too", () => {
   const closeHauled = { ...UPWIND, stwKn: 6, setDeg: 100, driftKn: 1.5 };
-  for (const { end, tack, from } of laylinesOf(scene({}), 0, closeHauled, 150)) {
+  for (const [end, tack] of ["pin", "committeeBoat"].flatMap((end) => [
+    [end, "port"],
+    [end, "starboard"],
+  ])) {
+    const from = moved(scene({})[end], laylineDeg(tack, 0, closeHauled), -150);
     const start = solved({ antenna: from, headingDeg: tack === "port" ? 42 : 318, closeHauled });
     expect(start.closeHauled[tack].alongLineM).toBeCloseTo(end === "pin" ? 0 : 400, 1);
   }

@@ -9,6 +9,7 @@ import {
   setPracticeBoat,
   type StartBoat,
 } from "@/startline/boat";
+import { isOver } from "@/startline/display/readout";
 import { biasOf } from "@/startline/engine/bias";
 import { looksReversed } from "@/startline/engine/ends";
 import { type LineFrame, lineFrame } from "@/startline/engine/frame";
@@ -16,6 +17,7 @@ import { solveStart } from "@/startline/engine/solve";
 import type { Bias, CloseHauledInput, StartSolution } from "@/startline/engine/types";
 import { waterSpeedKn } from "@/startline/engine/waterSpeed";
 import { restoreLine, setLinePractice, startLine } from "@/startline/line";
+import { toOwnGunS } from "@/startline/timer/rules";
 import { onTimerSecond, secondsToGun, startTimer } from "@/startline/timer/store";
 import { startCurrent, startPerformance, startWind } from "@/startline/wind/store";
 import { SECOND_MS } from "@/units/measures";
@@ -30,6 +32,8 @@ export const liveStart = proxy({
   solution: null as StartSolution | null,
   /** The moment that the solution holds for. */
   timeToGunS: null as number | null,
+  /** Across the line before the gun, and not yet back. */
+  over: false,
   /** These need no fix. */
   line: null as Pick<LineFrame, "lengthM" | "squareWindDeg" | "warning"> | null,
   bias: null as Bias | null,
@@ -68,12 +72,14 @@ export function refreshLive(): void {
   const { twdDeg, twsKn } = startWind;
   const { setDeg, driftKn } = startCurrent;
   const timeToGunS = secondsToGun();
+  const figures = lineFigures(boat, twdDeg, timeToGunS);
   Object.assign(liveStart, {
     boat: boat && ref(boat),
     wind: twdDeg === null ? null : ref({ twdDeg, twsKn }),
     current: setDeg === null || driftKn === null ? null : ref({ setDeg, driftKn }),
     timeToGunS,
-    ...lineFigures(boat, twdDeg, timeToGunS),
+    ...figures,
+    over: isOver(liveStart.over, figures.solution, toOwnGunS(timeToGunS, startTimer)),
   });
 
   // A feed that stops says nothing, so the figures must be taken down by the clock.
@@ -110,7 +116,11 @@ function lineFigures(boat: StartBoat | null, twdDeg: number | null, timeToGunS: 
     line: ref({ lengthM, squareWindDeg, warning }),
     bias: twdDeg === null ? null : ref(biasOf(frame, twdDeg, boatProfile.lengthM)),
     endsCoincide: false,
-    reversed: looksReversed(ends, { bow: solution?.bow, twdDeg: courseDeg, timeToGunS }),
+    reversed: looksReversed(ends, {
+      bow: solution?.bow,
+      twdDeg: courseDeg,
+      timeToGunS: toOwnGunS(timeToGunS, startTimer),
+    }),
   };
 }
 

@@ -169,3 +169,19 @@ test("practice has its own boat and line, and leaves the real ones alone", async
   expect(app.startLine).toMatchObject({ pin, undoes: "committee boat move" });
   expect(app.liveStart.solution.distanceM).toBeCloseTo(300, 1);
 });
+
+test.each([
+  ["after", 5, false],
+  ["before", -5, true],
+])("in rolling starts, a boat that crosses %s the gun is judged by it", (_, behindM, over) => {
+  lay();
+  app.setTimerOptions({ rolling: true });
+  app.setGunIn(1);
+  sail(behind(behindM), { sogKn: 0 });
+  jest.advanceTimersByTime(20_000);
+  sail(behind(-50));
+  expect(app.liveStart).toMatchObject({ timeToGunS: 281, over, reversed: false });
+  jest.advanceTimersByTime(120_000);
+  sail(behind(-50));
+  expect(app.liveStart.over).toBe(true);
+});

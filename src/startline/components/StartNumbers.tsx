@@ -1,11 +1,10 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 import { BigFigure } from "@/startline/components/BigFigure";
 import { BURN_RULES, chooseDisplay, displayChoice } from "@/startline/display/choice";
-import { formatGap, formatSeconds, isOver, timesBy, verdictOf } from "@/startline/display/readout";
-import { useSolution } from "@/startline/hooks/useSolution";
+import { formatGap, formatSeconds, timesBy, verdictOf } from "@/startline/display/readout";
+import { liveStart } from "@/startline/live";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
@@ -24,11 +23,8 @@ const VERDICTS = {
 export function StartNumbers({ size }: { size: number }) {
   const { colors } = useAppearance();
   const { rule, inLengths } = useSnapshot(displayChoice);
-  const { solution, timeToGunS } = useSolution();
+  const { solution, over } = useSnapshot(liveStart);
   const { timeToLineS, timeToBurnS } = timesBy(rule, solution);
-  const [wasOver, setWasOver] = useState(false);
-  const over = isOver(wasOver, solution, timeToGunS);
-  if (over !== wasOver) setWasOver(over);
   const verdict = verdictOf(rule, solution, over);
   const { word, ground, tone } = VERDICTS[verdict ?? "unknown"];
   const half = [styles.card, styles.half, { backgroundColor: colors.card }];

@@ -2,7 +2,7 @@ import { proxy, subscribe } from "valtio/vanilla";
 
 import { log } from "@/platform/log";
 import { startCues } from "@/platform/startCues";
-import { onFix, onSimulated } from "@/position/store";
+import { fixAgeMs, onFix, onSimulated } from "@/position/store";
 import { persisted } from "@/settings/persisted";
 import { loadSavedLine, savedLine } from "@/startline/record";
 import { steadyClock, steadyLead } from "@/startline/timer/clock";
@@ -44,7 +44,6 @@ const NOT_SAVED = {
 };
 
 const secondListeners = new Set<(second: number | null) => void>();
-const gunListeners = new Set<(gunMs: number) => void>();
 const readClock = steadyClock();
 const settleLead = steadyLead();
 let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -54,12 +53,6 @@ let toldLeadMs = 0;
 export function onTimerSecond(listener: (second: number | null) => void): () => void {
   secondListeners.add(listener);
   return () => void secondListeners.delete(listener);
-}
-
-/** Hears a gun as it goes, but not one that went while the app was closed. */
-export function onGun(listener: (gunMs: number) => void): () => void {
-  gunListeners.add(listener);
-  return () => void gunListeners.delete(listener);
 }
 
 /** With its fraction, and negative after the gun. */
@@ -100,20 +93,16 @@ function planCues(nowMs: number): void {
   startCues.plan(notices, tick).catch(reportSound);
 }
 
-function tell<T>(listeners: Set<(value: T) => void>, value: T): void {
-  for (const listener of listeners) {
+function show(second: number | null): void {
+  if (second === startTimer.second) return;
+  startTimer.second = second;
+  for (const listener of secondListeners) {
     try {
-      listener(value);
+      listener(second);
     } catch (error) {
       log.warn(error);
     }
   }
-}
-
-function show(second: number | null): void {
-  if (second === startTimer.second) return;
-  startTimer.second = second;
-  tell(secondListeners, second);
 }
 
 /** Safe to call at any time. Each wait is aimed afresh, so that lateness never adds up. */
@@ -133,7 +122,6 @@ function tick(): void {
   if (cue)
     startCues.give(cue, startTimer.sound).then(() => (startTimer.soundFault = null), reportSound);
   show(second);
-  if (fired) tell(gunListeners, gunMs);
   if (-toGunMs > FORGOTTEN_AFTER_MS) stopTimer();
   else if (second < 0 && rolling) setGun(gunMs + Math.ceil(-toGunMs / sequenceMs()) * sequenceMs());
   else if ((before ?? 0) > -rules.LAST_SECONDS) planCues(nowMs);
@@ -228,7 +216,10 @@ export async function restoreTimer(): Promise<void> {
     });
   saveGun();
   subscribe(startTimer, saveGun, true);
-  onFix(({ timeOfDayMs }) => checkGpsTime(timeOfDayMs));
+  onFix(({ origin, timeOfDayMs }) => {
+    // The device can stamp fixes with its own clock, which must not overrule the boat's receiver.
+    if (origin === "network" || fixAgeMs("network") === Infinity) checkGpsTime(timeOfDayMs);
+  });
   // A sequence that began in a simulation ends with it, or its gun would make a real start.
   let wasIdle = false;
   onSimulated((on) => {

@@ -29,14 +29,11 @@ test("shows every second once, with timers early and late", () => {
   const jittery = (run, ms) => exact(run, Math.max(1, ms + [-15, 900, 3, -1, 420][calls++ % 5]));
   globalThis.setTimeout = Object.assign(jittery, exact);
   const seen = [];
-  const guns = [];
   timer.onTimerSecond((second) => seen.push(second));
-  timer.onGun((gunMs) => guns.push(gunMs));
   timer.startCountdown();
   pass(305.95);
   globalThis.setTimeout = exact;
   expect(seen).toEqual(Array.from({ length: 306 }, (_, i) => 300 - i));
-  expect(guns).toEqual([NOON + 300_000]);
   expect(cues.given).toEqual([...Array(3).fill("signal"), ...Array(10).fill("pip"), "gun"]);
 });
 
@@ -79,6 +76,22 @@ test("only a gun at a time of day follows a believable GPS time", () => {
   feedGps(-30);
   expect(state.second).toBe(297);
   expect(state.message).toMatch("30 s ahead of GPS");
+});
+
+test("the device's own time stamps do not undo the time of the boat's receiver", async () => {
+  const { sinkFor } = require("@/position/store");
+  const feed = (origin, leadS, seconds) => {
+    for (let i = 0; i < seconds; i++) {
+      pass(1);
+      const timeOfDayMs = (Date.now() + leadS * 1000) % 86_400_000;
+      sinkFor(origin).fix({ lat: 50, lon: -4, sogKn: null, cogDeg: null, timeOfDayMs });
+    }
+  };
+  await timer.restoreTimer();
+  timer.setGunTime("12:10");
+  feed("network", 20, 3);
+  feed("internal", 0, 17);
+  expect(state.second).toBe(560);
 });
 
 test("carries on after a restart", async () => {

@@ -28,6 +28,7 @@ import { routeDisplay } from "@/routes/onChart";
 import { restoreRouting, routingChoice } from "@/routing/store";
 import { persisted } from "@/settings/persisted";
 import { loadSettings } from "@/settings/store";
+import { locateDuringStarts } from "@/startline/timer/locked";
 import { restoreTimer } from "@/startline/timer/store";
 import { loadDisplayChoice } from "@/startline/display/choice";
 import { startLive } from "@/startline/live";
@@ -65,6 +66,7 @@ async function alone(part: Promise<unknown> | (() => unknown)): Promise<void> {
 async function start(): Promise<void> {
   startAis();
   startBoatOnChart();
+  locateDuringStarts();
   const restoring = [
     loadSettings(),
     loadAccount(),

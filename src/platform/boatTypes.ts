@@ -56,6 +56,8 @@ export interface Vigil {
   /** Carries on after a restart, asking nothing. It answers as `begin` does. */
   resume(): Promise<boolean>;
   end(): Promise<void>;
+  /** Keeps fixes coming to a locked phone with no watch armed. It asks nothing. */
+  keepLocating(on: boolean): Promise<void>;
   /** Has the system raise an alarm at this time unless called again, even if the app has died. */
   raiseAt(timeMs: number, title: string, message: string): Promise<void>;
   hindrances(): Promise<Hindrance[]>;

@@ -16,8 +16,9 @@ import { MINUTE_MS } from "@/units/measures";
 
 const TASK = "anchor-watch";
 const SERVICE = {
-  notificationTitle: "Anchor watch is on",
-  notificationBody: "Fairlead is following the boat's position.",
+  // A start runs it too, so it must not promise an anchor watch.
+  notificationTitle: "Following the boat's position",
+  notificationBody: "For the anchor watch or the start timer.",
   stopOnTaskRemoved: false,
 };
 /** Expo keeps timers going for 10 minutes from when a run opens with no other open. */

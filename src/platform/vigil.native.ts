@@ -12,6 +12,7 @@ import { askToLocate, readHindrances } from "@/platform/phoneReadiness";
 // With the siren's, these stay under the 64 that iOS holds and the 50 that Android shows.
 const deadline = noticeQueue("deadline", { count: 24, everyMs: 20_000 }, alarmNotifier);
 let watching = false;
+let locating = false;
 let working = Promise.resolve(false);
 
 async function runsUnattended(): Promise<boolean> {
@@ -23,12 +24,12 @@ async function runsUnattended(): Promise<boolean> {
   }
 }
 
-/** Brings the task and the screen into line with `watching`. True if the screen may go off. */
+/** Brings the task and the screen into line with what is wanted. True if the screen may go off. */
 async function follow(): Promise<boolean> {
   const unattended = watching && (await runsUnattended());
   // This fails on Android while the app has no screen, where it is not needed.
   await keepAwake("vigil", watching && !unattended).catch(() => {});
-  if (!watching) await stopLocationTask();
+  if (!watching) await (locating ? runLocationTask().catch(log.warn) : stopLocationTask());
   return unattended;
 }
 
@@ -49,7 +50,7 @@ function backInForeground(): Promise<void> {
 
 // A relaunch in the background could not start the service, and permissions may have changed.
 AppState.addEventListener("change", (state) => {
-  if (state === "active" && watching) update().catch(log.warn);
+  if (state === "active" && (watching || locating)) update().catch(log.warn);
 });
 
 export const vigil: Vigil = {
@@ -67,6 +68,10 @@ export const vigil: Vigil = {
   async end() {
     watching = false;
     await Promise.all([deadline.clear(), update()]);
+  },
+  async keepLocating(on) {
+    locating = on;
+    await update();
   },
   raiseAt: (timeMs, title, message) => deadline.set({ timeMs, title, message }),
   hindrances: readHindrances,

@@ -7,6 +7,7 @@ export const vigil: Vigil = {
   begin: async () => (vigilRecord.active = true),
   resume: async () => (vigilRecord.active = true),
   end: async () => void Object.assign(vigilRecord, { active: false, raiseAtMs: null }),
+  keepLocating: async () => {},
   raiseAt: async (timeMs) => void (vigilRecord.raiseAtMs = timeMs),
   hindrances: async () => [],
 };

@@ -27,6 +27,8 @@ export const vigil: Vigil = {
     lockRefused = false;
     return keepAwake("vigil", false);
   },
+  // A hidden page gets no fixes.
+  keepLocating: async () => {},
   // Nothing of a page outlives it.
   raiseAt: async () => {},
   async hindrances() {

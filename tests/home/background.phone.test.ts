@@ -206,3 +206,33 @@ test("disarming during the permission prompts leaves nothing running", async () 
   await Promise.all([vigil.begin(), vigil.end()]);
   expect([phone.taskOptions, phone.awake]).toEqual([null, false]);
 });
+
+test("a start on the phone's GPS keeps the task running, and shares it with the watch", async () => {
+  await launch({ positionSource: { kind: "internal", active: true } }, "active");
+  const timer = require("@/startline/timer/store");
+  const anchor = require("@/anchor/store");
+  const { boatNow } = require("@/startline/boat");
+  const running = async () => (await settle(), phone.taskOptions !== null);
+  await require("@/position/sources/store").restoreSource();
+  require("@/startline/timer/locked").locateDuringStarts();
+  expect(await running()).toBe(false);
+
+  timer.startCountdown();
+  expect(await running()).toBe(true);
+  await locate(5);
+  expect([await running(), boatNow()?.lat]).toEqual([true, northOfAnchor(5).lat]);
+  anchor.placeAnchor(ANCHOR);
+  await anchor.armWatch();
+  timer.stopTimer();
+  expect(await running()).toBe(true);
+  timer.startCountdown();
+  await anchor.disarmWatch();
+  expect(await running()).toBe(true);
+
+  // No timer fires, so a location must end it.
+  require("@/platform/startCues").startCues.wasHidden = () => true;
+  await locate(6, 419);
+  expect(await running()).toBe(true);
+  await locate(7, 2);
+  expect(await running()).toBe(false);
+});

@@ -4,6 +4,8 @@ const say = (...parts) => print(parts.join(" "));
 globalThis.console = { log: say, info: say, warn: say, error: say, debug: say };
 globalThis.performance = { now: Date.now };
 globalThis.process = { env: {} };
+const clearKnownTimeout = clearTimeout;
+globalThis.clearTimeout = (id) => void (id === undefined || clearKnownTimeout(id));
 globalThis.queueMicrotask ??= (callback) => void Promise.resolve().then(callback);
 
 const TypedArray = Object.getPrototypeOf(Uint8Array);

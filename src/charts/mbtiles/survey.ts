@@ -8,15 +8,23 @@ import {
   readMetadata,
 } from "@/charts/mbtiles/metadata";
 import { solidShare } from "@/charts/mbtiles/opacity";
-import { ask, formatOf, readTile, type TileLayout, turnRow } from "@/charts/mbtiles/tileFile";
+import {
+  among,
+  ask,
+  formatOf,
+  readTile,
+  type TileLayout,
+  turnRow,
+} from "@/charts/mbtiles/tileFile";
 import type { Job } from "@/jobs/job";
 import type { TileAddress } from "@/map/tiles";
 
 const MAX_CELLS = 40_000;
 const MAX_BLOCKS = 1500;
 const SAMPLES = 12;
-const ON_THE_GRID = `zoom_level BETWEEN 0 AND 26 AND zoom_level = round(zoom_level)
-  AND tile_column BETWEEN 0 AND (1 << zoom_level) - 1 AND tile_row BETWEEN 0 AND (1 << zoom_level) - 1`;
+/** `+ 0` makes a number of an address that is kept as text. */
+const ON_THE_GRID = `zoom_level + 0 BETWEEN 0 AND 26 AND zoom_level = CAST(zoom_level AS INTEGER)
+  AND tile_column + 0 BETWEEN 0 AND (1 << zoom_level) - 1 AND tile_row + 0 BETWEEN 0 AND (1 << zoom_level) - 1`;
 
 interface Level {
   zoom: number;
@@ -107,8 +115,7 @@ function* footprintOf(
     const stored = yield* ask<{ x: number; y: number }>(
       source,
       `SELECT DISTINCT tile_column >> ${shift} AS x, tile_row >> ${shift} AS y FROM tiles
-       WHERE zoom_level = ? AND ${ON_THE_GRID} LIMIT ${MAX_CELLS + 1}`,
-      level.zoom,
+       WHERE zoom_level ${among(level.zoom)} AND ${ON_THE_GRID} LIMIT ${MAX_CELLS + 1}`,
     );
     if (stored.length === 0) throw new InputError("This MBTiles file's index is damaged.");
     if (stored.length > MAX_CELLS) continue;
@@ -135,8 +142,7 @@ function* sample(
     const [at] = yield* ask<TileAddress>(
       source,
       `SELECT zoom_level + 0 AS zoom, tile_column + 0 AS x, tile_row + 0 AS y FROM tiles
-       WHERE zoom_level = ? LIMIT 1 OFFSET ${offset}`,
-      zoom,
+       WHERE zoom_level ${among(zoom)} LIMIT 1 OFFSET ${offset}`,
     );
     const tile = at && (yield* readTile(source, order, { ...at, y: turnRow(order, zoom, at.y) }));
     if (tile) tiles.push(tile);

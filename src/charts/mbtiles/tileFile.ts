@@ -3,7 +3,6 @@ import type { ByteSource } from "@/bytes/source";
 import { awaited, type Job } from "@/jobs/job";
 import type { TileAddress } from "@/map/tiles";
 import { queryFile } from "@/platform/sqlFile";
-import type { SqlValue } from "@/platform/types";
 
 const MAX_TILE_BYTES = 8 * 1024 * 1024;
 const LEAST_PATIENCE_MS = 10_000;
@@ -31,13 +30,18 @@ export function formatOf(tile: Uint8Array): TileFormat | null {
   return head.startsWith("\x1f\x8b") || head.startsWith("\x1a") ? "pbf" : null;
 }
 
-export function* ask<Row>(source: ByteSource, sql: string, ...values: SqlValue[]): Job<Row[]> {
+export function* ask<Row>(source: ByteSource, sql: string): Job<Row[]> {
   const limitMs = LEAST_PATIENCE_MS + source.size / SLOWEST_BYTES_PER_MS;
-  const rows = queryFile<Row>(source, sql, values, limitMs).catch((error) => {
+  const rows = queryFile<Row>(source, sql, [], limitMs).catch((error) => {
     if (error instanceof InputError) throw error;
     throw new InputError(`This MBTiles file is damaged or cut off (${messageOf(error)}).`);
   });
   return yield* awaited(rows);
+}
+
+/** Matches a run of numbers through the file's index, whether it keeps them as numbers or as text. */
+export function among(first: number, count = 1): string {
+  return `IN (${Array.from({ length: count }, (_, i) => `${first + i}, '${first + i}'`).join(", ")})`;
 }
 
 /** Turns a stored row into one counted from the north, and back. */
@@ -52,8 +56,8 @@ export function* readTile(
   const [found] = yield* ask<{ data: Uint8Array | null }>(
     source,
     `SELECT substr(CAST(tile_data AS BLOB), 1, ${MAX_TILE_BYTES}) AS data FROM tiles
-     WHERE zoom_level = ? AND tile_column = ? AND tile_row = ? LIMIT 1`,
-    ...[zoom, x, turnRow(order, zoom, y)],
+     WHERE zoom_level ${among(zoom)} AND tile_column ${among(x)}
+     AND tile_row ${among(turnRow(order, zoom, y))} LIMIT 1`,
   );
   return found?.data?.length ? found.data : null;
 }
@@ -69,9 +73,8 @@ export function* tilesWithin(
   const [column, row] = [tile.x * side, turnRow(order, tile.zoom, tile.y) * side];
   const found = yield* ask<{ x: number; y: number }>(
     source,
-    `SELECT tile_column + 0 AS x, tile_row + 0 AS y FROM tiles WHERE zoom_level = ?
-     AND tile_column BETWEEN ? AND ? AND tile_row BETWEEN ? AND ? LIMIT ${side * side}`,
-    ...[zoom, column, column + side - 1, row, row + side - 1],
+    `SELECT tile_column + 0 AS x, tile_row + 0 AS y FROM tiles WHERE zoom_level ${among(zoom)}
+     AND tile_column ${among(column, side)} AND tile_row ${among(row, side)} LIMIT ${side * side}`,
   );
   return found.map(({ x, y }) => ({ zoom, x, y: turnRow(order, zoom, y) }));
 }

@@ -98,6 +98,24 @@ test("no name or bounds, in WAL mode", async () => {
   expect(chart.bbox).toEqual([0, 0, 66.51326, 90].map((each) => expect.closeTo(each, 4)));
 });
 
+test.each(["TEXT", "VARCHAR(8)", ""])(
+  "addresses kept as text in columns typed '%s'",
+  async (type) => {
+    const schema = TILES_TABLE.replaceAll("INTEGER", type);
+    const red = await png("#FF0000");
+    const file = writeMbtiles({ schema, tiles: ["9", "10"].map((at) => ["5", at, at, red]) });
+    const clean = writeMbtiles({ tiles: [9, 10].map((at) => [5, at, at, red]) });
+    expect(await chartOf(file)).toMatchObject({ error: null, bbox: (await chartOf(clean)).bbox });
+    for (const tile of [
+      { zoom: 5, x: 10, y: 21 },
+      { zoom: 4, x: 5, y: 10 },
+    ]) {
+      expect(await painted(file, tile)).toEqual(await painted(clean, tile));
+    }
+    expect(await runJob(readTile(diskSource(file), "xyz", { zoom: 5, x: 9, y: 9 }))).toEqual(red);
+  },
+);
+
 test("fills gaps from parents, zooms past both ends, and dims at night", async () => {
   const tiles = [
     [4, 0, 15, await png("#FF0000")],

@@ -7,7 +7,7 @@ import { isOutdated, reassess } from "@/charts/s63/assess";
 import { onIdentityChange } from "@/charts/s63/identity";
 import { Keyring } from "@/charts/s63/keyring";
 import { dismissSettledProblems } from "@/charts/s63/settledProblems";
-import { adminKey, cellRecords, listPermits, loadAdminKey } from "@/charts/s63/store";
+import { adminKey, cellRecords, listPermits, loadAdminKey, permitStore } from "@/charts/s63/store";
 import { reportProblem } from "@/files/imports";
 import type { Job } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
@@ -31,6 +31,7 @@ export async function recheckProtectedCharts(): Promise<void> {
   } catch (error) {
     reportProblem("S-63 charts", messageOf(error));
   }
+  permitStore.isRead = true;
 }
 
 /** Call once the library is loaded. */

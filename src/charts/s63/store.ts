@@ -30,8 +30,8 @@ export interface ListedPermit {
   isSubscription: boolean;
 }
 
-/** By cell, without those known to be damaged or another device's. */
-export const permitStore = proxy({ permits: [] as ListedPermit[] });
+/** By cell, without those known to be damaged or another device's. `isRead` follows start-up's check. */
+export const permitStore = proxy({ permits: [] as ListedPermit[], isRead: false });
 
 export const adminKey = proxy({ key: { ...IHO_KEY } as PublicKey, isIho: true });
 

@@ -11,12 +11,16 @@ import { TextField } from "@/ui/TextField";
 const SEARCHED_FROM = 20;
 
 export function PermitList() {
-  const { permits } = useSnapshot(permitStore);
+  const { permits, isRead } = useSnapshot(permitStore);
   const [search, setSearch] = useState("");
   if (permits.length === 0) {
     return (
       <Section title="Permits">
-        <Row title="None yet" subtitle="Import the PERMIT.TXT from your chart supplier." />
+        {isRead ? (
+          <Row title="None yet" subtitle="Import the PERMIT.TXT from your chart supplier." />
+        ) : (
+          <Row title="Reading permits…" />
+        )}
       </Section>
     );
   }

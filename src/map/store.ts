@@ -1,4 +1,5 @@
-import { proxy, ref } from "valtio/vanilla";
+import { proxy, ref, subscribe } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
 
 import type { Bbox } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
@@ -54,6 +55,15 @@ export function centreOn(at: GeoPoint, view: Partial<Pick<Camera, "zoom" | "upDe
 /** What the bars and notices over the chart hide, in points from its top and from any sheet. */
 export const barCover = { top: 0, bottom: 0 };
 
+let fitting: { box: Bbox; move: typeof mapView.move } | undefined;
+
+/** A sheet asks for its area before it has said how much it covers, so a fit under way is aimed again. */
+function fitAgain(): void {
+  if (fitting && fitting.move === mapView.move) showArea(fitting.box);
+}
+subscribe(sheetCover, fitAgain);
+subscribeKey(mapView, "size", fitAgain);
+
 export function showArea(box: Bbox): void {
   const top = Math.max(FIT_MARGIN.top, barCover.top + PIN_ROOM);
   const bottom = Math.max(FIT_MARGIN.bottom, barCover.bottom + PIN_ROOM);
@@ -64,12 +74,15 @@ export function showArea(box: Bbox): void {
   };
   const lower = (top - bottom) / 2;
   moveCamera(dragged(clearOfSheet(cameraFitting(box, room)), 0, lower));
+  fitting = { box, move: mapView.move };
 }
 
 /** Moves the chart only if a sheet or an edge hides the place. */
 export function keepInSight(at: GeoPoint): void {
-  const { x, y } = currentProjection().toScreen(at);
   const { width, height } = mapView.size;
+  // No move would help under a sheet at its full height.
+  if (height - sheetCover.bottom < FIT_MARGIN.top) return;
+  const { x, y } = new Projection(aimedCamera(), { width, height }).toScreen(at);
   const lowest = height - sheetCover.bottom - FIT_MARGIN.bottom;
   if (x < sheetCover.left || x > width || y < 0 || y > lowest) centreOn(at);
 }

@@ -1,6 +1,8 @@
 import { cameraAt, cameraFitting, Projection } from "@/map/camera";
 import { between, dragged, offsetInView, zoomedAbout } from "@/map/motion";
 import { trackOnScreen } from "@/map/polyline";
+import { mapView, showArea } from "@/map/store";
+import { sheetCover } from "@/ui/sheetCover";
 
 const size = { width: 400, height: 800 };
 const berth = { lat: 50.7638, lon: -1.2977 };
@@ -41,4 +43,16 @@ test("an area across 180° is fitted, and a track over it makes no jump", () => 
   const track = [176, 180, -176].map((lon) => ({ lat: -17, lon }));
   const xs = trackOnScreen(projection, track).map(({ x }) => x);
   expect(xs).toEqual([expect.closeTo(0), expect.closeTo(200), expect.closeTo(400)]);
+});
+
+test("an area stays clear of a sheet that rises during the move, but not after it", async () => {
+  mapView.size = size;
+  showArea([50, -2, 51, -1]);
+  await (sheetCover.bottom = 400);
+  const south = new Projection(mapView.move.camera, size).toScreen({ lat: 50, lon: -1 });
+  expect(south.y).toBeLessThan(400);
+
+  mapView.move = null;
+  await (sheetCover.bottom = 0);
+  expect(mapView.move).toBeNull();
 });

@@ -20,7 +20,7 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 
-/** Lets the sheet say how much it covers, and the sailor finish typing a radius. */
+/** Lets the sailor finish typing a radius. */
 const FRAME_AFTER_MS = 400;
 
 export function AnchorSheet() {

@@ -1,12 +1,12 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
+import { subscribe } from "valtio/vanilla";
+import { subscribeKey } from "valtio/vanilla/utils";
 
 import type { GeoPoint } from "@/geo/position";
 import { claimTaps, markedPlace } from "@/map/selection";
-import { keepInSight } from "@/map/store";
-
-/** Long enough for the sheet to have said how much it covers. */
-const SHEET_OPENS_MS = 80;
+import { keepInSight, mapView } from "@/map/store";
+import { sheetCover } from "@/ui/sheetCover";
 
 /** Takes the chart's taps while this sheet is on top. Keep the handler the same between renders. */
 export function useChartTaps(handler: (at: GeoPoint) => void): void {
@@ -20,9 +20,13 @@ export function useMarkedPlace(at: GeoPoint | null): void {
     useCallback(() => {
       if (lat === undefined || lon === undefined) return;
       markedPlace.at = { lat, lon };
-      const reveal = setTimeout(() => keepInSight({ lat, lon }), SHEET_OPENS_MS);
+      const { drags } = mapView;
+      // A sailor who has dragged the chart elsewhere is left there.
+      const reveal = () => mapView.drags === drags && keepInSight({ lat, lon });
+      const stops = [subscribe(sheetCover, reveal), subscribeKey(mapView, "size", reveal)];
+      reveal();
       return () => {
-        clearTimeout(reveal);
+        stops.forEach((stop) => stop());
         markedPlace.at = null;
       };
     }, [lat, lon]),

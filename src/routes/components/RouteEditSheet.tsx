@@ -7,6 +7,7 @@ import { attempt } from "@/routes/components/attempt";
 import { routeLink } from "@/routes/components/links";
 import { halfway } from "@/routes/components/RoutePins";
 import { routeSummary } from "@/routes/components/routeSummary";
+import { usePages } from "@/routes/hooks/usePages";
 import { useLibrary, useRouteFocus } from "@/routes/hooks/useRouteFocus";
 import { routeFocus, waypointNear } from "@/routes/onChart";
 import { createRoute, insertPoint, pointsOf, removePoint, routeLibrary } from "@/routes/store";
@@ -44,6 +45,7 @@ export function RouteEditSheet() {
   const format = useFormat();
   const route = useRouteFocus(true);
   const { routes } = useLibrary();
+  const { first, end, pager } = usePages(route?.waypointIds.length ?? 0, "Points");
   useChartTaps(takeTap);
   if (!route) {
     return (
@@ -63,8 +65,10 @@ export function RouteEditSheet() {
         {routeSummary(points, format)}. Tap the chart to add a point. Drag a point to move it, or a
         + to insert one.
       </Text>
+      {pager}
       <Section>
-        {points.map((point, index) => {
+        {points.slice(first, end).map((point, row) => {
+          const index = first + row;
           const others = sharing(point.id).map(({ name }) => name);
           const insert = () => insertPoint(route.id, index + 1, halfway(point, points[index + 1]));
           return (

@@ -11,6 +11,7 @@ import { NameField } from "@/routes/components/NameField";
 import { routeSummary } from "@/routes/components/routeSummary";
 import { followRoute, stopFollowing } from "@/routes/following";
 import { shareGpx } from "@/routes/gpx/share";
+import { usePages } from "@/routes/hooks/usePages";
 import { useRouteFocus } from "@/routes/hooks/useRouteFocus";
 import { legsOf } from "@/routes/legs";
 import { trackOf } from "@/routes/onChart";
@@ -26,9 +27,6 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Table } from "@/ui/Table";
 import { Text } from "@/ui/Text";
-
-/** Long enough for the sheet to have said how much it covers. */
-const SHEET_RISES_MS = 120;
 
 interface Props {
   /** Offers the weather along the route. It is handed in, since routes may not import weather. */
@@ -49,14 +47,13 @@ function Details({ route, WeatherRow }: Props & { route: Route }) {
   const { id, name, activeLeg } = route;
   const points = pointsOf(route);
   const legs = legsOf(points);
+  const { first, end, pager } = usePages(legs.length, "Legs", activeLeg ?? 0);
   const [picked, setPicked] = useState<number>();
   const chosen = picked !== undefined && picked < legs.length ? picked : undefined;
   useMarkedPlace(chosen === undefined ? null : points[chosen + 1]);
   const [opening] = useState(() => trackOf(points));
   useEffect(() => {
-    if (opening.length === 0) return;
-    const frame = setTimeout(() => showArea(bboxOfTrack(opening)), SHEET_RISES_MS);
-    return () => clearTimeout(frame);
+    if (opening.length > 0) showArea(bboxOfTrack(opening));
   }, [opening]);
 
   const edit = () => router.push({ pathname: "/routes/edit", params: { id } });
@@ -93,16 +90,19 @@ function Details({ route, WeatherRow }: Props & { route: Route }) {
         {routeSummary(points, format)}
         {legs.length > 1 && ". Tap a leg to follow from it."}
       </Text>
+      {pager}
       {legs.length > 0 && (
         <Table
           header={["Leg to", "True", "Distance"]}
-          rows={legs.map((leg, index) => [
-            `${index + 1}. ${points[index + 1].name}`,
-            format.bearing(leg.bearingDeg),
-            format.distance(leg.distanceM),
-          ])}
-          selectedRow={chosen ?? activeLeg ?? undefined}
-          onPressRow={setPicked}
+          rows={legs
+            .slice(first, end)
+            .map((leg, row) => [
+              `${first + row + 1}. ${points[first + row + 1].name}`,
+              format.bearing(leg.bearingDeg),
+              format.distance(leg.distanceM),
+            ])}
+          selectedRow={(chosen ?? activeLeg ?? -1) - first}
+          onPressRow={(row) => setPicked(first + row)}
         />
       )}
       <Section>

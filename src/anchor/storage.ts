@@ -4,6 +4,7 @@ import { replaceSwing, swingTrack } from "@/anchor/swing";
 import { ALARM_WORDS } from "@/anchor/words";
 import type { GeoPoint } from "@/geo/position";
 import { keyValue } from "@/platform/keyValue";
+import { isNewerFormat } from "@/settings/persisted";
 
 const WATCH_KEY = "anchor";
 const SWING_KEY = "anchorSwing";
@@ -38,7 +39,9 @@ const isPlace = (at: GeoPoint | null) => Number.isFinite(at?.lat) && Number.isFi
 export async function loadWatch(nowMs: number): Promise<Watch> {
   const text = await keyValue.getItem(WATCH_KEY);
   if (text === null) return NO_WATCH;
-  const { lat, lon, armedAt, ...rest }: AnchorWatch = JSON.parse(text);
+  const stored = JSON.parse(text);
+  if (isNewerFormat(stored)) throw new Error("It was saved by a newer Fairlead");
+  const { lat, lon, armedAt, ...rest }: AnchorWatch = stored;
   const anchor = lat === null || lon === null ? null : { lat, lon };
   const saved: Watch = { ...rest, anchor, armedAtMs: armedAt };
   const placed = isPlace(saved.anchor) || (saved.state === "off" && saved.anchor === null);

@@ -60,8 +60,12 @@ async function migrate(sql: SqlConnection, feature: string, migrations: readonly
   }
 }
 
+/** By feature. Each release's fixture records them, so that none is edited afterwards. */
+export const declaredMigrations = new Map<string, readonly string[]>();
+
 /** A feature's tables. A migration's number is its place in the list, so only ever append. */
 export function featureTables(feature: string, migrations: readonly string[]): Tables {
+  declaredMigrations.set(feature, migrations);
   let migrated = false;
   const whenMigrated = <T>(work: (sql: SqlConnection) => Promise<T>) =>
     inTurn(async (sql) => {

@@ -15,6 +15,9 @@ export function saveAgain(): void {
   }
 }
 
+/** A value names its `format` from the second on, and this release knows only the first. */
+export const isNewerFormat = (value: { format?: unknown }) => Number(value.format) > 1;
+
 /** Whether a saved value has its default's shape. A null default says nothing, and text may be unset. */
 function fits(saved: unknown, usual: unknown): boolean {
   if (usual == null || (typeof usual === "string" && saved == null)) return true;
@@ -28,7 +31,8 @@ function fits(saved: unknown, usual: unknown): boolean {
 
 /**
  * Fills a proxy from storage and saves each later change. The promise settles once it is filled,
- * and never rejects: a fault goes to `storageFaults`, and the defaults stand.
+ * and never rejects: a fault goes to `storageFaults`, and the defaults stand. What a newer
+ * release saved in another format is neither read nor overwritten.
  *
  * Saved fields replace the proxy's own, except those of the wrong shape, which would break
  * every start, and those changed while the read was under way.
@@ -48,7 +52,13 @@ export async function persisted<T extends object>(
   const defaults = snapshot(store) as T;
   let saved: Partial<T> = {};
   try {
-    saved = repair({ ...JSON.parse((await keyValue.getItem(key)) ?? "{}") });
+    const stored = { ...JSON.parse((await keyValue.getItem(key)) ?? "{}") };
+    if (isNewerFormat(stored)) {
+      const newer = `The "${key}" settings were saved by a newer Fairlead, so defaults stand in and changes are not kept. Update the app.`;
+      savers.set(key, () => report(newer));
+      return report(newer);
+    }
+    saved = repair(stored);
   } catch (error) {
     report(error instanceof SyntaxError ? damaged : error);
   }

@@ -35,6 +35,19 @@ test("damaged text leaves the defaults, and is reported", async () => {
   expect(storageFaults.damaged).toMatch(/"damaged" settings were damaged/);
 });
 
+test("a newer format is neither read nor overwritten", async () => {
+  const newer = '{"format":2,"a":7}';
+  await keyValue.setItem("newer", newer);
+  const store = proxy({ a: 0 });
+  await persisted("newer", store);
+  expect(store.a).toBe(0);
+  store.a = 1;
+  saveAgain();
+  await written();
+  expect(await keyValue.getItem("newer")).toBe(newer);
+  expect(storageFaults.newer).toMatch(/newer Fairlead/);
+});
+
 test("a field of the wrong shape takes its default alone, until saving settles it", async () => {
   const usual = { view: { x: 1 }, ids: ["a"], via: [], on: true, mode: "wind", width: 5, step: 1 };
   const saved = {

@@ -15,8 +15,8 @@ export const chartTables = featureTables("charts", [
      id TEXT PRIMARY KEY, kind TEXT NOT NULL, name TEXT NOT NULL, visible INTEGER NOT NULL);
    CREATE TABLE charts (
      id TEXT PRIMARY KEY, setId TEXT NOT NULL REFERENCES chart_sets, info TEXT NOT NULL);
-   CREATE INDEX charts_by_set ON charts (setId)`,
-  "CREATE TABLE s63_records (key TEXT PRIMARY KEY, record TEXT NOT NULL)",
+   CREATE INDEX charts_by_set ON charts (setId);
+   CREATE TABLE s63_records (key TEXT PRIMARY KEY, record TEXT NOT NULL)`,
 ]);
 
 export async function selectSets(): Promise<StoredSet[]> {

@@ -1,3 +1,4 @@
+import { InputError } from "@/bytes/errors";
 import type { Connection } from "@/server/core/database";
 import type { ServerModule } from "@/server/core/module";
 
@@ -12,6 +13,8 @@ export function migrate(
     await session.query("select pg_advisory_xact_lock($1)", [MIGRATION_LOCK]);
     await session.exec(`create table if not exists migrations (
       name text primary key, applied_at timestamptz not null default now())`);
+    const applied = await session.query("select name from migrations", []);
+    refuseNewer(applied.rows as { name: string }[], modules);
     for (const module of modules) {
       for (const { name, sql } of module.migrations ?? []) {
         const { rows } = await session.query(
@@ -22,4 +25,16 @@ export function migrate(
       }
     }
   });
+}
+
+/** The tables of a module that is not here are never touched, so its migrations do not count. */
+function refuseNewer(applied: { name: string }[], modules: ServerModule[]): void {
+  for (const { name } of applied) {
+    const module = modules.find((each) => name.startsWith(`${each.name}/`));
+    if (!module || module.migrations?.some((own) => name === `${module.name}/${own.name}`))
+      continue;
+    throw new InputError(
+      `The database was migrated by a newer Fairlead (${name}) and is untouched. Update this server.`,
+    );
+  }
 }

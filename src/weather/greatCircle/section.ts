@@ -11,6 +11,8 @@ import type { Corridor } from "@/weather/greatCircle/corridor";
 const HAS_DEPARTURE = 1;
 const HAS_SPEEDS = 2;
 const KEEPS_START = 4;
+/** Any other flag belongs to a later layout, whose numbers would be misread. */
+const KNOWN_FLAGS = HAS_DEPARTURE | HAS_SPEEDS | KEEPS_START;
 const PER_DEGREE = 1e5;
 const NAME_CHARACTERS = 60;
 const LATEST_MS = Date.UTC(10000, 0);
@@ -59,6 +61,7 @@ export function readCorridorSection(local: Uint8Array): CorridorDescription | un
   const check = local.subarray(-2);
   if (body.length === 0 || checkOf(body).some((byte, at) => byte !== check[at])) return undefined;
   const flags = body[0];
+  if (flags & ~KNOWN_FLAGS) return undefined;
   let at = 1;
   const next = () => ((at += 4) <= body.length ? viewOf(body).getInt32(at - 4) : NaN);
 

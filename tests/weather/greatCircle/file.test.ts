@@ -56,6 +56,19 @@ test("a cut of the sample stays a sample, and a vendor's local section means not
   expect((await summary(new TextEncoder().encode("Great Circle"))).isGreatCircle).toBe(false);
 });
 
+test("a section with a flag of a later layout gives no corridor", () => {
+  const flagged = (flag) => {
+    const local = full.slice();
+    local[12] += flag;
+    // Its check stays right.
+    local[local.length - 2] += flag * (local.length - 14);
+    local[local.length - 1] += flag;
+    return readCorridorSection(local);
+  };
+  expect(flagged(-4).corridor.halfWidthNm).toBe(150);
+  expect(flagged(8)).toBeUndefined();
+});
+
 test("a damaged section gives no corridor, and the values still read", () =>
   fc.assert(
     fc.asyncProperty(

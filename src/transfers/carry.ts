@@ -9,8 +9,12 @@ const LONGEST_WAIT_MS = 30_000;
 
 /** Takes a transfer from wherever it stands to its kind's completion, or throws. */
 export async function carry(transfer: Transfer, kind: TransferKind, signal: AbortSignal) {
+  transfer.receivedBytes = (await openPieces(transfer.id)).size;
   await kind.link.admit?.(transfer, signal);
-  await receiveAll(transfer, kind, signal);
+  // A link that is paid by the minute is not opened for a file that is all here.
+  if (transfer.receivedBytes !== transfer.promised?.sizeBytes) {
+    await receiveAll(transfer, kind, signal);
+  }
   transfer.state = "checking";
   const file = await openPieces(transfer.id);
   if ((await runJob(checksumOf(file), { signal })) !== transfer.promised?.sha256) {

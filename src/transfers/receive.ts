@@ -22,6 +22,7 @@ export class LinkLost extends Error {}
 export class LinkSilent extends InputError {}
 
 type Guard = <T>(step: Promise<T>) => Promise<T>;
+type NextChunk = () => Promise<Uint8Array | undefined>;
 
 /** One try at fetching what the transfer still lacks. */
 export async function receive(transfer: Transfer, kind: TransferKind, stop: AbortSignal) {
@@ -37,8 +38,9 @@ export async function receive(transfer: Transfer, kind: TransferKind, stop: Abor
   const asking = { signal: connection.signal, timeoutMs: kind.link.stallMs, headers };
   try {
     const reply = await guard(kind.ask(transfer, asking));
+    const nextChunk = chunksOf(reply, guard);
     await accept(transfer, kind, reply);
-    await storeBody(transfer, reply, guard);
+    await storeBody(transfer, nextChunk);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (error.kind === "offline") throw new LinkLost(error.message);
@@ -86,9 +88,23 @@ async function accept(transfer: Transfer, { link, headers }: TransferKind, reply
   await updateTransfer(transfer);
 }
 
-async function storeBody(transfer: Transfer, reply: Response, guard: Guard) {
-  const sizeBytes = transfer.promised?.sizeBytes ?? 0;
+/**
+ * Gives the body's chunks, and then nothing. On iOS a cut before the first read is never reported,
+ * so that read starts at once, and its silence counts as a cut.
+ */
+function chunksOf(reply: Response, guard: Guard): NextChunk {
   const reader = reply.body?.getReader();
+  const read = async () => (await reader?.read().catch(() => undefined))?.value;
+  let early: ReturnType<typeof read> | undefined = read();
+  return () => {
+    const first = early;
+    early = undefined;
+    return first ? guard(first).catch(() => undefined) : guard(read());
+  };
+}
+
+async function storeBody(transfer: Transfer, nextChunk: NextChunk) {
+  const sizeBytes = transfer.promised?.sizeBytes ?? 0;
   const waiting: Uint8Array[] = [];
   let [stored, arrived] = [transfer.receivedBytes, transfer.receivedBytes];
   let [storedAtMs, shownAtMs] = [0, 0];
@@ -98,7 +114,7 @@ async function storeBody(transfer: Transfer, reply: Response, guard: Guard) {
   };
   try {
     while (arrived < sizeBytes) {
-      const chunk = reader && (await guard(reader.read().catch(() => undefined)))?.value;
+      const chunk = await nextChunk();
       if (!chunk) throw new LinkLost("The connection was cut.");
       // Any excess is dropped, and the checksum judges the rest.
       waiting.push(chunk.subarray(0, sizeBytes - arrived));

@@ -41,6 +41,7 @@ const server = createServer(async (incoming, reply) => {
     "X-Forecast-Run": run,
     ...(resumes && { "Content-Range": `bytes ${start}-${bytes.length - 1}/${bytes.length}` }),
   });
+  if (fault === "headers only") return reply.flushHeaders();
   if (fault === "flip") bytes[200] ^= 1;
   if (fault === "hang") return reply.write(bytes.subarray(start, start + 100));
   reply.end(bytes.subarray(start, fault === "cut" ? start + 100 : undefined));
@@ -146,6 +147,32 @@ test.each([
   await queue.resumeTransfer(id);
   expect(await downloaded()).toEqual(Buffer.from(OLD));
 });
+
+test("a reply that never gets past its headers is asked for again", async () => {
+  link.stallMs = 300;
+  faults = ["headers only"];
+  await downloadForecast(order);
+  expect(await downloaded()).toEqual(Buffer.from(OLD));
+});
+
+test("reading starts with the headers, since iOS tells only a reader of a cut", async () => {
+  const { fetch } = backendLink;
+  jest.spyOn(backendLink, "fetch").mockImplementationOnce(async (url, init) => {
+    const { headers } = await fetch(url, init);
+    let isCut = false;
+    setImmediate(() => (isCut = true));
+    const pull = (stream) => (isCut ? new Promise(() => {}) : stream.error(new Error("Lost.")));
+    return new Response(new ReadableStream({ pull }, { highWaterMark: 0 }), { headers });
+  });
+  const { remove } = fileStore;
+  jest.spyOn(fileStore, "remove").mockImplementation(async (path) => {
+    await new Promise((resolve) => setTimeout(resolve, 5));
+    return remove.call(fileStore, path);
+  });
+  link.stallMs = 600_000;
+  await downloadForecast(order);
+  expect(await downloaded()).toEqual(Buffer.from(OLD));
+}, 5000);
 
 test("a kind without a limit waits while offline", async () => {
   kind.offlineTries = undefined;

@@ -151,6 +151,15 @@ test.each([
   expect(events).not.toContain("ask");
 });
 
+test("Retry dials nothing when the whole file is on board already", async () => {
+  jest.spyOn(forecastTransfers, "complete").mockRejectedValueOnce(new Error("The disk is full."));
+  await send();
+  expect(await outcome()).toBe("The disk is full.");
+  await queue.resumeTransfer(first().id);
+  expect(await outcome()).toBeUndefined();
+  expect(events).toEqual(["dial", "ask", "hang up"]);
+});
+
 test("a rehearsal dials nothing", async () => {
   satelliteLink.rehearsing = true;
   await send();

@@ -2,7 +2,7 @@ import { proxy } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 import { account, adoptUser, signIn, signInLocally } from "@/account/store";
 import { getMe } from "@/api/account";
-import { callApi } from "@/api/client";
+import { callApi, checkLinkTakes } from "@/api/client";
 import { getStores, verifyReceipt } from "@/api/entitlements";
 import { ApiError } from "@/api/errors";
 import { messageOf } from "@/bytes/errors";
@@ -50,7 +50,7 @@ export function restorePurchase(): Promise<void> {
     const { stores } = await callApi(getStores, {});
     if (!(await stillLocked(stores))) return;
     const owned = await billing.restore();
-    if (owned.length === 0) tell("No earlier purchase was found for this account.");
+    if (owned.length === 0) tell(noPurchase());
     await redeemAll(owned);
   });
 }
@@ -66,10 +66,17 @@ export function startPurchases(): void {
   void retryPurchases();
 }
 
-export async function retryPurchases(): Promise<void> {
+async function retryPurchases(): Promise<void> {
   if (!account.user) return;
   // A phone with no store, or with no signal, has nothing to report here.
-  await redeemAll(await billing.unfinished().catch(() => []));
+  const found = await unfinished().catch(() => []);
+  await redeemAll(found.length === 0 && owed ? [owed] : found);
+}
+
+async function unfinished(): Promise<PaidPurchase[]> {
+  // The store's library reaches the internet by itself.
+  checkLinkTakes(verifyReceipt);
+  return billing.unfinished();
 }
 
 async function attempt(action: Action, work: () => Promise<void>): Promise<void> {
@@ -84,6 +91,9 @@ async function attempt(action: Action, work: () => Promise<void>): Promise<void>
     purchase.busy = null;
   }
 }
+
+const noPurchase = () =>
+  `No earlier purchase was found for ${account.user?.email}. If you used another address, sign in with it under Account.`;
 
 function notSoldHere(): string {
   return billing.store === "local"
@@ -104,20 +114,24 @@ async function redeemAll(purchases: PaidPurchase[]): Promise<void> {
 }
 
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
+/** Kept here too, since the store does not list a restored purchase as unfinished. */
+let owed: PaidPurchase | undefined;
 
-function retryLater(): void {
+function retryLater(paid: PaidPurchase): void {
+  owed = paid;
   clearTimeout(retryTimer);
   retryTimer = setTimeout(retryPurchases, RETRY_MS);
 }
 
-async function redeem({ receipt, finish }: PaidPurchase): Promise<void> {
+async function redeem(paid: PaidPurchase): Promise<void> {
+  owed = undefined;
   try {
-    adoptUser(await callApi(verifyReceipt, { body: receipt }));
+    adoptUser(await callApi(verifyReceipt, { body: paid.receipt }));
   } catch (error) {
     if (isFinal(error)) return warn(error);
     tell(UNCONFIRMED);
-    return retryLater();
+    return retryLater(paid);
   }
   purchase.message = null;
-  await finish().catch(retryLater);
+  await paid.finish().catch(() => retryLater(paid));
 }

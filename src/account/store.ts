@@ -30,19 +30,35 @@ export const account = proxy({
 export const signInState = proxy({ lapsed: false });
 
 let token: string | undefined;
+/** A keychain that cannot be read is not an empty one, so each call tries it again. */
+let isTokenUnread = false;
 /** Counts changes of user, so that a slow answer cannot undo a later sign-out or purchase. */
 let revision = 0;
 
 /** Reads the cached account. It makes no call. */
 export async function loadAccount(): Promise<void> {
-  configureApi({ token: () => token, onUnauthorised: lapse });
+  configureApi({ token: currentToken, onUnauthorised: lapse });
   await persisted("account", account);
+  isTokenUnread = true;
+  await currentToken();
+}
+
+async function currentToken(): Promise<string | undefined> {
+  if (!isTokenUnread) return token;
   try {
-    token = (await secrets.getItem(TOKEN_KEY)) ?? undefined;
+    const saved = await secrets.getItem(TOKEN_KEY);
+    if (isTokenUnread) holdToken(saved ?? undefined);
   } catch (error) {
     storageFaults[TOKEN_KEY] = messageOf(error);
   }
-  // A backup restored onto another phone brings the cache but not the token.
+  return token;
+}
+
+function holdToken(held: string | undefined): void {
+  token = held;
+  isTokenUnread = false;
+  delete storageFaults[TOKEN_KEY];
+  // Also after a backup is restored onto another phone, which brings the cache but not the token.
   if (!token) account.user = null;
 }
 
@@ -54,8 +70,8 @@ export function adoptUser(user: User): void {
 
 /** Asks the server who is signed in. Gives false, with the cache untouched, if it did not say. */
 export async function refreshAccount(): Promise<boolean> {
-  if (!token) return false;
   const asked = revision;
+  if (!(await currentToken())) return false;
   const user = await callApi(getMe, {}, PATIENCE).catch(() => undefined);
   if (user && asked === revision) adoptUser(user);
   return user !== undefined;
@@ -85,7 +101,7 @@ export async function signInLocally(): Promise<void> {
 
 /** Works out of reach too. The device then stays listed until another one removes it. */
 export async function signOut(): Promise<void> {
-  if (token) await callApi(closeSession, {}, PATIENCE).catch(() => undefined);
+  if (await currentToken()) await callApi(closeSession, {}, PATIENCE).catch(() => undefined);
   await forget();
 }
 
@@ -96,8 +112,7 @@ export async function deleteAccount(): Promise<void> {
 
 async function keep(session: Session): Promise<void> {
   await secrets.setItem(TOKEN_KEY, session.token);
-  delete storageFaults[TOKEN_KEY];
-  token = session.token;
+  holdToken(session.token);
   signInState.lapsed = false;
   adoptUser(session.user);
 }
@@ -116,7 +131,6 @@ function lapse(): void {
 
 function dropToken(): Promise<void> {
   revision++;
-  token = undefined;
-  account.user = null;
+  holdToken(undefined);
   return secrets.removeItem(TOKEN_KEY);
 }

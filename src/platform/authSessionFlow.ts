@@ -2,6 +2,8 @@ import { AuthRequest, exchangeCodeAsync } from "expo-auth-session";
 
 import type { AuthProvider } from "@/platform/authSessionTypes";
 
+const EXCHANGE_MS = 30_000;
+
 /** The authorization code flow with PKCE, which phones and browsers share. */
 export async function runCodeFlow(provider: AuthProvider, redirectUri: string) {
   const { clientId, extraParams } = provider;
@@ -13,5 +15,12 @@ export async function runCodeFlow(provider: AuthProvider, redirectUri: string) {
 
   const proof = { code_verifier: request.codeVerifier ?? "" };
   const exchange = { clientId, redirectUri, code: result.params.code, extraParams: proof };
-  return (await exchangeCodeAsync(exchange, provider)).accessToken;
+  return new Promise<string>((resolve, reject) => {
+    // The library sets no time limit, and neither does Android.
+    const late = new Error("The server took too long to answer. Sign in again.");
+    const timer = setTimeout(() => reject(late), EXCHANGE_MS);
+    void exchangeCodeAsync(exchange, provider)
+      .then(({ accessToken }) => resolve(accessToken), reject)
+      .finally(() => clearTimeout(timer));
+  });
 }

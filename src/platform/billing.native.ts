@@ -12,7 +12,7 @@ import {
   requestPurchase,
   restorePurchases,
 } from "expo-iap";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { FULL_TIER_PRODUCT } from "@/platform/billingProduct";
 import type { Billing, PaidPurchase, PurchaseResult } from "@/platform/billingTypes";
 
@@ -23,8 +23,9 @@ async function connect(): Promise<void> {
   if (!(await initConnection())) throw new Error("Purchases are turned off on this phone.");
 }
 
-const isPaid = ({ productId, purchaseState }: Purchase) =>
-  productId === FULL_TIER_PRODUCT && purchaseState === "purchased";
+const isOurs = (purchase?: Purchase | null): purchase is Purchase =>
+  purchase?.productId === FULL_TIER_PRODUCT;
+const isPaid = (purchase: Purchase) => isOurs(purchase) && purchase.purchaseState === "purchased";
 const isAcknowledged = (purchase: Purchase) =>
   !!(purchase as PurchaseAndroid).isAcknowledgedAndroid;
 
@@ -42,39 +43,38 @@ function asPaid(purchase: Purchase): PaidPurchase {
 
 const owned = async () => (await getAvailablePurchases()).filter(isPaid);
 
-/** The outcome comes as an event, and a failure as an event, a rejection or both. */
+const resultOf = (purchase: Purchase): PurchaseResult =>
+  isPaid(purchase) ? { status: "paid", purchase: asPaid(purchase) } : { status: "pending" };
+
+/** A purchase or a failure comes as an event, as the call's own result, or both. */
 function nextPurchase(): Promise<Purchase> {
   const listeners: { remove(): void }[] = [];
   return new Promise<Purchase>((resolve, reject) => {
+    const take = (purchase?: Purchase | null) => isOurs(purchase) && resolve(purchase);
     listeners.push(
-      purchaseUpdatedListener(
-        (purchase) => purchase.productId === FULL_TIER_PRODUCT && resolve(purchase),
-        // Buying again what is owned delivers the same transaction, which would be held back.
-        { dedupeTransactionIOS: false },
-      ),
+      // Buying again what is owned delivers the same transaction, which would be held back.
+      purchaseUpdatedListener(take, { dedupeTransactionIOS: false }),
       purchaseErrorListener(reject),
     );
     requestPurchase({
       type: "in-app",
       request: { apple: { sku: FULL_TIER_PRODUCT }, google: { skus: [FULL_TIER_PRODUCT] } },
-    }).catch(reject);
+    }).then((result) => [result].flat().forEach(take), reject);
   }).finally(() => listeners.forEach((listener) => listener.remove()));
 }
 
 async function purchaseFull(): Promise<PurchaseResult> {
   await connect();
   try {
-    const purchase = await nextPurchase();
-    return isPaid(purchase)
-      ? { status: "paid", purchase: asPaid(purchase) }
-      : { status: "pending" };
+    return resultOf(await nextPurchase());
   } catch (error) {
     const { code, message } = error as { code?: ErrorCode; message: string };
     if (code === ErrorCode.UserCancelled) return { status: "cancelled" };
     if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending)
       return { status: "pending" };
-    const [earlier] = code === ErrorCode.AlreadyOwned ? await owned() : [];
-    if (earlier) return { status: "paid", purchase: asPaid(earlier) };
+    // Play says this of a payment that is still pending too.
+    const earlier = code === ErrorCode.AlreadyOwned && (await getAvailablePurchases()).find(isOurs);
+    if (earlier) return resultOf(earlier);
     throw new Error(message, { cause: error });
   }
 }
@@ -90,7 +90,8 @@ export const billing: Billing = {
   },
   async restore() {
     await connect();
-    await restorePurchases();
+    // On iOS this asks for the store's password, and fails if that is declined.
+    if ((await owned()).length === 0) await restorePurchases();
     return (await owned()).map(asPaid);
   },
   async unfinished() {
@@ -100,5 +101,7 @@ export const billing: Billing = {
   },
   onPaid(listener) {
     purchaseUpdatedListener((purchase) => isPaid(purchase) && listener());
+    // Play sends no event for a payment made while the app slept, and refunds it after three days.
+    AppState.addEventListener("change", (state) => state === "active" && listener());
   },
 };

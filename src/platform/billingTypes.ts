@@ -25,6 +25,6 @@ export interface Billing {
   restore(): Promise<PaidPurchase[]>;
   /** Paid for and not yet finished. It asks the user nothing. */
   unfinished(): Promise<PaidPurchase[]>;
-  /** Calls back when a payment goes through, also outside `purchaseFull`. */
+  /** Calls back when a payment may have gone through, also outside `purchaseFull`. */
   onPaid(listener: () => void): void;
 }

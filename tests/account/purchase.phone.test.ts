@@ -31,12 +31,13 @@ jest.mock("expo-iap", () => {
     purchaseUpdatedListener: listen(updates),
     purchaseErrorListener: listen(errors),
     fetchProducts: async ({ skus }) => skus.map((id) => ({ id, displayPrice: "49,99 €" })),
-    restorePurchases: async () => {},
+    restorePurchases: async () => void mockStore.passwordPrompts++,
     getAvailablePurchases: async () => mockStore.purchases,
     getPendingTransactionsIOS: async () => (mockStore.finished ? [] : mockStore.purchases),
     async requestPurchase(request) {
       mockStore.requests.push(request);
       if (mockStore.error) errors.forEach((listener) => listener(mockStore.error));
+      else if (mockStore.isEventHeldBack) return mockStore.next;
       else mockStore.deliver(mockStore.next);
     },
     async finishTransaction({ purchase, isConsumable }) {
@@ -46,6 +47,9 @@ jest.mock("expo-iap", () => {
   };
 });
 jest.mock("@/api/client", () => ({
+  checkLinkTakes() {
+    if (mockServer.isBySatellite) throw new Error("Weather files only.");
+  },
   async callApi({ path }, { body }) {
     const { ApiError } = require("@/api/errors");
     const fault = mockServer.faults[path];
@@ -73,6 +77,7 @@ const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 beforeEach(() => {
   jest.useFakeTimers();
   mockStore = { purchases: [], requests: [], next: { ...BOUGHT }, finished: false };
+  mockStore.passwordPrompts = 0;
   mockServer = { stores: ["apple", "play"], user: USER, faults: {}, receipts: [] };
 });
 
@@ -155,4 +160,45 @@ test.each(["restorePurchase", "buyFullTier"])("%s finds what is already owned", 
   await app[action]();
   expect(mockServer.receipts).toEqual([RECEIPT]);
   expect(app.account.fullUnlocked).toBe(true);
+});
+
+test("a restored purchase is retried too, and the store's password is not asked for", async () => {
+  mockStore.purchases = [{ ...BOUGHT, isAcknowledgedAndroid: true }];
+  mockStore.finished = true;
+  mockServer.faults["/entitlements/verify"] = { kind: "timeout" };
+  const app = launch();
+  await app.restorePurchase();
+  expect(app.purchase.message.text).toMatch("keeps trying");
+  mockServer.faults = {};
+  await settle(60_000);
+  expect([app.account.fullUnlocked, mockStore.passwordPrompts]).toEqual([true, 0]);
+});
+
+test("a purchase that comes as the call's result, with no event, unlocks", async () => {
+  mockStore.isEventHeldBack = true;
+  const app = launch();
+  void app.buyFullTier();
+  await settle();
+  expect([app.account.fullUnlocked, app.purchase.busy]).toEqual([true, null]);
+});
+
+test("Buy says that an earlier payment is still pending", async () => {
+  mockStore.purchases = [{ ...BOUGHT, purchaseState: "pending" }];
+  mockStore.error = { code: "already-owned", message: "Item is already owned" };
+  const app = launch();
+  await app.buyFullTier();
+  expect(app.purchase.message.text).toMatch("waiting for the payment");
+});
+
+test("a payment made while the app was away is found on return, but not by satellite", async () => {
+  const app = launch();
+  await settle();
+  mockStore.purchases = [{ ...BOUGHT }];
+  const { calls } = require("react-native").AppState.addEventListener.mock;
+  for (const isBySatellite of [true, false]) {
+    mockServer.isBySatellite = isBySatellite;
+    calls.forEach(([, listener]) => listener("active"));
+    await settle();
+    expect(app.account.fullUnlocked).toBe(!isBySatellite);
+  }
 });

@@ -7,7 +7,7 @@ const BUYER = {
 const FREE = { ...BUYER, fullUnlocked: false, unlockedAt: null };
 
 /** The app just started, with a buyer in its cache, and a stand-in for the network. */
-async function started(reply, { token = "kept" } = {}) {
+async function started(reply, { token = "kept", isLocked = false } = {}) {
   jest.resetModules();
   const { keyValue } = require("@/platform/keyValue");
   const { secrets } = require("@/platform/secrets");
@@ -18,8 +18,12 @@ async function started(reply, { token = "kept" } = {}) {
   });
   await keyValue.setItem("account", JSON.stringify({ user: BUYER, fullUnlocked: true }));
   if (token) await secrets.setItem("sessionToken", token);
+  const { getItem } = secrets;
+  secrets.getItem = (key) =>
+    isLocked && key === "sessionToken" ? Promise.reject(new Error("Locked.")) : getItem(key);
   const store = require("@/account/store");
   await store.loadAccount();
+  secrets.getItem = getItem;
   return { ...store, fetch, storedToken: () => secrets.getItem("sessionToken") };
 }
 
@@ -33,6 +37,14 @@ test("with no token there is no call, and the tier stays", async () => {
   await app.refreshAccount();
   expect(app.fetch).not.toHaveBeenCalled();
   expect(app.account).toEqual({ user: null, fullUnlocked: true });
+});
+
+test("a keychain that was locked at the start signs nobody out", async () => {
+  const app = await started(async () => Response.json(BUYER), { isLocked: true });
+  expect(app.account.user).toEqual(BUYER);
+  expect(await app.refreshAccount()).toBe(true);
+  expect(app.fetch.mock.calls[0][1].headers.Authorization).toBe("Bearer kept");
+  expect(require("@/settings/persisted").storageFaults).toEqual({});
 });
 
 test("the server's answer replaces the cache", async () => {

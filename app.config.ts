@@ -83,6 +83,8 @@ const config: ExpoConfig = {
         NSAllowsLocalNetworking: true,
         NSExceptionDomains: { "iridiumgo.lan": { NSExceptionAllowsInsecureHTTPLoads: true } },
       },
+      // Charts and routes go into backups, so the settings that describe them must too.
+      RCTAsyncStorageExcludeFromBackup: false,
       // iOS then hands over a copy, which needs no security-scoped access.
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
@@ -143,7 +145,8 @@ const config: ExpoConfig = {
     ],
     "expo-font",
     "expo-iap",
-    "expo-localization",
+    // An Arabic or Hebrew phone would mirror the screens, and put port on the right.
+    ["expo-localization", { supportsRTL: false }],
     ["expo-sensors", { motionPermission: MOTION_USAGE }],
     "expo-sqlite",
     ["expo-secure-store", { faceIDPermission: false }],

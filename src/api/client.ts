@@ -123,10 +123,10 @@ async function exchange<T>(
     }
     throw new ApiError("refused", refusal.error, response.status, refusal.field);
   } catch (error) {
-    if (error instanceof ApiError || signal?.aborted) throw error;
-    throw stop.signal.aborted
-      ? new ApiError("timeout", TOO_SLOW)
-      : new ApiError("offline", UNREACHABLE);
+    if (signal?.aborted) throw error;
+    // Android gives the part of a reply that came in time, which must not pass for a strange one.
+    if (stop.signal.aborted) throw new ApiError("timeout", TOO_SLOW);
+    throw error instanceof ApiError ? error : new ApiError("offline", UNREACHABLE);
   } finally {
     clearTimeout(timer);
   }

@@ -3,8 +3,9 @@ import { z } from "zod";
 import { apiFetch, callApi, configureApi } from "@/api/client";
 import { endpoint } from "@/api/endpoint";
 import { backendLink } from "@/platform/backend";
+import { migrate } from "@/server/core/migrate";
 import { serverModule } from "@/server/core/module";
-import { type TestBackend, testBackend } from "@tests/support/backend";
+import { postgresUrl, type TestBackend, testBackend } from "@tests/support/backend";
 
 const text = z.object({ text: z.string() });
 const get = (path, more = {}) =>
@@ -46,6 +47,13 @@ afterAll(() => backend.close());
 beforeEach(() => {
   process.env.FAIRLEAD_SERVER_URL = backend.url;
   configureApi({ token: undefined, onUnauthorised: undefined, linkPolicy: undefined });
+});
+
+test("a database that a newer release migrated is refused", async () => {
+  const session = { query: async () => ({ rows: [{ name: "notes/2" }] }), exec: jest.fn() };
+  const migrating = migrate({ transaction: (work) => work(session) }, [notes]);
+  await expect(migrating).rejects.toThrow("newer Fairlead (notes/2)");
+  expect(session.exec).not.toHaveBeenCalledWith(notes.migrations[0].sql);
 });
 
 test("health and the description are public", async () => {
@@ -121,3 +129,26 @@ test("the client says why a call was not answered", async () => {
   delete process.env.FAIRLEAD_SERVER_URL;
   await expect(callApi(paid, {})).rejects.toThrow("no server address");
 });
+
+test("a reply that the timeout cuts short is a timeout, though Android hands over the part", async () => {
+  const part = (signal) => new Promise((resolve) => (signal.onabort = () => resolve('{"te')));
+  jest
+    .spyOn(backendLink, "fetch")
+    .mockImplementationOnce(
+      async (_, { signal }) => ({ ok: true, text: () => part(signal) }) as any,
+    );
+  await expect(callApi(stuck, {}, { timeoutMs: 20 })).rejects.toMatchObject({ kind: "timeout" });
+});
+
+if (postgresUrl) {
+  test("a database restart during a transaction fails that call and not the process", async () => {
+    const cutShort = backend.db.transaction(async (tx) => {
+      const { rows }: any = await tx.execute(sql`select pg_backend_pid() as pid`);
+      await backend.db.execute(sql`select pg_terminate_backend(${rows[0].pid})`);
+      await new Promise((resolve) => setTimeout(resolve, 200));
+    });
+    await expect(cutShort).rejects.toThrow();
+    expect(backend.logs.join()).toContain("database connection lost");
+    expect((await backend.request("/health")).status).toBe(200);
+  });
+}

@@ -24,8 +24,11 @@ export async function openPostgres(url: string, log: Logger): Promise<Connection
   const { Pool } = await import("pg");
   const { drizzle } = await import("drizzle-orm/node-postgres");
   const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
-  // An idle connection that drops would otherwise end the process.
-  pool.on("error", (err) => log.warn({ err }, "database connection lost"));
+  // An error that nobody hears ends the process, and the pool hears only its idle connections.
+  pool.on("connect", (client) =>
+    client.on("error", (err) => log.warn({ err }, "database connection lost")),
+  );
+  pool.on("error", () => {});
   return {
     db: drizzle(pool),
     pool,

@@ -1,4 +1,5 @@
-import { readdir, stat } from "node:fs/promises";
+import { statSync } from "node:fs";
+import { readdir } from "node:fs/promises";
 import { join, parse } from "node:path";
 
 import { LRUCache } from "lru-cache";
@@ -136,7 +137,9 @@ async function namesIn(folder: string): Promise<string[]> {
 }
 
 async function filesAt(path: string): Promise<{ path: string; size: number; mtimeMs: number }[]> {
-  const found = await stat(path);
+  // A link to nothing, or a file deleted just now, must not cost the other models.
+  const found = statSync(path, { throwIfNoEntry: false });
+  if (!found) return [];
   if (!found.isDirectory()) return [{ path, size: found.size, mtimeMs: found.mtimeMs }];
   const names = await namesIn(path);
   return (await Promise.all(names.map((name) => filesAt(join(path, name))))).flat();

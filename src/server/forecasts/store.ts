@@ -64,7 +64,8 @@ export async function commitRun(draft: RunDraft, name?: string): Promise<StoredR
     if (index.warnings.length > 0) throw new InputError(index.warnings.join(" "));
     const { model, origin } = cutSourceOf(index, modelId, name);
     const folder = runFolder(store, modelId, origin.runTimeMs);
-    await writeFile(join(draft.folder, MANIFEST), JSON.stringify(model));
+    // Flushed, since one that a power cut left empty would fail every listing and ingest.
+    await writeFile(join(draft.folder, MANIFEST), JSON.stringify(model), { flush: true });
     await mkdir(join(store, modelId), { recursive: true });
     await rename(draft.folder, folder).catch(unless("ENOTEMPTY", "EEXIST"));
     await dropOldRuns(store, modelId);

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
@@ -32,6 +32,7 @@ beforeAll(async () => {
   await storeWorld(store, "long", RUN_MS, [0, 3, 2400]);
   writeFileSync(path.join(folder, "My World.grb2"), worldStep(RUN_MS, 0));
   writeFileSync(path.join(folder, "notes.txt"), "Not weather.");
+  symlinkSync(path.join(folder, "moved away"), path.join(folder, "latest.grb"));
   const modules = [forecastsModule];
   const env = { FAIRLEAD_FORECAST_STORE: store, FAIRLEAD_RATE_FACTOR: "10" };
   local = await testBackend({ modules, env: { ...env, FAIRLEAD_GRIB_DIR: folder } });

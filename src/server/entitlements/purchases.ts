@@ -1,7 +1,7 @@
-import { createHash } from "node:crypto";
 import { eq, sql } from "drizzle-orm";
 import { pgTable, text, timestamp, uuid } from "drizzle-orm/pg-core";
 import type { User } from "@/api/account";
+import { digestOf, publicUser } from "@/server/accounts/sessions";
 import { users } from "@/server/accounts/tables";
 import type { Database } from "@/server/core/database";
 import type { Migration } from "@/server/core/module";
@@ -32,7 +32,7 @@ export function claimPurchase(
   purchaseId: string,
 ): Promise<User> {
   // Play's id is a token that works in its API, so only a digest is kept.
-  const id = `${store}:${createHash("sha256").update(purchaseId).digest("hex")}`;
+  const id = `${store}:${digestOf(purchaseId)}`;
   return db.transaction(async (tx) => {
     await tx.insert(purchases).values({ id, userId }).onConflictDoNothing();
     const [owner] = await tx.select().from(purchases).where(eq(purchases.id, id));
@@ -42,11 +42,11 @@ export function claimPurchase(
         "This purchase belongs to another Fairlead account. Sign in to that one.",
       );
     }
-    const [{ email, unlockedAt }] = await tx
+    const [user] = await tx
       .update(users)
       .set({ fullUnlocked: true, unlockedAt: sql`coalesce(${users.unlockedAt}, now())` })
       .where(eq(users.id, userId))
       .returning();
-    return { id: userId, email, fullUnlocked: true, unlockedAt: unlockedAt?.toISOString() ?? null };
+    return publicUser(user);
   });
 }

@@ -1,6 +1,7 @@
 import { join } from "node:path";
 
 import { type Mode, serverModule } from "@/server/core/module";
+import { sweepScratch } from "@/server/harbours/disk";
 import type { HarbourCharts, SourceContext } from "@/server/harbours/harbourCharts";
 import { serveHarbours } from "@/server/harbours/service";
 import { type HarbourSettings, harbourSettings } from "@/server/harbours/settings";
@@ -22,7 +23,9 @@ export const harboursModule = serverModule({
   start(context) {
     const { settings, dataDir, log } = context;
     const root = settings.FAIRLEAD_HARBOUR_CACHE ?? join(dataDir, "harbours");
-    const source = openSource(settings, context.mode, { stateDir: join(root, "source"), log });
+    const stateDir = join(root, "source");
+    sweepScratch(stateDir).catch((error) => log.warn({ err: error }, "leftovers not removed"));
+    const source = openSource(settings, context.mode, { stateDir, log });
     const shelf = new CopyShelf(join(root, "charts"), settings.FAIRLEAD_HARBOUR_CACHE_MB * MB);
     serveHarbours(context, source, shelf, {
       recheckMs: settings.FAIRLEAD_HARBOUR_RECHECK_MINUTES * 60_000,

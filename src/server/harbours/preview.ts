@@ -13,7 +13,8 @@ import { snapshot } from "@/map/snapshot";
 import { openAsset } from "@/platform/assets";
 import { Refusal } from "@/server/core/refusal";
 import { boundsOf, withChartFile } from "@/server/harbours/chartFile";
-import { type Copy, type CopyShelf, writeWhole } from "@/server/harbours/shelf";
+import { writeWhole } from "@/server/harbours/disk";
+import { type Copy, type CopyShelf } from "@/server/harbours/shelf";
 
 const SIZE = { width: 480, height: 320 };
 

@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from "node:crypto";
-import { mkdir, readdir, readFile, rename, rm, stat, utimes, writeFile } from "node:fs/promises";
+import { mkdir, readdir, readFile, rename, rm, stat, utimes } from "node:fs/promises";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { lock } from "proper-lockfile";
 
+import { writeWhole } from "@/server/harbours/disk";
 import type { Listing } from "@/server/harbours/harbourCharts";
 
 /** A lock that is not renewed for this long belongs to a process that has died. */
@@ -29,17 +30,6 @@ const unlessMissing = (error: NodeJS.ErrnoException) => {
   if (error.code !== "ENOENT") throw error;
   return undefined;
 };
-
-/** Readers in other processes see the old file or the new one, never a part. */
-export async function writeWhole(path: string, content: string | Uint8Array): Promise<void> {
-  const part = `${path}.${randomUUID()}`;
-  try {
-    await writeFile(part, content, { flush: true });
-    await rename(part, path);
-  } finally {
-    await rm(part, { force: true });
-  }
-}
 
 /** The cache on disk: a folder for each chart. Processes share it, and lock a chart to change it. */
 export class CopyShelf {

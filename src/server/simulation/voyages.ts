@@ -1,7 +1,8 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { eq, lt } from "drizzle-orm";
 import { jsonb, pgTable, text, timestamp } from "drizzle-orm/pg-core";
 
+import { digestOf } from "@/server/accounts/sessions";
 import type { Database } from "@/server/core/database";
 import type { Migration } from "@/server/core/module";
 import { Refusal } from "@/server/core/refusal";
@@ -25,14 +26,13 @@ export const voyageMigrations: Migration[] = [
   },
 ];
 
-const hashOf = (secret: string) => createHash("sha256").update(secret).digest("hex");
-const having = (secret: string) => eq(voyages.secretHash, hashOf(secret));
+const having = (secret: string) => eq(voyages.secretHash, digestOf(secret));
 
 /** Returns its secret. Voyages left for a day are dropped. */
 export async function addVoyage(db: Database, session: Voyage): Promise<string> {
   await db.delete(voyages).where(lt(voyages.seenAt, new Date(Date.now() - DAY_MS)));
   const secret = randomUUID();
-  await db.insert(voyages).values({ secretHash: hashOf(secret), session, seenAt: new Date() });
+  await db.insert(voyages).values({ secretHash: digestOf(secret), session, seenAt: new Date() });
   return secret;
 }
 

@@ -1,9 +1,10 @@
-import { createHash, randomUUID } from "node:crypto";
-import { readFile, rename, writeFile } from "node:fs/promises";
+import { createHash } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { messageOf } from "@/bytes/errors";
+import { writeWhole } from "@/server/harbours/disk";
 import type { SourceContext } from "@/server/harbours/harbourCharts";
 import type { CatalogueItem } from "@/server/harbours/sources/catalogueItem";
 import { MOST_CATALOGUE_BYTES, readCatalogue } from "@/server/harbours/sources/catalogueXml";
@@ -57,9 +58,7 @@ export function catalogueFeed(
       revision: digest(`${item.url} ${item.updated}`),
     }));
     held = { items: resolved, hash, conditions: conditionsOf(answer.headers) };
-    const draft = `${file}.${randomUUID()}`;
-    await writeFile(draft, JSON.stringify(held), { mode: 0o600 });
-    await rename(draft, file);
+    await writeWhole(file, JSON.stringify(held), 0o600);
   }
 
   async function refreshOrNote() {

@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
-import { appendFile, readFile, rm } from "node:fs/promises";
+import { appendFile, readFile } from "node:fs/promises";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { InputError, messageOf } from "@/bytes/errors";
 import { type ChartFileFacts, describeChartFile } from "@/server/harbours/chartFile";
+import { withScratch } from "@/server/harbours/disk";
 import type { SourceContext } from "@/server/harbours/harbourCharts";
 import type { FeedItem } from "@/server/harbours/sources/catalogueFeed";
 import { UpstreamError } from "@/server/harbours/upstream";
@@ -80,9 +80,9 @@ export function catalogueSurvey(plan: SurveyPlan, { stateDir, log }: SourceConte
     for (let item; (item = latest.find(isWanted));) {
       await sleep(pauseMs * slowing, undefined, { signal, ref: false });
       if (!isWanted(item)) continue;
-      const file = path.join(stateDir, `survey-${randomUUID()}`);
+      const next = item;
       try {
-        await learn(item, file, await download(item, file));
+        await withScratch(stateDir, async (file) => learn(next, file, await download(next, file)));
         slowing = 1;
       } catch (error) {
         signal.throwIfAborted();
@@ -92,8 +92,6 @@ export function catalogueSurvey(plan: SurveyPlan, { stateDir, log }: SourceConte
         if (isPassing) slowing = Math.min(slowing * 2, MOST_SLOWING);
         const retryAt = Date.now() + HOUR_MS * (isPassing ? 1 : 7 * 24);
         await note(item, { facts: factsOf(item) && findings.get(item.id)?.facts, retryAt });
-      } finally {
-        await rm(file, { force: true });
       }
     }
   }

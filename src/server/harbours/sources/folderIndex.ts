@@ -1,5 +1,4 @@
-import { randomUUID } from "node:crypto";
-import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { z } from "zod";
@@ -7,6 +6,7 @@ import { z } from "zod";
 import { harbourEntrySchema } from "@/api/harbours";
 import { readExchangeCatalog } from "@/charts/s57/read/exchangeCatalog";
 import { describeChartFile } from "@/server/harbours/chartFile";
+import { withScratch, writeWhole } from "@/server/harbours/disk";
 import { packItem } from "@/server/harbours/sources/folderPack";
 import type { FolderItem } from "@/server/harbours/sources/folderScan";
 
@@ -30,17 +30,8 @@ export function loadReadings(stateDir: string): Promise<Reading[]> {
     .catch(() => []);
 }
 
-async function withScratch<T>(stateDir: string, work: (file: string) => Promise<T>): Promise<T> {
-  await mkdir(stateDir, { recursive: true });
-  const file = path.join(stateDir, `${randomUUID()}.part`);
-  return work(file).finally(() => rm(file, { force: true }));
-}
-
 export function saveReadings(stateDir: string, readings: Reading[]): Promise<void> {
-  return withScratch(stateDir, async (file) => {
-    await writeFile(file, JSON.stringify(readings));
-    await rename(file, path.join(stateDir, INDEX_FILE));
-  });
+  return writeWhole(path.join(stateDir, INDEX_FILE), JSON.stringify(readings));
 }
 
 /** The app updates on a later date, so a chart corrected under its old date needs a new one. */

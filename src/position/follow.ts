@@ -16,11 +16,23 @@ const OCEAN_ZOOM = 6;
 const COASTAL_ZOOM = 12;
 
 export const following = proxy({ on: false });
+let owedZoom: number | undefined;
 
 export function toggleFollowing(): void {
-  following.on = !following.on;
-  if (!following.on || !boatData.lastFix) return;
-  centreOn(boatData.lastFix, lastView.camera.zoom < OCEAN_ZOOM ? { zoom: COASTAL_ZOOM } : {});
+  if (following.on) following.on = false;
+  else followBoat();
+}
+
+/** With no boat yet, it begins at the first fix. */
+export function followBoat(closeInTo = COASTAL_ZOOM): void {
+  following.on = true;
+  owedZoom = lastView.camera.zoom < OCEAN_ZOOM ? closeInTo : undefined;
+  if (boatData.lastFix) centreOnBoat(boatData.lastFix);
+}
+
+function centreOnBoat(at: GeoPoint): void {
+  centreOn(at, owedZoom ? { zoom: owedZoom } : {});
+  owedZoom = undefined;
 }
 
 /** Returns the way to stop. */
@@ -29,7 +41,8 @@ export function startFollowing(): () => void {
   const stops = [
     onFix((fix) => {
       const camera = mapView.move?.camera ?? lastView.camera;
-      if (following.on && pointsOffCentre(fix, camera) > SLACK_POINTS) centreOn(fix);
+      if (!following.on) return;
+      if (owedZoom || pointsOffCentre(fix, camera) > SLACK_POINTS) centreOnBoat(fix);
     }),
     subscribeKey(mapView, "drags", letGo, true),
     subscribeKey(

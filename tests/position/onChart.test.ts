@@ -48,6 +48,16 @@ test("the trail stays bounded for 12 hours and breaks at a gap", () => {
   expect(trail.stretches.flat()).toHaveLength(TRAIL_POINTS);
 });
 
+test("following that is asked for before any fix closes in on the first", () => {
+  mapView.size = { width: 400, height: 800 };
+  const stop = startFollowing();
+  toggleFollowing();
+  sinkFor("network").fix({ ...at, sogKn: null, cogDeg: null });
+  expect(mapView.move.camera).toEqual(cameraAt(at, 12));
+  toggleFollowing();
+  stop();
+});
+
 test("following survives a zoom, and lets go on a drag or a look elsewhere", () => {
   mapView.size = { width: 400, height: 800 };
   const stop = startFollowing();

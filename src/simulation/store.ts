@@ -8,6 +8,7 @@ import * as api from "@/api/simulation";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { messageOf } from "@/bytes/errors";
 import { type GeoPoint, wrap180, wrap360 } from "@/geo/position";
+import { followBoat } from "@/position/follow";
 import { setSimulated, takeSimulated } from "@/position/store";
 import { SECOND_MS } from "@/units/measures";
 
@@ -15,6 +16,11 @@ export const NEEDS_CONNECTION = "Simulation needs a connection";
 export const WATCH_IS_ARMED =
   "The anchor watch is armed. A simulation would hide the real position from it, so disarm it first.";
 
+/** In open water that the sample forecast covers, so that every server can sail from it. */
+export const USUAL_START = { name: "off Brittany", at: { lat: 48, lon: -5.6 } };
+
+/** Close enough to see the boat move, and wide enough to steer by the coast. */
+const VOYAGE_ZOOM = 8;
 const PROMPTLY = { timeoutMs: 8 * SECOND_MS };
 
 export const simulationChoice = proxy({
@@ -53,8 +59,9 @@ export async function checkConnection(): Promise<void> {
 }
 
 export async function startSimulation(): Promise<void> {
-  const { polarId, from, speedFactor } = simulationChoice;
-  if (run || simulation.starting || !from) return;
+  const { polarId, speedFactor } = simulationChoice;
+  const from = simulationChoice.from ?? USUAL_START.at;
+  if (run || simulation.starting) return;
   Object.assign(simulation, { starting: true, problem: null });
   try {
     refuseIfWatching();
@@ -65,6 +72,7 @@ export async function startSimulation(): Promise<void> {
     run = { params: { id }, calls: Promise.resolve() };
     setSimulated(true);
     show(report);
+    followBoat(VOYAGE_ZOOM);
     pollSoon(run);
   } catch (error) {
     if (error instanceof ApiError && error.kind !== "refused") simulation.offline = true;

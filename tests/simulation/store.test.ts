@@ -1,6 +1,7 @@
 import { anchorWatch, armWatch, disarmWatch, placeAnchor, restoreWatch } from "@/anchor/store";
 import { backendLink } from "@/platform/backend";
 import { keyValue } from "@/platform/keyValue";
+import { following } from "@/position/follow";
 import { liveBoatFeed, startBoatOnChart } from "@/position/onChart";
 import { boatData, sinkFor } from "@/position/store";
 import {
@@ -48,6 +49,18 @@ test("real sources are ignored, and nothing simulated outlasts the end", async (
   expect(boatData).toEqual({ simulated: false, fix: null, lastFix: null, readings: {} });
   sinkFor("network").fix(real);
   expect(liveBoatFeed.boat().trail).toEqual([[{ lat: 50, lon: -5 }]]);
+});
+
+test("with no start point it sails from the usual one, and the chart follows", async () => {
+  const { from } = simulationChoice;
+  const sent = jest.spyOn(backendLink, "fetch");
+  simulationChoice.from = null;
+  following.on = false;
+  await startSimulation();
+  simulationChoice.from = from;
+  expect(JSON.parse(sent.mock.calls[0][1].body)).toMatchObject({ lat: 48, lon: -5.6 });
+  expect(following.on).toBe(true);
+  sent.mockRestore();
 });
 
 test("a dropped link leaves it paused", async () => {

@@ -10,7 +10,6 @@ import {
   NEEDS_CONNECTION,
   pauseSimulation,
   simulation,
-  simulationChoice,
   startSimulation,
 } from "@/simulation/store";
 import { Banner } from "@/ui/Banner";
@@ -22,7 +21,6 @@ const RETRY = { title: "Try again", onPress: checkConnection };
 
 export function SimulationSheet() {
   const { report, starting, offline, problem } = useSnapshot(simulation);
-  const { from } = useSnapshot(simulationChoice);
   const { state } = useSnapshot(anchorWatch);
   const paused = offline || report?.state === "paused";
   const footer = report ? (
@@ -40,7 +38,7 @@ export function SimulationSheet() {
     <Button
       title="Start sailing"
       busy={starting}
-      disabled={!from || state !== "off"}
+      disabled={state !== "off"}
       onPress={startSimulation}
     />
   );

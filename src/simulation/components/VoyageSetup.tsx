@@ -7,9 +7,16 @@ import type { GeoPoint } from "@/geo/position";
 import { useChartTaps, useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { SpeedFactorRow } from "@/simulation/components/SpeedFactorRow";
-import { checkConnection, simulation, simulationChoice, WATCH_IS_ARMED } from "@/simulation/store";
+import {
+  checkConnection,
+  simulation,
+  simulationChoice,
+  USUAL_START,
+  WATCH_IS_ARMED,
+} from "@/simulation/store";
 import { Banner } from "@/ui/Banner";
 import { ChoiceRow } from "@/ui/ChoiceRow";
+import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
@@ -35,8 +42,16 @@ export function VoyageSetup() {
       <Section footer="The boat sails through the server's forecast. Your real position is ignored until you end the simulation.">
         <Row
           title="Start point"
-          subtitle={from ? format.position(from) : "Tap the sea on the chart"}
-        />
+          subtitle={from ? format.position(from) : `Tap the sea, or start ${USUAL_START.name}`}
+        >
+          {from && (
+            <IconButton
+              icon="close"
+              label="Clear the start point"
+              onPress={() => choose({ from: null })}
+            />
+          )}
+        </Row>
         <ChoiceRow
           title="Boat"
           options={BOATS}

@@ -36,10 +36,6 @@ export const FEATURES = {
 
 export type Feature = keyof typeof FEATURES;
 
-export const FULL_FEATURES = (Object.keys(FEATURES) as Feature[]).filter(
-  (feature) => FEATURES[feature].tier === "full",
-);
-
 /** For a name that comes from outside, as in a link. */
 export function isFeature(name: unknown): name is Feature {
   return typeof name === "string" && Object.hasOwn(FEATURES, name);

@@ -58,7 +58,7 @@ export function Row(props: RowProps) {
       )}
       {children}
       {lock && <Icon name="lock" size={18} tone="secondary" />}
-      {chevron && <Icon name="chevron" size={18} tone="secondary" />}
+      {chevron && !lock && <Icon name="chevron" size={18} tone="secondary" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

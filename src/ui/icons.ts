@@ -43,6 +43,7 @@ export const ICONS = {
   reverse: ["arrow.left.arrow.right", "swap_horiz"],
   route: ["point.topleft.down.curvedto.point.bottomright.up", "route"],
   ruler: ["ruler", "straighten"],
+  satellite: ["antenna.radiowaves.left.and.right", "satellite_alt"],
   settings: ["gearshape", "settings"],
   share: ["square.and.arrow.up", "share"],
   ship: ["ferry", "directions_boat"],

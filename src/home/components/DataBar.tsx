@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   // Room for the usual widths, so that the columns hold still as figures change.
   speed: { flexGrow: 1, minWidth: 80, paddingRight: spacing.xs },

@@ -6,15 +6,11 @@ import { quoteCorridor, requestCorridor } from "@/api/corridors";
 import { listModels, requestForecast } from "@/api/forecasts";
 import { serverModule } from "@/server/core/module";
 import { areaFile } from "@/server/forecasts/areaFile";
-import {
-  greatCircleShelf,
-  offeredModels,
-  openShelves,
-  storeOf,
-} from "@/server/forecasts/catalogue";
+import { offeredModels } from "@/server/forecasts/catalogue";
 import { corridorFile } from "@/server/forecasts/corridorFile";
 import { fileCutter, refusingByField } from "@/server/forecasts/cutFiles";
 import { fileReply } from "@/server/forecasts/fileReply";
+import { greatCircleShelf, openShelves, storeOf } from "@/server/forecasts/shelves";
 
 const isFolder = (path: string) => statSync(path, { throwIfNoEntry: false })?.isDirectory();
 

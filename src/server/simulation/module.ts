@@ -12,7 +12,8 @@ import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { speedFunction } from "@/boat/polar/speed";
 import { serverModule } from "@/server/core/module";
 import { Refusal } from "@/server/core/refusal";
-import { findOffer, openShelves } from "@/server/forecasts/catalogue";
+import { findOffer } from "@/server/forecasts/catalogue";
+import { openShelves } from "@/server/forecasts/shelves";
 import { sail, type Voyage } from "@/server/simulation/sailing";
 import {
   addVoyage,

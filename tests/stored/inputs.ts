@@ -1,0 +1,146 @@
+// The files that the fixture's sailor imports, and the forecast and charts that its server offers.
+import { readFileSync, rmSync } from "node:fs";
+import path from "node:path";
+import { crc32, deflateSync } from "node:zlib";
+
+import { zipSync } from "fflate";
+
+import { joinBytes } from "@/bytes/source";
+import { writeCell } from "@/charts/s57/write";
+import { writeGpx } from "@/routes/gpx/write";
+import { outside, text } from "@tests/support/archives";
+import { gridOf, message } from "@tests/support/grib";
+import { harmonicsText } from "@tests/support/harmonics";
+import { writeKap } from "@tests/support/kapWriter";
+import { writeMbtiles, TILES_TABLE } from "@tests/support/mbtiles";
+import { permitFile, permitLine, protectedSet } from "@tests/support/s63";
+
+/** Four days of 3 m/s eastward and 4 m/s northward, times `strength`. */
+export function wind(runTimeMs, strength) {
+  const common = { runTimeMs, grid: gridOf(44, -12, 48, -6, 0.5), levelType: 103, level: 10 };
+  return joinBytes(
+    [0, 24, 48, 72, 96].flatMap((hours) =>
+      [2, 3].map((number) =>
+        message((lat) => strength * (number + 1) + (lat - 46) / 4, {
+          ...common,
+          code: [0, 2, number],
+          validTimeMs: runTimeMs + hours * 3_600_000,
+        }),
+      ),
+    ),
+  );
+}
+
+/** One depth area, centred on 50.005°N and 0.01° east of `west`. */
+export function cell(name, west, depthM) {
+  const east = west + 0.02;
+  // prettier-ignore
+  const rings = [[[west, 50], [west, 50.01], [east, 50.01], [east, 50]]];
+  const features = [
+    { class: "M_COVR", attributes: { CATCOV: 1 }, rings },
+    { class: "DEPARE", attributes: { DRVAL1: depthM, DRVAL2: 30 }, rings },
+  ];
+  return writeCell(features, { name, edition: 1 });
+}
+
+function png(colour) {
+  const chunk = (type, data) => {
+    const whole = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
+    whole.writeUInt32BE(data.length);
+    whole.writeUInt32BE(crc32(whole.subarray(4, -4)), whole.length - 4);
+    return whole;
+  };
+  return Buffer.concat([
+    Buffer.from("89504e470d0a1a0a", "hex"),
+    chunk("IHDR", Buffer.from("00000100000001000803000000", "hex")),
+    chunk("PLTE", Buffer.from(colour, "hex")),
+    chunk("IDAT", deflateSync(Buffer.alloc(257 * 256))),
+    chunk("IEND", Buffer.alloc(0)),
+  ]);
+}
+
+function mbtiles() {
+  const file = writeMbtiles({
+    tiles: [[14, 8100, 10827, png("2060a0")]],
+    metadata: { name: "Tiled bay", format: "png" },
+    schema: `PRAGMA page_size = 512; ${TILES_TABLE}`,
+  });
+  const bytes = readFileSync(file);
+  rmSync(path.dirname(file), { recursive: true });
+  return bytes;
+}
+
+/** 16 by 16 pixels of grey 128, on WGS 84. */
+function geotiff() {
+  const [shorts, doubles] = [(...all) => Uint16Array.from(all), (...all) => Float64Array.from(all)];
+  // prettier-ignore
+  const tags = Object.entries({
+    256: shorts(16), 257: shorts(16), 258: shorts(8), 259: shorts(1), 262: shorts(1),
+    273: shorts(8), 277: shorts(1), 278: shorts(16), 279: shorts(256),
+    33550: doubles(0.001, 0.001, 0), 33922: doubles(0, 0, 0, -3, 50.016, 0),
+    34735: shorts(1, 1, 0, 2, 1024, 0, 1, 2, 2048, 0, 1, 4326),
+  });
+  const file = Buffer.alloc(600).fill(128, 8, 264);
+  file.write("49492a0008010000", "hex");
+  let at = file.writeUInt16LE(tags.length, 264);
+  let far = at + 12 * tags.length + 4;
+  for (const [tag, values] of tags) {
+    const bytes = Buffer.from(values.buffer);
+    file.writeUInt16LE(Number(tag), at);
+    file.writeUInt16LE(values instanceof Float64Array ? 12 : 3, at + 2);
+    file.writeUInt32LE(values.length, at + 4);
+    if (bytes.length <= 4) bytes.copy(file, at + 8);
+    else {
+      file.writeUInt32LE(far, at + 8);
+      far += bytes.copy(file, far);
+    }
+    at += 12;
+  }
+  return file;
+}
+
+/** Three soundings in a row. The middle one is 8.5 m. */
+function shapefile() {
+  const file = Buffer.alloc(208);
+  file.writeInt32BE(9994, 0);
+  file.writeInt32BE(file.length / 2, 24);
+  file.writeInt32LE(11, 32);
+  [5, 8.5, 12].forEach((depthM, i) => {
+    file.writeInt32BE(14, 104 + 36 * i);
+    file.writeInt32LE(11, 108 + 36 * i);
+    [-4 + i / 100, 50 + i / 100, depthM].forEach((value, k) =>
+      file.writeDoubleLE(value, 112 + 36 * i + 8 * k),
+    );
+  });
+  return file;
+}
+
+export const gpx = (name, lat) =>
+  text(
+    writeGpx({
+      waypoints: [{ name, lat, lon: -5.25 }],
+      routes: [{ name: `To ${name}`, points: [-5, -5.1, -5.2].map((lon) => ({ lat, lon })) }],
+    }),
+  );
+
+const POLAR = "TWA\\TWS;6;12;20\n45;4;6;6.5\n90;5;7.25;8\n135;4.5;7;8.5\n180;3;5.5;7.5\n";
+const STATION_INDEX = `TX:X:X: -1.3 50.7 0:0 Test Harbour
+tX:X:X: -1 50 0:0 Creek
+&60 0.5 0.25 -30 0 0.1 1 1 Test Harbour
+`;
+
+/** Each list is one import. */
+export const imports = (runTimeMs) => [
+  [outside("biscay.grb2", wind(runTimeMs, 2))],
+  [outside("cut short.grb2", wind(runTimeMs, 2).subarray(0, 60))],
+  [outside("marks.gpx", gpx("Île d'Er", 49.5))],
+  [outside("Own boat.pol", text(POLAR))],
+  [outside("HARMONIC", text(harmonicsText())), outside("HARMONIC.IDX", text(STATION_INDEX))],
+  [outside("XX5PLAIN.000", cell("XX5PLAIN", -6, 7))],
+  [outside("PERMIT.TXT", permitFile([permitLine("XX5SEALD")]))],
+  [outside("set.zip", zipSync(protectedSet({ "XX5SEALD.000": cell("XX5SEALD", -7, 11) })))],
+  [outside("harbour.kap", writeKap({ width: 4096, height: 2048, runs: () => [[4, 4096]] }))],
+  [outside("bay.mbtiles", mbtiles())],
+  [outside("survey.tif", geotiff())],
+  [outside("SOUNDG.shp", shapefile())],
+];

@@ -46,6 +46,7 @@ test("a newer format is neither read nor overwritten", async () => {
   await written();
   expect(await keyValue.getItem("newer")).toBe(newer);
   expect(storageFaults.newer).toMatch(/newer Fairlead/);
+  delete storageFaults.newer;
 });
 
 test("a field of the wrong shape takes its default alone, until saving settles it", async () => {

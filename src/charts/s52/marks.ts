@@ -5,7 +5,7 @@ import { edgesOf, type Spot, spotsAlong, spotsInWindow } from "@/charts/s52/mark
 import { type DrawList, type ListedMark, marksOf } from "@/charts/s52/marksDraw";
 import { type FeatureMark, planMark } from "@/charts/s52/marksPlan";
 import { cellSoundings, type Sounding, thinSoundings } from "@/charts/s52/soundings";
-import { isShownAt, SCAMIN_GRACE } from "@/charts/s52/visibility";
+import { isShownAt, SCAMIN_GRACE, SOUNDING_GRACE } from "@/charts/s52/visibility";
 import type { Cell, Feature } from "@/charts/s57/cell";
 import { latAtY, lonAtX } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
@@ -18,6 +18,7 @@ const MIN_AREA_POINTS = 28;
 const MIN_CONTOUR_POINTS = 120;
 const LABEL_SPACING_POINTS = 300;
 const LATTICE_POINTS = 64;
+const SPARSE_GAP_POINTS = 16;
 /** The share of a scene that is sure to be on the screen, clear of the controls. */
 const WINDOW_SHARE = 0.6;
 /** Areas that are marked once only, since their marks inform and do not warn. */
@@ -83,14 +84,19 @@ function* shownSoundings(
   view: ChartDisplay,
 ): Job<Sounding[]> {
   const all = (plan.soundings ??= yield* cellSoundings(cell, view.style));
-  const features = new Set(
-    cell.features.filter((each) => each.geometry.kind === "soundings" && isShownAt(each, view)),
-  );
+  const within = (grace: number) => {
+    const closer = { ...view, scale: view.scale / grace };
+    return cell.features.filter(
+      (each) => each.geometry.kind === "soundings" && isShownAt(each, closer),
+    );
+  };
+  const features = new Set(within(SOUNDING_GRACE));
+  const gap = within(SCAMIN_GRACE).length > 0 ? undefined : SPARSE_GAP_POINTS;
   const steadyZoom = Math.floor(zoom * 4) / 4;
-  const key = `${steadyZoom} ${features.size}`;
+  const key = `${steadyZoom} ${features.size} ${gap}`;
   if (plan.thinned?.key !== key) {
     const shown = all.filter(({ feature }) => features.has(feature));
-    plan.thinned = { key, kept: yield* thinSoundings(shown, TILE_POINTS * 2 ** steadyZoom) };
+    plan.thinned = { key, kept: yield* thinSoundings(shown, TILE_POINTS * 2 ** steadyZoom, gap) };
   }
   return plan.thinned.kept;
 }
@@ -126,7 +132,7 @@ export function* drawListOf(
     ({ mark: a }, { mark: b }) => a.priority - b.priority || a.feature.index - b.feature.index,
   );
   const { zoom } = projection.camera;
-  const soundings = view.style.soundings ? yield* shownSoundings(cell, plan, zoom, closer) : [];
+  const soundings = view.style.soundings ? yield* shownSoundings(cell, plan, zoom, view) : [];
   return { marks, soundings, safetyDepthM: view.style.safetyDepthM };
 }
 

@@ -33,8 +33,10 @@ export function topmarkRoom({ role, symbols }: FeatureMark, { x, y }: ScreenPoin
   return { x: x - AID_WIDTH / 2, y: y - height, width, height: height - SHOULDER_POINTS };
 }
 
-const isDanger = ({ role }: FeatureMark) => role === "danger";
-const isIslet = ({ feature }: FeatureMark) => feature.class === "LNDARE";
+const isDanger = ({ role, extent }: FeatureMark) => role === "danger" && !extent;
+/** Apart from the points, since its mark has no exact position and must not hide one that has. */
+const isDangerArea = ({ role, extent }: FeatureMark) => role === "danger" && !!extent;
+const isIslet = ({ feature, extent }: FeatureMark) => feature.class === "LNDARE" && !extent;
 
 /** All dangers in safe water have one priority, above the rest. */
 function worstFirst({ mark: a }: Standing, { mark: b }: Standing): number {
@@ -43,9 +45,9 @@ function worstFirst({ mark: a }: Standing, { mark: b }: Standing): number {
 
 /** Leaves out each danger that would overprint a worse one, and each islet that would another. */
 export function thinDangers(standing: Standing[]): Standing[] {
-  const points = standing.filter(({ mark }) => !mark.extent && mark.symbols.length > 0);
+  const points = standing.filter(({ mark }) => mark.symbols.length > 0);
   const crowded = new Set(
-    [isDanger, isIslet].flatMap((isOfKind) => {
+    [isDanger, isDangerArea, isIslet].flatMap((isOfKind) => {
       const grid = new CollisionGrid();
       return points
         .filter(({ mark }) => isOfKind(mark))

@@ -103,6 +103,7 @@ export function* cellSoundings(cell: Cell, style: ChartStyle): Job<Sounding[]> {
 export function* thinSoundings<T extends Omit<Sounding, "feature">>(
   shoalestFirst: T[],
   worldPoints: number,
+  gapPoints = 5,
 ): Job<T[]> {
   const grid = new CollisionGrid();
   const kept: T[] = [];
@@ -110,7 +111,8 @@ export function* thinSoundings<T extends Omit<Sounding, "feature">>(
     const { x, y, symbol } = shoalestFirst[i];
     const origin = shoalestFirst[0];
     const at = { x: (x - origin.x) * worldPoints, y: (y - origin.y) * worldPoints };
-    if (grid.claim(boxAround(at, Math.max(16, symbol.sizePoints) + 5))) kept.push(shoalestFirst[i]);
+    if (grid.claim(boxAround(at, Math.max(16, symbol.sizePoints) + gapPoints)))
+      kept.push(shoalestFirst[i]);
     if (i % 256 === 255) yield;
   }
   return kept;

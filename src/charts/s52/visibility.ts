@@ -33,3 +33,6 @@ const SEASON_DATE = /^(?:--|\d{4})(\d\d)(\d\d)?$/;
  * harbour with no buoys or depths, so what a yacht steers by stays this much longer.
  */
 export const SCAMIN_GRACE = 2.5;
+
+/** Soundings stay longer still, spaced out, or zooming in from a coastal cell would lose them all. */
+export const SOUNDING_GRACE = 8;

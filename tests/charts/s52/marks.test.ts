@@ -159,6 +159,14 @@ describeCorpus("marks of real cells", () => {
     ]);
   });
 
+  test.each([13, 14])("a harbour cell keeps its soundings at zoom %i", async (zoom) => {
+    const cell = corpusCell("chesapeake/US5MD1MC");
+    const scene = await sceneOf(cameraAt({ lat: 38.975, lon: -76.47 }, zoom));
+    const scale = scene.projection.scaleDenominator;
+    const { soundings } = await runJob(drawListOf(cell, scene, { style: STYLE, scale }));
+    expect(soundings.length).toBeGreaterThan(50);
+  });
+
   test("an area's mark stands inside it", async () => {
     const cell = corpusCell("chesapeake/US5MD1MC");
     const scene = await sceneOf(cameraAt({ lat: 38.975, lon: -76.47 }, 15));

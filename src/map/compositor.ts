@@ -3,6 +3,7 @@ import type { SkCanvas, SkPicture } from "@shopify/react-native-skia";
 import { messageOf } from "@/bytes/errors";
 import { runJob } from "@/jobs/runner";
 import type { Projection } from "@/map/camera";
+import { chartText } from "@/map/chartText";
 import type { MapLayer, Scene } from "@/map/layer";
 
 /** Every layer drawn for one view. A gesture moves this picture until the next is ready. */
@@ -115,7 +116,11 @@ export class Compositor {
   }
 
   private compose(scene: Scene): void {
-    const pictures = this.slots.map((slot) => this.pictureOf(slot, scene));
+    const { revision } = chartText;
+    const pictures = this.slots.map((slot) => {
+      if (slot.layer.followsChartText && chartText.revision !== revision) slot.needsDrawing = true;
+      return this.pictureOf(slot, scene);
+    });
     const picture = record(scene, (canvas) => pictures.forEach((one) => canvas.drawPicture(one)));
     this.host.present({ picture, projection: scene.projection });
   }

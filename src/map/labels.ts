@@ -51,6 +51,8 @@ export interface LabelStyle {
   sides?: readonly LabelSide[];
   /** Points between the point and the text. Leave 2 more than a reserved symbol's half width. */
   gap?: number;
+  /** What other layers have taken, which the text must also miss. */
+  clearOf?: readonly CollisionGrid[];
 }
 
 const DIRECTIONS: Record<LabelSide, readonly [number, number]> = {
@@ -87,7 +89,8 @@ export class Labels {
       const [dx, dy] = DIRECTIONS[side];
       const x = at.x + dx * (gap + width / 2);
       const y = at.y + dy * (gap + size / 2);
-      if (!this.grid.claim(boxAround({ x, y }, width + 2 * PADDING, size + 2 * PADDING))) continue;
+      const box = boxAround({ x, y }, width + 2 * PADDING, size + 2 * PADDING);
+      if (style.clearOf?.some((other) => !other.isFree(box)) || !this.grid.claim(box)) continue;
       const [left, baseline] = [x - width / 2, y + (size * CAP_HEIGHT) / 2];
       canvas.drawText(text, left, baseline, graphics.stroke(style.halo, haloWidth), font);
       canvas.drawText(text, left, baseline, graphics.fill(style.color), font);

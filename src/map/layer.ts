@@ -28,6 +28,8 @@ export interface MapLayer {
   title: string;
   /** Whether the layer must be prepared and drawn again when only the time changes. */
   followsTime?: boolean;
+  /** Whether it reads `chartText`, and so must be drawn again after the charts. */
+  followsChartText?: boolean;
   /** The slow part: reads, decodes and rasterises what the scene needs. Never runs twice at once. */
   prepare?(scene: Scene, preparation: Preparation): Job<void>;
   /** The quick part: draws whatever is ready, in screen points. It can come before `prepare`. */

@@ -1,6 +1,7 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { subscribe } from "valtio/vanilla";
 
+import { chartText } from "@/map/chartText";
 import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
@@ -15,6 +16,7 @@ const LABEL = { size: 12, sides: ["right", "left", "above", "below"], gap: 18 } 
 
 export const routesLayer: MapLayer = {
   title: "Waypoints and routes",
+  followsChartText: true,
   watch(changed) {
     const stops = [routeLibrary, routeDisplay, routeFocus].map((one) => subscribe(one, changed));
     return () => stops.forEach((stop) => stop());
@@ -56,5 +58,12 @@ function drawWaypoints(canvas: SkCanvas, { graphics, projection, theme }: Scene)
     canvas.drawCircle(mark.x, mark.y, MARK_RADIUS, graphics.stroke(accent, 2.5));
     labels.grid.reserve(boxAround(mark, 2 * MARK_RADIUS));
   }
-  for (const mark of marks) labels.place(mark.name, mark, { ...LABEL, color: text, halo: card });
+  const style = { ...LABEL, color: text, halo: card };
+  const clear = { ...style, clearOf: chartText.gridsOf(projection) };
+  for (const mark of marks) {
+    // A bare number is not worth covering the chart for, and the editor's pins show it already.
+    const isNumbered = !mark.isListed && /^Point \d+$/.test(mark.name);
+    if (isNumbered && routeFocus.editing) continue;
+    if (!labels.place(mark.name, mark, clear) && !isNumbered) labels.place(mark.name, mark, style);
+  }
 }

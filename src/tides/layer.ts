@@ -6,6 +6,7 @@ import { account } from "@/account/store";
 import { bboxContains } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
 import type { Projection } from "@/map/camera";
+import { chartText } from "@/map/chartText";
 import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
 import { formatters, settings } from "@/settings/store";
@@ -24,7 +25,7 @@ const LABEL = {
   size: 12,
   sides: ["right", "left", "below", "above"],
   gap: 18,
-  haloWidth: 7,
+  haloWidth: 5,
 } as const;
 
 let marks: { station: Station; value: number }[] = [];
@@ -51,6 +52,7 @@ export function stationUnder(at: GeoPoint, projection: Projection): Station | un
 export const tidesLayer: MapLayer = {
   title: "Tides and currents",
   followsTime: true,
+  followsChartText: true,
   watch(changed) {
     const stops = [tideLibrary, tideDisplay, account, settings].map((s) => subscribe(s, changed));
     return () => stops.forEach((stop) => stop());
@@ -68,6 +70,7 @@ export const tidesLayer: MapLayer = {
     const { accent, card, success, text } = PALETTES[theme];
     const format = formatters();
     const labels = new Labels(canvas, graphics);
+    const style = { ...LABEL, color: text, halo: card, clearOf: chartText.gridsOf(projection) };
     for (const { station } of marks)
       labels.grid.reserve(boxAround(projection.toScreen(station), 24));
     for (const { station, value } of marks) {
@@ -87,7 +90,9 @@ export const tidesLayer: MapLayer = {
       // A bare height would read as a sounding.
       const words =
         station.kind === "height" ? `Tide ${format.depth(value)}` : format.speed(Math.abs(value));
-      labels.place(words, { x, y }, { ...LABEL, color: text, halo: card });
+      // With no room it is left out: a tap gives the reading, and nothing gives a hidden danger.
+      if (!labels.place(words, { x, y }, style))
+        labels.place(words, { x, y }, { ...style, gap: 30 });
     }
   },
 };

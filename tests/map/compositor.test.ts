@@ -1,5 +1,7 @@
 import { cameraAt, Projection } from "@/map/camera";
+import { chartText } from "@/map/chartText";
 import { Compositor } from "@/map/compositor";
+import { CollisionGrid } from "@/map/labels";
 
 const picture = { dispose() {} };
 const graphics = {
@@ -36,6 +38,20 @@ test("the slider redraws only the layers that follow time, and a still chart dra
   expect(chart.draw).toHaveBeenCalledTimes(1);
   expect(weather.draw).toHaveBeenCalledTimes(2);
   expect(host.present).toHaveBeenCalledTimes(2);
+});
+
+test("a layer that keeps clear of the chart's text is drawn again when that arrives", async () => {
+  const grid = new CollisionGrid();
+  let arrive, seen;
+  const chart = { title: "Chart", draw() {}, watch: (changed) => void (arrive = changed) };
+  const draw = () => (seen = chartText.gridsOf(projection));
+  const { compositor, rest } = compose([chart, { title: "Tides", followsChartText: true, draw }]);
+  compositor.show(scene);
+  await rest();
+  chart.draw = () => chartText.keep(projection, "chart", grid);
+  arrive();
+  await rest();
+  expect(seen).toEqual([grid]);
 });
 
 test("a burst of scenes ends with the newest prepared", async () => {

@@ -20,14 +20,15 @@ test("which boxes fit does not depend on the pan", () => {
   );
 });
 
-test("a label moves aside for a symbol, and is left out when no side is free", async () => {
+test("a label moves aside for a chart's symbol, and is left out when no side is free", async () => {
   const style = { size: 14, color: "#000000", halo: "#FFFFFF", sides: ["right", "left"], gap: 5 };
   const placed = [];
   const draw = (canvas, { graphics }) => {
     const labels = new Labels(canvas, graphics);
-    labels.grid.reserve(boxAround({ x: 220, y: 200 }, 10));
+    const chart = new CollisionGrid();
+    chart.reserve(boxAround({ x: 220, y: 200 }, 10));
     for (const name of ["Brest", "Horta"])
-      placed.push(labels.place(name, { x: 200, y: 200 }, style));
+      placed.push(labels.place(name, { x: 200, y: 200 }, { ...style, clearOf: [chart] }));
   };
   const scene = await sceneOf(cameraAt({ lat: 0, lon: 0 }, 5));
   const { at } = await pictureOf([{ title: "Test", draw }], scene);

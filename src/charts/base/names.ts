@@ -2,6 +2,7 @@ import type { SkCanvas } from "@shopify/react-native-skia";
 
 import type { Place } from "@/charts/base/format";
 import type { BasePalette } from "@/charts/base/palette";
+import { chartText } from "@/map/chartText";
 import { boxAround, Labels, type LabelStyle } from "@/map/labels";
 import type { Scene } from "@/map/layer";
 
@@ -23,6 +24,7 @@ export function drawNames(
   palette: BasePalette,
 ): void {
   const labels = new Labels(canvas, graphics);
+  chartText.keep(projection, "base", labels.grid);
   const { left, right } = projection.worldRect;
   const margin = NAME_MARGIN_POINTS / projection.worldPoints;
   for (const place of places) {

@@ -17,6 +17,7 @@ import { repaints } from "@/charts/repaint";
 import { s52Colour } from "@/charts/s52/palette";
 import { chartChoice } from "@/charts/style";
 import { type Job, JobCancelled } from "@/jobs/job";
+import { chartText } from "@/map/chartText";
 import { Labels } from "@/map/labels";
 import type { MapLayer, Preparation, Scene } from "@/map/layer";
 import { drawTiles, forgetTiles, prepareTiles, type TileContent, tileZoomOf } from "@/map/tiles";
@@ -162,6 +163,7 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
       drawTiles(canvas, { key }, scene);
       if (shown?.key !== key) return;
       const labels = new Labels(canvas, scene.graphics);
+      chartText.keep(scene.projection, name, labels.grid);
       for (const { marks, isShown } of shown.charts)
         marks.drawSymbols(canvas, scene, labels, isShown);
       for (const { marks, isShown } of shown.charts) marks.drawText(canvas, scene, labels, isShown);

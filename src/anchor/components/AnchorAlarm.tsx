@@ -5,6 +5,7 @@ import { useSnapshot } from "valtio";
 
 import { AnchorFigures } from "@/anchor/components/AnchorFigures";
 import { WatchFaults } from "@/anchor/components/WatchFaults";
+import { showWholeAnchorage } from "@/anchor/showAnchorage";
 import { anchorWatch, disarmWatch, silenceAlarm } from "@/anchor/store";
 import { ALARM_WORDS } from "@/anchor/words";
 import { boatData } from "@/position/store";
@@ -15,6 +16,11 @@ import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 import { useBackButton } from "@/ui/useBackButton";
+
+function silence(): void {
+  silenceAlarm();
+  showWholeAnchorage();
+}
 
 /** Covers every screen while the alarm rings. */
 export function AnchorAlarm() {
@@ -52,7 +58,7 @@ export function AnchorAlarm() {
         <ConfirmButton title="Disarm" confirmTitle="Stop the watch" onConfirm={disarmWatch} />
         <Pressable
           role="button"
-          onPress={silenceAlarm}
+          onPress={silence}
           style={({ pressed }) => [
             styles.silence,
             { backgroundColor: colors.danger, opacity: pressed ? 0.7 : 1 },

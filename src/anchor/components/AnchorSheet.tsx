@@ -6,10 +6,8 @@ import { AnchorPlacing } from "@/anchor/components/AnchorPlacing";
 import { AnchorRadius } from "@/anchor/components/AnchorRadius";
 import { AnchorWarnings } from "@/anchor/components/AnchorWarnings";
 import { attempt } from "@/anchor/faults";
+import { showAnchorage, showWholeAnchorage } from "@/anchor/showAnchorage";
 import { anchorWatch, armWatch, disarmWatch } from "@/anchor/store";
-import { bboxOfTrack } from "@/geo/bbox";
-import { travel } from "@/geo/sphere";
-import { showArea } from "@/map/store";
 import { siren } from "@/platform/siren";
 import { wantInternalGps } from "@/position/sources/store";
 import { boatData } from "@/position/store";
@@ -35,11 +33,11 @@ export function AnchorSheet() {
     return () => wantInternalGps("anchoring", false);
   }, []);
   useEffect(() => {
-    if (!anchor) return;
-    const rim = [0, 90, 180, 270].map((deg) => travel(anchor, deg, radiusM));
-    const timer = setTimeout(() => showArea(bboxOfTrack(rim)), FRAME_AFTER_MS);
+    const timer = setTimeout(() => showAnchorage(), FRAME_AFTER_MS);
     return () => clearTimeout(timer);
   }, [anchor, radiusM]);
+  // Left where the sheet had pushed it, the circle would lie under the watch's own notices.
+  useEffect(() => () => void (anchorWatch.state !== "off" && showWholeAnchorage()), []);
 
   const footer = off ? (
     <Button title="Arm the alarm" disabled={!anchor || typedM === undefined} onPress={armWatch} />

@@ -57,17 +57,25 @@ export function summariseSet({ label, charts }: StoredSet): ChartSet {
   };
 }
 
-/** Errors come before warnings, each with its chart's name unless all fail alike. */
+/** Errors come before warnings, each said once, with its charts' names unless all fail alike. */
 export function faultsOf(charts: readonly ChartInfo[]): string | null {
   const shared = charts[0]?.error;
   if (shared && charts.every(({ error, warnings }) => error === shared && !warnings.length)) {
     return shared;
   }
-  const named = (name: string, text: string) => (charts.length > 1 ? `${name}: ${text}` : text);
-  const faults = [
-    ...charts.flatMap(({ name, error }) => (error ? [named(name, error)] : [])),
-    ...charts.flatMap(({ name, warnings }) => warnings.map((text) => named(name, text))),
-  ];
+  const alike = new Map<string, { text: string; names: Set<string> }>();
+  const note = (name: string, text: string) => {
+    // An S-63 message names its file, which is all that differs from one cell to the next.
+    const cause = text.replace(/^(SSE \d\d) \(.*?\)/, "$1");
+    const names = alike.get(cause)?.names ?? new Set();
+    alike.set(cause, { text: names.size > 0 ? cause : text, names: names.add(name) });
+  };
+  for (const { name, error } of charts) if (error) note(name, error);
+  for (const { name, warnings } of charts) for (const text of warnings) note(name, text);
+  const faults = [...alike.values()].map(({ text, names }) => {
+    const who = names.size > MOST_FAULTS ? `${names.size} charts` : [...names].join(", ");
+    return charts.length > 1 ? `${who}: ${text}` : text;
+  });
   const more = faults.length > MOST_FAULTS ? [`And ${faults.length - MOST_FAULTS} more.`] : [];
   return [...faults.slice(0, MOST_FAULTS), ...more].join(" ") || null;
 }

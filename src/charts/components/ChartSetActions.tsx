@@ -12,7 +12,7 @@ import type { Bbox } from "@/geo/bbox";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { spacing } from "@/ui/theme";
+import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
 
 /** `box` is null for a set with nothing to show. */
 export function ChartSetActions({ set, box }: { set: ChartSet; box: Bbox | null }) {
@@ -46,7 +46,14 @@ export function ChartSetActions({ set, box }: { set: ChartSet; box: Bbox | null 
           <FeatureRow feature={feature} title="Unlock to show" onPress={() => show(true)} />
         )}
       </View>
-      {box && <Button title="Go to" variant="secondary" onPress={() => goToChart(box)} />}
+      {box && (
+        <Button
+          title="Go to"
+          variant="secondary"
+          style={styles.go}
+          onPress={() => goToChart(box)}
+        />
+      )}
       <IconButton icon="delete" label={`Delete ${set.name}`} onPress={() => setAsking(true)} />
     </View>
   );
@@ -60,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingRight: spacing.sm,
   },
+  go: { minHeight: TOUCH_SIZE, borderRadius: radii.round },
   question: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, padding: spacing.sm },
   fill: { flexGrow: 1, flexShrink: 1 },
 });

@@ -47,7 +47,7 @@ export function ChartSetCard({ set }: { set: ChartSet }) {
     scaleWords(charts),
     charts.length === 1
       ? editionWords(charts[0])
-      : charts.length > 1
+      : charts.length > 1 && !set.name.startsWith(`${charts.length} `)
         ? countOf(charts.length, "chart")
         : "",
     charts.length === 1 && box ? soundingWords(charts[0]) : "",

@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { useAllowed } from "@/account/hooks/useAllowed";
@@ -10,7 +11,9 @@ import { useProjection } from "@/map/hooks/useProjection";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Notice } from "@/ui/Notice";
 
-/** Says what the shading means wherever a vector chart is in view, and asks for a missing draught. */
+const BRIEFLY_MS = 8000;
+
+/** Says what the shading means when a vector chart comes into view, and asks for a missing draught. */
 export function SafetyDepthNotice({ onAsk }: { onAsk: () => void }) {
   const format = useFormat();
   const { draughtM } = useSnapshot(boatProfile);
@@ -24,6 +27,15 @@ export function SafetyDepthNotice({ onAsk }: { onAsk: () => void }) {
   );
   if (!useAllowed("s57Charts") || !isInView) return null;
   const text = `Safety depth ${format.depth(safetyDepthOf(draughtM, marginM))}`;
-  if (draughtM !== null) return <Notice text={text} />;
+  if (draughtM !== null) return <BriefNotice key={text} text={text} />;
   return <Notice tone="warning" text={`${text}: set your draught`} onPress={onAsk} />;
+}
+
+function BriefNotice({ text }: { text: string }) {
+  const [isShown, setShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(false), BRIEFLY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isShown && <Notice text={text} />;
 }

@@ -5,6 +5,8 @@ import { bboxOfTrack } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
 import { useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
+import { following, toggleFollowing } from "@/position/follow";
+import { boatData } from "@/position/store";
 import { attempt } from "@/routes/components/attempt";
 import { MissingSheet } from "@/routes/components/MissingSheet";
 import { NameField } from "@/routes/components/NameField";
@@ -61,6 +63,7 @@ function Details({ route, WeatherRow }: Props & { route: Route }) {
     attempt(async () => {
       await followRoute(id, chosen ?? 0);
       closeSheets();
+      if (boatData.fix && !following.on) toggleFollowing();
     });
   const remove = () =>
     attempt(() => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { messageOf } from "@/bytes/errors";
+import { useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { chartTime, showTime } from "@/map/time";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { TideCurve } from "@/tides/components/TideCurve";
@@ -18,13 +19,14 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
-import { DAY_MS } from "@/units/measures";
+import { DAY_MS, MINUTE_MS } from "@/units/measures";
 
 export function StationSheet() {
   const { id } = useLocalSearchParams();
   const { sources, loaded } = useTideSources();
   const station = sources.flatMap(({ stations }) => stations).find((one) => one.id === id);
   const source = sources.find((one) => one.id === station?.sourceId);
+  useMarkedPlace(station ?? null);
   return (
     <Sheet title={station?.name.split(",")[0] ?? "Tide station"}>
       {station && source ? (
@@ -61,6 +63,9 @@ function StationDay({ station }: { station: Station }) {
     const setDeg = Math.abs(value) >= 0.05 ? setOf(station, value) : null;
     return format.speed(Math.abs(value)) + (setDeg === null ? "" : ` to ${format.bearing(setDeg)}`);
   };
+  const value = valueAt(station.predictor(), timeMs);
+  const change = valueAt(station.predictor(), timeMs + MINUTE_MS) - value;
+  const trend = change > 0 ? ", rising" : change < 0 ? ", falling" : "";
   const side = station.kind === "height" ? undefined : "Flood is above the line, and ebb below.";
   return (
     <>
@@ -73,7 +78,8 @@ function StationDay({ station }: { station: Station }) {
           />
           <View style={styles.reading}>
             <Text variant="heading" tabular testID="tide-reading">
-              {reading(valueAt(station.predictor(), timeMs))}
+              {reading(value)}
+              {station.kind === "height" && trend}
             </Text>
             <Text variant="caption" tone="secondary" tabular>
               {format.dateTime(timeMs)}

@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useMemo } from "react";
 import { useSnapshot } from "valtio";
 
@@ -19,7 +20,9 @@ export function TideBar({ compact }: { compact: boolean }) {
     () => Array.from({ length: 49 }, (_, i) => (firstHour + i) * HOUR_MS),
     [firstHour],
   );
-  if (!allowed || !shown || sources.length === 0) return null;
+  // Above another sheet, the little chart that is left matters more.
+  const isWanted = usePathname().startsWith("/tides") || !compact;
+  if (!isWanted || !allowed || !shown || sources.length === 0) return null;
   return (
     <Floating style={{ paddingHorizontal: spacing.xs }}>
       <TimeSlider times={times} compact={compact} />

@@ -48,11 +48,15 @@ export function TidesSheet() {
   const search = async () =>
     setFound((await callApi(findTideStations, { query: centre })).stations);
   const open = (id: string) => router.navigate(stationLink(id));
-  const rowOf = (station: StationFacts) => ({
-    title: station.name,
-    subtitle: station.kind === "height" ? "Tide heights" : "Current",
-    value: format.distance(distanceM(centre, station)),
-  });
+  const rowOf = (station: StationFacts) => {
+    const [title, ...region] = station.name.split(/,\s*/);
+    const facts = [
+      station.kind === "height" ? "Tide heights" : "Current",
+      format.distance(distanceM(centre, station)),
+      region.join(", ").replace(/ Current$/, ""),
+    ];
+    return { title, subtitle: facts.filter(Boolean).join(" · ") };
+  };
   const aboard = stationsNear(
     sources.flatMap(({ stations }) => stations),
     centre,
@@ -66,6 +70,7 @@ export function TidesSheet() {
         <Button
           title="Import a harmonic file"
           icon="import"
+          variant={sources.length > 0 ? "secondary" : "primary"}
           onPress={() => void pickAndImport("tides")}
         />
       }

@@ -2,7 +2,7 @@ import type { Polar } from "@/boat/polar/polar";
 import { InputError } from "@/bytes/errors";
 import { baseLand } from "@/charts/base/land";
 import { allCharts, openChartFile } from "@/charts/library/store";
-import { chartLand } from "@/charts/quilt/land";
+import { landForRoute } from "@/charts/quilt/land";
 import { bboxOfTrack } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
 import { type Job, stage } from "@/jobs/job";
@@ -53,10 +53,9 @@ export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
       `No chosen weather file has ${lacking.noun}. Add one that does, or empty that limit.`,
     );
   }
-  const land = [baseLand(() => openAsset("baseChart"))];
+  const base = baseLand(() => openAsset("baseChart"));
   // Hiding a chart does not take its land away.
-  const charts = allCharts();
-  if (charts.length > 0) land.push(chartLand(charts, openChartFile));
+  const land = landForRoute(base, allCharts(), openChartFile, [from, to]);
   const trip = { from, to, departureMs };
   const sources = forecastSources(forecast);
   const search = findRoute({ ...trip, ...sources, stepMin, polar, land, constraints: limits });

@@ -1,5 +1,6 @@
 import type { ChartInfo } from "@/charts/chart";
 import { bboxWidthDeg } from "@/geo/bbox";
+import { keepSide } from "@/geo/clip";
 import { worldX, worldY } from "@/geo/mercator";
 import { wrap360 } from "@/geo/position";
 import { TILE_POINTS } from "@/map/camera";
@@ -98,22 +99,6 @@ function encloses(rings: readonly ArrayLike<number>[], x: number, y: number): bo
     }
   }
   return inside;
-}
-
-/** One step of Sutherland and Hodgman's clipping. */
-function keepSide(ring: number[], axis: number, limit: number, sign: number): number[] {
-  const kept: number[] = [];
-  for (let a = ring.length - 2, b = 0; b < ring.length; a = b, b += 2) {
-    const from = (ring[a + axis] - limit) * sign;
-    const to = (ring[b + axis] - limit) * sign;
-    if (from < 0 !== to < 0) {
-      const start = ring[a + 1 - axis];
-      const along = start + (from / (from - to)) * (ring[b + 1 - axis] - start);
-      kept.push(axis ? along : limit, axis ? limit : along);
-    }
-    if (to >= 0) kept.push(ring[b], ring[b + 1]);
-  }
-  return kept;
 }
 
 /** Whether a cut ring has an edge that does not just run along a cut. */

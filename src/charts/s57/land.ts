@@ -1,6 +1,7 @@
 import type { Cell, Coordinates, Feature } from "@/charts/s57/cell";
 import { pointsOf } from "@/charts/s57/geometry";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
+import { keepSide } from "@/geo/clip";
 import type { LandShape } from "@/geo/land";
 import type { Job } from "@/jobs/job";
 
@@ -53,7 +54,7 @@ function cutAt180(shape: LandShape): LandShape[] {
     const cut = rings
       .map((ring) => ring.map((value, i) => (i % 2 === 0 ? value + shift : value)))
       .flatMap((ring) => (kind === "area" ? [ring] : segmentsOf(ring)))
-      .map((ring) => keepSide(keepSide(ring, 1), -1))
+      .map((ring) => Float64Array.from(keepSide(keepSide(ring, 0, 180, -1), 0, -180, 1)))
       .filter((ring) => ring.length >= 4);
     return cut.length > 0 ? [{ kind, rings: cut }] : [];
   });
@@ -67,19 +68,4 @@ function isInRange(ring: Coordinates): boolean {
 /** Cut whole, a line would gain a stretch along the meridian. */
 function segmentsOf(line: Coordinates): Coordinates[] {
   return Array.from({ length: line.length / 2 - 1 }, (_, i) => line.subarray(2 * i, 2 * i + 4));
-}
-
-/** The part of a ring that is west of 180°, or with side -1 east of -180°. */
-function keepSide(ring: Coordinates, side: 1 | -1): Coordinates {
-  const kept: number[] = [];
-  for (let i = 0, before = ring.length - 2; i < ring.length; before = i, i += 2) {
-    const [lon, lat, lonBefore, latBefore] = [ring[i], ring[i + 1], ring[before], ring[before + 1]];
-    const isInside = lon * side <= 180;
-    if (isInside !== lonBefore * side <= 180) {
-      const share = (180 * side - lonBefore) / (lon - lonBefore);
-      kept.push(180 * side, latBefore + share * (lat - latBefore));
-    }
-    if (isInside) kept.push(lon, lat);
-  }
-  return Float64Array.from(kept);
 }

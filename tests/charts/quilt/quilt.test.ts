@@ -1,9 +1,11 @@
 import { snapshot } from "valtio/vanilla";
 
+import { baseLand } from "@/charts/base/land";
 import { chartCaution } from "@/charts/quilt/caution";
 import { chartLegend } from "@/charts/quilt/facts";
-import { chartLand } from "@/charts/quilt/land";
+import { landForRoute } from "@/charts/quilt/land";
 import { chartsLayer } from "@/charts/quilt/layer";
+import { landOutside, openingAt } from "@/charts/quilt/openings";
 import { chartsAt } from "@/charts/quilt/order";
 import { overlaysAt, raiseOverlay, setOpacity } from "@/charts/quilt/overlays";
 import { chartChoice, chartStyle } from "@/charts/style";
@@ -11,6 +13,7 @@ import { loadCharts } from "@/cli/charts";
 import { worldX, worldY } from "@/geo/mercator";
 import { runJob } from "@/jobs/runner";
 import { cameraAt } from "@/map/camera";
+import { openAsset } from "@/platform/assets";
 import { Coast } from "@/routing/engine/land/coast";
 import { corpusPath, describeCorpus } from "@tests/support/corpus";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
@@ -143,14 +146,50 @@ describeCorpus("real cells", () => {
     expect(namesAt(charts, middle("US5CA16M"), 20_000)).not.toContain("US1WC01M");
   });
 
-  test("a cell's land blocks a leg, and its water does not", async () => {
-    const { charts, openFile } = await load("chesapeake/US5MD1MC");
-    const coast = new Coast([chartLand(charts, openFile)]);
+  test("a cell's land blocks a leg, and its water is open round a route's end", async () => {
+    const { charts, openFile } = await load("chesapeake");
+    const base = baseLand(() => openAsset("baseChart"));
+    const coastFor = (...ends) => new Coast(landForRoute(base, charts, openFile, ends));
+    const spaCreek = { lat: 38.9752, lon: -76.483 };
+    expect(await runJob(coastFor().sourceWithLandAt(spaCreek))).toMatch(/base chart/);
+    const coast = coastFor(spaCreek);
+    expect(await runJob(coast.sourceWithLandAt(spaCreek))).toBeNull();
     coast.isNear(38.97, -76.46, 0.01, 0.01);
     await runJob(coast.load());
     expect(coast.blocksLeg(38.975, -76.465, 38.9787, -76.491)).toBe(true);
-    expect(coast.blocksLeg(38.975, -76.465, 38.965, -76.455)).toBe(false);
+    expect(coast.blocksLeg(38.9752, -76.483, 38.9772, -76.478)).toBe(false);
   });
+});
+
+test.each([0, 180])("an opening at %d° stays in its cell, and leads into no land", async (lon) => {
+  const shifted = (ring) => ring.map((deg, i) => (i % 2 ? deg : deg + lon));
+  // The cell's north-east corner has no data.
+  const outline = shifted([-0.1, -0.1, 0.1, -0.1, 0.1, 0.01, -0.04, 0.01, -0.04, 0.1, -0.1, 0.1]);
+  const bbox = [-0.1, lon - 0.1, 0.1, lon ? -179.9 : 0.1];
+  const cell = { ...flat("cell", 12_000, bbox, [outline]), warnings: [] };
+  const end = { lat: 0, lon: lon - 0.05 };
+  expect(openingAt([{ ...cell, scale: 80_000 }], end)).toBeNull();
+  expect(openingAt([{ ...cell, warnings: ["1 object has a damaged outline"] }], end)).toBeNull();
+  const ground = {
+    kind: "area",
+    rings: [Float64Array.from(shifted([-1, -1, 0, -1, 0, 1, -1, 1]))],
+  };
+  const source = {
+    name: "ground",
+    *shapesIn() {
+      return [ground];
+    },
+  };
+  const coast = new Coast([landOutside(source, [openingAt([cell], end)])]);
+  const isLand = async (lat, east) =>
+    !!(await runJob(coast.sourceWithLandAt({ lat, lon: lon + east })));
+  expect([await isLand(0, -0.05), await isLand(-0.03, -0.08)]).toEqual([false, false]);
+  expect([await isLand(0.011, -0.039), await isLand(-0.04, -0.05)]).toEqual([true, true]);
+  coast.isNear(0, end.lon, 0.04, 0.04);
+  await runJob(coast.load());
+  expect(coast.blocksLeg(0.001, end.lon, -0.03, lon - 0.08)).toBe(false);
+  expect(coast.blocksLeg(0.001, end.lon, -0.04, end.lon)).toBe(true);
+  expect(coast.blocksLeg(0.001, end.lon, 0.001, lon - 0.09)).toBe(true);
 });
 
 describe("the sailor's choices", () => {

@@ -1,5 +1,6 @@
 import type { ChartStyle } from "@/charts/chart";
-import { hasAny, numberOf } from "@/charts/s52/aids/attributes";
+import { classOf, hasAny, numberOf } from "@/charts/s52/aids/attributes";
+import { isDepthArea, leastDepthM } from "@/charts/s52/depth";
 import { edgesOf, encloses, type Spot, spotAt } from "@/charts/s52/marksAnchors";
 import { isDoubtful, soundingSymbol } from "@/charts/s52/soundings";
 import type { ChartSymbol } from "@/charts/s52/symbol";
@@ -7,7 +8,16 @@ import { oval, pen, sketch, solid } from "@/charts/s52/symbolPen";
 import type { Cell, Feature } from "@/charts/s57/cell";
 import { latAtY, lonAtX } from "@/geo/mercator";
 
-export const DANGER_CLASSES = new Set(["UWTROC", "WRECKS", "OBSTRN"]);
+const DANGERS = new Set(["UWTROC", "WRECKS", "OBSTRN"]);
+const OBSTACLES = new Set("LNDARE SLCONS CAUSWY OFSPLF BRIDGE CBLOHD PIPOHD CONVYR".split(" "));
+
+export const isDanger = (feature: Feature) => DANGERS.has(classOf(feature));
+
+/**
+ * What stands in a boat's way or a mast's. SCAMIN does not hide it, since offices set that as low
+ * as twice the cell's scale, and the quilt shows a cell at four times and more.
+ */
+export const isObstacle = (feature: Feature) => OBSTACLES.has(classOf(feature));
 
 const DOTS = [1.2, 1.8];
 const ring = (path: string) => pen(path, "CHBLK", 1.2, DOTS);
@@ -50,11 +60,10 @@ function depthsBeneath(feature: Feature, cell: Cell, anchor: Spot): number[] {
   for (const spot of spots) {
     const [lon, lat] = [lonAtX(spot.x), latAtY(spot.y)];
     for (const area of cell.search(lon - 1e-7, lat - 1e-7, lon + 1e-7, lat + 1e-7)) {
-      if ((area.class !== "DEPARE" && area.class !== "DRGARE") || found.has(area)) continue;
-      if (area.geometry.kind !== "area") continue;
+      if (!isDepthArea(area) || found.has(area)) continue;
       const outline = edgesOf(area.geometry);
       const touches = edges.length > 0 && outline.some(({ edge }) => edges.includes(edge));
-      if (touches || encloses(outline, spot)) found.set(area, numberOf(area, "DRVAL1") ?? -1);
+      if (touches || encloses(outline, spot)) found.set(area, leastDepthM(area));
     }
   }
   return [...found.values()];

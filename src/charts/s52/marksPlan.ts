@@ -3,9 +3,10 @@ import { aidSymbols } from "@/charts/s52/aids/aidSymbols";
 import { numberOf } from "@/charts/s52/aids/attributes";
 import { type LightSectors, lightSectors } from "@/charts/s52/aids/sectors";
 import {
-  DANGER_CLASSES,
   dangerSymbols,
   isAlwaysDry,
+  isDanger,
+  isObstacle,
   ISOLATED_DANGER,
   liesInSafeWater,
   worstDepthM,
@@ -54,7 +55,7 @@ function placeOf({ geometry }: Feature): Pick<FeatureMark, "anchor" | "extent"> 
 type Look = Pick<FeatureMark, "role" | "priority" | "symbols" | "captions"> & Partial<FeatureMark>;
 
 function lookOf(feature: Feature, cell: Cell, style: ChartStyle): Look | null {
-  if (DANGER_CLASSES.has(feature.class)) {
+  if (isDanger(feature)) {
     // Above other points and below the aids that mark it, with the shoalest on top.
     const priority = 7.5 - Math.atan(worstDepthM(feature)) / 4;
     return { role: "danger", priority, symbols: dangerSymbols(feature, style), captions: [] };
@@ -84,7 +85,9 @@ export function planMark(
   const look = lookOf(feature, cell, style);
   const place = look && placeOf(feature);
   if (!look || !place) return null;
-  const mark = { feature, sectors: null, atEveryScale: false, ...look, ...place };
+  // An obstacle's line or area is painted, and its mark is only a name or a clearance.
+  const atEveryScale = !place.extent && isObstacle(feature);
+  const mark = { feature, sectors: null, atEveryScale, ...look, ...place };
   if (look.role !== "danger") return mark;
   if (!liesInSafeWater(feature, cell, place.anchor, style.safetyDepthM, safeWaterM)) return mark;
   if (isAlwaysDry(feature)) return { ...mark, priority: 8, atEveryScale: true };

@@ -2,6 +2,7 @@ import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 
 import type { ChartDisplay } from "@/charts/chart";
 import { type Look, lookOf } from "@/charts/s52/areas";
+import { isDanger, isObstacle } from "@/charts/s52/dangers";
 import { safetyOf } from "@/charts/s52/depth";
 import { LINES } from "@/charts/s52/lines";
 import { s52Colour } from "@/charts/s52/palette";
@@ -22,7 +23,6 @@ const INTERSECT = 1;
 const TINT_ALPHA = "66";
 const SAFETY_PRIORITY = 7.5;
 const SAFETY_EDGES_PER_PAUSE = 200;
-const DANGERS = new Set(["WRECKS", "OBSTRN", "UWTROC"]);
 
 /** Paints a cell's areas and lines from 0 to `TILE_POINTS`. */
 export function* paintCell(
@@ -81,9 +81,10 @@ export function featuresOver(cell: Cell, { zoom, x, y }: TileAddress): Feature[]
 
 /** Gives whether the feature is shown. */
 function addFeature(strokes: TileStrokes, feature: Feature, view: ChartDisplay, safeFromM: number) {
-  // A danger that could stop the boat keeps its extent at every scale.
+  // What could stop the boat keeps its extent at every scale.
   const isHazard =
-    DANGERS.has(feature.class) && !(parseFloat(feature.attributes.VALSOU) > safeFromM);
+    isObstacle(feature) ||
+    (isDanger(feature) && !(parseFloat(feature.attributes.VALSOU) > safeFromM));
   const isShown = isHazard ? isInForce(feature, view.style.today) : isShownAt(feature, view);
   const look = isShown && lookOf(feature, safeFromM);
   if (look) addLook(strokes, feature.geometry, look);

@@ -1,4 +1,4 @@
-import { hasAny, numberOf } from "@/charts/s52/aids/attributes";
+import { classOf, hasAny, numberOf } from "@/charts/s52/aids/attributes";
 import { ART, badge } from "@/charts/s52/pointsArt";
 import type { ChartSymbol } from "@/charts/s52/symbol";
 import type { Feature } from "@/charts/s57/cell";
@@ -153,7 +153,7 @@ const UNKNOWN = point(5, ART.unknown);
 /** The symbol of anything but an aid, a danger or a sounding. Null where it has none. */
 export function pointSymbol(feature: Feature): { symbol: ChartSymbol; priority: number } | null {
   const { kind } = feature.geometry;
-  const known = POINT_RULES.get(feature.class);
+  const known = POINT_RULES.get(classOf(feature));
   const isMarked = known
     ? kind === "point" || (kind === "area" && known.inAreas)
     : kind === "point" || feature.class.startsWith("#");

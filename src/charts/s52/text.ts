@@ -1,9 +1,9 @@
 import type { ChartStyle } from "@/charts/chart";
-import { numberOf } from "@/charts/s52/aids/attributes";
+import { classOf, numberOf } from "@/charts/s52/aids/attributes";
 import { aidLabel, lightDescription } from "@/charts/s52/aids/description";
 import type { ColourToken } from "@/charts/s52/palette";
-import { cutDown } from "@/charts/s52/soundings";
 import type { Feature } from "@/charts/s57/cell";
+import { cutLength, depthWords } from "@/charts/s57/describeMeasures";
 import type { LabelSide } from "@/map/labels";
 import { LENGTH_UNITS } from "@/units/preferences";
 
@@ -44,17 +44,9 @@ const NAMES: Record<string, Omit<Caption, "text">> = {
   RDOCAL: regulated,
 };
 
-/** Cut down to a tenth, so that it never promises more room than there is. */
-function cutLength(metres: number, unit: keyof typeof LENGTH_UNITS): string {
-  const { scale, symbol } = LENGTH_UNITS[unit];
-  return `${cutDown(metres * scale * 10) / 10} ${symbol}`;
-}
-
 /** With its unit, since a contour's figure would otherwise read as a sounding. */
 export function depthText(depthM: number, { depthUnit }: ChartStyle): string {
-  return depthM < 0
-    ? `dries ${cutLength(depthM, depthUnit).slice(1)}`
-    : cutLength(depthM, depthUnit);
+  return depthWords(depthM, LENGTH_UNITS[depthUnit]).replace("depth ", "");
 }
 
 const CLEARANCES = { VERCSA: "safe clr", VERCLR: "clr", VERCCL: "clr cl", VERCOP: "clr op" };
@@ -62,7 +54,7 @@ const CLEARANCES = { VERCSA: "safe clr", VERCLR: "clr", VERCCL: "clr cl", VERCOP
 function clearances(feature: Feature, style: ChartStyle): string {
   const figures = Object.entries(CLEARANCES).flatMap(([acronym, word]) => {
     const metres = numberOf(feature, acronym);
-    return metres === null ? [] : `${word} ${cutLength(metres, style.heightUnit)}`;
+    return metres === null ? [] : `${word} ${cutLength(metres, LENGTH_UNITS[style.heightUnit])}`;
   });
   // Under a power line, only the safe clearance counts.
   return numberOf(feature, "VERCSA") === null ? figures.join(", ") : figures[0];
@@ -118,7 +110,7 @@ const FIGURES: Record<string, [Writer, Omit<Caption, "text">]> = {
   DEPCNT: [measure("VALDCO", depthText), { rank: 3, size: 9, token: "CHGRD" }],
   SBDARE: [seabed, { ...minor, rank: 1 }],
   LNDELV: [
-    measure("ELEVAT", (m, style) => cutLength(m, style.heightUnit)),
+    measure("ELEVAT", (m, style) => cutLength(m, LENGTH_UNITS[style.heightUnit])),
     { rank: 0, size: 9, token: "LANDF" },
   ],
 };
@@ -144,12 +136,12 @@ export function aidCaptions(feature: Feature, style: ChartStyle): Caption[] {
 /** What is printed on or beside anything but an aid. */
 export function captions(feature: Feature, style: ChartStyle): Caption[] {
   const found: Caption[] = [];
-  const [write, figureLook] = FIGURES[feature.class] ?? [];
+  const [write, figureLook] = FIGURES[classOf(feature)] ?? [];
   const isLandContour = feature.class === "LNDELV" && feature.geometry.kind === "line";
   const figure = !isLandContour && write?.(feature, style);
   if (figure) found.push({ ...figureLook, text: figure });
   const name = (feature.attributes.OBJNAM || feature.attributes.NOBJNM)?.trim();
-  const nameLook = NAMES[feature.class];
+  const nameLook = NAMES[classOf(feature)];
   if (name && nameLook && style.names) found.push({ ...nameLook, text: shortened(name) });
   return found;
 }

@@ -1,6 +1,7 @@
 import type { PickQuery } from "@/charts/chart";
 import { classOf, codesOf, hasAny, numberOf } from "@/charts/s52/aids/attributes";
 import { aidLabel, lightDescription } from "@/charts/s52/aids/description";
+import { isDanger } from "@/charts/s52/dangers";
 import { className } from "@/charts/s57/catalogue";
 import type { Feature } from "@/charts/s57/cell";
 import { capitalised } from "@/charts/s57/describeAttributes";
@@ -54,8 +55,6 @@ const CLEARANCES: Record<string, string> = {
 };
 const HEADROOMS = ["VERCLR", "VERCSA", "VERCCL", "VERCOP"];
 const LONGEST_REMARK = 80;
-
-export const isDanger = (feature: Feature) => /^(UWTROC|WRECKS|OBSTRN)$/.test(classOf(feature));
 
 export const isOverhead = (feature: Feature) => /^(BRIDGE|CBLOHD|PIPOHD)$/.test(classOf(feature));
 

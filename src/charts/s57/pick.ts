@@ -1,9 +1,10 @@
 import type { Finding, PickQuery } from "@/charts/chart";
 import { classOf, partsAt } from "@/charts/s52/aids/attributes";
+import { isDanger, isObstacle } from "@/charts/s52/dangers";
 import { isDoubtful } from "@/charts/s52/soundings";
 import { isInForce, SCAMIN_GRACE } from "@/charts/s52/visibility";
 import type { Cell, Feature } from "@/charts/s57/cell";
-import { isDanger, isOverhead, summaryOf } from "@/charts/s57/describe";
+import { isOverhead, summaryOf } from "@/charts/s57/describe";
 import {
   attachmentsOf,
   capitalised,
@@ -51,10 +52,10 @@ export function* pickCell(cell: Cell, query: PickQuery): Job<Finding[]> {
 
 const nearness = (distanceM: number, { radiusM }: PickQuery) => 0.9 * (1 - distanceM / radiusM);
 
-/** A symbol left off the chart at this scale cannot be what was tapped. Dangers always count. */
+/** A symbol left off the chart at this scale cannot be what was tapped. Hazards always count. */
 function isTooSmall(feature: Feature, { scale }: PickQuery): boolean {
   const { geometry, attributes } = feature;
-  if (geometry.kind === "area" || isDanger(feature)) return false;
+  if (geometry.kind === "area" || isDanger(feature) || isObstacle(feature)) return false;
   return scale / SCAMIN_GRACE > (Number(attributes.SCAMIN) || Infinity);
 }
 

@@ -44,10 +44,15 @@ export const activeLeg = proxy({ ...NO_LEG, ...NO_FIGURES });
 
 const idle = (route: Route) => (route.activeLeg === null ? route : { ...route, activeLeg: null });
 
+/** The point that the sailor went back for. Lying beyond it already does not count as passing it. */
+let goneBackFor: string | undefined;
+
 export function followRoute(id: string, leg = 0): Promise<void> {
   return changeRecords(({ routes }) => {
-    const ids = routes.find((route) => route.id === id)?.waypointIds;
+    const route = routes.find((one) => one.id === id);
+    const ids = route?.waypointIds;
     if (!ids?.[leg] || !ids[leg + 1]) throw new InputError("The route has no such leg to follow.");
+    goneBackFor = leg < (route?.activeLeg ?? 0) ? ids[leg + 1] : undefined;
     return {
       routes: routes.map((one) => (one.id === id ? { ...one, activeLeg: leg } : idle(one))),
     };
@@ -103,6 +108,8 @@ function hasReached(fix: BoatFix, from: Waypoint, to: Waypoint): boolean {
   // On a short leg the circle shrinks, or the points of a channel would be skipped together.
   if (lengthM === 0 || distanceM(fix, to) <= Math.min(ARRIVAL_RADIUS_M, lengthM / 2)) return true;
   const { acrossM, alongM } = offsetFrom(from, to, fix);
+  if (alongM < lengthM && to.id === goneBackFor) goneBackFor = undefined;
+  if (to.id === goneBackFor) return false;
   return alongM >= lengthM && Math.abs(acrossM) <= Math.max(ABEAM_REACH_M, lengthM / 4);
 }
 

@@ -77,6 +77,24 @@ test("follows a route across 180°", async () => {
   stop();
 });
 
+test("a sailor who goes back for a missed mark keeps that leg until it is rounded", async () => {
+  account.fullUnlocked = true;
+  const stop = startFollowing();
+  const legAt = async (lat, lon) => {
+    sinkFor("network").fix({ lat, lon, sogKn: 6, cogDeg: 90 });
+    await settled();
+    return activeLeg.leg;
+  };
+  const { id } = await store.createRoute("", [at(0, 0), at(0, 0.1), at(1, 0.1)]);
+  await followRoute(id);
+  expect(await legAt(0.005, 0.102)).toBe(1);
+  await followRoute(id, 0);
+  expect([await legAt(0.005, 0.103), await legAt(0, 0.099)]).toEqual([0, 0]);
+  expect(await legAt(-0.001, 0.101)).toBe(1);
+  clearBoatData();
+  stop();
+});
+
 test("a GPX file is imported whole or not at all", async () => {
   await startImports([gpxReader]);
   const give = (lat) => {

@@ -11,11 +11,13 @@ interface JsonRows {
   noun: string;
   /** How to get it back. */
   advice?: string;
+  /** Clears up after rows were removed. */
+  tidy?: () => Promise<void>;
 }
 
 /** Runs `read`. Rows whose JSON is damaged are removed and reported, so that the rest still load. */
 export async function withoutDamaged<T>(
-  { tables, table, columns, noun, advice = "" }: JsonRows,
+  { tables, table, columns, noun, advice = "", tidy }: JsonRows,
   read: () => Promise<T>,
 ): Promise<T> {
   try {
@@ -31,5 +33,6 @@ export async function withoutDamaged<T>(
     reportProblem(name, `A saved ${noun} was damaged, and has been removed. ${advice}`.trim());
     await libraryTables.query("UPDATE kept_files SET entryId = NULL WHERE entryId = ?", [id]);
   }
+  await tidy?.();
   return read();
 }

@@ -134,7 +134,7 @@ export async function commitImport(
   await libraryTables.transaction(async (tx) => {
     for (const { id, paths, outcome } of entries) {
       await outcome.save(tx);
-      for (const path of paths) await keepFile(tx, record.id, id, path);
+      for (const path of paths) await keepFile(tx, record.id, outcome.keeper ?? id, path);
     }
     await saveImport(tx, { ...record, state: "done" });
   });

@@ -53,6 +53,8 @@ export interface Outcome {
   publish(): void;
   /** The entries that it makes or changes, where that is not just the new one. */
   entryIds?: readonly string[];
+  /** Owns the kept files in the new entry's place, where they outlive it or are shared. */
+  keeper?: string;
   /** What its entries need of the tier, where that differs from file to file. */
   features?: readonly Feature[];
   /** What the sailor should be told, although the set was read. */

@@ -184,6 +184,7 @@ describeCorpus("a chart's new edition", () => {
     await app.sql.exec("UPDATE charts SET info = substr(info, 1, 40)");
     const again = await start(app.device);
     expect(again.problems()).toMatch(/chart was damaged.*Import it again/);
+    expect(again.stored()).toEqual([]);
     await again.importFiles(edition(17));
     expect(editions(again)).toBe("17");
   });

@@ -4,7 +4,7 @@ import { type Arrival, baseName, type Shelf } from "@/charts/library/importer";
 import { CHART_IMPORTERS, claimChartFiles, describeCharts } from "@/charts/library/importers";
 import { placeCharts } from "@/charts/library/placing";
 import { faultsOf, pathsOf, type SetChange, type StoredSet } from "@/charts/library/sets";
-import { chartTables, saveChanges } from "@/charts/library/tables";
+import { CHART_KEEPER, chartTables, saveChanges } from "@/charts/library/tables";
 import { asOf } from "@/charts/s63/expiry";
 import type { FileReader, Outcome } from "@/files/reader";
 import type { StoredFile } from "@/files/workspace";
@@ -93,6 +93,7 @@ export function createChartReader(
           for (const extra of extras) extra.publish();
           publish(changes);
         },
+        keeper: CHART_KEEPER,
         entryIds: filled.map(({ label }) => label.id),
         features: charts.flatMap(({ status, format, protection }) =>
           status === "ready" || protection?.needsIdentity ? [CHART_IMPORTERS[format].feature] : [],

@@ -14,7 +14,13 @@ import {
   summariseSet,
   withChanges,
 } from "@/charts/library/sets";
-import { chartTables, saveChanges, selectSets, updateVisible } from "@/charts/library/tables";
+import {
+  chartTables,
+  removeUnlistedFiles,
+  saveChanges,
+  selectSets,
+  updateVisible,
+} from "@/charts/library/tables";
 import { asOf } from "@/charts/s63/expiry";
 import { loadPermits } from "@/charts/s63/store";
 import { CHART_KINDS } from "@/charts/summary";
@@ -72,6 +78,7 @@ const CHARTS = {
   columns: ["info"],
   noun: "chart",
   advice: "Import it again.",
+  tidy: removeUnlistedFiles,
 };
 
 const PERMITS = {

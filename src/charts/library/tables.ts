@@ -8,7 +8,7 @@ import {
   withChanges,
 } from "@/charts/library/sets";
 import { featureTables, type Transaction } from "@/files/database";
-import { discardFile } from "@/files/library";
+import { discardFile, libraryTables, removeDiscarded } from "@/files/library";
 
 export const chartTables = featureTables("charts", [
   `CREATE TABLE chart_sets (
@@ -32,6 +32,19 @@ export async function selectSets(): Promise<StoredSet[]> {
       sets.push({ label: { ...label, visible: Boolean(label.visible) }, charts });
   }
   return sets;
+}
+
+/** Every chart file is kept under this one name, since updates and notes join charts later. */
+export const CHART_KEEPER = "charts";
+
+/** For when a record is lost, and with it the list of its files. */
+export async function removeUnlistedFiles(): Promise<void> {
+  await libraryTables.query(
+    `UPDATE kept_files SET entryId = NULL WHERE entryId = ? AND path NOT IN (
+       SELECT json_extract(file.value, '$.path') FROM charts, json_each(info, '$.files') AS file)`,
+    [CHART_KEEPER],
+  );
+  await removeDiscarded();
 }
 
 export async function updateVisible(id: string, visible: boolean): Promise<void> {

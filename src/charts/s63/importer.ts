@@ -52,7 +52,7 @@ export const s63Importer: ChartImporter = {
       ({ chart, replaces }) => isOtherKey(chart) && !isOtherKey(replaces),
     );
     if (first) shelf.tell(outermost(first.from.name), sseMessage(26));
-    saveRecords(shelf, keyring.changed, yield* keyring.usable());
+    yield* saveRecords(shelf, keyring.changed, yield* keyring.usable());
     return arrivals;
   },
 };

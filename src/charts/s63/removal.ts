@@ -38,7 +38,7 @@ export async function removePermits(choice: PermitChoice): Promise<void> {
     function* (shelf) {
       keyring = yield* Keyring.open();
       keyring.drop((permit) => isChosen(choice, permit));
-      saveRecords(shelf, keyring.changed, yield* keyring.usable());
+      yield* saveRecords(shelf, keyring.changed, yield* keyring.usable());
     },
   );
   replaced.forEach(closeChart);

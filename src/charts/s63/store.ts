@@ -5,6 +5,7 @@ import { chartTables } from "@/charts/library/tables";
 import { IHO_KEY, isIhoKey, type PublicKey, readPublicKey } from "@/charts/s63/scheme/keys";
 import type { CellPermit } from "@/charts/s63/scheme/permits";
 import { SseError } from "@/charts/s63/scheme/sse";
+import type { Job } from "@/jobs/job";
 import { persisted } from "@/settings/persisted";
 
 export interface HeldPermit extends CellPermit {
@@ -56,20 +57,38 @@ export function listPermits(permits: readonly CellPermit[]): void {
     .sort((a, b) => Number(a.cell > b.cell) - Number(a.cell < b.cell));
 }
 
-export function saveRecords(
+const RECORDS_A_STATEMENT = 500;
+
+/** Prepared in steps, since a world-wide set has a record for each of 20,000 cells. */
+export function* saveRecords(
   shelf: Pick<Shelf, "alsoSave">,
   changed: ReadonlyMap<string, CellRecord>,
   usable: readonly CellPermit[],
-): void {
+): Job<void> {
+  const batches: Record<string, CellRecord>[] = [];
+  const next = new Map<string, CellRecord>();
+  for (const [cell, record] of records) {
+    if (next.set(cell, record).size % RECORDS_A_STATEMENT === 0) yield;
+  }
+  let count = 0;
+  for (const [cell, record] of changed) {
+    if (count++ % RECORDS_A_STATEMENT === 0) {
+      batches.push({});
+      yield;
+    }
+    next.set(cell, record);
+    batches[batches.length - 1][cell] = record;
+  }
   shelf.alsoSave({
     async save(tx) {
-      for (const [cell, record] of changed) {
-        const values = [cell, JSON.stringify(record)];
-        await tx.query("INSERT OR REPLACE INTO s63_records VALUES (?, ?)", values);
+      for (const batch of batches) {
+        await tx.query("REPLACE INTO s63_records SELECT key, value FROM json_each(?)", [
+          JSON.stringify(batch),
+        ]);
       }
     },
     publish() {
-      records = new Map([...records, ...changed]);
+      records = next;
       listPermits(usable);
     },
   });

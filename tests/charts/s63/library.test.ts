@@ -19,7 +19,14 @@ import { standInForDevice } from "@/charts/s63/keyring";
 import { checkClock, s63Notices } from "@/charts/s63/notices";
 import { chartsStoppedBy, removePermits } from "@/charts/s63/removal";
 import { recheckProtectedCharts } from "@/charts/s63/start";
-import { importAdminKey, permitStore, resetAdminKey } from "@/charts/s63/store";
+import {
+  cellRecords,
+  importAdminKey,
+  loadPermits,
+  permitStore,
+  resetAdminKey,
+  saveRecords,
+} from "@/charts/s63/store";
 import { chartStyle } from "@/charts/style";
 import { chartInfo } from "@/cli/chartInfo";
 import { importFiles, startImports } from "@/files/imports";
@@ -272,4 +279,16 @@ describeCorpus("protected charts", () => {
     await importFiles([zip(contents("s57/boston/US5BOSCD"))]);
     expect((await draw()).equals(drawn)).toBe(true);
   });
+});
+
+test("a world set's records are saved in a few statements, and read back whole", async () => {
+  const record = { permits: [], skippedIn: 'The "world" set' };
+  const changed = new Map(Array.from({ length: 2000 }, (_, i) => [`ZZ5${10000 + i}`, record]));
+  let extra;
+  await runJob(saveRecords({ alsoSave: (given) => (extra = given) }, changed, []));
+  const query = jest.fn(chartTables.query);
+  await extra.save({ query });
+  expect(query).toHaveBeenCalledTimes(4);
+  await loadPermits();
+  expect([...cellRecords()].filter(([cell]) => changed.has(cell))).toEqual([...changed]);
 });

@@ -20,7 +20,7 @@ export const WATCH_IS_ARMED =
 export const USUAL_START = { name: "off Brittany", at: { lat: 48, lon: -5.6 } };
 
 /** Close enough to see the boat move, and wide enough to steer by the coast. */
-const VOYAGE_ZOOM = 8;
+const VOYAGE_ZOOM = 7;
 const PROMPTLY = { timeoutMs: 8 * SECOND_MS };
 
 export const simulationChoice = proxy({

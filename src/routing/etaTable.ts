@@ -1,3 +1,4 @@
+import { wrap180 } from "@/geo/position";
 import { distanceM } from "@/geo/sphere";
 import type { SailedPoint } from "@/routing/engine/types";
 import type { Formatters } from "@/units/format";
@@ -18,7 +19,18 @@ export function distancesToGoM(points: readonly SailedPoint[]): number[] {
   return toGo;
 }
 
-/** Thinned by time, since the router's points crowd near land. Both ends are always kept. */
+/** A smaller change of course than this may be left out of a long table. */
+const TURN_DEG = 30;
+
+/** A tack, a gybe or a sharp turn. Without its row, the row before would point the wrong way. */
+function turnsAt(points: readonly SailedPoint[], i: number): boolean {
+  const [before, leg] = [points[i - 1].leg, points[i].leg];
+  if (!before || !leg) return false;
+  const turnDeg = Math.abs(wrap180(leg.courseDeg - before.courseDeg));
+  return turnDeg >= TURN_DEG || leg.twaDeg < 0 !== before.twaDeg < 0;
+}
+
+/** Thinned by time, since the router's points crowd near land. Ends and turns are always kept. */
 function shownIndices(points: readonly SailedPoint[]): number[] {
   const all = points.map((_, i) => i);
   if (points.length <= MOST_ROWS) return all;
@@ -26,7 +38,7 @@ function shownIndices(points: readonly SailedPoint[]): number[] {
   const leastMs = (points[last].timeMs - points[0].timeMs) / MOST_ROWS;
   const gapMs = ROW_GAPS_MS.find((ms) => ms >= leastMs) ?? leastMs;
   const slot = (i: number) => Math.floor((points[i].timeMs - points[0].timeMs) / gapMs);
-  return all.filter((i) => i === 0 || i === last || slot(i) > slot(i - 1));
+  return all.filter((i) => i === 0 || i === last || slot(i) > slot(i - 1) || turnsAt(points, i));
 }
 
 export function etaTable(points: readonly SailedPoint[], format: Formatters) {
@@ -40,10 +52,10 @@ export function etaTable(points: readonly SailedPoint[], format: Formatters) {
     header: [
       `Time ${times[0].at(-1)}`,
       "Course",
-      `Boat ${speed.symbol}`,
+      "TWA",
       `Wind ${wind.symbol}`,
       "From",
-      "TWA",
+      `Boat ${speed.symbol}`,
       "To go",
     ],
     rows: shown.map((i, row) => {
@@ -51,10 +63,10 @@ export function etaTable(points: readonly SailedPoint[], format: Formatters) {
       const sailing = leg
         ? [
             leg.speedKn > 0 ? format.bearing(leg.courseDeg) : DASH,
-            format.number(toUnit(leg.speedKn, speed), 1),
+            `${format.number(Math.abs(leg.twaDeg))}° ${leg.twaDeg < 0 ? "P" : "S"}`,
             format.number(toUnit(leg.twsKn, wind)),
             format.bearing(leg.twdDeg),
-            `${format.number(Math.abs(leg.twaDeg))}° ${leg.twaDeg < 0 ? "P" : "S"}`,
+            format.number(toUnit(leg.speedKn, speed), 1),
           ]
         : [DASH, DASH, DASH, DASH, DASH];
       return [

@@ -12,9 +12,21 @@ const pointsAt = (minutes) =>
 
 test("a short route shows every leg", () => {
   const { header, rows } = etaTable(pointsAt([0, 2, 600]), createFormatters());
-  expect(header).toEqual(["Time UTC", "Course", "Boat kn", "Wind kn", "From", "TWA", "To go"]);
-  expect(rows[0].slice(0, 6)).toEqual(["Wed 09:00", "250°", "5.2", "15", "208°", "42° P"]);
+  expect(header).toEqual(["Time UTC", "Course", "TWA", "Wind kn", "From", "Boat kn", "To go"]);
+  expect(rows[0].slice(0, 6)).toEqual(["Wed 09:00", "250°", "42° P", "15", "208°", "5.2"]);
   expect(rows.map(([time]) => time)).toEqual(["Wed 09:00", "Wed 09:02", "Wed 19:00"]);
+});
+
+test("thinning keeps a short tack, and the tack back", () => {
+  const points = pointsAt(Array.from({ length: 200 }, (_, i) => i * 10));
+  points[2].leg = { ...leg, courseDeg: 166, twaDeg: 42 };
+  const { rows } = etaTable(points, createFormatters());
+  expect(rows.slice(0, 4).map((row) => row.slice(0, 3).join(" "))).toEqual([
+    "Wed 09:00 250° 42° P",
+    "Wed 09:20 166° 42° S",
+    "Wed 09:30 250° 42° P",
+    "Wed 10:00 250° 42° P",
+  ]);
 });
 
 test("a long route is thinned by time, however its points crowd, and keeps its end", () => {

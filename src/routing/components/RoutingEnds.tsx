@@ -5,12 +5,14 @@ import { bboxOfTrack } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
 import { useChartTaps } from "@/map/hooks/useChartFocus";
 import { showArea } from "@/map/store";
+import { boatData } from "@/position/store";
 import { END_LABELS } from "@/routing/components/RoutingPins";
 import { placeEnd, type RouteEnd, routingChoice } from "@/routing/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
-import { activeWeather } from "@/weather/active";
+import { useWeatherFiles } from "@/weather/hooks/useWeatherFiles";
+import { isInService } from "@/weather/store";
 
 /** Off Falmouth to off A Coruña, inside the sample forecast. */
 const SAMPLE_PASSAGE = { from: { lat: 50.1, lon: -5.0 }, to: { lat: 43.43, lon: -8.38 } };
@@ -25,9 +27,16 @@ function placeSamplePassage(): void {
 export function RoutingEnds() {
   const format = useFormat();
   const ends = useSnapshot(routingChoice);
-  const { everyFile: forecast } = useSnapshot(activeWeather);
+  const weather = useWeatherFiles().filter(isInService);
+  const isSample = weather.length > 0 && weather.every((file) => file.isSample);
   const [chosen, setChosen] = useState<RouteEnd>();
   const placing = chosen ?? (!ends.from ? "from" : !ends.to ? "to" : undefined);
+  const hasFix = !!useSnapshot(boatData).fix;
+  const startAtBoat = () => {
+    const { fix } = boatData;
+    if (fix) placeEnd("from", { lat: fix.lat, lon: fix.lon });
+    setChosen(undefined);
+  };
   useChartTaps(
     useCallback(
       (at: GeoPoint) => {
@@ -49,7 +58,10 @@ export function RoutingEnds() {
           onPress={() => setChosen(end)}
         />
       ))}
-      {forecast.isSample && !ends.to && (
+      {hasFix && placing === "from" && (
+        <Row icon="boat" title="Start at the boat" tone="accent" onPress={startAtBoat} />
+      )}
+      {isSample && !ends.to && (
         <Row title="Try a sample passage" tone="accent" onPress={placeSamplePassage} />
       )}
     </Section>

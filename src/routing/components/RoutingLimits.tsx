@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { type LimitField, limitFields, type LimitName } from "@/routing/limits";
 import { routingChoice, setLimit } from "@/routing/store";
@@ -15,9 +16,13 @@ export function RoutingLimits({ onWrong }: { onWrong: OnWrong }) {
   const { units } = useFormat();
   return (
     <Section title="Limits" footer="An empty field sets no limit.">
-      {limitFields(units).map((field) => (
-        <Limit key={field.name + field.unit.symbol} field={field} onWrong={onWrong} />
-      ))}
+      <View style={styles.grid}>
+        {limitFields(units).map((field) => (
+          <View key={field.name + field.unit.symbol} style={styles.cell}>
+            <Limit field={field} onWrong={onWrong} />
+          </View>
+        ))}
+      </View>
     </Section>
   );
 }
@@ -55,3 +60,8 @@ function Limit({ field, onWrong }: { field: LimitField; onWrong: OnWrong }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  cell: { width: "50%" },
+});

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import { useState } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { usePolarOptions } from "@/boat/hooks/usePolarOptions";
@@ -46,6 +46,14 @@ export function RoutingSheet() {
   const { timeMs } = useSnapshot(chartTime);
   const files = useSnapshot(weatherLibrary).files.filter(({ status }) => status === "ready");
   const [wrongLimits, setWrongLimits] = useState<LimitName[]>([]);
+  // Reading the result moves the slider, which must not move the next run's departure.
+  const ranFromMs = useRef<number>(undefined);
+  useFocusEffect(
+    useCallback(() => {
+      if (ranFromMs.current !== undefined) showTime(ranFromMs.current);
+      ranFromMs.current = undefined;
+    }, []),
+  );
 
   if (files.length === 0) {
     return (
@@ -63,7 +71,9 @@ export function RoutingSheet() {
 
   const run = async () => {
     const used = files.map(({ id }) => id).filter((id) => !skippedGribIds.includes(id));
-    if (await startRouting(used, timeMs)) router.navigate("/routing/result");
+    if (!(await startRouting(used, timeMs))) return;
+    ranFromMs.current = timeMs;
+    router.navigate("/routing/result");
   };
   const include = (id: string, on: boolean) => {
     const others = skippedGribIds.filter((skipped) => skipped !== id);
@@ -86,7 +96,7 @@ export function RoutingSheet() {
   return (
     <Sheet title="Routing" footer={footer}>
       <RoutingEnds />
-      <Section footer="The departure is the time slider's time.">
+      <Section>
         <Row title="Departure" subtitle={format.dateTime(timeMs)}>
           <IconButton
             icon="minus"
@@ -99,8 +109,6 @@ export function RoutingSheet() {
             onPress={() => showTime((Math.floor(timeMs / HOUR_MS) + 1) * HOUR_MS)}
           />
         </Row>
-      </Section>
-      <Section>
         <ChoiceRow
           title="Polar"
           options={polars}

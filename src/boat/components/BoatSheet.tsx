@@ -13,7 +13,7 @@ export function BoatSheet() {
   const unit = useFormat().units.height;
   const profile = useSnapshot(boatProfile, { sync: true });
   return (
-    <Sheet title="Boat">
+    <Sheet title="Boat" detent="full">
       <StorageBanner />
       <Section title="Hull">
         <LengthField

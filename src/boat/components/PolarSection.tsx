@@ -1,7 +1,14 @@
 import { useSnapshot } from "valtio";
 
+import { PolarTargets } from "@/boat/components/PolarTargets";
 import { usePolarOptions } from "@/boat/hooks/usePolarOptions";
-import { deletePolar, polarChoice, polarLibrary, polarReader } from "@/boat/polar/store";
+import {
+  deletePolar,
+  polarChoice,
+  polarLibrary,
+  polarReader,
+  polarWithId,
+} from "@/boat/polar/store";
 import { messageOf } from "@/bytes/errors";
 import { ImportBanner } from "@/files/components/ImportBanner";
 import { pickAndImport, reportProblem } from "@/files/imports";
@@ -16,6 +23,7 @@ export function PolarSection() {
   const options = usePolarOptions();
   const { polarId } = useSnapshot(polarChoice);
   const imported = useSnapshot(polarLibrary).polars.find(({ id }) => id === polarId);
+  const polar = polarWithId(polarId);
 
   const importOne = async () => {
     const { entries } = await pickAndImport(polarReader.kind);
@@ -34,6 +42,7 @@ export function PolarSection() {
           value={polarId ?? NONE.value}
           onChange={(id) => (polarChoice.polarId = id || null)}
         />
+        {polar && <PolarTargets polar={polar} />}
         <Row title="Import a polar" icon="import" onPress={importOne} />
       </Section>
       <ImportBanner />

@@ -8,8 +8,12 @@ export const NO_FIX_MS = MINUTE_MS;
 export const SILENCE_MS = 2 * MINUTE_MS;
 /** Room for a receiver's wander, which would otherwise ring at full stretch. */
 const GPS_MARGIN_M = 10;
+/** Satellites do better than this even below deck. A place found by Wi-Fi or phone mast does not. */
+const SATELLITE_ACCURACY_M = 50;
 
 export type AlarmCause = "dragging" | "noFix";
+
+export type RatedPoint = GeoPoint & { accuracyM?: number | null };
 
 export interface Watch {
   id: string | null;
@@ -29,7 +33,7 @@ export interface Watch {
 export type WatchEvent =
   | { kind: "arm"; id: string }
   | { kind: "adjust"; anchor: GeoPoint | null; radiusM: number }
-  | { kind: "fix"; at: GeoPoint }
+  | { kind: "fix"; at: RatedPoint }
   | { kind: "clockSet"; byMs: number }
   | { kind: "tick" | "silence" | "disarm" };
 
@@ -46,6 +50,10 @@ export const NO_WATCH: Watch = {
 };
 
 export const isRadius = (metres: number) => metres >= RADIUS_M.min && metres <= RADIUS_M.max;
+
+/** Whether a fix is too rough to show that the boat is inside the circle. */
+export const isTooRough = ({ accuracyM }: RatedPoint, radiusM: number) =>
+  (accuracyM ?? 0) > Math.max(radiusM, SATELLITE_ACCURACY_M);
 
 /** The watch after an event. An alarm rings until it is answered, even if its cause has passed. */
 export function advance(before: Watch, event: WatchEvent, nowMs: number): Watch {
@@ -70,6 +78,7 @@ function applied(watch: Watch, event: WatchEvent, nowMs: number): Watch {
     case "fix": {
       if (state === "off" || !anchor) return watch;
       const inside = distanceM(anchor, event.at) <= radiusM;
+      if (inside && isTooRough(event.at, radiusM)) return watch;
       const outside = inside ? 0 : Math.min(FIXES_OUTSIDE, watch.outside + 1);
       return { ...watch, outside, lastFixMs: nowMs };
     }

@@ -1,7 +1,14 @@
 import { proxy } from "valtio/vanilla";
 
 import { attempt, watchFaults } from "@/anchor/faults";
-import { advance, NO_WATCH, type Watch, type WatchEvent } from "@/anchor/rules";
+import {
+  advance,
+  isTooRough,
+  NO_WATCH,
+  type RatedPoint,
+  type Watch,
+  type WatchEvent,
+} from "@/anchor/rules";
 import { forgetBackup, signal } from "@/anchor/signals";
 import { loadSwing, loadWatch, saveSwing, saveWatch, whenSaved } from "@/anchor/storage";
 import { extendSwing, replaceSwing } from "@/anchor/swing";
@@ -63,8 +70,9 @@ function needsSaving(): boolean {
   );
 }
 
-function takeFix(at: GeoPoint): void {
+function takeFix(at: RatedPoint): void {
   dispatch({ kind: "fix", at });
+  if (isTooRough(at, watch.radiusM)) return;
   extendSwing(at);
   if (boatData.simulated || Math.abs(watch.lastFixMs - swingSavedMs) < SAVE_SWING_EVERY_MS) return;
   swingSavedMs = watch.lastFixMs;

@@ -4,7 +4,7 @@ export const ALARM_WORDS: Record<AlarmCause, { title: string; message: string }>
   dragging: { title: "Anchor dragging", message: "The boat has left the anchor circle." },
   noFix: {
     title: "Anchor alarm: no position",
-    message: "No fix came for 60 seconds. Check where the boat is.",
+    message: "No good fix came for 60 seconds. Check where the boat is.",
   },
 };
 

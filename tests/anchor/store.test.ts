@@ -76,6 +76,31 @@ test("a frozen feed rings 60 s after it froze", async () => {
   expect(app.sirenRecord).toMatchObject({ ringing: true, title: "Anchor alarm: no position" });
 });
 
+test.each([
+  [30, 45, false],
+  [30, 65, true],
+  [100, 65, false],
+  [100, 1400, true],
+])("in %d m, a minute of fixes good to %d m rings: %s", async (radiusM, accuracyM, rings) => {
+  const app = await armed();
+  app.setWatchRadius(radiusM);
+  for (let second = 0; second < 60; second++) {
+    expect(app.sirenRecord.ringing).toBe(false);
+    app.sinkFor("internal").fix({ ...anchor, sogKn: null, cogDeg: null, accuracyM });
+    jest.advanceTimersByTime(1000);
+  }
+  expect(app.anchorWatch.cause).toBe(rings ? "noFix" : null);
+});
+
+test("rough fixes inside do not hide a drag", async () => {
+  const app = await armed();
+  for (let i = 0; i < 3; i++) {
+    app.sinkFor("internal").fix({ ...anchor, accuracyM: 800 });
+    app.sinkFor("internal").fix({ ...travel(anchor, 0, 40), accuracyM: 5 });
+  }
+  expect(app.anchorWatch.cause).toBe("dragging");
+});
+
 test("the internal GPS keeps the watch when the network dies", async () => {
   const app = await armed();
   app.lie(0);
@@ -142,6 +167,12 @@ test("failures of storage and sound are reported, and the sound is tried again",
   expect(app.watchFaults).toMatchObject({ sound: "Refused", saving: "Disk full" });
   await jest.advanceTimersByTimeAsync(5000);
   expect([app.sirenRecord.ringing, app.watchFaults.sound]).toEqual([true, undefined]);
+});
+
+test("a record in a newer format is reported, and kept", async () => {
+  disk.set("anchor", '{"format":2}');
+  expect((await launch()).watchFaults.reading).toBe("It was saved by a newer Fairlead");
+  expect(disk.get("anchor")).toBe('{"format":2}');
 });
 
 test("a damaged record is reported", async () => {

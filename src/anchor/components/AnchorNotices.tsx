@@ -27,18 +27,21 @@ export function AnchorNotices() {
 function WatchNotices() {
   const { radiusM } = useSnapshot(anchorWatch);
   const { appOpenOnly } = useSnapshot(watchReach);
-  const { awayM, quietFor, onBackupGps, length } = useBoatAtAnchor();
+  const { awayM, quietFor, onBackupGps, tooRough, length } = useBoatAtAnchor();
   const title = useSnapshot(boatData).simulated ? "Practice anchor watch" : "Anchor watch";
   const hindered = useHindrances().length > 0;
   const sheetOpen = usePathname() === "/anchor";
-  const safe = awayM !== null && awayM <= radiusM;
+  const safe = awayM !== null && awayM <= radiusM && !tooRough;
   const place = awayM === null ? "no position" : `${length(awayM)} of ${length(radiusM)}`;
   return (
     <>
       {quietFor && <Notice tone="danger" text={`Alarm silenced for ${quietFor}`} />}
       {!sheetOpen && (
         <>
-          <Notice tone={safe ? "info" : "warning"} text={`${title}: ${place}`} />
+          <Notice
+            tone={safe ? "info" : "warning"}
+            text={`${title}: ${tooRough ? "position too rough" : place}`}
+          />
           {onBackupGps && <Notice tone="warning" text="Anchor watch is using the internal GPS" />}
           {hindered && (
             <Notice tone="warning" text="The anchor alarm may not be heard" onPress={openSheet} />

@@ -11,7 +11,7 @@ import { Banner } from "@/ui/Banner";
 export function AnchorWarnings() {
   const { state, radiusM } = useSnapshot(anchorWatch);
   const { appOpenOnly } = useSnapshot(watchReach);
-  const { fix, awayM, onBackupGps } = useBoatAtAnchor();
+  const { fix, awayM, onBackupGps, tooRough } = useBoatAtAnchor();
   return (
     <>
       <WatchFaults />
@@ -26,7 +26,14 @@ export function AnchorWarnings() {
       {state === "off" && (awayM ?? 0) > radiusM && (
         <Banner tone="warning" message="The boat is outside the circle, so the alarm would ring." />
       )}
-      {(fix?.accuracyM ?? 0) > radiusM / 2 && (
+      {tooRough && (
+        <Banner
+          tone="warning"
+          title="Position too rough"
+          message="An armed alarm rings after 60 seconds of this. Give the GPS a view of the sky."
+        />
+      )}
+      {!tooRough && (fix?.accuracyM ?? 0) > radiusM / 2 && (
         <Banner tone="warning" message="GPS is too rough for this radius. Expect false alarms." />
       )}
       {onBackupGps && (

@@ -1,5 +1,6 @@
 import { useSnapshot } from "valtio";
 
+import { isTooRough } from "@/anchor/rules";
 import { anchorWatch } from "@/anchor/store";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 import { positionSource } from "@/position/sources/store";
@@ -13,7 +14,7 @@ import { formatMinutesSeconds } from "@/units/times";
 export function useBoatAtAnchor() {
   const format = useFormat();
   const nowMs = useNow(SECOND_MS);
-  const { anchor, silencedUntilMs } = useSnapshot(anchorWatch);
+  const { anchor, radiusM, silencedUntilMs } = useSnapshot(anchorWatch);
   const { fix } = useSnapshot(boatData);
   const { kind } = useSnapshot(positionSource);
   const quietS = silencedUntilMs && Math.min(120, Math.ceil((silencedUntilMs - nowMs) / SECOND_MS));
@@ -22,6 +23,7 @@ export function useBoatAtAnchor() {
     awayM: fix && anchor && distanceM(fix, anchor),
     /** From the boat to the anchor. */
     towardDeg: fix && anchor && bearingDeg(fix, anchor),
+    tooRough: !!fix && isTooRough(fix, radiusM),
     onBackupGps: kind !== "internal" && fix?.origin === "internal",
     /** What is left of a silence, as "1:59". */
     quietFor: quietS && quietS > 0 ? formatMinutesSeconds(quietS) : null,

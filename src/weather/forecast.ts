@@ -14,10 +14,10 @@ import {
 import { type EnsembleChoice, QUANTITIES, type Quantity } from "@/weather/quantities";
 import type { Sampler } from "@/weather/sampler";
 import { type SeriesSampler, seriesSampler } from "@/weather/sampling/seriesSampler";
-import { type Span, spansOf, spansWithin } from "@/weather/sampling/spans";
+import { type Span, spansByRun, spansWithin } from "@/weather/sampling/spans";
 
 /** A finer run may be this much older than the newest and still win. */
-const RIVAL_RUN_MS = 12 * HOUR_MS;
+export const RIVAL_RUN_MS = 12 * HOUR_MS;
 
 /** Spacings that differ only by the rounding of corners count as equal. */
 const FINER = 0.99;
@@ -152,11 +152,13 @@ export class Forecast {
     if (!found) {
       found = this.files
         .flatMap(({ id, name, index, ensembleChoice }) =>
-          seriesOf(index, quantity, ensembleChoice).map((series) => ({
-            origin: { id, name, runTimeMs: series.runTimeMs },
-            series,
-            spans: spansOf(series),
-          })),
+          seriesOf(index, quantity, ensembleChoice).flatMap((series) =>
+            Array.from(spansByRun(series), ([runTimeMs, spans]) => ({
+              origin: { id, name, runTimeMs },
+              series,
+              spans,
+            })),
+          ),
         )
         .sort((a, b) => b.origin.runTimeMs - a.origin.runTimeMs);
       this.candidates.set(quantity, found);

@@ -64,3 +64,8 @@ export interface GribIndex {
   /** What was left out and why, in words for the user. */
   readonly warnings: readonly string[];
 }
+
+/** Where a field's interval starts. A total that states none runs from the start of the run. */
+export function intervalStartMs(field: GribField): number {
+  return field.product.interval?.startMs ?? field.runTimeMs;
+}

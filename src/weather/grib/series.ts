@@ -1,8 +1,14 @@
 import { bboxesMeet } from "@/geo/bbox";
+import { append, byArea } from "@/weather/grib/areas";
 import { rankFor } from "@/weather/grib/ensembles";
-import { type GribField, type GribIndex, isUsable, type UsableField } from "@/weather/grib/field";
+import {
+  type GribField,
+  type GribIndex,
+  intervalStartMs,
+  isUsable,
+  type UsableField,
+} from "@/weather/grib/field";
 import { describeField, fieldQuantityOf, kindOf } from "@/weather/grib/fieldNames";
-import type { Grid } from "@/weather/grib/grids/grid";
 import { hasMark } from "@/weather/grib/marks";
 import { levelOf, parameterOf } from "@/weather/grib/parameters";
 import { type Conversion, RECIPES } from "@/weather/grib/recipes";
@@ -91,11 +97,6 @@ export function seriesOf(
   return best;
 }
 
-/** Where a field's interval starts. A total that states none runs from the start of the run. */
-export function intervalStartMs(field: GribField): number {
-  return field.product.interval?.startMs ?? field.runTimeMs;
-}
-
 function coversInterval(field: GribField, recipe: Conversion): boolean {
   const { interval, validTimeMs } = field.product;
   return (
@@ -145,62 +146,4 @@ function pairUp(xs: UsableField[], ys: UsableField[] | undefined): Step[] {
     if (y || !ys) steps.push({ timeMs, x, y });
   }
   return steps;
-}
-
-/** Splits steps by grid, then joins a grid to the one that it takes over from. */
-function byArea(steps: Step[], choice: EnsembleChoice): Step[][] {
-  const byGrid = new Map<Grid, Step[]>();
-  for (const step of steps.sort((a, b) => inOrder(a, b, choice))) append(byGrid, step.x.grid, step);
-  const areas: Step[][] = [];
-  for (const all of byGrid.values()) {
-    const run = oneEachTime(all);
-    const earlier = areas.findIndex((area) => {
-      const last = area[area.length - 1];
-      return last.timeMs < run[0].timeMs && bboxesMeet(last.x.grid.bbox, run[0].x.grid.bbox);
-    });
-    if (earlier < 0) areas.push(run);
-    else areas[earlier] = areas[earlier].concat(run);
-  }
-  return areas;
-}
-
-/** By time, then the one to keep: newest run, best for the choice, shallowest, shortest span. */
-function inOrder(a: Step, b: Step, choice: EnsembleChoice): number {
-  return (
-    a.timeMs - b.timeMs ||
-    b.x.runTimeMs - a.x.runTimeMs ||
-    rankFor(a.x, choice) - rankFor(b.x, choice) ||
-    a.x.product.level - b.x.product.level ||
-    intervalStartMs(b.x) - intervalStartMs(a.x) ||
-    (a.x.product.member ?? 0) - (b.x.product.member ?? 0)
-  );
-}
-
-/** Keeps the first step of each time. If that is an ensemble's member, its fellows join it. */
-function oneEachTime(ordered: Step[]): Step[] {
-  const kept: Step[] = [];
-  for (const step of ordered) {
-    const first = kept[kept.length - 1] as Step | undefined;
-    if (first?.timeMs !== step.timeMs) kept.push(step);
-    else if (isFellow(first.otherMembers?.at(-1) ?? first, step)) {
-      (first.otherMembers ??= []).push(step);
-    }
-  }
-  return kept;
-}
-
-function isFellow(last: Step, next: Step): boolean {
-  return (
-    (next.x.product.member ?? NaN) > (last.x.product.member ?? NaN) &&
-    next.x.runTimeMs === last.x.runTimeMs &&
-    next.x.product.level === last.x.product.level &&
-    next.y?.grid === last.y?.grid &&
-    intervalStartMs(next.x) === intervalStartMs(last.x)
-  );
-}
-
-function append<K, V>(lists: Map<K, V[]>, key: K, value: V): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
 }

@@ -1,7 +1,8 @@
 import type { Job } from "@/jobs/job";
 import { HOUR_MS } from "@/units/measures";
+import { intervalStartMs } from "@/weather/grib/field";
 import { scaling } from "@/weather/grib/packings/packing";
-import { intervalStartMs, type Series, type Step } from "@/weather/grib/series";
+import type { Series, Step } from "@/weather/grib/series";
 import { fieldValues } from "@/weather/grib/values";
 import type { Reader } from "@/weather/sampling/interpolate";
 import type { Span } from "@/weather/sampling/spans";

@@ -1,5 +1,7 @@
 import { HOUR_MS } from "@/units/measures";
-import { intervalStartMs, type Series, type Step } from "@/weather/grib/series";
+import { append, newestRunsAhead } from "@/weather/grib/areas";
+import { intervalStartMs } from "@/weather/grib/field";
+import type { Series, Step } from "@/weather/grib/series";
 
 /** Steps further apart than this say nothing about the time between them. */
 const LONGEST_GAP_MS = 72 * HOUR_MS;
@@ -15,7 +17,18 @@ export interface Span {
   after: Step;
 }
 
-export function spansOf({ steps, isOverIntervals }: Series): Span[] {
+/** Where an older run reaches past a newer one in the same file, that stretch keeps its own age. */
+export function spansByRun(series: Series): Map<number, Span[]> {
+  const runs = newestRunsAhead(series.steps);
+  const runOf = new Map(series.steps.map((step, at) => [step, runs[at]]));
+  const byRun = new Map<number, Span[]>();
+  for (const span of spansOf(series)) {
+    append(byRun, Math.min(series.runTimeMs, runOf.get(span.after) as number), span);
+  }
+  return byRun;
+}
+
+function spansOf({ steps, isOverIntervals }: Series): Span[] {
   return steps.flatMap((after, at): Span | Span[] => {
     const before = steps[at - 1] as Step | undefined;
     const toMs = after.timeMs;

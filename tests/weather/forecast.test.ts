@@ -57,6 +57,7 @@ test("a missing value is never used as a number", async () => {
 test("an area reads as the whole does", async () => {
   const grids = [
     gridOf(-90, 0, 90, 350, 10),
+    gridOf(-90, 0, 90, 357, 3),
     gridOf(-40, 150, 40, 250, 5),
     gridOf(-40, -170, 40, 170, 10),
   ];
@@ -64,7 +65,7 @@ test("an area reads as the whole does", async () => {
   const forecasts = await Promise.all(grids.map((grid) => forecastOf([message(height, { grid })])));
   const between = (min, max) => fc.integer({ min: min * 4, max: max * 4 }).map((n) => n / 4);
   const place = [between(-50, 50), between(-180, 179), between(0, 170), between(0, 170)];
-  const property = fc.asyncProperty(fc.nat(2), ...place, async (which, lat, lon, left, right) => {
+  const property = fc.asyncProperty(fc.nat(3), ...place, async (which, lat, lon, left, right) => {
     const wrap = (deg) => ((deg + 540) % 360) - 180;
     const read = async (area) => {
       const out = new Float64Array(2);
@@ -101,5 +102,28 @@ describe("several files", () => {
     const forecast = await forecastOf([message(9, { mark: "sample" })], fine(48));
     expect(await heightAt(forecast, 45, -5)).toBe(1);
     expect(await heightAt(forecast, 48, -5)).toBeNull();
+  });
+});
+
+describe("a file that holds two runs on one grid", () => {
+  const runOf = (runHour, hours) =>
+    hours.map((hour) => message(runHour, { hour, runTimeMs: RUN + runHour * HOUR }));
+  const both = [...runOf(0, [48, 51, 54, 60, 66, 72]), ...runOf(48, [48, 54, 60])];
+
+  test("the older does not show between the newer's steps", async () => {
+    expect(await heightAt(await forecastOf(both), 45, -5, 51)).toBe(48);
+  });
+
+  test("what only the older reaches has its age and its rank", async () => {
+    const alone = await forecastOf(both);
+    const runAt = async (hour) => (await pointOf(alone, 45, -5, hour)).origins.waves.runTimeMs;
+    expect([await runAt(60), await runAt(63), await runAt(72)]).toEqual([
+      RUN + 48 * HOUR,
+      RUN,
+      RUN,
+    ]);
+    const withYesterday = await forecastOf(both, runOf(24, [48, 60, 72]));
+    expect(await heightAt(withYesterday, 45, -5, 60)).toBe(48);
+    expect(await heightAt(withYesterday, 45, -5, 66)).toBe(24);
   });
 });

@@ -33,10 +33,10 @@ export function* fieldValues(index: GribIndex, field: GribField): Job<Float32Arr
   return arranged;
 }
 
-/** Below this many points a field is unpacked whole, and so cached. */
+/** Below this many points a field is worth unpacking whole, and so caching, for a smaller part. */
 const LARGE_FIELD = 200_000;
 
-/** The values of a part of a field. Of a large one in simple packing, only its rows are read. */
+/** The values of a part of a field. Of a small part in simple packing, only its rows are read. */
 export function* partValues(
   index: GribIndex,
   field: UsableField,
@@ -49,14 +49,17 @@ export function* partValues(
     packingOf(packing) === simple &&
     (packing.count ?? pointCount) === pointCount &&
     data.length * 8 >= pointCount * packing.bits;
-  if (!band || !isSeekable || pointCount < LARGE_FIELD || band[1] - band[0] > pointCount / 4) {
+  const widestBand = pointCount / (pointCount < LARGE_FIELD ? 16 : 4);
+  if (!band || !isSeekable || band[1] - band[0] > widestBand) {
     return cut(yield* fieldValues(index, field));
   }
   // Every eighth value starts on a byte.
   const first = band[0] - (band[0] % 8);
   const count = band[1] - first;
   const length = Math.ceil((count * packing.bits) / 8) + SPARE_BYTES;
-  const bytes = yield* readRange(index, data.offset + (first * packing.bits) / 8, length);
+  // A block is worth reading only if it holds the same rows of many fields.
+  const read = data.length > BLOCK_BYTES / 8 ? readExactly : readRange;
+  const bytes = yield* read(index, data.offset + (first * packing.bits) / 8, length);
   return cut(yield* simple(packing, bytes, count), first);
 }
 

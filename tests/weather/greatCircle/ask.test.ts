@@ -112,11 +112,20 @@ test("asking again starts at the boat and now, names the run on board, and queue
   const runs = "2027-01-05T00:00:00Z";
   const past = { name: "Passage", request: { corridor }, runs, sizeBytes: 20_000 };
   boatData.fix = { ...at(3, -175.5), cogDeg: 0 };
-  await askAgain(past, 5000);
-  await askAgain(past, 6000);
+  const nowMs = 150 * 3_600_000;
+  await askAgain(past, nowMs);
+  await askAgain(past, nowMs + 1000);
   const via = [at(3, -175.5), DOG_LEG[2]];
   expect(transferQueue.transfers.map(({ request }) => request)).toEqual([
-    { corridor: { ...corridor, via, departureMs: 5000 }, newerThan: runs },
+    { corridor: { ...corridor, via, departureMs: nowMs }, newerThan: runs },
   ]);
   expect(corridorNews.message).toMatch(/already being asked for/);
+});
+
+test("a boat that has left her corridor gets a new one even from the same run", async () => {
+  const corridor = { via: DOG_LEG, halfWidthNm: 100 };
+  boatData.fix = { ...at(5, 175), cogDeg: 0 };
+  await askAgain({ name: "Astray", request: { corridor }, runs: "same", sizeBytes: 20_000 });
+  const { request } = transferQueue.transfers.find(({ name }) => name === "Astray");
+  expect([request.corridor.via[0], request.newerThan]).toEqual([at(5, 175), undefined]);
 });

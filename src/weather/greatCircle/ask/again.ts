@@ -10,12 +10,22 @@ import {
   type PastCorridor,
 } from "@/weather/greatCircle/ask/corridorTransfers";
 import { trackAhead } from "@/weather/greatCircle/ask/track";
+import { corridorContains } from "@/weather/greatCircle/corridor";
 
 /** A new run packs a little differently, and a refusal would waste the call. */
 const GROWTH = 1.15;
 const NO_POSITION = "There is no position, so the request is the same as last time's.";
-const FITTED = `The forecast is fitted to the satellite link's ${MAX_SATELLITE_BYTES / 1000} KB, so it may be coarser.`;
+const FITTED = `The forecast is fitted to the satellite link's ${MAX_SATELLITE_BYTES / 1000} kB, so it may be coarser.`;
 const BUSY = "It is already being asked for. Retry or cancel that download.";
+
+/** Whether the same passage is aboard from a later run, which asking from this one would fetch twice. */
+export function isSuperseded(past: PastCorridor, aboard: readonly PastCorridor[]): boolean {
+  const subjectOf = ({ name, request }: PastCorridor) =>
+    [name, request.models, request.params].join();
+  return aboard.some(
+    (other) => subjectOf(other) === subjectOf(past) && (other.runs ?? "") > (past.runs ?? ""),
+  );
+}
 
 /** Asks for a newer run of a downloaded corridor, from where the boat is now. */
 export async function askAgain(past: PastCorridor, nowMs = Date.now()): Promise<void> {
@@ -32,7 +42,9 @@ export async function askAgain(past: PastCorridor, nowMs = Date.now()): Promise<
     corridor.via = trackAhead(corridor.via, fix, fix.cogDeg);
     corridor.departureMs &&= Math.max(corridor.departureMs, nowMs);
   }
-  const order: CorridorOrder = { ...request, corridor, newerThan: runs };
+  // The run on board is of no use to a boat that has left the water it covers.
+  const isAstray = fix && !corridorContains(request.corridor, fix, nowMs);
+  const order: CorridorOrder = { ...request, corridor, newerThan: isAstray ? undefined : runs };
   const mostBytes = Math.min(sizeBytes * GROWTH, request.maxBytes ?? Infinity);
   const isFitted = satelliteLink.on && mostBytes > MAX_SATELLITE_BYTES;
   if (isFitted) order.maxBytes = MAX_SATELLITE_BYTES;

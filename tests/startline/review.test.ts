@@ -151,3 +151,33 @@ test("practice sails a labelled start, unseen by the position store and the anch
   expect([app.liveStart.boat, app.startWind.twdDeg]).toEqual([null, null]);
   await app.disarmWatch();
 });
+
+test("practice does not begin late for a gun that has gone", async () => {
+  app.setGunIn(5);
+  await pass(20);
+  app.startPractice();
+  expect([app.startTimer.gunMs, app.liveStart.solution.timeToBurnS]).toEqual([null, null]);
+  app.stopPractice();
+});
+
+test("a countdown that was running before practice outlives it, and a practice one does not", async () => {
+  app.setGunIn(1800);
+  app.startPractice();
+  await pass(5);
+  app.shiftGun(1);
+  app.startPractice();
+  app.stopPractice();
+  expect(app.startTimer.second).toBe(1855);
+
+  app.startPractice();
+  app.startCountdown();
+  await pass(5);
+  app.stopPractice();
+  expect(app.startTimer.second).toBe(1850);
+
+  app.stopTimer();
+  app.startPractice();
+  app.startCountdown();
+  app.stopPractice();
+  expect(app.startTimer.gunMs).toBeNull();
+});

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { Countdown } from "@/startline/components/Countdown";
+import { setGunTime } from "@/startline/timer/gpsTime";
 import { parseSequence, SEQUENCES } from "@/startline/timer/rules";
 import {
   postponeStart,
   recallStart,
-  setGunTime,
   setTimerOptions,
   startTimer,
   stopTimer,

@@ -10,7 +10,7 @@ import { layPracticeLine } from "@/startline/line";
 import { feedPractice } from "@/startline/live";
 import * as sailing from "@/startline/practice/sailing";
 import { changeTrack } from "@/startline/starts/recorder";
-import { stopTimer } from "@/startline/timer/store";
+import { lendTimer, secondsToGun, stopTimer } from "@/startline/timer/store";
 import { polarBeat } from "@/startline/wind/beat";
 import { setPracticeWind } from "@/startline/wind/store";
 import { SECOND_MS } from "@/units/measures";
@@ -39,14 +39,18 @@ let breeze = sailing.MEAN_WIND;
 /** On a beat the boat follows the shifts, since a header would otherwise stop her. */
 let beating = false;
 let steppedMs = 0;
+let returnTimer = () => {};
 let ticker: ReturnType<typeof setInterval> | undefined;
 
 /** Lays a line and puts the boat on a reach below it. During practice, it puts her back there. */
 export function startPractice(): void {
+  // The last real gun would have the practice boat minutes late before she began.
+  if (!practice.on && (secondsToGun() ?? 1) <= 0) stopTimer();
   polar = boatPolar() ?? GENERIC_POLARS[0];
   boat = { ...moved(moved(PIN, 180, 120), 90, LINE_M), headingDeg: 270, speedKn: 3 };
   helm = { turnDeg: 0, eased: false };
   beating = false;
+  if (!practice.on) returnTimer = lendTimer();
   practice.on = true;
   layPracticeLine(PIN, moved(PIN, 90, LINE_M));
   changeTrack();
@@ -56,11 +60,10 @@ export function startPractice(): void {
   ticker = setInterval(step, STEP_MS);
 }
 
-/** Stops the timer too, or its gun would be saved as a real start. */
 export function stopPractice(): void {
   if (!practice.on) return;
   clearInterval(ticker);
-  stopTimer();
+  returnTimer();
   practice.on = false;
   setPracticeWind(null);
   feedPractice(null);

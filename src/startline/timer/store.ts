@@ -1,19 +1,12 @@
-import { proxy, subscribe } from "valtio/vanilla";
+import { proxy } from "valtio/vanilla";
 
 import { log } from "@/platform/log";
 import { startCues } from "@/platform/startCues";
-import { fixAgeMs, onFix, onSimulated } from "@/position/store";
-import { persisted } from "@/settings/persisted";
-import { loadSavedLine, savedLine } from "@/startline/record";
-import { steadyClock, steadyLead } from "@/startline/timer/clock";
+import { steadyClock } from "@/startline/timer/clock";
 import * as rules from "@/startline/timer/rules";
-import { clockJumpWords, gpsLeadWords, signalNotices } from "@/startline/timer/words";
+import { clockJumpWords, signalNotices } from "@/startline/timer/words";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/units/measures";
 
-/** Fixes arrive a second or so late, so a smaller lead says nothing about the clock. */
-const LEAST_GPS_LEAD_MS = 2000;
-/** A larger lead is a recording or a faulty receiver more often than a wrong clock. */
-const MOST_GPS_LEAD_MS = 10 * MINUTE_MS;
 const FORGOTTEN_AFTER_MS = 12 * HOUR_MS;
 const LATEST_GUN_MS = 2000;
 const STARTING_FOR_S = 120;
@@ -35,19 +28,11 @@ export const startTimer = proxy({
   soundFault: null as string | null,
 });
 
-/** The gun is stored with the line, and the rest follows from the clock. */
-const NOT_SAVED = {
-  gunMs: undefined,
-  allowedLeadMs: undefined,
-  second: undefined,
-  soundFault: undefined,
-};
-
 const secondListeners = new Set<(second: number | null) => void>();
 const readClock = steadyClock();
-const settleLead = steadyLead();
 let timeout: ReturnType<typeof setTimeout> | undefined;
-let toldLeadMs = 0;
+/** Counts the countdowns begun. One that is synced, shifted or rolls on is still the same one. */
+let begun = 0;
 
 /** Hears each new second, and null when the timer stops. */
 export function onTimerSecond(listener: (second: number | null) => void): () => void {
@@ -65,7 +50,7 @@ export function secondsToGun(): number | null {
 export const isStarting = ({ second }: { second: number | null }) =>
   second !== null && second > -STARTING_FOR_S;
 
-function timerNowMs(): number {
+export function timerNowMs(): number {
   const mayHaveSlept = startCues.wasHidden();
   const { nowMs, jumpMs } = readClock({
     wallMs: Date.now(),
@@ -106,7 +91,7 @@ function show(second: number | null): void {
 }
 
 /** Safe to call at any time. Each wait is aimed afresh, so that lateness never adds up. */
-function tick(): void {
+export function tick(): void {
   clearTimeout(timeout);
   const nowMs = timerNowMs();
   const { gunMs, second: before, sequence, rolling } = startTimer;
@@ -127,7 +112,7 @@ function tick(): void {
   else if ((before ?? 0) > -rules.LAST_SECONDS) planCues(nowMs);
 }
 
-function setGun(gunMs: number | null, hold: typeof startTimer.hold = null): void {
+export function setGun(gunMs: number | null, hold: typeof startTimer.hold = null): void {
   Object.assign(startTimer, { gunMs, hold });
   planCues(timerNowMs());
   tick();
@@ -135,9 +120,7 @@ function setGun(gunMs: number | null, hold: typeof startTimer.hold = null): void
 
 /** Counts down from now, as timed by hand. */
 export function setGunIn(seconds: number): void {
-  const nowMs = timerNowMs();
-  Object.assign(startTimer, { allowedLeadMs: null, message: null });
-  setGun(nowMs + Math.round(seconds * SECOND_MS));
+  beginCountdown(timerNowMs() + Math.round(seconds * SECOND_MS));
 }
 
 /** After a postponement or a recall, the flag comes down a minute before the warning signal. */
@@ -149,11 +132,20 @@ export const openingSeconds = ({
   hold: string | null;
 }) => (Math.max(...sequence) + (hold ? 1 : 0)) * 60;
 
+export function beginCountdown(gunMs: number, allowedLeadMs: number | null = null): void {
+  begun++;
+  Object.assign(startTimer, { allowedLeadMs, message: null });
+  setGun(gunMs);
+}
+
 export const startCountdown = () => setGunIn(openingSeconds(startTimer));
 
 export function syncTimer(): void {
-  const seconds = secondsToGun() ?? 0;
-  if (seconds > 0) setGunIn(rules.nearestMinuteMs(seconds * SECOND_MS) / SECOND_MS);
+  const nowMs = timerNowMs();
+  const toGunMs = (startTimer.gunMs ?? nowMs) - nowMs;
+  if (toGunMs <= 0) return;
+  Object.assign(startTimer, { allowedLeadMs: null, message: null });
+  setGun(nowMs + rules.nearestMinuteMs(toGunMs));
 }
 
 /** Does nothing if the gun would then be past. */
@@ -161,14 +153,6 @@ export function shiftGun(minutes: number): void {
   const nowMs = timerNowMs();
   const gunMs = (startTimer.gunMs ?? -Infinity) + minutes * MINUTE_MS;
   if (gunMs > nowMs) setGun(gunMs);
-}
-
-/** Takes a local time such as "14:05". The next fixes correct it to GPS time. */
-export function setGunTime(text: string): void {
-  const gunMs = rules.parseGunTime(text, timerNowMs());
-  Object.assign(startTimer, { allowedLeadMs: 0, message: null });
-  toldLeadMs = 0;
-  setGun(gunMs);
 }
 
 export const postponeStart = () => setGun(null, "postponed");
@@ -179,52 +163,25 @@ export function stopTimer(): void {
   setGun(null);
 }
 
+/**
+ * For practice or a simulation. What it returns ends any countdown begun meanwhile, whose gun would
+ * otherwise make a real start, and brings back the one from before.
+ */
+export function lendTimer(): () => void {
+  const { gunMs, allowedLeadMs, hold } = startTimer;
+  const lent = begun;
+  return () => {
+    if (begun === lent && startTimer.gunMs !== null) return;
+    stopTimer();
+    if (gunMs !== null && gunMs > timerNowMs()) beginCountdown(gunMs, allowedLeadMs);
+    else startTimer.hold = hold;
+    begun = lent;
+  };
+}
+
 export function setTimerOptions(
   options: Partial<Pick<typeof startTimer, "sequence" | "rolling" | "sound">>,
 ): void {
   Object.assign(startTimer, options);
   planCues(timerNowMs());
-}
-
-export function checkGpsTime(timeOfDayMs: number | null): void {
-  if (timeOfDayMs === null || (startTimer.second ?? 0) <= 0) return;
-  const leadMs = settleLead(rules.gpsLeadMs(timeOfDayMs, timerNowMs()));
-  const { gunMs, allowedLeadMs } = startTimer;
-  if (leadMs === null || gunMs === null) return;
-  const believable = Math.abs(leadMs) <= MOST_GPS_LEAD_MS;
-  const follows = allowedLeadMs !== null && believable;
-  if (Math.abs(leadMs - (follows ? allowedLeadMs : toldLeadMs)) < LEAST_GPS_LEAD_MS) return;
-  toldLeadMs = leadMs;
-  startTimer.message = gpsLeadWords(leadMs, follows);
-  if (!follows) return;
-  startTimer.allowedLeadMs = leadMs;
-  setGun(gunMs - (leadMs - allowedLeadMs));
-}
-
-export async function restoreTimer(): Promise<void> {
-  await Promise.all([
-    loadSavedLine(),
-    persisted("startTimer", startTimer, undefined, () => NOT_SAVED),
-  ]);
-  if (startTimer.gunMs === null && Number.isFinite(savedLine.gunTime)) {
-    Object.assign(startTimer, { gunMs: savedLine.gunTime, allowedLeadMs: savedLine.allowedLeadMs });
-  }
-  const saveGun = () =>
-    Object.assign(savedLine, {
-      gunTime: startTimer.gunMs,
-      allowedLeadMs: startTimer.allowedLeadMs,
-    });
-  saveGun();
-  subscribe(startTimer, saveGun, true);
-  onFix(({ origin, timeOfDayMs }) => {
-    // The device can stamp fixes with its own clock, which must not overrule the boat's receiver.
-    if (origin === "network" || fixAgeMs("network") === Infinity) checkGpsTime(timeOfDayMs);
-  });
-  // A sequence that began in a simulation ends with it, or its gun would make a real start.
-  let wasIdle = false;
-  onSimulated((on) => {
-    if (on) wasIdle = startTimer.gunMs === null && !startTimer.hold;
-    else if (wasIdle) stopTimer();
-  });
-  tick();
 }

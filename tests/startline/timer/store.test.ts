@@ -4,10 +4,16 @@ const NOON = new Date(2026, 6, 1, 12).getTime();
 let timer, cues, state;
 const pass = (seconds) => jest.advanceTimersByTime(seconds * 1000);
 
+const loadTimer = () => ({
+  ...require("@/startline/timer/store"),
+  ...require("@/startline/timer/gpsTime"),
+  ...require("@/startline/timer/restore"),
+});
+
 beforeEach(() => {
   jest.resetModules();
   jest.useFakeTimers({ now: NOON });
-  timer = require("@/startline/timer/store");
+  timer = loadTimer();
   cues = require("@/platform/startCues").cueRecord;
   state = timer.startTimer;
 });

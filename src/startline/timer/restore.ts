@@ -1,0 +1,43 @@
+import { subscribe } from "valtio/vanilla";
+
+import { fixAgeMs, onFix, onSimulated } from "@/position/store";
+import { persisted } from "@/settings/persisted";
+import { loadSavedLine, savedLine } from "@/startline/record";
+import { checkGpsTime } from "@/startline/timer/gpsTime";
+import { lendTimer, startTimer, tick } from "@/startline/timer/store";
+
+/** The gun is stored with the line, and the rest follows from the clock. */
+const NOT_SAVED = {
+  gunMs: undefined,
+  allowedLeadMs: undefined,
+  second: undefined,
+  soundFault: undefined,
+};
+
+/** Takes up the saved timer, and keeps it saved and in step with the boat from then on. */
+export async function restoreTimer(): Promise<void> {
+  await Promise.all([
+    loadSavedLine(),
+    persisted("startTimer", startTimer, undefined, () => NOT_SAVED),
+  ]);
+  if (startTimer.gunMs === null && Number.isFinite(savedLine.gunTime)) {
+    Object.assign(startTimer, { gunMs: savedLine.gunTime, allowedLeadMs: savedLine.allowedLeadMs });
+  }
+  const saveGun = () =>
+    Object.assign(savedLine, {
+      gunTime: startTimer.gunMs,
+      allowedLeadMs: startTimer.allowedLeadMs,
+    });
+  saveGun();
+  subscribe(startTimer, saveGun, true);
+  onFix(({ origin, timeOfDayMs }) => {
+    // The device can stamp fixes with its own clock, which must not overrule the boat's receiver.
+    if (origin === "network" || fixAgeMs("network") === Infinity) checkGpsTime(timeOfDayMs);
+  });
+  let returnTimer: (() => void) | undefined;
+  onSimulated((on) => {
+    if (on) returnTimer = lendTimer();
+    else returnTimer?.();
+  });
+  tick();
+}

@@ -1,9 +1,6 @@
 import { proxy, ref, subscribe } from "valtio/vanilla";
 
-import { account } from "@/account/store";
-import { messageOf } from "@/bytes/errors";
 import { bboxContains, bboxWidthDeg } from "@/geo/bbox";
-import { runJob } from "@/jobs/runner";
 import { currentProjection, showArea } from "@/map/store";
 import { chartTime, showPresent, showTime } from "@/map/time";
 import { formatters, settings } from "@/settings/store";
@@ -17,7 +14,7 @@ import {
   type WeatherLayers,
 } from "@/weather/layers/choice";
 import type { WeatherFeed } from "@/weather/layers/weatherLayer";
-import { isInService, openForecast, weatherLibrary } from "@/weather/store";
+import { type Period, periodAt } from "@/weather/period";
 
 export interface WeatherChoice extends WeatherLayers {
   /** The chart uses this file alone. */
@@ -28,17 +25,17 @@ export interface WeatherChoice extends WeatherLayers {
 export const weatherChoice = proxy<WeatherChoice>({ ...DEFAULT_LAYERS, pinnedFileId: null });
 
 export const activeWeather = proxy({
-  /** What the chart shows: the pinned file, or else `everyFile`. */
+  /** The pinned file, or else all the files in use. */
   forecast: ref(new Forecast([])),
-  /** The ready files as one forecast. */
-  everyFile: ref(new Forecast([])),
+  /** What the chart shows: the files of `forecast` that belong to the slider's days. */
+  shown: ref(new Forecast([])),
   /** The slider's times. Empty when there is nothing to show. */
   times: ref<readonly number[]>([]),
   error: null as string | null,
 });
 
 export const activeWeatherFeed: WeatherFeed = {
-  forecast: () => activeWeather.forecast,
+  forecast: () => activeWeather.shown,
   choice: () => weatherChoice,
   pressureUnit: () => formatters().units.pressure,
   watch(changed) {
@@ -49,42 +46,7 @@ export const activeWeatherFeed: WeatherFeed = {
   },
 };
 
-/** Keeps `activeWeather` in step with the library and the choice. Call it once the library is loaded. */
-export function followWeatherLibrary(): void {
-  const readyFiles = () => weatherLibrary.files.filter(isInService);
-  const known = new Set(readyFiles().map(({ id }) => id));
-  let opened: string | undefined;
-  const reopen = async () => {
-    const ready = readyFiles();
-    // A pin ends with its file, and would hide a new one.
-    const keepsPin =
-      ready.some(({ id }) => id === weatherChoice.pinnedFileId) &&
-      ready.every(({ id }) => known.has(id));
-    if (!keepsPin && weatherLibrary.loaded) weatherChoice.pinnedFileId = null;
-    const pinned = keepsPin ? weatherChoice.pinnedFileId : null;
-    const key = JSON.stringify([
-      pinned,
-      ready.map((file) => [file.id, file.name, file.ensembleChoice]),
-    ]);
-    if (key === opened) return;
-    opened = key;
-    try {
-      const everyFile = await runJob(openForecast());
-      const forecast = pinned ? await runJob(openForecast([pinned])) : everyFile;
-      if (key !== opened) return;
-      const arrival = forecast.files.find(({ id }) => !known.has(id));
-      for (const { id } of ready) known.add(id);
-      adopt(forecast, everyFile, null);
-      if (arrival) reveal(new Forecast([arrival]));
-    } catch (error) {
-      if (key === opened) adopt(new Forecast([]), new Forecast([]), messageOf(error));
-    }
-  };
-  subscribe(weatherLibrary, reopen);
-  subscribe(weatherChoice, reopen);
-  subscribe(account, reopen);
-  void reopen();
-}
+let period: Period | undefined;
 
 /** Turns the layers, the slider and the chart to a forecast, unless they already show it well. */
 export function reveal(forecast: Forecast): void {
@@ -94,9 +56,10 @@ export function reveal(forecast: Forecast): void {
   const isShown = colours
     ? forecast.timeRange(colours)
     : quantitiesOf(shownLayers(weatherChoice, forecast))[0];
-  if (!isShown) changeWeatherChoice(firstLayers(forecast));
-  const times = timesOf(shownLayers(weatherChoice, forecast), forecast);
-  if (!covers(times, chartTime.timeMs)) showStartOf(times);
+  if (!isShown) Object.assign(weatherChoice, firstLayers(forecast));
+  if (!holdsChartTime(forecast)) showStartOf(sliderTimes(forecast));
+  choosePeriod();
+  fitSlider();
   const view = currentProjection();
   const centre = view.toLatLon(view.size.width / 2, view.size.height / 2);
   if (!bboxContains(bbox, centre) || bboxWidthDeg(view.bbox) > 1.5 * bboxWidthDeg(bbox)) {
@@ -104,18 +67,43 @@ export function reveal(forecast: Forecast): void {
   }
 }
 
-function adopt(forecast: Forecast, everyFile: Forecast, error: string | null): void {
-  Object.assign(activeWeather, { forecast: ref(forecast), everyFile: ref(everyFile), error });
+export function adoptForecast(forecast: Forecast, error: string | null = null): void {
+  Object.assign(activeWeather, { forecast: ref(forecast), error });
+  choosePeriod();
   fitSlider();
   if (activeWeather.times.length === 0) showPresent();
 }
 
+/** Moves on to other files when the chart's time leaves the days of those on show. */
+export function followChartTime(): void {
+  subscribe(chartTime, () => {
+    if (period && !covers([period.fromMs, period.toMs], chartTime.timeMs)) choosePeriod();
+  });
+}
+
+function choosePeriod(): void {
+  const next = periodAt(activeWeather.forecast, chartTime.timeMs, Date.now());
+  const [before, after] = [activeWeather.shown.files, next.forecast.files];
+  period = next;
+  if (before.length === after.length && before.every((file, i) => file === after[i])) return;
+  activeWeather.shown = ref(next.forecast);
+  listTimes();
+}
+
+function listTimes(): readonly number[] {
+  const { shown } = activeWeather;
+  return (activeWeather.times = ref(timesOf(shownLayers(weatherChoice, shown), shown)));
+}
+
 function fitSlider(): void {
-  const { forecast } = activeWeather;
-  const times = timesOf(shownLayers(weatherChoice, forecast), forecast);
-  activeWeather.times = ref(times);
+  const times = listTimes();
   if (times.length > 0 && !covers(times, chartTime.timeMs)) showStartOf(times);
 }
+
+const sliderTimes = (forecast: Forecast) => timesOf(shownLayers(weatherChoice, forecast), forecast);
+
+export const holdsChartTime = (forecast: Forecast) =>
+  covers(sliderTimes(forecast), chartTime.timeMs);
 
 function covers(times: readonly number[], timeMs: number): boolean {
   return timeMs >= times[0] && timeMs <= times[times.length - 1];

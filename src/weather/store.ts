@@ -95,18 +95,35 @@ export async function deleteWeatherFile(id: string): Promise<void> {
   );
 }
 
-/**
- * The forecast of the given files, or of all in service. A file that can no longer be read
- * shows as an error until the next start; it is left out, unless it was asked for by id.
- */
+/** The forecast of the given files, which must all open, or of all in service. */
 export function* openForecast(ids?: readonly string[]): Job<Forecast> {
-  const chosen = weatherLibrary.files.filter(({ id }) => !ids || ids.includes(id));
-  const locked = ids && chosen.find(isLocked);
+  if (!ids) return yield* forecastOf(filesInUse());
+  const chosen = weatherLibrary.files.filter(({ id }) => ids.includes(id));
+  const locked = chosen.find(isLocked);
   if (locked) throw new InputError(`${locked.name}: great-circle files need the full tier.`);
-  const files = chosen.filter(isInService);
-  if (ids?.some((id) => !files.some((file) => file.id === id))) {
+  if (ids.some((id) => !chosen.some((file) => file.id === id && isInService(file)))) {
     throw new InputError("A chosen weather file has been deleted or cannot be read.");
   }
+  return yield* forecastOf(chosen, (file, message) => {
+    throw new InputError(`${file.name}: ${message}`);
+  });
+}
+
+/** Those in service, less the samples when there is real weather. */
+export function filesInUse(): GribFile[] {
+  const files = weatherLibrary.files.filter(isInService);
+  return files.every(({ isSample }) => isSample)
+    ? files
+    : files.filter(({ isSample }) => !isSample);
+}
+
+export const isIndexed = ({ id }: GribFile) => indexes.has(id);
+
+/** A file that can no longer be read is left out, and shows as an error until the next start. */
+export function* forecastOf(
+  files: readonly GribFile[],
+  onUnreadable?: (file: GribFile, message: string) => void,
+): Job<Forecast> {
   const opened: ForecastFile[] = [];
   for (const [i, file] of files.entries()) {
     try {
@@ -116,7 +133,7 @@ export function* openForecast(ids?: readonly string[]): Job<Forecast> {
       if (error instanceof JobCancelled) throw error;
       const message = `The stored file cannot be read. Import it again. ${messageOf(error)}`;
       if (change(file.id, { status: "error", message })) reportProblem(file.name, message);
-      if (ids) throw new InputError(`${file.name}: ${message}`);
+      onUnreadable?.(file, message);
     }
   }
   return new Forecast(opened);

@@ -237,3 +237,55 @@ test("a great-circle file is kept but unread until the tier is full", async () =
   require("@/account/store").account.fullUnlocked = true;
   expect((await app.runJob(app.openForecast())).files).toHaveLength(1);
 });
+
+describe("start-up", () => {
+  const HOUR = 3_600_000;
+  async function restartWith(pinned?) {
+    const app = await start();
+    const { message } = require("@tests/support/grib");
+    for (const [name, ageH] of [
+      ["today", 3],
+      ["last week", 170],
+    ]) {
+      const runTimeMs = (Math.floor(Date.now() / HOUR) - ageH) * HOUR;
+      const steps = [0, 12].map((hour) =>
+        message(2, { runTimeMs, validTimeMs: runTimeMs + hour * HOUR }),
+      );
+      await app.importFiles([outside(name, Buffer.concat(steps))]);
+    }
+    await app.importFiles([outside("sample", grib)]);
+    const again = await start(app.device);
+    const { activeWeather, weatherChoice } = require("@/weather/active");
+    require("@/map/store").mapView.size = { width: 800, height: 800 };
+    weatherChoice.colours = "waves";
+    weatherChoice.pinnedFileId = again.files().find(({ name }) => name === pinned)?.id ?? null;
+    const namesOf = (files) => files.map(({ name }) => name).join();
+    const seen = [];
+    const shows = (names) =>
+      new Promise((done) =>
+        require("valtio/vanilla/utils").subscribeKey(
+          activeWeather,
+          "forecast",
+          ({ files }) => {
+            seen.push([namesOf(files), namesOf(again.files().filter(again.isIndexed))]);
+            if (namesOf(files) === names) done(seen);
+          },
+          true,
+        ),
+      );
+    const settled = shows(pinned ?? "last week,today");
+    require("@/weather/follow").followWeatherLibrary();
+    return settled;
+  }
+
+  test("shows the newest run before it opens older ones, and never opens an unused sample", async () => {
+    expect(await restartWith()).toEqual([
+      ["today", "today"],
+      ["last week,today", "last week,today"],
+    ]);
+  });
+
+  test("opens a pinned file alone", async () => {
+    expect(await restartWith("last week")).toEqual([["last week", "last week"]]);
+  });
+});

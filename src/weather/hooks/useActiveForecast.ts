@@ -5,5 +5,5 @@ import type { Forecast } from "@/weather/forecast";
 
 export function useActiveForecast(): Forecast {
   // A `ref` comes through a snapshot untouched, though its type says otherwise.
-  return useSnapshot(activeWeather).forecast as unknown as Forecast;
+  return useSnapshot(activeWeather).shown as unknown as Forecast;
 }

@@ -37,5 +37,9 @@ export function tcpaWords({ tcpaMs }: Target, format: Formatters): string {
   return tcpaMs < MINUTE_MS ? "<1 min" : format.duration(tcpaMs);
 }
 
+/** The one that passes nearest. The soonest is often a moored boat that is well clear. */
+export const nearestMiss = (targets: readonly Target[]) =>
+  targets.reduce((a, b) => ((b.cpaM ?? Infinity) < (a.cpaM ?? Infinity) ? b : a));
+
 export const approachWords = (target: Target, format: Formatters) =>
-  `CPA ${format.distance(target.cpaM)} · TCPA ${tcpaWords(target, format)}`;
+  `CPA ${format.range(target.cpaM)} · TCPA ${tcpaWords(target, format)}`;

@@ -8,6 +8,7 @@ import {
   formatFileSize,
   formatNumber,
   formatQuantity,
+  formatRange,
 } from "@/units/quantities";
 import { daysWithin, formatAge, formatTimeSpan, formatMoment, type TimePart } from "@/units/times";
 
@@ -36,6 +37,7 @@ export function createFormatters(preferences: UnitPreferences = NAUTICAL_UNITS) 
     /** From hectopascals. */
     pressure: quantity(units.pressure),
     distance: (metres: Reading) => formatDistance(metres, preferences),
+    range: (metres: Reading) => formatRange(metres, units.distance),
     bearing: formatDirection,
     number: formatNumber,
     position: (at: GeoPoint | null | undefined) => formatPosition(at, preferences.position),

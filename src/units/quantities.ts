@@ -12,13 +12,19 @@ export function formatQuantity(value: Reading, unit: Unit, decimals = unit.decim
   return isKnown(value) ? `${formatNumber(toUnit(value, unit), decimals)} ${unit.symbol}` : DASH;
 }
 
-/** Three figures or more, and metres or feet under a tenth of the unit. */
-export function formatDistance(metres: Reading, units: UnitPreferences): string {
-  if (!isKnown(metres)) return DASH;
-  const unit = LENGTH_UNITS[units.distance];
-  const size = Math.abs(toUnit(metres, unit));
-  if (size < 0.1) return formatQuantity(metres, LENGTH_UNITS[units.height], 0);
+/** Three figures or more, always in the unit: among miles, "1 m" would be read as a mile. */
+export function formatRange(metres: Reading, unit: Unit): string {
+  const size = Math.abs(toUnit(metres ?? 0, unit));
   return formatQuantity(metres, unit, size < 9.995 ? 2 : size < 99.95 ? 1 : 0);
+}
+
+/** As a range, but in metres or feet under a tenth of the unit. */
+export function formatDistance(metres: Reading, units: UnitPreferences): string {
+  const unit = LENGTH_UNITS[units.distance];
+  const isShort = isKnown(metres) && Math.abs(toUnit(metres, unit)) < 0.1;
+  return isShort
+    ? formatQuantity(metres, LENGTH_UNITS[units.height], 0)
+    : formatRange(metres, unit);
 }
 
 /** Three digits, from 000° to 359°. */

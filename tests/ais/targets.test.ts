@@ -5,8 +5,10 @@ import { account } from "@/account/store";
 import { approachOf, velocityOf } from "@/ais/approach";
 import { currentTargets, ownStation, refreshTargets, startAis } from "@/ais/store";
 import { reviewTargets } from "@/ais/targets";
+import { approachWords, nearestMiss } from "@/ais/words";
 import { travel } from "@/geo/sphere";
 import { sinkFor } from "@/position/store";
+import { formatters } from "@/settings/store";
 
 const here = { lat: 50, lon: 179.99 };
 const own = { at: here, velocity: velocityOf(6, 0), ageMs: 0 };
@@ -22,6 +24,13 @@ const station = (mmsi, more = {}) => ({
 });
 const review = (list, ours = own, nowMs = 0) =>
   reviewTargets(new Map(list.map((one) => [one.mmsi, one])), ours, here, nowMs);
+
+test("the warning names a collision before a nearer moored boat, with its CPA in miles", () => {
+  const moored = station("2", { at: travel(here, 60, 800), sogKn: 0 });
+  const targets = review([station("1"), moored]);
+  expect(targets.map(({ mmsi, dangerous }) => dangerous && mmsi)).toEqual(["2", "1"]);
+  expect(approachWords(nearestMiss(targets), formatters())).toBe("CPA 0.00 nm · TCPA 10 min");
+});
 
 test("head on at 12 knots from 2 miles meets in 10 minutes, less the report's age", () => {
   expect(review([station("1")])[0]).toMatchObject({

@@ -36,6 +36,7 @@ test.each([
   [{ pressure: "inhg" }, "pressure", 1013.25, "29.92 inHg"],
   [{ pressure: "mmhg" }, "pressure", 1013.25, "760.0 mmHg"],
   [{}, "distance", 40, "40 m"],
+  [{}, "range", 40, "0.02 nm"],
   [{ height: "ft" }, "distance", 30.48, "100 ft"],
   [{}, "distance", 1852, "1.00 nm"],
   [{}, "distance", 1852 * 9.999, "10.0 nm"],

@@ -3,13 +3,10 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
 import { velocityOf } from "@/ais/approach";
-import { targetLink } from "@/ais/components/links";
+import { TargetRow } from "@/ais/components/TargetRow";
 import { useTargets } from "@/ais/hooks/useTargets";
 import { aisChoice, ownStation, setCue } from "@/ais/store";
-import type { Target } from "@/ais/targets";
-import { approachWords, flagOf, isUrgent, titleOf } from "@/ais/words";
 import { boatData } from "@/position/store";
-import { useFormat } from "@/settings/hooks/useFormat";
 import { Banner } from "@/ui/Banner";
 import { EmptyState } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
@@ -17,22 +14,6 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { spacing } from "@/ui/theme";
-
-function TargetRow({ target }: { target: Target }) {
-  const format = useFormat();
-  const urgent = isUrgent(target);
-  return (
-    <Row
-      icon={urgent ? "danger" : target.kind === "vessel" && !target.beacon ? "ship" : "pin"}
-      tone={urgent ? "danger" : undefined}
-      title={[flagOf(target), titleOf(target)].filter(Boolean).join(": ")}
-      subtitle={approachWords(target, format)}
-      value={format.distance(target.rangeM)}
-      chevron
-      onPress={() => router.navigate(targetLink(target.mmsi))}
-    />
-  );
-}
 
 function BlindBanner() {
   const { fix, readings } = useSnapshot(boatData);
@@ -92,5 +73,10 @@ export function TargetListSheet() {
 }
 
 const styles = StyleSheet.create({
-  head: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  head: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -1,11 +1,15 @@
 import { router, useLocalSearchParams } from "expo-router";
+import { StyleSheet, View } from "react-native";
 
 import { useTargets } from "@/ais/hooks/useTargets";
 import { ownStation } from "@/ais/store";
 import type { Target } from "@/ais/targets";
 import { flagOf, isUrgent, natureOf, tcpaWords, titleOf } from "@/ais/words";
-import { centreOn } from "@/map/store";
+import { bboxOfTrack } from "@/geo/bbox";
+import type { GeoPoint } from "@/geo/position";
+import { centreOn, showArea } from "@/map/store";
 import { monotonicMs } from "@/position/clock";
+import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
@@ -13,11 +17,24 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
+import { Stat } from "@/ui/Stat";
+import { spacing } from "@/ui/theme";
 import { DASH } from "@/units/missing";
+
+/** Nearer than this, a view that just held both would show nothing else. */
+const CLOSE_M = 1000;
+const CLOSE_ZOOM = 13;
+
+/** With your own boat, so that the picture shows how the two stand. */
+function showOnChart(at: GeoPoint, rangeM: number | null): void {
+  if (boatData.fix && (rangeM ?? 0) > CLOSE_M) showArea(bboxOfTrack([boatData.fix, at]));
+  else centreOn(at, { zoom: CLOSE_ZOOM });
+}
 
 function TargetFacts({ target }: { target: Target }) {
   const format = useFormat();
   const flag = flagOf(target);
+  const tone = target.dangerous ? "danger" : undefined;
   function markAsOwn() {
     ownStation.mmsi = target.mmsi;
     router.navigate("/ais");
@@ -27,15 +44,19 @@ function TargetFacts({ target }: { target: Target }) {
       {!!(flag || target.text) && (
         <Banner tone={isUrgent(target) ? "danger" : "info"} title={flag} message={target.text} />
       )}
-      <Section>
-        <Row title="CPA" value={format.distance(target.cpaM)} />
-        <Row title="TCPA" value={tcpaWords(target, format)} />
-        <Row title="Range" value={format.distance(target.rangeM)} />
-        <Row title="Bearing" value={format.bearing(target.bearingDeg)} />
+      <Section padded>
+        <View style={styles.figures}>
+          <Stat label="CPA" value={format.range(target.cpaM)} tone={tone} style={styles.figure} />
+          <Stat label="Range" value={format.range(target.rangeM)} style={styles.figure} />
+          <Stat label="SOG" value={format.speed(target.sogKn)} style={styles.figure} />
+        </View>
+        <View style={styles.figures}>
+          <Stat label="TCPA" value={tcpaWords(target, format)} tone={tone} style={styles.figure} />
+          <Stat label="Bearing" value={format.bearing(target.bearingDeg)} style={styles.figure} />
+          <Stat label="COG" value={format.bearing(target.cogDeg)} style={styles.figure} />
+        </View>
       </Section>
       <Section>
-        <Row title="SOG" value={format.speed(target.sogKn)} />
-        <Row title="COG" value={format.bearing(target.cogDeg)} />
         <Row title="Heading" value={format.bearing(target.headingDeg)} />
         <Row title="Position" value={format.position(target.at)} />
         <Row title="Position reported" value={format.age(target.placedMs, monotonicMs())} />
@@ -68,7 +89,7 @@ export function TargetSheet() {
     <Sheet
       title={target ? titleOf(target) : "AIS target"}
       parent="/ais"
-      footer={at && <Button title="Show on chart" onPress={() => centreOn(at)} />}
+      footer={at && <Button title="Show on chart" onPress={() => showOnChart(at, target.rangeM)} />}
     >
       {target ? (
         <TargetFacts target={target} />
@@ -82,3 +103,8 @@ export function TargetSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: "row", gap: spacing.sm },
+  figure: { flex: 1 },
+});

@@ -32,7 +32,7 @@ describeBrowser("great-circle files", () => {
     await app.screenshot("corridor-sheet");
     await page.getByRole("switch", { name: /^If I stop or turn back/, checked: true }).waitFor();
     await page.getByRole("switch", { name: /^Fit a budget/ }).click();
-    await page.getByLabel("Best forecast in (KB)").fill("9");
+    await page.getByLabel("Best forecast in (kB)").fill("9");
     const quote = await (await page.waitForResponse("**/grib/corridor/quote")).json();
     expect(quote.bytes).toBeLessThanOrEqual(9000);
     await page.getByText(quote.chosen.summary).waitFor();

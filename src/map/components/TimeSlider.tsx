@@ -76,7 +76,7 @@ export function TimeSlider({ times, compact }: { times: Timeline; compact: boole
         </View>
         {compact && (
           <Text variant="caption" bold tabular style={styles.shortTime}>
-            {format.dayTime(timeMs)}
+            {format.dateTime(timeMs).replace(/ (?=\d+:)/, "\n")}
           </Text>
         )}
       </View>
@@ -87,7 +87,7 @@ export function TimeSlider({ times, compact }: { times: Timeline; compact: boole
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   time: { flex: 1, textAlign: "center", userSelect: "none" },
-  shortTime: { width: 124, textAlign: "center", userSelect: "none" },
+  shortTime: { width: 104, textAlign: "center", userSelect: "none" },
   now: { width: 52, height: TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
   track: { flex: 1, marginHorizontal: 4 },
 });

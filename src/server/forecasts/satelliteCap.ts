@@ -6,7 +6,7 @@ export function checkSatelliteCap(fileBytes: number, bySatellite?: boolean): voi
   if (!bySatellite || fileBytes <= MAX_SATELLITE_BYTES) return;
   throw new Refusal(
     413,
-    `bySatellite: This forecast is over ${MAX_SATELLITE_BYTES / 1000} KB, the most that goes by satellite. ` +
+    `bySatellite: This forecast is over ${MAX_SATELLITE_BYTES / 1000} kB, the most that goes by satellite. ` +
       "Choose a coarser resolution, a longer step or fewer parameters.",
     "bySatellite",
   );

@@ -46,7 +46,7 @@ export function WeatherAtPlace({ at, only }: Props) {
   };
   return (
     <>
-      <Section footer={source && `${format.dayTime(timeMs)} · ${source}`}>
+      <Section footer={source && `${format.dateTime(timeMs)} · ${source}`}>
         {wind && (
           <View style={styles.figures}>
             <Stat label="Wind" value={format.windSpeed(wind.speedKn)} />

@@ -17,18 +17,22 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { changeWeatherChoice, reveal, weatherChoice } from "@/weather/active";
+import { activeWeather, changeWeatherChoice, reveal, weatherChoice } from "@/weather/active";
 import { WeatherAtPlace } from "@/weather/components/WeatherAtPlace";
 import { WeatherFileActions } from "@/weather/components/WeatherFileActions";
 import { WeatherFileFacts } from "@/weather/components/WeatherFileFacts";
 import { WeatherLayerChoices } from "@/weather/components/WeatherLayerChoices";
 import { corridorOf } from "@/weather/greatCircle/section";
 import type { GribFile } from "@/weather/gribFiles";
-import { useActiveForecast } from "@/weather/hooks/useActiveForecast";
 import { useFileForecast } from "@/weather/hooks/useFileForecast";
 import { setEnsembleChoice, weatherLibrary } from "@/weather/store";
 
-export function WeatherDetailSheet() {
+interface Props {
+  /** Opens routing, with the points of a corridor file's track. */
+  onPlanRoute(via?: readonly GeoPoint[]): void;
+}
+
+export function WeatherDetailSheet(props: Props) {
   const { id } = useLocalSearchParams();
   const { files, loaded } = useSnapshot(weatherLibrary);
   const file = files.find((each) => each.id === id && each.status === "ready");
@@ -36,7 +40,7 @@ export function WeatherDetailSheet() {
     <Sheet title={file?.name ?? "Weather file"} parent="/weather">
       {file ? (
         <FullTier feature={file.isGreatCircle ? "greatCircle" : "weather"}>
-          <FileDetail key={file.id} file={file} />
+          <FileDetail key={file.id} file={file} {...props} />
         </FullTier>
       ) : (
         loaded && <EmptyState title="This file is no longer aboard" />
@@ -45,10 +49,10 @@ export function WeatherDetailSheet() {
   );
 }
 
-function FileDetail({ file }: { file: GribFile }) {
+function FileDetail({ file, onPlanRoute }: Props & { file: GribFile }) {
   const format = useFormat();
   const { forecast, error } = useFileForecast(file.id);
-  const isInUse = useActiveForecast().files.some(({ id }) => id === file.id);
+  const isInUse = useSnapshot(activeWeather).forecast.files.some(({ id }) => id === file.id);
   const { pinnedFileId } = useSnapshot(weatherChoice);
   const [tapped, setTapped] = useState<GeoPoint | null>(null);
   const [problem, setProblem] = useState<string>();
@@ -57,8 +61,9 @@ function FileDetail({ file }: { file: GribFile }) {
     () => bbox && { lat: (bbox[0] + bbox[2]) / 2, lon: wrap180(bbox[1] + bboxWidthDeg(bbox) / 2) },
     [bbox],
   );
+  const via = forecast && corridorOf(forecast)?.via;
   // The middle of a corridor's box is often outside it.
-  const at = tapped ?? (forecast && corridorOf(forecast)?.via[0]) ?? middle;
+  const at = tapped ?? via?.[0] ?? middle;
   useChartTaps(setTapped);
   useMarkedPlace(at);
   useEffect(() => void (bbox && showArea(bbox)), [bbox]);
@@ -72,16 +77,29 @@ function FileDetail({ file }: { file: GribFile }) {
       {file.isSample && !isInUse && !pinnedFileId && (
         <Banner message="The sample stays off the chart while a real forecast is aboard." />
       )}
-      {forecast && corridorOf(forecast) && (
+      {via && (
         <Section>
           <Row
-            icon="route"
+            icon="plot"
             title="Passage view"
-            subtitle="The weather along the track, day by day"
             chevron
             onPress={() => router.push(`/weather/passage?file=${file.id}`)}
           />
+          <Row icon="route" title="Route this passage" chevron onPress={() => onPlanRoute(via)} />
         </Section>
+      )}
+      {forecast && at && (
+        <>
+          <WeatherLayerChoices forecast={forecast} />
+          <Section title="Point query">
+            <Row
+              icon="pin"
+              title={format.position(at)}
+              subtitle="Tap the chart to move the point."
+            />
+          </Section>
+          <WeatherAtPlace at={at} only={forecast} />
+        </>
       )}
       <WeatherFileFacts file={file} forecast={forecast} />
       <Section>
@@ -105,20 +123,7 @@ function FileDetail({ file }: { file: GribFile }) {
           />
         )}
       </Section>
-      {forecast && at && (
-        <>
-          <Section title="Point query">
-            <Row
-              icon="pin"
-              title={format.position(at)}
-              subtitle="Tap the chart to move the point."
-            />
-          </Section>
-          <WeatherAtPlace at={at} only={forecast} />
-          <WeatherLayerChoices forecast={forecast} />
-        </>
-      )}
-      <Button title="Plan a route" icon="route" onPress={() => router.push("/routing")} />
+      {!via && <Button title="Plan a route" icon="route" onPress={() => onPlanRoute()} />}
       <WeatherFileActions file={file} />
     </>
   );

@@ -15,7 +15,7 @@ export function WeatherFileFacts({ file, forecast }: { file: GribFile; forecast?
   const layers = others > 0 ? [...named, `${others} other field${others > 1 ? "s" : ""}`] : named;
   const times = sortedTimes(quantities.flatMap((each) => forecast?.validTimes(each) ?? []));
   return (
-    <Section>
+    <Section title="File">
       <Row title="Model" value={file.model} />
       <Row title="Run" subtitle={format.age(file.runTime)} value={format.fullTime(file.runTime)} />
       <Row title="From" value={format.dateTime(times[0])} />
@@ -24,7 +24,7 @@ export function WeatherFileFacts({ file, forecast }: { file: GribFile; forecast?
         subtitle={`${file.steps} step${file.steps === 1 ? "" : "s"}`}
         value={format.dateTime(times.at(-1))}
       />
-      <Row title="Area" value={format.area(file.bbox)} />
+      <Row title="Area" value={format.area(file.bbox).replace(", ", "\n")} />
       <Row title="Size" value={format.fileSize(file.sizeBytes)} />
       <Row title="Layers" subtitle={layers.join(", ")} />
     </Section>

@@ -15,7 +15,9 @@ import { spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 import { weatherChoice } from "@/weather/active";
 import { RepeatButton } from "@/weather/download/components/RepeatButton";
+import { pastOrders } from "@/weather/download/requests";
 import { AskAgainButton } from "@/weather/greatCircle/ask/components/AskAgainButton";
+import type { PastCorridor } from "@/weather/greatCircle/ask/corridorTransfers";
 import type { GribFile } from "@/weather/gribFiles";
 import { deleteWeatherFile } from "@/weather/store";
 
@@ -52,18 +54,20 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
             </Text>
           </View>
         )}
-        {isLocked ? (
-          <IconButton icon="lock" label={`Unlock ${file.name}`} onPress={open} />
-        ) : file.isGreatCircle ? (
-          <AskAgainButton file={file} />
-        ) : (
-          <RepeatButton file={file} />
-        )}
-        <IconButton
-          icon="delete"
-          label={`Delete ${file.name}`}
-          onPress={isReady ? () => setAsking(!asking) : remove}
-        />
+        <View>
+          {isLocked ? (
+            <IconButton icon="lock" label={`Unlock ${file.name}`} onPress={open} />
+          ) : file.isGreatCircle ? (
+            <AskAgainButton file={file} />
+          ) : (
+            <RepeatButton file={file} />
+          )}
+          <IconButton
+            icon="delete"
+            label={`Delete ${file.name}`}
+            onPress={isReady ? () => setAsking(!asking) : remove}
+          />
+        </View>
       </View>
       {asking && (
         <View aria-live="polite" style={styles.question}>
@@ -78,10 +82,13 @@ export function WeatherFileRow({ file }: { file: GribFile }) {
 function ReadyFile({ file, isLocked }: { file: GribFile; isLocked: boolean }) {
   const format = useFormat();
   const { pinnedFileId } = useSnapshot(weatherChoice);
+  // A corridor travels zipped, and that size is the one to hold against a budget.
+  const sentBytes = (useSnapshot(pastOrders)[file.id] as PastCorridor | undefined)?.sizeBytes;
+  const size = sentBytes ? `${format.fileSize(sentBytes)} sent` : format.fileSize(file.sizeBytes);
   const facts = [
-    `${file.model}${file.isGreatCircle ? " · Great circle" : ""} · ${format.fileSize(file.sizeBytes)}`,
+    `${file.model}${file.isGreatCircle ? " · Great circle" : ""} · ${size}`,
     format.area(file.bbox),
-    `Run ${format.fullTime(file.runTime)} · ${format.age(file.runTime)}`,
+    `Run ${format.fullTime(file.runTime)} · ${format.age(file.runTime).replaceAll(" ", "\u00a0")}`,
   ];
   const caution = file.isSample ? "Sample: made-up weather, not for navigation." : file.message;
   return (

@@ -18,7 +18,7 @@ import { forecastTransfers } from "@/weather/download/forecastTransfers";
 import { CorridorNews } from "@/weather/greatCircle/ask/components/CorridorNews";
 import { CorridorRow } from "@/weather/greatCircle/ask/components/CorridorRow";
 import { corridorTransfers } from "@/weather/greatCircle/ask/corridorTransfers";
-import { addSampleForecast, gribReader, weatherLibrary } from "@/weather/store";
+import { addSampleForecast, gribReader, isInService, weatherLibrary } from "@/weather/store";
 
 const KINDS = [forecastTransfers.name, corridorTransfers.name];
 
@@ -27,6 +27,9 @@ export function WeatherFilesSheet() {
   const { transfers } = useSnapshot(transferQueue);
   const downloads = transfers.filter(({ kind }) => KINDS.includes(kind));
   const isEmpty = files.length + downloads.length === 0;
+  // The sample stays off the chart while a real forecast is aboard.
+  const offersSample =
+    downloads.length === 0 && !files.some((file) => isInService(file) && !file.isSample);
   const [makingSample, setMakingSample] = useState(false);
 
   const loadSample = async () => {
@@ -77,12 +80,14 @@ export function WeatherFilesSheet() {
       <Section>
         <CorridorRow />
       </Section>
-      <Button
-        title="Load sample forecast"
-        variant="secondary"
-        busy={makingSample}
-        onPress={loadSample}
-      />
+      {offersSample && (
+        <Button
+          title="Load sample forecast"
+          variant="secondary"
+          busy={makingSample}
+          onPress={loadSample}
+        />
+      )}
     </Sheet>
   );
 }

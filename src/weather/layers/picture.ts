@@ -1,8 +1,9 @@
 import { bboxesMeet } from "@/geo/bbox";
+import type { GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import type { Projection } from "@/map/camera";
 import type { Forecast } from "@/weather/forecast";
-import { coverageAt, type Outlined } from "@/weather/greatCircle/passage/coverage";
+import { coverageAt, type Outlined, trackAt } from "@/weather/greatCircle/passage/coverage";
 import { isVector, quantitiesOf, type WeatherLayers } from "@/weather/layers/choice";
 import type { ColourScale } from "@/weather/layers/colourScale";
 import { type Isobars, traceIsobars } from "@/weather/layers/isobars";
@@ -32,6 +33,8 @@ export interface WeatherPicture {
   isobars?: Isobars;
   /** That of the colour field or, without one, of the first other layer. */
   coverage: Outlined[];
+  /** The legs of a corridor. */
+  track: GeoPoint[][];
 }
 
 export function* weatherPicture(
@@ -41,7 +44,10 @@ export function* weatherPicture(
   timeMs: number,
 ): Job<WeatherPicture> {
   const [first] = quantitiesOf(layers);
-  const picture: WeatherPicture = { coverage: first ? coverageAt(forecast, first, timeMs) : [] };
+  const picture: WeatherPicture = {
+    coverage: first ? coverageAt(forecast, first, timeMs) : [],
+    track: first ? trackAt(forecast, first, timeMs) : [],
+  };
   const samplerOf = (quantity: Quantity) => forecast.sampler(quantity, timeMs, timeMs);
   function* sample(quantity: Quantity, lattice: Lattice): Job<ViewGrid> {
     return yield* sampleLattice(lattice, yield* samplerOf(quantity), timeMs, isVector(quantity));

@@ -4,6 +4,7 @@ import { InputError } from "@/bytes/errors";
 import type { Job } from "@/jobs/job";
 import { boxAround, Labels } from "@/map/labels";
 import type { MapLayer, Preparation, Scene } from "@/map/layer";
+import { drawTracks } from "@/map/polyline";
 import type { SpriteMark } from "@/map/sprites";
 import { PRESSURE_UNITS, type Unit } from "@/units/preferences";
 import type { Forecast } from "@/weather/forecast";
@@ -11,6 +12,7 @@ import { arrowMarks, arrowSprites } from "@/weather/layers/arrows";
 import { barbMarks, barbSprites } from "@/weather/layers/barbs";
 import { quantitiesOf, shownLayers, type WeatherLayers } from "@/weather/layers/choice";
 import { type ColourField, colourPixels, drawColourField } from "@/weather/layers/colourField";
+import { INK } from "@/weather/layers/ink";
 import { drawIsobars } from "@/weather/layers/isobars";
 import { clipToOutlines, drawOutlines } from "@/weather/layers/outline";
 import { type WeatherPicture, weatherPicture } from "@/weather/layers/picture";
@@ -70,7 +72,7 @@ function coloured(picture: WeatherPicture, scene: Scene): Prepared {
 }
 
 function draw(canvas: SkCanvas, scene: Scene, shown: Prepared, pressureUnit: Unit): void {
-  const { field, coverage, isobars, arrows, barbs } = shown;
+  const { field, coverage, track, isobars, arrows, barbs } = shown;
   if (coverage.length > 0 && field?.theme === scene.theme) {
     canvas.save();
     clipToOutlines(canvas, scene, coverage);
@@ -78,6 +80,9 @@ function draw(canvas: SkCanvas, scene: Scene, shown: Prepared, pressureUnit: Uni
     canvas.restore();
   }
   if (coverage.length > 0) drawOutlines(canvas, scene, coverage);
+  if (track.length > 0) {
+    drawTracks(canvas, scene, track, scene.graphics.stroke(INK[scene.theme].outline, 1.5, [2, 4]));
+  }
   const labels = new Labels(canvas, scene.graphics);
   if (isobars) drawIsobars(canvas, scene, isobars, labels, pressureUnit);
   const isClear = (mark: SpriteMark) => labels.grid.isFree(boxAround(mark, SYMBOL_CORE_POINTS));

@@ -24,7 +24,7 @@ export function AirtimeWarning() {
         contentContainerStyle={styles.body}
       >
         <Text role="heading" variant="title">
-          About {airtimeOf(bytes).minutes} min of airtime
+          {name ? "Up to" : "About"} {airtimeOf(bytes).minutes} min of airtime
         </Text>
         <Text>
           {name ? `${name}: up to` : "About"} {formatFileSize(bytes)} at 2.4 kbit/s, with dialling

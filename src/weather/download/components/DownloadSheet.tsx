@@ -68,7 +68,7 @@ export function DownloadSheet() {
         <Banner tone="warning" message="Sample: made-up weather, not for navigation." />
       )}
       <Section footer="Drag the corners on the chart.">
-        <Row title="Area" subtitle={format.area(box)}>
+        <Row title="Area" subtitle={format.area(box).replace(", ", "\n")}>
           <Button title="This view" variant="secondary" onPress={boxThisView} />
         </Row>
       </Section>

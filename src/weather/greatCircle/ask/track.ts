@@ -2,10 +2,12 @@ import { geoPointSchema } from "@/api/forecasts";
 import { type GeoPoint, wrap180 } from "@/geo/position";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 import { METRES_PER_NM } from "@/units/measures";
-import { alongAndAcross } from "@/weather/greatCircle/corridor";
+import { alongAndAcross, corridorLengthM } from "@/weather/greatCircle/corridor";
 
-/** A route's bends of less than this make no difference to its weather. */
-const BEND_M = 3 * METRES_PER_NM;
+/** A route's bends of under a sixtieth of its length make no difference to its weather. */
+const BEND = { share: 1 / 60, leastM: 3 * METRES_PER_NM, mostM: 15 * METRES_PER_NM };
+/** A boat this near to a track is taken to be sailing it. */
+const ON_PASSAGE_M = 150 * METRES_PER_NM;
 /** Legs whose distances from the boat differ by less than this are equally near. */
 const TIE_M = 10 * METRES_PER_NM;
 
@@ -15,18 +17,22 @@ export function rounded({ lat, lon }: GeoPoint): GeoPoint {
 }
 
 /** Douglas and Peucker's thinning, against great circles and not lines on a plane. */
-function thinned(points: readonly GeoPoint[]): readonly GeoPoint[] {
+function thinned(points: readonly GeoPoint[], bendM: number): readonly GeoPoint[] {
   if (points.length < 3) return points;
   const via = [points[0], points[points.length - 1]];
   const offsM = points.map((point) => Math.abs(alongAndAcross({ via }, point).acrossM));
   const worst = offsM.reduce((best, offM, at) => (offM > offsM[best] ? at : best), 0);
-  if (offsM[worst] < BEND_M) return via;
-  return [...thinned(points.slice(0, worst + 1)), ...thinned(points.slice(worst)).slice(1)];
+  if (offsM[worst] < bendM) return via;
+  return [
+    ...thinned(points.slice(0, worst + 1), bendM),
+    ...thinned(points.slice(worst), bendM).slice(1),
+  ];
 }
 
 /** The `via` of a link to the request sheet. */
 export function viaText(points: readonly GeoPoint[]): string {
-  return thinned(points)
+  const shareM = corridorLengthM({ via: points }) * BEND.share;
+  return thinned(points, Math.max(BEND.leastM, Math.min(BEND.mostM, shareM)))
     .map(rounded)
     .map(({ lat, lon }) => `${lat},${lon}`)
     .join(";");
@@ -57,6 +63,13 @@ export function trackAhead(via: readonly GeoPoint[], boat: GeoPoint, cogDeg?: nu
   const open = near.filter(({ isPassed }) => !isPassed);
   const leg = open.find(({ isAhead }) => isAhead) ?? open[0] ?? near[near.length - 1];
   return [rounded(boat), ...via.slice(leg.at + 1)];
+}
+
+/** What is left to route: from the boat if it is on the passage, or else from the start. */
+export function passageEnds(via: readonly GeoPoint[], boat: GeoPoint | null) {
+  const isUnderWay = boat && Math.abs(alongAndAcross({ via }, boat).acrossM) < ON_PASSAGE_M;
+  const { lat, lon } = isUnderWay ? boat : via[0];
+  return { from: { lat, lon }, to: via[via.length - 1] };
 }
 
 /** Where a tapped point goes: into the leg that it lies beside, or else at the end. */

@@ -1,5 +1,6 @@
 import { bboxContains } from "@/geo/bbox";
 import { type GeoPoint, wrap180 } from "@/geo/position";
+import { greatCircleTrack } from "@/geo/sphere";
 import { Forecast } from "@/weather/forecast";
 import { type Corridor, corridorOutline } from "@/weather/greatCircle/corridor";
 import { OUTER } from "@/weather/greatCircle/plan";
@@ -13,8 +14,7 @@ export interface Outlined {
 
 const parts = new WeakMap<Forecast, { alone: Forecast; corridor?: Corridor }[]>();
 
-/** Where there is data at a time: each ordinary file's grids, and each corridor's window. */
-export function coverageAt(forecast: Forecast, quantity: Quantity, timeMs: number): Outlined[] {
+function partsOf(forecast: Forecast) {
   let files = parts.get(forecast);
   if (!files) {
     files = forecast.files.map((file) => ({
@@ -23,7 +23,22 @@ export function coverageAt(forecast: Forecast, quantity: Quantity, timeMs: numbe
     }));
     parts.set(forecast, files);
   }
-  const shapes = files.flatMap(({ alone, corridor }): Outlined[] => {
+  return files;
+}
+
+/** The legs of the newest corridor that has data at a time, since its window shows only a part. */
+export function trackAt(forecast: Forecast, quantity: Quantity, timeMs: number): GeoPoint[][] {
+  const runOf = ({ alone }: { alone: Forecast }) => alone.onlyOrigin(quantity)?.runTimeMs ?? 0;
+  const [newest] = partsOf(forecast)
+    .filter(({ alone, corridor }) => corridor && alone.gridsAt(quantity, timeMs).length > 0)
+    .sort((a, b) => runOf(b) - runOf(a));
+  const via = newest?.corridor?.via ?? [];
+  return via.slice(1).map((end, at) => greatCircleTrack(via[at], end));
+}
+
+/** Where there is data at a time: each ordinary file's grids, and each corridor's window. */
+export function coverageAt(forecast: Forecast, quantity: Quantity, timeMs: number): Outlined[] {
+  const shapes = partsOf(forecast).flatMap(({ alone, corridor }): Outlined[] => {
     const grids = alone.gridsAt(quantity, timeMs);
     if (!corridor || grids.length === 0) return grids;
     const ringAt = (halfWidthNm: number) => corridorOutline({ ...corridor, halfWidthNm }, timeMs);

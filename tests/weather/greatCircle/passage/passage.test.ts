@@ -3,8 +3,10 @@ import { runJob } from "@/jobs/runner";
 import { cameraAt } from "@/map/camera";
 import { openAsset } from "@/platform/assets";
 import { KNOTS_PER_MPS, METRES_PER_NM } from "@/units/measures";
+import { isSuperseded } from "@/weather/greatCircle/ask/again";
+import { passageEnds, viaText } from "@/weather/greatCircle/ask/track";
 import { distanceTicks, shadePaths } from "@/weather/greatCircle/passage/cells";
-import { coverageAt } from "@/weather/greatCircle/passage/coverage";
+import { coverageAt, trackAt } from "@/weather/greatCircle/passage/coverage";
 import { readPassage } from "@/weather/greatCircle/passage/profile";
 import { expectedPace, mostOnTheWay } from "@/weather/greatCircle/passage/progress";
 import { corridorWarning, widerRequestLink } from "@/weather/greatCircle/passage/routeWarning";
@@ -43,7 +45,12 @@ describe("the outline", () => {
   }
 
   test("colours stop at the window, which moves with the time", async () => {
-    const places = [{ lat: 38, lon: -40 }, from, { lat: 38, lon: -42 }];
+    // Beside the track, which is drawn whole.
+    const places = [
+      { lat: 38, lon: -40.7 },
+      { lat: 30, lon: -40.7 },
+      { lat: 38, lon: -42 },
+    ];
     expect(await colouredAt(moving, undefined, 0, places)).toEqual([false, true, false]);
     expect(await colouredAt(moving, undefined, 96, places)).toEqual([true, false, false]);
   });
@@ -55,6 +62,13 @@ describe("the outline", () => {
     expect(coloured).toEqual([true, true, true, false]);
   });
 
+  test("the whole track shows, though the window holds only its start", async () => {
+    const forecast = await forecastOf(wind(moving));
+    const [leg] = trackAt(forecast, "wind", RUN);
+    expect([leg[0].lat, leg.at(-1).lat]).toEqual([expect.closeTo(30), expect.closeTo(40)]);
+    expect(trackAt(forecast, "wind", RUN + 200 * HOUR)).toEqual([]);
+  });
+
   test("outer pressure has an outline of its own", async () => {
     const local = writeCorridorSection({ corridor: whole });
     const shapes = async (grid) => {
@@ -63,6 +77,31 @@ describe("the outline", () => {
     };
     expect(await shapes(gridOf(28, -42, 42, -38, 1))).toHaveLength(1);
     expect(await shapes(gridOf(18, -56, 52, -24, 2))).toHaveLength(2);
+  });
+});
+
+describe("under way", () => {
+  test("routing starts at the boat only if it is on the passage", () => {
+    const boat = { lat: 33, lon: -41 };
+    expect(passageEnds(whole.via, boat)).toEqual({ from: boat, to });
+    expect(passageEnds(whole.via, { lat: 50, lon: -5 })).toEqual({ from, to });
+    expect(passageEnds(whole.via, null)).toEqual({ from, to });
+  });
+
+  test("a routing's small tacks count on a short passage and not on a long one", () => {
+    const tack = (lats) => viaText(lats.map((lat, i) => ({ lat, lon: i === 1 ? -40.1 : -40 })));
+    expect(tack([30, 31, 32])).toBe("30,-40;31,-40.1;32,-40");
+    expect(tack([30, 35, 40])).toBe("30,-40;40,-40");
+  });
+
+  test("only a passage's latest file is asked for again", () => {
+    const past = (runs, params) => ({ name: "Horta", runs, request: { models: ["gfs"], params } });
+    const aboard = [
+      past("2027-01-05T06:00:00.000Z", ["wind"]),
+      past("2027-01-06T00:00:00.000Z", ["wind"]),
+      past("2027-01-05T06:00:00.000Z", ["waves"]),
+    ];
+    expect(aboard.map((each) => isSuperseded(each, aboard))).toEqual([true, false, false]);
   });
 });
 

@@ -5,13 +5,16 @@ import { messageOf } from "@/bytes/errors";
 import { reportProblem } from "@/files/imports";
 import { IconButton } from "@/ui/IconButton";
 import { pastOrders } from "@/weather/download/requests";
-import { askAgain } from "@/weather/greatCircle/ask/again";
+import { askAgain, isSuperseded } from "@/weather/greatCircle/ask/again";
 import type { PastCorridor } from "@/weather/greatCircle/ask/corridorTransfers";
 import type { GribFile } from "@/weather/gribFiles";
+import { weatherLibrary } from "@/weather/store";
 
 export function AskAgainButton({ file }: { file: GribFile }) {
-  const past = useSnapshot(pastOrders)[file.id] as PastCorridor | undefined;
-  if (!past) return null;
+  const orders = useSnapshot(pastOrders) as Record<string, PastCorridor | undefined>;
+  const aboard = useSnapshot(weatherLibrary).files.flatMap(({ id }) => orders[id] ?? []);
+  const past = orders[file.id];
+  if (!past || isSuperseded(past, aboard)) return null;
   const ask = () => askAgain(past).catch((error) => reportProblem(file.name, messageOf(error)));
   return (
     <IconButton

@@ -4,6 +4,7 @@ import type { ForecastModel } from "@/api/forecasts";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { ChoiceRow } from "@/ui/ChoiceRow";
 import { NumberField } from "@/ui/NumberField";
+import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { labelled, ParamSwitches } from "@/weather/download/components/ForecastOptions";
@@ -13,6 +14,8 @@ import { modelsBeyond, optionsOf } from "@/weather/greatCircle/ask/order";
 interface Props {
   models: readonly ForecastModel[];
   chain: readonly ForecastModel[];
+  /** What the budget buys. */
+  summary?: string;
 }
 
 const named = ({ id, name, isGreatCircle }: ForecastModel) => ({
@@ -20,7 +23,7 @@ const named = ({ id, name, isGreatCircle }: ForecastModel) => ({
   label: isGreatCircle ? `${name} (great-circle only)` : name,
 });
 
-export function ContentSections({ models, chain }: Props) {
+export function ContentSections({ models, chain, summary }: Props) {
   const format = useFormat();
   const draft = useSnapshot(corridorDraft);
   const { offered, mostDays, resolution, step, days, params } = optionsOf(draft, chain);
@@ -61,12 +64,13 @@ export function ContentSections({ models, chain }: Props) {
         />
         {draft.fitsBudget && (
           <NumberField
-            label="Best forecast in (KB)"
+            label="Best forecast in (kB)"
             {...BUDGET_KB}
             value={draft.budgetKb ?? undefined}
             onChange={(kb) => changeDraft({ budgetKb: kb ?? null })}
           />
         )}
+        {draft.fitsBudget && !!summary && <Row title="You get" subtitle={summary} />}
         {!draft.fitsBudget && (
           <ChoiceRow
             title="Resolution"

@@ -66,7 +66,6 @@ export function CorridorSheet() {
       ) : (
         <QuoteLines lengthM={corridorLengthM(draft)} size={size} objection={objection ?? failure} />
       )}
-      {draft.fitsBudget && !!quote?.summary && <Text variant="caption">{quote.summary}</Text>}
       <Button
         title="Download corridor"
         icon="download"
@@ -88,7 +87,9 @@ export function CorridorSheet() {
       <TrackSection />
       <FollowSection nowMs={nowMs} polarName={polar.name} suggestedKn={speedsKn} />
       {!models && !problem && <Text tone="secondary">Asking the server for its models…</Text>}
-      {models && chain.length > 0 && <ContentSections models={models} chain={chain} />}
+      {models && chain.length > 0 && (
+        <ContentSections models={models} chain={chain} summary={quote?.summary} />
+      )}
     </Sheet>
   );
 }

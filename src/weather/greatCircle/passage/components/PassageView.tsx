@@ -91,7 +91,7 @@ export function PassageView({
               {reading}
             </Text>
             <Text variant="caption" tone="secondary" tabular>
-              {`${format.dateTime(atMs)}, ${format.distance(distancesM[place])} along`}
+              {`${format.dateTime(atMs)}, ${format.range(distancesM[place])} along`}
             </Text>
           </View>
           {scale && width > 0 && (
@@ -115,11 +115,12 @@ export function PassageView({
           value={pace.speedKn}
           onChange={(speedKn) => setPace({ ...usual, speedKn })}
         />
-        <Row title="Departure" subtitle={format.dateTime(pace.departureMs)} />
-        <Row title="Arrival" subtitle={format.dateTime(arrivalMs(pace, lengthM))} />
+        <Row title="Departure" value={format.dateTime(pace.departureMs)} />
+        <Row title="Arrival" value={format.dateTime(arrivalMs(pace, lengthM))} />
         {quantity !== "pressure" && (
           <Row
-            title={`${quantityTitle(quantity)} on the way: up to ${formatQuantity(most.value, unit)}`}
+            title={`${quantityTitle(quantity)} on the way`}
+            value={`up to ${formatQuantity(most.value, unit)}`}
             subtitle={most.isWhole ? undefined : "The file covers only part of the way."}
           />
         )}

@@ -7,8 +7,9 @@ export const END_LABELS = { pin: "Pin", committeeBoat: "Committee boat" } as con
 
 const SOURCES = { chart: "on the chart", waypoint: "from a waypoint", bearings: "by bearings" };
 
-export function accuracyWords(accuracyM: number | null): string {
-  return accuracyM === null ? "accuracy unknown" : `±${Math.max(1, Math.round(accuracyM))} m`;
+/** Null for a receiver that gives no accuracy, as most on a boat's network do not. */
+export function accuracyWords(accuracyM: number | null): string | null {
+  return accuracyM === null ? null : `±${Math.max(1, Math.round(accuracyM))} m`;
 }
 
 /** "12 s ago · ±3 m" */
@@ -20,5 +21,5 @@ export function endWords(end: LineEnd | null, nowMs: number): string {
       ? `${Math.max(0, Math.floor(ageMs / SECOND_MS))} s ago`
       : formatAge(end.timeMs, nowMs);
   const how = end.source === "ping" ? accuracyWords(end.accuracyM) : SOURCES[end.source];
-  return `${endIsOld(end, nowMs) ? "Old · " : ""}${age} · ${how}`;
+  return [endIsOld(end, nowMs) && "Old", age, how].filter(Boolean).join(" · ");
 }

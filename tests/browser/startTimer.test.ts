@@ -69,6 +69,8 @@ describeBrowser("the start timer", () => {
     expect(seconds).toEqual(seconds.map((_, index) => seconds[0] - index));
     await start.reads("start-verdict", "Course side");
 
+    await start.reads("start-burn", /^(1\.[7-9]|2\.\d) s late$/);
+
     await start.panel("Tools");
     await start.button("Saved starts").click();
     await start.button(/^(1\.[7-9]|2\.\d) s late/).click();

@@ -79,6 +79,7 @@ test("a ping is at the bow: by the course, then by the heading once there is one
   app.pingEnd("pin");
   expect(apartM(app.startLine.pin, moved(pin, 90, 8))).toBeLessThan(0.01);
   expect(app.endWords(app.startLine.pin, Date.now() + 12_000)).toBe("12 s ago · ±3 m");
+  expect(app.endWords({ ...app.startLine.pin, accuracyM: null }, Date.now())).toBe("0 s ago");
 });
 
 test("a ping without a fresh fix changes nothing", () => {

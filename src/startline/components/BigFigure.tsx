@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, type Tone } from "@/ui/Text";
 
 /** A generous width for one bold digit, as a part of its height. */
-const DIGIT_WIDTH = 0.62;
+const DIGIT_WIDTH = 0.66;
 
 interface BigFigureProps {
   value: string;
@@ -16,7 +16,9 @@ interface BigFigureProps {
 /** A number that is read at a glance from across the cockpit. */
 export function BigFigure({ value, size, tone, testID }: BigFigureProps) {
   const [width, setWidth] = useState(Infinity);
-  const fontSize = Math.min(size, Math.max(1, width / (DIGIT_WIDTH * value.length)));
+  // Colons, points and spaces take half a digit's width.
+  const digits = (value.length + value.replace(/[:. ]/g, "").length) / 2;
+  const fontSize = Math.min(size, Math.max(1, width / (DIGIT_WIDTH * digits)));
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Text

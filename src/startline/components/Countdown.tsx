@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
@@ -13,7 +14,14 @@ const HOLDS = {
 /** Longer times shrink to the width of this many characters. */
 const FULL_SIZE_LETTERS = 5;
 
-export function Countdown({ size = 96 }: { size?: number }) {
+interface CountdownProps {
+  size: number;
+  /** Small figures on each side of the label. They give way to a postponement's words. */
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export function Countdown({ size, left, right }: CountdownProps) {
   const timer = useSnapshot(startTimer, { sync: true });
   const { second, hold, message, soundFault } = timer;
   const text = countdownText(second ?? openingSeconds(timer));
@@ -23,9 +31,13 @@ export function Countdown({ size = 96 }: { size?: number }) {
   const closing = second !== null && second >= 0 && second <= LAST_SECONDS;
   return (
     <View style={styles.block}>
-      <Text variant="caption" tone="secondary" bold>
-        {label}
-      </Text>
+      <View style={styles.head}>
+        <View style={styles.left}>{!hold && left}</View>
+        <Text variant="caption" tone="secondary" bold style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.right}>{!hold && right}</View>
+      </View>
       <Text
         role="timer"
         testID="countdown"
@@ -47,4 +59,10 @@ export function Countdown({ size = 96 }: { size?: number }) {
   );
 }
 
-const styles = StyleSheet.create({ block: { alignItems: "center" } });
+const styles = StyleSheet.create({
+  block: { alignItems: "center" },
+  head: { flexDirection: "row", alignSelf: "stretch", alignItems: "center" },
+  label: { flexShrink: 1, textAlign: "center" },
+  left: { flex: 1, alignItems: "flex-start" },
+  right: { flex: 1, alignItems: "flex-end" },
+});

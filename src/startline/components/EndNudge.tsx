@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
+import { formatGap } from "@/startline/display/readout";
 import { END_TITLES, type EndName, nudgeEnd } from "@/startline/line";
 import { liveStart } from "@/startline/live";
 import { Button } from "@/ui/Button";
@@ -11,8 +12,8 @@ import { spacing } from "@/ui/theme";
 
 const STEPS = [1, 2, 5, 10, 25].map((value) => ({ value, label: `${value} m` }));
 const NUDGES = [
-  { title: "To the course", ahead: 1, out: 0 },
-  { title: "Back", ahead: -1, out: 0 },
+  { title: "To course side", ahead: 1, out: 0 },
+  { title: "To pre-start", ahead: -1, out: 0 },
   { title: "Outward", ahead: 0, out: 1 },
   { title: "Inward", ahead: 0, out: -1 },
 ];
@@ -24,7 +25,11 @@ export function EndNudge({ name }: { name: EndName }) {
     <Section
       padded
       title={`Nudge the ${END_TITLES[name]}`}
-      footer={line ? "Outward makes the line longer." : "Set both ends first."}
+      footer={
+        line
+          ? `The line is ${formatGap(line.lengthM)} m. Outward makes it longer.`
+          : "Set both ends first."
+      }
     >
       <Segments title="Step" options={STEPS} value={stepM} onChange={setStepM} />
       <View style={styles.grid}>
@@ -45,5 +50,5 @@ export function EndNudge({ name }: { name: EndName }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  cell: { flexGrow: 1, flexBasis: "45%" },
+  cell: { flexGrow: 1, flexBasis: "45%", paddingHorizontal: spacing.xs },
 });

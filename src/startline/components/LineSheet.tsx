@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
 
 import type { GeoPoint } from "@/geo/position";
@@ -42,6 +42,7 @@ export function LineSheet() {
   const [way, setWay] = useState<(typeof WAYS)[number]["value"]>(
     line.pin && line.committeeBoat ? "nudge" : "chart",
   );
+  useEffect(showLineOnChart, []);
   useChartTaps(
     useCallback(
       (at: GeoPoint) => {
@@ -58,7 +59,6 @@ export function LineSheet() {
   return (
     <Sheet title={line.practice ? "Practice line" : "Line ends"} parent="/startline">
       <LineNotices />
-      <PingButtons />
       <Section padded footer={end ? `${END_LABELS[name]} at ${format.position(end)}` : undefined}>
         <Segments title="End to set" options={ENDS} value={name} onChange={setName} />
         <Segments title="Way to set it" options={WAYS} value={way} onChange={setWay} />
@@ -71,6 +71,7 @@ export function LineSheet() {
       {way === "waypoint" && <EndFromWaypoint name={name} />}
       {way === "nudge" && <EndNudge name={name} />}
       {way === "bearings" && <EndByBearings key={name} name={name} />}
+      <PingButtons />
       <Section footer="Facing the course, the pin is on the left and the committee boat on the right.">
         <Row icon="chart" title="Show on the chart" disabled={empty} onPress={showLineOnChart} />
         <Row icon="reverse" title="Swap the ends" disabled={empty} onPress={swapEnds} />

@@ -11,6 +11,8 @@ import { useAppearance } from "@/ui/useAppearance";
 
 /** The UI thread may still be drawing a picture for a moment after it has been replaced. */
 const DISPOSE_AFTER_MS = 2000;
+/** Any lower, and the ends, their names and the boat fall on one another. */
+const LEAST_HEIGHT = 72;
 
 let loading: Promise<Graphics> | undefined;
 
@@ -30,7 +32,7 @@ export function LineUp({ scene, style }: { scene: LineUpScene; style?: ViewProps
   // The numbers beside the picture go first.
   const shown = useDeferredValue(scene);
   const picture = useMemo(() => {
-    if (!graphics || width === 0 || height === 0) return null;
+    if (!graphics || width === 0 || height < LEAST_HEIGHT) return null;
     return createPicture((canvas) =>
       drawLineUp(canvas, graphics, { ...shown, size: { width, height }, colors }),
     );
@@ -47,7 +49,11 @@ export function LineUp({ scene, style }: { scene: LineUpScene; style?: ViewProps
       role="img"
       aria-label="Line-up"
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.frame, { backgroundColor: colors.card }, style ?? styles.fill]}
+      style={[
+        styles.frame,
+        height >= LEAST_HEIGHT && { backgroundColor: colors.card },
+        style ?? styles.fill,
+      ]}
     >
       {!!fault && <Text tone="danger">{fault}</Text>}
       {picture && (

@@ -15,7 +15,7 @@ import { spacing } from "@/ui/theme";
 
 export function LiveLineUp() {
   const { pin, committeeBoat } = useSnapshot(startLine);
-  const { boat, wind, solution } = useSnapshot(liveStart);
+  const { boat, wind, solution, over } = useSnapshot(liveStart);
   const [wake, setWake] = useState<Wake>([]);
   useEffect(() => onSimulated(() => setWake([])), []);
   useEffect(
@@ -39,14 +39,19 @@ export function LiveLineUp() {
       track: [...wake, bow],
       laylinesDeg: tacks.map(({ laylineDeg }) => laylineDeg),
       bowAtGun,
+      started: !over,
     };
-  }, [pin, committeeBoat, boat, wind, solution, wake]);
+  }, [pin, committeeBoat, boat, wind, solution, over, wake]);
 
   if (scene) return <LineUp scene={scene} />;
   return (
     <View style={styles.empty}>
       <Text tone="secondary" style={styles.words}>
-        Sail to each end of the line and ping it as the bow passes.
+        {pin && !committeeBoat
+          ? "Now sail to the committee boat and ping it."
+          : committeeBoat && !pin
+            ? "Now sail to the pin and ping it."
+            : "Sail to each end of the line and ping it as the bow passes."}
       </Text>
     </View>
   );

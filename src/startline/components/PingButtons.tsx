@@ -42,7 +42,7 @@ export function PingButtons() {
     (taken ? tick() : buzz()).catch((error) => log.error("The haptic answer failed", error));
   };
 
-  let status = boat ? `GPS ${accuracyWords(boat.accuracyM)}` : "No fresh GPS fix";
+  let status = boat ? `GPS ${accuracyWords(boat.accuracyM) ?? "live"}` : "No fresh GPS fix";
   if (boat?.practice) status = "Practice boat";
   if (refused) status = "Not pinged: no fix in the last 2 s";
 

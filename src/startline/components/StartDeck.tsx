@@ -26,7 +26,6 @@ type Panel = keyof typeof PANELS;
 const SHEETS: [title: string, href: Href][] = [
   ["Figures", "/startline/figures"],
   ["Edit line", "/startline/line"],
-  ["Set wind", "/startline/wind"],
   ["Saved starts", "/startline/starts"],
 ];
 
@@ -61,7 +60,9 @@ export function StartDeck({ onLock }: { onLock: () => void }) {
   const [chosen, setChosen] = useState({ panel: opening as Panel, practice });
   if (chosen.practice !== practice) setChosen({ panel: opening, practice });
   const Shown = PANELS[chosen.panel];
-  const names = (Object.keys(PANELS) as Panel[]).filter((name) => practice || name !== "Helm");
+  // Five would not fit a small phone, and the practice wind cannot be set.
+  const left: Panel = practice ? "Wind" : "Helm";
+  const names = (Object.keys(PANELS) as Panel[]).filter((name) => name !== left);
   return (
     <>
       <ScrollView style={styles.panel} keyboardShouldPersistTaps="handled">
@@ -88,5 +89,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center" },
   tabs: { flex: 1 },
   links: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  link: { flexGrow: 1 },
+  link: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

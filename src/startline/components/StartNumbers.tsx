@@ -5,9 +5,12 @@ import { BigFigure } from "@/startline/components/BigFigure";
 import { BURN_RULES, chooseDisplay, displayChoice } from "@/startline/display/choice";
 import { formatGap, formatSeconds, timesBy, verdictOf } from "@/startline/display/readout";
 import { liveStart } from "@/startline/live";
+import { startLibrary } from "@/startline/starts/library";
+import { startTimer } from "@/startline/timer/store";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
+import { formatNumber } from "@/units/quantities";
 
 /** Each has a word and a shape, since glare and the night theme both take colour away. */
 const VERDICTS = {
@@ -27,13 +30,20 @@ export function StartNumbers({ size }: { size: number }) {
   const { timeToLineS, timeToBurnS } = timesBy(rule, solution);
   const verdict = verdictOf(rule, solution, over);
   const { word, ground, tone } = VERDICTS[verdict ?? "unknown"];
+  // Once the boat has started there is nothing to burn, and the card tells how it went.
+  const { gunMs } = useSnapshot(startTimer);
+  const saved = useSnapshot(startLibrary).starts.find((start) => start.gunMs === gunMs);
+  const done = verdict === "started" && saved?.result.lateS != null ? saved : null;
+  const burn = verdict === "over" ? "OVER" : formatSeconds(timeToBurnS);
   const half = [styles.card, styles.half, { backgroundColor: colors.card }];
   return (
     <View style={styles.numbers}>
       <Pressable
         role="button"
-        accessibilityHint="Shows the other burns"
-        onPress={() => router.push("/startline/figures")}
+        accessibilityHint={done ? "Replays the start" : "Shows the other burns"}
+        onPress={() =>
+          router.push(done ? `/startline/starts/replay?id=${done.id}` : "/startline/figures")
+        }
         style={({ pressed }) => [
           styles.card,
           { backgroundColor: colors[ground], opacity: pressed ? 0.7 : 1 },
@@ -41,7 +51,7 @@ export function StartNumbers({ size }: { size: number }) {
       >
         <View style={styles.head}>
           <Text variant="caption" tone={tone} bold style={styles.half}>
-            Burn · {BURN_RULES[rule]}
+            {done ? "Tap to replay" : `Burn · ${BURN_RULES[rule]}`}
           </Text>
           <Text testID="start-verdict" variant="title" tone={tone}>
             {word || " "}
@@ -49,7 +59,7 @@ export function StartNumbers({ size }: { size: number }) {
         </View>
         <BigFigure
           testID="start-burn"
-          value={verdict === "over" ? "OVER" : formatSeconds(timeToBurnS)}
+          value={done ? `${formatNumber(done.result.lateS, 1)} s late` : burn}
           size={size}
           tone={tone}
         />

@@ -6,6 +6,7 @@ import { useSnapshot } from "valtio";
 import { Countdown } from "@/startline/components/Countdown";
 import { LiveLineUp } from "@/startline/components/LiveLineUp";
 import { StartDeck } from "@/startline/components/StartDeck";
+import { BiasGlance, SpeedGlance } from "@/startline/components/StartGlances";
 import { StartNotices } from "@/startline/components/StartNotices";
 import { StartNumbers } from "@/startline/components/StartNumbers";
 import { TouchLock } from "@/startline/components/TouchLock";
@@ -20,6 +21,8 @@ import { useAppearance } from "@/ui/useAppearance";
 const FIGURE_SHARE = { portrait: 0.145, landscape: 0.34 };
 const LABELS_HEIGHT = 110;
 const NOTICE_HEIGHT = 50;
+/** Upright on a short phone, the figures give up some height so that the picture can be read. */
+const SHORT = { room: 500, share: 0.115 };
 
 /** One tree serves both orientations, so turning the phone loses neither the lock nor the track. */
 export function StartScreen() {
@@ -36,18 +39,24 @@ export function StartScreen() {
   const notices = [message, soundFault].filter(Boolean).length;
   const { top, bottom } = useSafeAreaInsets();
   const room = height - top - bottom - LABELS_HEIGHT - notices * NOTICE_HEIGHT;
-  const size = Math.round(room * FIGURE_SHARE[landscape ? "landscape" : "portrait"]);
+  const upright = room < SHORT.room ? SHORT.share : FIGURE_SHARE.portrait;
+  const size = Math.round(room * (landscape ? FIGURE_SHARE.landscape : upright));
   const touches = { pointerEvents: locked ? "none" : "auto" } as const;
   return (
     <Screen>
       <View testID="start-screen" style={[styles.screen, landscape && styles.across]}>
         <View style={[styles.figures, landscape && styles.half, touches]}>
-          <Countdown size={size} />
+          <Countdown size={size} left={<SpeedGlance />} right={<BiasGlance />} />
           <StartNumbers size={size} />
         </View>
         <View style={styles.half}>
           {practice && (
-            <Text bold tone="onAccent" style={[styles.tag, { backgroundColor: colors.warning }]}>
+            <Text
+              variant="caption"
+              bold
+              tone="onAccent"
+              style={[styles.tag, { backgroundColor: colors.warning }]}
+            >
               PRACTICE · not your real position
             </Text>
           )}
@@ -71,6 +80,6 @@ const styles = StyleSheet.create({
   across: { flexDirection: "row" },
   figures: { gap: spacing.xs, justifyContent: "space-around" },
   half: { flex: 1, gap: spacing.sm },
-  picture: { flex: 1, minHeight: 48, gap: spacing.xs, overflow: "hidden" },
-  tag: { textAlign: "center", borderRadius: radii.sm, overflow: "hidden" },
+  picture: { flex: 1, minHeight: 28, gap: spacing.xs, overflow: "hidden" },
+  tag: { flexShrink: 0, textAlign: "center", borderRadius: radii.sm, overflow: "hidden" },
 });

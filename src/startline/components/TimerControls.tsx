@@ -37,6 +37,6 @@ export function TimerControls() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1, minHeight: 64, paddingHorizontal: spacing.xs },
-  main: { flex: 1.6 },
+  button: { flex: 1, minHeight: 64, paddingHorizontal: 0 },
+  main: { flex: 1.4 },
 });

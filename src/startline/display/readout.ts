@@ -25,7 +25,7 @@ export function formatSeconds(seconds: Reading): string {
 
 /** Tenths appear close to the line, where they decide a start. */
 export function formatGap(gap: Reading): string {
-  return formatNumber(gap, isKnown(gap) && Math.abs(gap) < 9.95 ? 1 : 0);
+  return formatNumber(gap, isKnown(gap) && Math.abs(gap) < 9.95 ? 1 : 0).replace("-", "−");
 }
 
 type Times = Record<"timeToLineS" | "timeToBurnS", number | null>;

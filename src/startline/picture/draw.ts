@@ -15,6 +15,8 @@ const ARROW = "M0 .5L.3 0H.09V-.5H-.09V0H-.3Z";
 const LEAST_HULL_POINTS = 14;
 const LABEL_POINTS = 14;
 const EDGE = 8;
+/** From far off the ends are closer than their names are wide. */
+const NAMES_APART = 60;
 
 export function drawLineUp(
   canvas: SkCanvas,
@@ -63,8 +65,10 @@ export function drawLineUp(
 
   canvas.drawCircle(pin.x, y, 7, graphics.fill(colors.warning));
   shape(HULL, { x: committee.x, y: y - 9 }, 0, 24, colors.text);
-  label(pin.x < 0 ? "‹ Pin" : "Pin", pin.x, y - 14, colors.text);
-  label(committee.x > size.width ? "Committee ›" : "Committee", committee.x, y - 14, colors.text);
+  const spread = Math.max(0, NAMES_APART - (committee.x - pin.x)) / 2;
+  label(pin.x < 0 ? "‹ Pin" : "Pin", pin.x - spread, y - 14, colors.text);
+  const committeeName = committee.x > size.width ? "Committee ›" : "Committee";
+  label(committeeName, committee.x + spread, y - 14, colors.text);
 
   if (twdDeg != null) {
     const place = { x: 20, y: size.height - 20 };
@@ -82,7 +86,7 @@ export function drawLineUp(
     if (atGun.x > 0 && atGun.x < size.width)
       label("Gun", atGun.x + (atGun.x < bow.x ? -26 : 26), atGun.y + 5, color);
   }
-  const color = bow.y < y ? colors.danger : colors.accent;
+  const color = bow.y < y && !scene.started ? colors.danger : colors.accent;
   const hullPoints = Math.max(LEAST_HULL_POINTS, boat.lengthM * pointsPerM);
   if (boat.headingDeg === null) canvas.drawCircle(bow.x, bow.y, 6, graphics.fill(color));
   else shape(HULL, bow, turnOf(boat.headingDeg), hullPoints, color);

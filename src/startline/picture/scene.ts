@@ -11,4 +11,6 @@ export interface LineUpScene {
   /** The ground track of each tack, close-hauled. */
   laylinesDeg?: readonly number[];
   bowAtGun?: GeoPoint | null;
+  /** The boat is on the course side by right, so she is not drawn as over. */
+  started?: boolean;
 }

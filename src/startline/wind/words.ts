@@ -27,6 +27,12 @@ export function windSourceText({ twdDeg, source, takenMs }: SourcedWind, nowMs: 
   return twdDeg === null ? `${text}: too old to use` : text;
 }
 
+/** The favoured end in a corner of the screen. */
+export function biasGlance({ favoured, deg }: Bias): string {
+  if (favoured === "square") return "Square";
+  return `${favoured === "pin" ? "Pin" : "Boat"} by ${formatNumber(Math.abs(deg))}°`;
+}
+
 /** The favoured end in a line, and a warning if the wind and the ends belie the expected start. */
 export function biasWords(
   bias: Bias | null | undefined,

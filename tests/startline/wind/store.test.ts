@@ -8,7 +8,7 @@ import * as wind from "@/startline/wind/actions";
 import { repairWindChoice, windChoice } from "@/startline/wind/choice";
 import { shiftsAboutMean, windShifts } from "@/startline/wind/shifts";
 import { restoreWind, startCurrent, startPerformance, startWind } from "@/startline/wind/store";
-import { biasWords, windSourceText } from "@/startline/wind/words";
+import { biasGlance, biasWords, windSourceText } from "@/startline/wind/words";
 import { activeWeather } from "@/weather/active";
 
 const DEFAULTS = { ...windChoice };
@@ -148,4 +148,5 @@ test("the bias is put in words, with a warning for the wrong kind of start", () 
     title: "Pin by 5° · 35 m · 3.5 lengths",
   });
   expect(biasWords(bias, { twdDeg: 0, start: "upwind" }).warning).toMatch("downwind");
+  expect(biasGlance(bias)).toBe("Pin by 5°");
 });

@@ -23,7 +23,7 @@ export function bboxContains(box: Bbox, { lat, lon }: GeoPoint): boolean {
 }
 
 export function bboxesMeet(a: Bbox, b: Bbox): boolean {
-  if (a[0] > b[2] || b[0] > a[2]) return false;
+  if (!(a[0] <= b[2] && b[0] <= a[2])) return false;
   return wrap360(b[1] - a[1]) <= bboxWidthDeg(a) || wrap360(a[1] - b[1]) <= bboxWidthDeg(b);
 }
 

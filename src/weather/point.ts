@@ -1,7 +1,10 @@
+import { type Bbox, bboxFromSpan } from "@/geo/bbox";
 import { directionOf, type GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import type { Forecast, Origin } from "@/weather/forecast";
 import { QUANTITIES, type Quantity } from "@/weather/quantities";
+
+const AREA_DEG = 0.01;
 
 /** The weather at one place and time. Null means no data. */
 export interface PointReading {
@@ -27,11 +30,16 @@ export interface PointReading {
   origins: Partial<Record<Quantity, Origin>>;
 }
 
+/** What a sampler needs to hold to read one place. */
+export function areaAround({ lat, lon }: GeoPoint): Bbox {
+  return bboxFromSpan(lat - AREA_DEG, lon - AREA_DEG, lat + AREA_DEG, 2 * AREA_DEG);
+}
+
 export function* readPoint(forecast: Forecast, at: GeoPoint, timeMs: number): Job<PointReading> {
   const values: Partial<Record<Quantity, Float64Array>> = {};
   const origins: PointReading["origins"] = {};
   for (const quantity of QUANTITIES) {
-    const sampler = yield* forecast.sampler(quantity, timeMs, timeMs);
+    const sampler = yield* forecast.sampler(quantity, timeMs, timeMs, areaAround(at));
     const out = new Float64Array(2);
     const origin = sampler.trace(at.lat, at.lon, timeMs, out);
     if (!origin) continue;

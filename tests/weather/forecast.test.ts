@@ -127,3 +127,9 @@ describe("a file that holds two runs on one grid", () => {
     expect(await heightAt(withYesterday, 45, -5, 66)).toBe(24);
   });
 });
+
+test("a place's weather does not read a file of other waters", async () => {
+  const forecast = await forecastOf([message(2)], [message(3, { grid: gridOf(0, 0, 5, 5, 1) })]);
+  forecast.files[1].index.source.read = () => Promise.reject(new Error("Unreadable"));
+  expect(await heightAt(forecast, 45, -5)).toBe(2);
+});

@@ -285,6 +285,15 @@ describe("start-up", () => {
     ]);
   });
 
+  test("an ended file comes on the chart when its time does", async () => {
+    await restartWith();
+    const { activeWeather } = require("@/weather/active");
+    const shown = () => activeWeather.shown.files.map(({ name }) => name);
+    expect(shown()).toEqual(["today"]);
+    await require("@/map/time").showTime(Date.now() - 165 * HOUR);
+    expect(shown()).toEqual(["last week"]);
+  });
+
   test("opens a pinned file alone", async () => {
     expect(await restartWith("last week")).toEqual([["last week", "last week"]]);
   });

@@ -1,16 +1,16 @@
-import { bboxContains, bboxFromSpan } from "@/geo/bbox";
+import { bboxContains } from "@/geo/bbox";
 import { directionOf, type GeoPoint } from "@/geo/position";
 import { type Job, stage } from "@/jobs/job";
 import { DAY_MS, HOUR_MS } from "@/units/measures";
 import type { Forecast, Origin } from "@/weather/forecast";
+import { isVector } from "@/weather/layers/choice";
+import { areaAround } from "@/weather/point";
 import type { Quantity } from "@/weather/quantities";
 
 /** Steps unpacked at once, which bounds the memory on a grid that cannot be cropped. */
 const STEPS_AT_ONCE = 6;
 /** Over this, the time between two steps is sampled once: enough to find that it is a gap. */
 const LONGEST_FILLED_MS = 3 * DAY_MS;
-const AREA_DEG = 0.01;
-const VECTORS: readonly Quantity[] = ["wind", "current", "waveDirection", "swellDirection"];
 
 export interface Track {
   /** In the quantity's inner unit. NaN where there is no data. */
@@ -74,10 +74,10 @@ function* readTrack(
   quantity: Quantity,
   { times, origins }: PointSeries,
 ): Job<Track> {
-  const area = bboxFromSpan(lat - AREA_DEG, lon - AREA_DEG, lat + AREA_DEG, 2 * AREA_DEG);
+  const area = areaAround({ lat, lon });
   const steps = new Set(forecast.validTimes(quantity));
-  const isVector = VECTORS.includes(quantity);
-  const track: Track = { values: [], towardsDeg: isVector ? [] : undefined };
+  const hasDirection = isVector(quantity);
+  const track: Track = { values: [], towardsDeg: hasDirection ? [] : undefined };
   const out = new Float64Array(2);
   for (let from = 0, to = 0; from < times.length; from = to) {
     for (let held = 0; to < times.length && held < STEPS_AT_ONCE; to++) {
@@ -87,7 +87,7 @@ function* readTrack(
     const sampler = yield* stage(from / times.length, to / times.length, job);
     for (const timeMs of times.slice(from, to)) {
       const origin = sampler.trace(lat, lon, timeMs, out);
-      const value = !origin ? NaN : isVector ? Math.hypot(out[0], out[1]) : out[0];
+      const value = !origin ? NaN : hasDirection ? Math.hypot(out[0], out[1]) : out[0];
       track.values.push(value);
       track.towardsDeg?.push(value > 0 ? directionOf(out[0], out[1]) : NaN);
       const isSame = (known: Origin) =>

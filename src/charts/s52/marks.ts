@@ -5,7 +5,7 @@ import { edgesOf, type Spot, spotsAlong, spotsInWindow } from "@/charts/s52/mark
 import { type DrawList, type ListedMark, marksOf } from "@/charts/s52/marksDraw";
 import { type FeatureMark, planMark } from "@/charts/s52/marksPlan";
 import { cellSoundings, type Sounding, thinSoundings } from "@/charts/s52/soundings";
-import { isShownAt, SCAMIN_GRACE, SOUNDING_GRACE } from "@/charts/s52/visibility";
+import { graceOf, isShownAt, SCAMIN_GRACE, SOUNDING_GRACE } from "@/charts/s52/visibility";
 import type { Cell, Feature } from "@/charts/s57/cell";
 import { latAtY, lonAtX } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
@@ -112,8 +112,6 @@ export function* drawListOf(
   const { left, top, right, bottom } = projection.worldRect;
   const [west, east] = [lonAtX(left - margin), lonAtX(right + margin)];
   const nearby = cell.search(west, latAtY(bottom + margin), east, latAtY(top - margin));
-  const closest = { ...view, scale: 1 };
-  const closer = { ...view, scale: view.scale / SCAMIN_GRACE };
   const marks: ListedMark[] = [];
   for (let i = 0; i < nearby.length; i++) {
     if (i % 32 === 31) yield;
@@ -123,8 +121,8 @@ export function* drawListOf(
       plan.marks.set(feature, (mark = planMark(feature, cell, view.style, plan.safeWaterM)));
     }
     if (!mark) continue;
-    const judgedAt = mark.atEveryScale ? closest : mark.role === "other" ? view : closer;
-    if (!isShownAt(feature, judgedAt)) continue;
+    const grace = mark.atEveryScale ? Infinity : mark.role === "other" ? 1 : graceOf(feature);
+    if (!isShownAt(feature, { style: view.style, scale: view.scale / grace })) continue;
     for (const spots of showings(mark, projection)) marks.push({ mark, spots });
   }
   // The index gives features in an order that depends on the view.

@@ -36,3 +36,12 @@ export const SCAMIN_GRACE = 2.5;
 
 /** Soundings stay longer still, spaced out, or zooming in from a coastal cell would lose them all. */
 export const SOUNDING_GRACE = 8;
+
+/** The quilt may keep a cell on top at an eighth of its scale, where it still needs its buoys. */
+const AID_GRACE = 4;
+const AIDS_AND_DANGERS = /^(BOY|BCN|LIT|LIGHTS|TOPMAR|DAYMAR|UWTROC|WRECKS|OBSTRN)/i;
+
+/** How many times its SCAMIN an aid, a landmark or a danger stays. */
+export function graceOf(feature: Feature): number {
+  return AIDS_AND_DANGERS.test(feature.class) ? AID_GRACE : SCAMIN_GRACE;
+}

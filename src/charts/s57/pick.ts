@@ -2,7 +2,7 @@ import type { Finding, PickQuery } from "@/charts/chart";
 import { classOf, partsAt } from "@/charts/s52/aids/attributes";
 import { isDanger, isObstacle } from "@/charts/s52/dangers";
 import { isDoubtful } from "@/charts/s52/soundings";
-import { isInForce, SCAMIN_GRACE } from "@/charts/s52/visibility";
+import { graceOf, isInForce } from "@/charts/s52/visibility";
 import type { Cell, Feature } from "@/charts/s57/cell";
 import { isOverhead, summaryOf } from "@/charts/s57/describe";
 import {
@@ -56,7 +56,7 @@ const nearness = (distanceM: number, { radiusM }: PickQuery) => 0.9 * (1 - dista
 function isTooSmall(feature: Feature, { scale }: PickQuery): boolean {
   const { geometry, attributes } = feature;
   if (geometry.kind === "area" || isDanger(feature) || isObstacle(feature)) return false;
-  return scale / SCAMIN_GRACE > (Number(attributes.SCAMIN) || Infinity);
+  return scale / graceOf(feature) > (Number(attributes.SCAMIN) || Infinity);
 }
 
 /** The one thing that a feature belongs to: its structure first, then the equipment on it. */

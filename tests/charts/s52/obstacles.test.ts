@@ -1,8 +1,12 @@
 import { ISOLATED_DANGER } from "@/charts/s52/dangers";
+import { drawListOf } from "@/charts/s52/marks";
 import { planMark } from "@/charts/s52/marksPlan";
 import { traceCell } from "@/charts/s52/paint";
 import { chartStyle } from "@/charts/style";
 import { runJob } from "@/jobs/runner";
+import { cameraAt, Projection } from "@/map/camera";
+import { corpusCell } from "@tests/support/cells";
+import { describeCorpus } from "@tests/support/corpus";
 
 const style = { ...chartStyle("day"), heightUnit: "m" };
 const POINT = { kind: "point", lon: 1, lat: 1, quality: 0 };
@@ -46,4 +50,17 @@ test("an inland chart has its clearances, symbols and isolated dangers too", () 
   expect(markOf(wreck, feature("depare", AREA, { DRVAL1: "8" })).symbols).toEqual([
     ISOLATED_DANGER,
   ]);
+});
+
+describeCorpus("a harbour cell", () => {
+  test("has every buoy, beacon and light when shown at a seventh of its scale", async () => {
+    const cell = corpusCell("boston/US5BOSCD");
+    const camera = cameraAt({ lat: 42.34, lon: -70.99 }, 13);
+    const projection = new Projection(camera, { width: 2000, height: 2000 });
+    const view = { style: { ...style, today: "2026-07-01" }, scale: projection.scaleDenominator };
+    const { marks } = await runJob(drawListOf(cell, { projection }, view));
+    const count = (features) => features.filter((f) => /^(BOY|BCN|LIGHTS)/.test(f.class)).length;
+    expect(count(cell.features)).toBeGreaterThan(50);
+    expect(count(marks.map(({ mark }) => mark.feature))).toBe(count(cell.features));
+  });
 });

@@ -4,14 +4,13 @@ import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
 import type { OpenChart } from "@/charts/chart";
 import { readTile, type TileLayout, tilesWithin } from "@/charts/mbtiles/tileFile";
+import { UNDERZOOM_LEVELS } from "@/charts/mbtiles/underzoom";
 import { dimmed } from "@/charts/raster/chart";
 import { TILE_POINTS } from "@/map/camera";
 import { dataOf, type Graphics } from "@/map/graphics";
 import type { TileAddress } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 
-/** Below its first zoom, one tile is made from up to 4 ** this of the file's. */
-const MAX_SHRINK_LEVELS = 5;
 const MAX_SIDE = 4096;
 const PAGE_CACHE_BYTES = 2 * 1024 * 1024;
 const LINEAR = 1;
@@ -29,7 +28,9 @@ export function pictureChart(source: ByteSource, { zooms, rowOrder }: TileLayout
         const bytes = yield* readTile(source, rowOrder, { zoom, x, y });
         if (bytes) return draw(canvas, graphics, style.theme, bytes, { zoom, x, y }, tile);
       }
-      for (const zoom of zooms.filter((z) => z > tile.zoom && z <= tile.zoom + MAX_SHRINK_LEVELS)) {
+      for (const zoom of zooms.filter(
+        (z) => z > tile.zoom && z <= tile.zoom + UNDERZOOM_LEVELS.pictures,
+      )) {
         const children = yield* tilesWithin(source, rowOrder, tile, zoom);
         for (const child of children) {
           const bytes = yield* readTile(source, rowOrder, child);

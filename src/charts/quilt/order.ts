@@ -1,4 +1,5 @@
 import type { ChartInfo } from "@/charts/chart";
+import { UNDERZOOM_LEVELS } from "@/charts/mbtiles/underzoom";
 import { coverageOf, coversPoint, type Patch, patchOf } from "@/charts/quilt/coverage";
 import { type ChartChoice, chartChoice } from "@/charts/style";
 import { worldX, worldY } from "@/geo/mercator";
@@ -30,7 +31,12 @@ export type QuiltChoice = Pick<ChartChoice, "prefer" | "pinnedId" | "margins">;
 
 /** Whether it has any place at a tile zoom. */
 export function isInScale(chart: ChartInfo, zoom: number): boolean {
-  return reductionOf(chart, zoom) <= (chart.isRaster ? MAX_RASTER_REDUCTION : MAX_REDUCTION);
+  const { isRaster, tiles } = chart;
+  const reduction = reductionOf(chart, zoom);
+  // Farther out a tile set paints nothing, and would hide what lies beneath with a grey patch.
+  if (tiles)
+    return Math.round(Math.log2(reduction)) <= UNDERZOOM_LEVELS[isRaster ? "pictures" : "vector"];
+  return reduction <= (isRaster ? MAX_RASTER_REDUCTION : MAX_REDUCTION);
 }
 
 export function isDrawable({ status, bbox }: ChartInfo): boolean {

@@ -1,5 +1,6 @@
 import { boundedCache, SHARE_BYTES } from "@/bytes/cache";
 import type { OpenChart } from "@/charts/chart";
+import { UNDERZOOM_LEVELS } from "@/charts/mbtiles/underzoom";
 import { readContent, type VectorContent } from "@/charts/mbtiles/vector/content";
 import { listMarks } from "@/charts/mbtiles/vector/marks";
 import { paintContent } from "@/charts/mbtiles/vector/paint";
@@ -19,8 +20,6 @@ export interface VectorTiles {
   read(tile: TileAddress): Job<Uint8Array | null>;
 }
 
-/** How far out from a file's first zoom it still draws: 64 stored tiles to one shown. */
-const UNDERZOOM_LEVELS = 3;
 const ENTRY_BYTES = 1024;
 
 /** Shared by all files, so that opening more of them takes no more memory. */
@@ -67,7 +66,7 @@ export function vectorChart(tiles: VectorTiles): OpenChart {
 
   /** The finest stored tile that holds this one, or else those of the first zoom within it. */
   function* contentsOver(tile: TileAddress): Job<VectorContent[]> {
-    const isUnderzoomed = tile.zoom < firstZoom && firstZoom - tile.zoom <= UNDERZOOM_LEVELS;
+    const isUnderzoomed = tile.zoom < firstZoom && firstZoom - tile.zoom <= UNDERZOOM_LEVELS.vector;
     const found: VectorContent[] = [];
     for (const zoom of isUnderzoomed ? [firstZoom] : finestFirst.filter((z) => z <= tile.zoom)) {
       for (const stored of tilesOver(tile, zoom)) {

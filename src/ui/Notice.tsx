@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from "react-native";
 
 import { Icon } from "@/ui/Icon";
+import { useIsFolded } from "@/ui/noticeFold";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
@@ -10,12 +11,15 @@ const GROUNDS = { info: "floating", warning: "warningFill", danger: "dangerFill"
 interface NoticeProps {
   text: string;
   tone?: keyof typeof GROUNDS;
+  /** Keeps it from being folded away, as a danger is kept. */
+  stays?: boolean;
   onPress?: () => void;
 }
 
 /** A short standing message over the chart. It is slim, since several can show at once. */
-export function Notice({ text, tone = "info", onPress }: NoticeProps) {
+export function Notice({ text, tone = "info", stays = false, onPress }: NoticeProps) {
   const { colors } = useAppearance();
+  if (useIsFolded(stays || tone === "danger")) return null;
   const paint = { backgroundColor: colors[GROUNDS[tone]], boxShadow: `0 1px 4px ${colors.shadow}` };
   return (
     <Pressable

@@ -192,6 +192,13 @@ describeBrowser("every screen", () => {
       await tour.go(at);
       for (const route of ROUTES.filter((each) => !tour.seen.has(each))) await tour.visit(route);
 
+      await tour.go(at);
+      await app.page.setViewportSize({ width: 320, height: 568 });
+      await tour.check("a crowded small phone");
+      const menu = await app.button("Menu").boundingBox();
+      await app.page.mouse.click(menu.x + menu.width / 2, menu.y + menu.height / 2);
+      await app.page.waitForURL("/menu");
+
       place = { ...HOME, lat: HOME.lat + 0.001 };
       await app.page.getByRole("alertdialog").waitFor();
       await tour.check("anchor alarm");

@@ -7,7 +7,10 @@ import { ChoiceRow } from "@/ui/ChoiceRow";
 import { ConfirmButton } from "@/ui/ConfirmButton";
 import { ErrorBoundary } from "@/ui/ErrorBoundary";
 import { Icon } from "@/ui/Icon";
+import { Notice } from "@/ui/Notice";
+import { NoticeStack } from "@/ui/NoticeStack";
 import { NumberField } from "@/ui/NumberField";
+import { sheetCover } from "@/ui/sheetCover";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
 
@@ -95,3 +98,23 @@ if (Platform.OS === "android") {
     expect(letter.parent).toHaveStyle({ width: 20, height: 20 });
   });
 }
+
+test("a crowd of notices folds above a sheet, but never a danger, and never on the bare chart", async () => {
+  const stackOf = (lesser) => (
+    <NoticeStack>
+      <Notice tone="danger" text="Collision" />
+      <Notice tone="warning" text="Simulation" stays />
+      {lesser.map((text) => (
+        <Notice key={text} text={text} />
+      ))}
+    </NoticeStack>
+  );
+  const shown = () => screen.getAllByText(/\w/).map((text) => text.props.children);
+  await render(stackOf(["A", "B", "C"]));
+  expect(shown()).toEqual(["Collision", "Simulation", "A", "B", "C"]);
+  await act(async () => void (sheetCover.bottom = 400));
+  expect(shown()).toEqual(["Collision", "Simulation", "3 notices: close the sheet to read"]);
+  await screen.rerender(stackOf(["A", "B"]));
+  expect(shown()).toEqual(["Collision", "Simulation", "A", "B"]);
+  await act(async () => void (sheetCover.bottom = 0));
+});

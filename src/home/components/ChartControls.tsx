@@ -16,6 +16,7 @@ import { LegCard } from "@/routes/components/LegCard";
 import { routeLink } from "@/routes/components/links";
 import { TideBar } from "@/tides/components/TideBar";
 import { Guarded } from "@/ui/Guarded";
+import { NoticeStack } from "@/ui/NoticeStack";
 import { RoundButton } from "@/ui/RoundButton";
 import { sheetCover } from "@/ui/sheetCover";
 import { spacing } from "@/ui/theme";
@@ -50,12 +51,14 @@ export function ChartControls() {
       pointerEvents="box-none"
       style={[styles.frame, { top: insets.top, right: insets.right }, clear]}
     >
-      <View style={styles.column} onLayout={measure("top", insets.top)}>
+      <View style={[styles.column, styles.head]} onLayout={measure("top", insets.top)}>
         <Guarded name="A bar">
           <DataBar />
           {room >= ROOM_FOR_SLIDER && <LegCard onOpen={(id) => openSheet(routeLink(id))} />}
         </Guarded>
-        <ChartNotices />
+        <NoticeStack>
+          <ChartNotices />
+        </NoticeStack>
       </View>
       <View style={styles.foot}>
         {room >= ROOM_FOR_BUTTONS && (
@@ -99,6 +102,8 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   column: { alignSelf: "center", width: "100%", maxWidth: 520, gap: 6, pointerEvents: "box-none" },
+  // Many notices spill under the buttons, so that they never push Menu off a small screen.
+  head: { flexShrink: 1, minHeight: 0 },
   foot: { gap: spacing.sm, pointerEvents: "box-none" },
   buttons: {
     flexDirection: "row",

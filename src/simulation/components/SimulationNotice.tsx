@@ -15,6 +15,7 @@ export function SimulationNotice({ onPress }: { onPress: () => void }) {
     <>
       <Notice
         tone="warning"
+        stays
         text={`Simulation ${state}: not your real position`}
         onPress={onPress}
       />

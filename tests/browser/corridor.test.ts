@@ -61,6 +61,9 @@ describeBrowser("great-circle files", () => {
     await page.reload();
     await page.getByLabel("Width either side (nm)").fill("80");
     await page.getByText(/· about \d/).waitFor();
+    await page.getByLabel("Best forecast in (kB)").fill("60");
+    await app.button("Fit it into 50 kB").click();
+    await app.button("Download corridor").click({ trial: true });
     expect(calls).toEqual([]);
   });
 

@@ -26,7 +26,7 @@ export function AisNotices({ onOpen }: { onOpen: (href: Href) => void }) {
       )}
       {noticeOf(
         targets.filter(({ dangerous }) => dangerous),
-        (named) => `Collision risk: ${titleOf(named)}, ${approachWords(named, format)}`,
+        (named) => `Collision risk: ${titleOf(named)}\n${approachWords(named, format)}`,
       )}
     </>
   );

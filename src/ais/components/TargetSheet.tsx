@@ -7,6 +7,7 @@ import type { Target } from "@/ais/targets";
 import { flagOf, isUrgent, natureOf, tcpaWords, titleOf } from "@/ais/words";
 import { bboxOfTrack } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
+import { travel } from "@/geo/sphere";
 import { centreOn, showArea } from "@/map/store";
 import { monotonicMs } from "@/position/clock";
 import { boatData } from "@/position/store";
@@ -27,8 +28,11 @@ const CLOSE_ZOOM = 13;
 
 /** With your own boat, so that the picture shows how the two stand. */
 function showOnChart(at: GeoPoint, rangeM: number | null): void {
-  if (boatData.fix && (rangeM ?? 0) > CLOSE_M) showArea(bboxOfTrack([boatData.fix, at]));
-  else centreOn(at, { zoom: CLOSE_ZOOM });
+  const { fix } = boatData;
+  if (!fix || !rangeM || rangeM < CLOSE_M) return centreOn(at, { zoom: CLOSE_ZOOM });
+  // Room above and below, for the notices that a closer view brings.
+  const ends = [fix, at].flatMap((end) => [0, 180].map((deg) => travel(end, deg, rangeM / 3)));
+  showArea(bboxOfTrack(ends));
 }
 
 function TargetFacts({ target }: { target: Target }) {

@@ -17,6 +17,7 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
+import { Text } from "@/ui/Text";
 import { activeWeather, changeWeatherChoice, reveal, weatherChoice } from "@/weather/active";
 import { WeatherAtPlace } from "@/weather/components/WeatherAtPlace";
 import { WeatherFileActions } from "@/weather/components/WeatherFileActions";
@@ -69,6 +70,8 @@ function FileDetail({ file, onPlanRoute }: Props & { file: GribFile }) {
   useEffect(() => void (bbox && showArea(bbox)), [bbox]);
   useEffect(() => void (forecast && isInUse && reveal(forecast)), [forecast, isInUse]);
   const [ensemble] = forecast?.members() ?? [];
+  // Or the rows below would jump down under a finger when the layers arrive.
+  if (!forecast && !error) return <Text tone="secondary">Reading the forecast…</Text>;
 
   return (
     <>

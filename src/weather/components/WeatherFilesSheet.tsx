@@ -45,14 +45,12 @@ export function WeatherFilesSheet() {
         <View style={styles.actions}>
           <Button
             title="Import a file"
-            icon="import"
             variant="secondary"
             style={styles.action}
             onPress={() => pickAndImport(gribReader.kind)}
           />
           <Button
             title="Download"
-            icon="download"
             style={styles.action}
             onPress={() => router.push("/weather/download")}
           />

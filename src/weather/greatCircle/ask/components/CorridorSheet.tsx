@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useSnapshot } from "valtio";
 
+import { MAX_SATELLITE_BYTES } from "@/api/forecasts";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { polarChoice, polarWithId } from "@/boat/polar/store";
 import { messageOf } from "@/bytes/errors";
@@ -20,7 +21,7 @@ import { FollowSection } from "@/weather/greatCircle/ask/components/FollowSectio
 import { QuoteLines } from "@/weather/greatCircle/ask/components/QuoteLines";
 import { TrackSection } from "@/weather/greatCircle/ask/components/TrackSection";
 import { downloadCorridor } from "@/weather/greatCircle/ask/corridorTransfers";
-import { corridorDraft } from "@/weather/greatCircle/ask/draft";
+import { changeDraft, corridorDraft } from "@/weather/greatCircle/ask/draft";
 import { useDraftOnChart } from "@/weather/greatCircle/ask/hooks/useDraftOnChart";
 import { useQuote } from "@/weather/greatCircle/ask/hooks/useQuote";
 import { chainOf, orderOf } from "@/weather/greatCircle/ask/order";
@@ -30,6 +31,7 @@ import { corridorLengthM } from "@/weather/greatCircle/corridor";
 
 /** "Now" is part of the order, so each tick of this clock asks for a new quote. */
 const CLOCK_MS = 10 * MINUTE_MS;
+const CAP_KB = MAX_SATELLITE_BYTES / 1000;
 
 export function CorridorSheet() {
   const nowMs = useNow(CLOCK_MS);
@@ -45,8 +47,8 @@ export function CorridorSheet() {
   const { order } = form;
   const quote = useQuote(order, chain, useSnapshot(satelliteLink).on);
   const size = quote?.size;
-  const objection =
-    form.objection ?? quote?.objection ?? (size && sizeObjection(order?.maxBytes ?? size.bytes));
+  const overCap = size && sizeObjection(order?.maxBytes ?? size.bytes);
+  const objection = form.objection ?? quote?.objection ?? overCap;
 
   const start = async () => {
     if (!order || !size) return;
@@ -66,12 +68,20 @@ export function CorridorSheet() {
       ) : (
         <QuoteLines lengthM={corridorLengthM(draft)} size={size} objection={objection ?? failure} />
       )}
-      <Button
-        title="Download corridor"
-        icon="download"
-        disabled={!size || !!objection}
-        onPress={start}
-      />
+      {overCap ? (
+        <Button
+          title={`Fit it into ${CAP_KB} kB`}
+          variant="secondary"
+          onPress={() => changeDraft({ fitsBudget: true, budgetKb: CAP_KB })}
+        />
+      ) : (
+        <Button
+          title="Download corridor"
+          icon="download"
+          disabled={!size || !!objection}
+          onPress={start}
+        />
+      )}
     </>
   );
 

@@ -41,6 +41,9 @@ interface ShownMarks {
   isShown: IsShown;
 }
 
+/** Tiles come first, but water that looks finished must not go longer than this without its dangers. */
+const MARKS_WAIT_MS = 600;
+
 let layerCount = 0;
 
 /** Every installed chart as one: the best for the scale on top, and clear where there is none. */
@@ -51,6 +54,9 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
   let failuresRevision = feed.revision();
   let failureCount = 0;
   let shown: { key: string; charts: ShownMarks[] } | undefined;
+  /** When the view first changed from the one that the marks are for. */
+  let behindSinceMs: number | undefined;
+  const marksAreDue = () => performance.now() - (behindSinceMs ?? Infinity) > MARKS_WAIT_MS;
 
   function keyOf({ theme }: Scene): string {
     const { prefer, pinnedId, overlayOrder, overlayOpacity } = chartChoice;
@@ -113,7 +119,7 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
     const charts: ShownMarks[] = [];
     let bytes = 0;
     for (const [place, info] of inView.entries()) {
-      if (preparation.superseded) return true;
+      if (preparation.superseded && !marksAreDue()) return true;
       if (bytes > OPEN_CHART_BYTES) break;
       const better = info.isOverlay
         ? []
@@ -126,6 +132,7 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
       });
     }
     shown = { key, charts };
+    behindSinceMs = undefined;
     preparation.show();
     return bytes <= OPEN_CHART_BYTES;
   }
@@ -147,8 +154,17 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
         countBefore = failureCount;
         const sound = feed.charts().filter((chart) => !failures.has(chart));
         const lineup = lineupOf(sound, zoom);
-        yield* prepareTiles(tilesOf(lineup, scene), scene, preparation);
+        const tiles = tilesOf(lineup, scene);
+        behindSinceMs ??= performance.now();
+        let isCutShort = false;
+        yield* prepareTiles(tiles, scene, {
+          show: () => preparation.show(),
+          get superseded() {
+            return (isCutShort = preparation.superseded || marksAreDue());
+          },
+        });
         isWhole = yield* prepareMarks(lineup, scene, preparation);
+        if (isCutShort) yield* prepareTiles(tiles, scene, preparation);
         if (preparation.superseded) return;
       } while (countBefore !== failureCount);
       const failed = lineupOf([...failures.keys()], zoom);

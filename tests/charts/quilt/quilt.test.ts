@@ -6,7 +6,7 @@ import { chartLegend } from "@/charts/quilt/facts";
 import { landForRoute } from "@/charts/quilt/land";
 import { chartsLayer } from "@/charts/quilt/layer";
 import { landOutside, openingAt } from "@/charts/quilt/openings";
-import { chartsAt } from "@/charts/quilt/order";
+import { chartsAt, shownScale } from "@/charts/quilt/order";
 import { overlaysAt, raiseOverlay, setOpacity } from "@/charts/quilt/overlays";
 import { chartChoice, chartStyle } from "@/charts/style";
 import { loadCharts } from "@/cli/charts";
@@ -53,7 +53,7 @@ function quiltOf(charts, buoy = ORIGIN) {
     },
   });
   const draw = async (at, zoom) => pictureOf([layer], await sceneOf(cameraAt(at, zoom)));
-  return { seen, draw };
+  return { seen, draw, layer };
 }
 
 const coastal = flat(BLUE, 200_000, [-1, -1, 1, 1]);
@@ -64,6 +64,19 @@ test("the detailed chart lies on the coarse one, and a buoy on both is drawn onc
   const { at } = await draw(ORIGIN, 15);
   expect([at(200, 200), at(10, 10)]).toEqual([RED, BLUE]);
   expect(seen.buoys).toEqual([RED]);
+});
+
+test("buoys appear although the chart keeps moving and its tiles are never finished", async () => {
+  const { seen, layer } = quiltOf([coastal]);
+  const scene = await sceneOf(cameraAt(ORIGIN, 12));
+  const clock = jest.spyOn(performance, "now");
+  for (const nowMs of [0, 1000]) {
+    clock.mockReturnValue(nowMs);
+    Array.from(layer.prepare(scene, { show() {}, superseded: true }));
+  }
+  clock.mockRestore();
+  await pictureOf([{ title: layer.title, draw: layer.draw }], scene);
+  expect(seen.buoys).toEqual([BLUE]);
 });
 
 test("a detailed chart is not opened from far out", async () => {
@@ -216,6 +229,19 @@ describe("the sailor's choices", () => {
     expect(order([tiles], 2_000_000)).toEqual([]);
     expect(order([{ ...tiles, coarsestScale: 1_000_000 }], 2_000_000)).toEqual(["tiles"]);
   });
+
+  test.each([
+    ["png", 32],
+    ["pbf", 8],
+  ])(
+    "%s tiles leave the quilt past 1:%d of their size, where they paint nothing",
+    (format, most) => {
+      const coarsestScale = shownScale(harbour, 12);
+      const chart = { ...harbour, isRaster: format !== "pbf", scale: coarsestScale, coarsestScale };
+      const ranked = (times) => order([{ ...chart, tiles: { format } }], coarsestScale * times);
+      expect([ranked(most), ranked(2 * most)]).toEqual([[RED], []]);
+    },
+  );
 
   test("a pinned chart is on top at any zoom until it is unpinned", async () => {
     const { draw } = quiltOf([coastal, harbour]);

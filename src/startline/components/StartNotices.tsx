@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useSnapshot } from "valtio";
 import { LineNotices } from "@/startline/components/LineNotices";
-import { overWarning } from "@/startline/display/readout";
+import { displayChoice } from "@/startline/display/choice";
+import { overWarning, shortWarning } from "@/startline/display/readout";
 import { useAwake } from "@/startline/hooks/useAwake";
 import { useSolution } from "@/startline/hooks/useSolution";
 import { END_TITLES } from "@/startline/line";
@@ -13,10 +14,12 @@ export function StartNotices() {
   const { solution, timeToGunS } = useSolution();
   const awake = useAwake();
   const over = overWarning(solution, timeToGunS);
+  const short = shortWarning(useSnapshot(displayChoice).rule, solution, timeToGunS);
   const racing = timeToGunS !== null && timeToGunS > 0;
   return (
     <>
       {!!over && <Notice tone="danger" text={over} />}
+      {!!short && <Notice text={short} />}
       {!boat && (
         <Notice tone="warning" text="No fresh position" onPress={() => router.push("/position")} />
       )}

@@ -66,6 +66,18 @@ export function overWarning(solution: StartSolution | null, timeToGunS: number |
   return `On this course: ${formatGap(-(solution.distanceAtGunM ?? 0))} m over at the gun`;
 }
 
+/** Distance ÷ SOG flatters a slanting course, and can say early of a boat that will be short. */
+export function shortWarning(
+  rule: BurnRule,
+  solution: StartSolution | null,
+  timeToGunS: number | null,
+) {
+  if (rule !== "direct" || verdictOf(rule, solution, false) !== "early") return null;
+  const shortM = solution?.distanceAtGunM ?? 0;
+  if (timeToGunS === null || timeToGunS > WARN_FROM_S || shortM <= 0) return null;
+  return `On this course: ${formatGap(shortM)} m short at the gun`;
+}
+
 export function crossingWords(
   { alongLineM }: Pick<Crossing, "alongLineM"> | { alongLineM: null },
   lineLengthM: number,

@@ -83,8 +83,10 @@ export function drawLineUp(
     const color = atGun.y < y ? colors.danger : colors.accent;
     line(bow, atGun, graphics.stroke(color, 2));
     canvas.drawCircle(atGun.x, atGun.y, 6, graphics.stroke(color, 3));
+    // In a good start the ring is on the line, which would strike its name through.
+    const nameY = Math.abs(atGun.y - y) < LABEL_POINTS ? y + LABEL_POINTS + 5 : atGun.y + 5;
     if (atGun.x > 0 && atGun.x < size.width)
-      label("Gun", atGun.x + (atGun.x < bow.x ? -26 : 26), atGun.y + 5, color);
+      label("Gun", atGun.x + (atGun.x < bow.x ? -26 : 26), nameY, color);
   }
   const color = bow.y < y && !scene.started ? colors.danger : colors.accent;
   const hullPoints = Math.max(LEAST_HULL_POINTS, boat.lengthM * pointsPerM);

@@ -3,6 +3,7 @@ import {
   formatSeconds,
   isOver,
   overWarning,
+  shortWarning,
   timesBy,
   verdictOf,
 } from "@/startline/display/readout";
@@ -71,4 +72,12 @@ test("the warning comes in the last minute, before the boat is over", () => {
 test("a crossing is measured from the nearer end", () => {
   expect(crossingWords({ alongLineM: -12 }, 400)).toBe("Misses the pin by 12 m");
   expect(crossingWords({ alongLineM: 370 }, 400)).toBe("Crosses 30 m inside the committee boat");
+});
+
+test("a slanting course that is early by distance ÷ SOG is told that it falls short", () => {
+  const slanting = { onCourseSide: false, timeToBurnS: 8, distanceAtGunM: 5.2 };
+  expect(shortWarning("direct", slanting, 27)).toBe("On this course: 5.2 m short at the gun");
+  expect(shortWarning("direct", slanting, 90)).toBeNull();
+  expect(shortWarning("direct", { ...slanting, timeToBurnS: -3 }, 27)).toBeNull();
+  expect(shortWarning("direct", { ...slanting, distanceAtGunM: -4 }, 27)).toBeNull();
 });

@@ -24,7 +24,7 @@ describeBrowser("routing", () => {
     await app.button("Try a sample passage").click();
     await app.button("Run routing").click();
     await app.page.getByText("ETA (Sample)").waitFor();
-    await app.page.getByRole("table").waitFor();
+    await app.page.getByRole("row").nth(20).waitFor();
     expect(await app.page.getByRole("row").count()).toBeGreaterThan(20);
   });
 
@@ -39,11 +39,11 @@ describeBrowser("routing", () => {
     await app.screenshot("routing-limits");
     await app.button("Run routing").click();
     await page.getByText(/Limits: polar speed 90/).waitFor();
-    await page.getByRole("table").waitFor();
+    await page.getByRole("row").nth(20).waitFor();
     const table = await page.getByRole("row").allInnerTexts();
 
     await page.reload();
-    await page.getByRole("table").waitFor();
+    await page.getByRole("row").nth(20).waitFor();
     await page.getByText(/Limits: polar speed 90/).waitFor();
     expect(await page.getByRole("row").allInnerTexts()).toEqual(table);
     await page

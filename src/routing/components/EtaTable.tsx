@@ -8,22 +8,18 @@ import { Table } from "@/ui/Table";
 
 type Points = readonly SailedPoint[];
 
-const NO_POINTS: Points = [];
+/** A screenful comes with the sheet. React builds the other hundreds of cells in slices. */
+const FIRST_ROWS = 10;
 
-/** Deferred, so that React builds its hundreds of cells in slices once the sheet is up. */
-export function EtaTable({ points }: { points: Points }) {
-  const shown = useDeferredValue(points, NO_POINTS);
-  return shown.length > 0 && <Rows points={shown} />;
-}
-
-const Rows = memo(function Rows({ points }: { points: Points }) {
+export const EtaTable = memo(function EtaTable({ points }: { points: Points }) {
   const format = useFormat();
   const table = useMemo(() => etaTable(points, format), [points, format]);
+  const count = useDeferredValue(table.rows.length, FIRST_ROWS);
   const [row, setRow] = useState<number>();
   return (
     <Table
       header={table.header}
-      rows={table.rows}
+      rows={table.rows.slice(0, count)}
       selectedRow={row}
       onPressRow={(index) => {
         setRow(index);

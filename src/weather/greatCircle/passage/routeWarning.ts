@@ -1,7 +1,7 @@
 import { toLinkParam } from "@/geo/link";
 import type { GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
-import { Forecast } from "@/weather/forecast";
+import { Forecast, RIVAL_RUN_MS } from "@/weather/forecast";
 import { type Corridor, corridorContains } from "@/weather/greatCircle/corridor";
 import { corridorOf } from "@/weather/greatCircle/section";
 
@@ -21,7 +21,7 @@ export interface CorridorWarning {
 }
 
 const MESSAGES = {
-  outside: "An end of this routing is outside the corridor, where there is no forecast.",
+  outside: "An end of this routing is outside the corridor, where there is no recent forecast.",
   edge: "This route runs along the corridor's edge. A quicker or safer way may lie outside it.",
   window:
     "This routing reaches the end of the window that follows the boat. " +
@@ -44,11 +44,6 @@ export function* corridorWarning(
     })
     .sort((a, b) => b.runTimeMs - a.runTimeMs);
   const track = route.length > 0 ? route : [{ ...from, timeMs: departureMs }];
-  const ordinary = new Forecast(forecast.files.filter(({ index }) => !corridorOf(index)));
-  function* hasOtherWind({ lat, lon, timeMs }: TimedPoint): Job<boolean> {
-    const sampler = yield* ordinary.sampler("wind", timeMs, timeMs);
-    return sampler.read(lat, lon, timeMs, new Float64Array(2));
-  }
 
   // A file for another passage or another week is not the cause.
   const used = cut.filter(
@@ -57,6 +52,14 @@ export function* corridorWarning(
       [to, ...track].some((point) => corridorContains(corridor, point)),
   );
   if (used.length === 0) return null;
+
+  const ordinary = new Forecast(forecast.files.filter(({ index }) => !corridorOf(index)));
+  /** An outdated run is no stand-in for the corridor's wind. */
+  function* hasOtherWind({ lat, lon, timeMs }: TimedPoint): Job<boolean> {
+    const sampler = yield* ordinary.sampler("wind", timeMs, timeMs);
+    const origin = sampler.trace(lat, lon, timeMs, new Float64Array(2));
+    return !!origin && origin.runTimeMs >= used[0].runTimeMs - RIVAL_RUN_MS;
+  }
   const warning = (kind: CorridorWarning["kind"], { via, halfWidthNm }: Corridor) => ({
     kind,
     message: MESSAGES[kind],

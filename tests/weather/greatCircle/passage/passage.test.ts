@@ -22,11 +22,11 @@ const whole = { via: [from, to], halfWidthNm: 60 };
 const moving = { ...whole, departureMs: RUN, speedRangeKn: [4, 6] };
 const HOURS = [0, 48, 96, 144];
 
-function wind(corridor, east = () => 10, grid = gridOf(25, -45, 45, -35, 1)) {
+function wind(corridor, east = () => 10, grid = gridOf(25, -45, 45, -35, 1), run = {}) {
   const local = corridor && writeCorridorSection({ corridor });
   return HOURS.flatMap((hour) =>
     [(lat) => east(lat, hour), 0].map((part, i) =>
-      message(part, { code: [0, 2, 2 + i], levelType: 103, level: 10, grid, hour, local }),
+      message(part, { code: [0, 2, 2 + i], levelType: 103, level: 10, grid, hour, local, ...run }),
     ),
   );
 }
@@ -163,6 +163,13 @@ describe("a routing's warning", () => {
     expect(await warn([wind(moving), wind()], alongEdge)).toBeNull();
     expect(await warn([wind(moving), wind({ ...whole, halfWidthNm: 150 })], alongEdge)).toBeNull();
     expect(await warn([wind()], alongEdge)).toBeNull();
+  });
+
+  test("a file from an outdated run does not lift it", async () => {
+    const older = (hours) =>
+      wind(undefined, undefined, undefined, { runTimeMs: RUN - hours * HOUR });
+    expect(await warn([wind(moving), older(12)], alongEdge)).toBeNull();
+    expect((await warn([wind(moving), older(18)], alongEdge)).kind).toBe("edge");
   });
 
   test("a boat too fast, or too late to leave, is out of the window", async () => {

@@ -39,7 +39,18 @@ function fits(saved: unknown, usual: unknown): boolean {
  * `repair` can correct the saved fields first. What `instead` gives is saved in place of the
  * proxy's fields of the same names.
  */
-export async function persisted<T extends object>(
+export function persisted<T extends object>(
+  key: string,
+  store: T,
+  repair?: (saved: Partial<T>) => Partial<T>,
+  instead?: () => Partial<T>,
+): Promise<void> {
+  return persistedIn(keyValue, key, store, repair, instead);
+}
+
+/** As `persisted`, in the given storage. */
+export async function persistedIn<T extends object>(
+  storage: typeof keyValue,
   key: string,
   store: T,
   repair: (saved: Partial<T>) => Partial<T> = (saved) => saved,
@@ -52,7 +63,7 @@ export async function persisted<T extends object>(
   const defaults = snapshot(store) as T;
   let saved: Partial<T> = {};
   try {
-    const stored = { ...JSON.parse((await keyValue.getItem(key)) ?? "{}") };
+    const stored = { ...JSON.parse((await storage.getItem(key)) ?? "{}") };
     if (isNewerFormat(stored)) {
       const newer = `The "${key}" settings were saved by a newer Fairlead, so defaults stand in and changes are not kept. Update the app.`;
       savers.set(key, () => report(newer));
@@ -76,9 +87,7 @@ export async function persisted<T extends object>(
   let writing = Promise.resolve();
   const save = () => {
     writing = writing
-      .then(() =>
-        keyValue.setItem(key, JSON.stringify({ ...(snapshot(store) as T), ...instead() })),
-      )
+      .then(() => storage.setItem(key, JSON.stringify({ ...(snapshot(store) as T), ...instead() })))
       .then(() => void delete storageFaults[key], report);
   };
   savers.set(key, save);

@@ -32,7 +32,7 @@ import { startTimer } from "@/startline/timer/store";
 import { windChoice } from "@/startline/wind/choice";
 import { allStations, readTideFiles, tideDisplay } from "@/tides/store";
 import { transferQueue } from "@/transfers/queue";
-import { satelliteLink } from "@/transfers/satellite/store";
+import { satelliteLink, unitSecret } from "@/transfers/satellite/store";
 import { createFormatters } from "@/units/format";
 import { weatherChoice } from "@/weather/active";
 import { downloadChoice } from "@/weather/download/choice";
@@ -105,6 +105,7 @@ export async function readings(timeMs) {
     anchor: only(anchorWatch, "id", "anchor", "radiusM", "state", "armedAtMs"),
     anchorSwing: swingTrack(),
     s63Identity: await deviceHwId(),
+    iridiumGo: unitSecret,
     permits: permitStore.permits,
     chartSets: chartLibrary.sets.map((set) => only(set, "id", "kind", "name", "visible", "status")),
     chartFiles: await each(allCharts(), async (chart) => ({

@@ -31,6 +31,7 @@ import { resultOf } from "@/startline/starts/result";
 import { setGunIn, setTimerOptions } from "@/startline/timer/store";
 import { saveStation } from "@/tides/store";
 import { pauseTransfer, transferQueue } from "@/transfers/queue";
+import { unitSecret } from "@/transfers/satellite/store";
 import { downloadForecast } from "@/weather/download/forecastTransfers";
 import { downloadCorridor } from "@/weather/greatCircle/ask/corridorTransfers";
 import { weatherLibrary } from "@/weather/store";
@@ -136,6 +137,7 @@ export async function choose() {
     weather: { pinnedFileId: weatherLibrary.files[0].id },
   };
   for (const [key, values] of Object.entries(chosen)) Object.assign(choices[key], values);
+  unitSecret.password = "spinnaker";
   // Left switched off, so that opening the fixture connects to nothing.
   const boat = await standInBoat();
   connectSource({ kind: "tcp", host: "127.0.0.1", port: boat.port });

@@ -9,7 +9,7 @@ import * as queue from "@/transfers/queue";
 import { airtimeOf, airtimeQuestions, sizeObjection } from "@/transfers/satellite/airtime";
 import { callTiming, hangUpUnit } from "@/transfers/satellite/call";
 import { SATELLITE, startSatelliteLink } from "@/transfers/satellite/link";
-import { satelliteCall, satelliteLink } from "@/transfers/satellite/store";
+import { satelliteCall, satelliteLink, unitSecret } from "@/transfers/satellite/store";
 import { downloadForecast, forecastTransfers } from "@/weather/download/forecastTransfers";
 import { orderForecast } from "@/weather/download/order";
 import { deleteWeatherFile, weatherLibrary } from "@/weather/store";
@@ -74,7 +74,8 @@ beforeAll(async () => {
 beforeEach(() => {
   [events, faults, unit, allowed] = [[], [], { status: 0, afterDial: 4 }, true];
   Object.assign(SATELLITE, { retryMs: 1, stallMs: 5000 });
-  Object.assign(satelliteLink, { on: true, rehearsing: false, password: "a<b" });
+  Object.assign(satelliteLink, { on: true, rehearsing: false });
+  unitSecret.password = "a<b";
 });
 afterEach(async () => {
   for (const { id } of queue.transferQueue.transfers) await queue.cancelTransfer(id);
@@ -142,7 +143,7 @@ test("a hang-up that the unit does not confirm is shown and stays owed", async (
 
 test.each([
   ["no sky", () => (unit.afterDial = 0), "could not connect"],
-  ["a wrong password", () => (satelliteLink.password = "x"), "Bad login"],
+  ["a wrong password", () => (unitSecret.password = "x"), "Bad login"],
   ["the free tier", () => (allowed = false), "full tier"],
 ])("%s fails with its cause", async (_, arrange, cause) => {
   arrange();

@@ -7,7 +7,7 @@ import {
   iridiumGo,
   serverIpProblem,
 } from "@/transfers/satellite/iridiumGo";
-import { satelliteCall, satelliteLink } from "@/transfers/satellite/store";
+import { satelliteCall, satelliteLink, unitSecret } from "@/transfers/satellite/store";
 
 export const callTiming = { pollMs: 2000, dialMs: 120_000, hangUpTries: 8 };
 
@@ -22,6 +22,8 @@ function inTurn<T>(use: () => Promise<T>): Promise<T> {
   lastUse = turn.catch(() => undefined);
   return turn;
 }
+
+export const unitAsSet = (): Dialler => iridiumGo({ ...satelliteLink, ...unitSecret });
 
 /** Does the work during a call, and hangs up however it ends. */
 export function duringCall(work: () => Promise<void>, stop: AbortSignal): Promise<void> {
@@ -41,7 +43,7 @@ export function duringCall(work: () => Promise<void>, stop: AbortSignal): Promis
 
 /** Never rejects: see `satelliteCall.hangUpProblem`. */
 export function hangUpUnit(): Promise<void> {
-  return inTurn(() => release(iridiumGo({ ...satelliteLink })));
+  return inTurn(() => release(unitAsSet()));
 }
 
 /** For a sailor who has seen on the unit itself that the call is over. */
@@ -55,7 +57,7 @@ function diallerInForce(): Dialler | undefined {
   if (rehearsing || hotspot !== "iridiumGo") return undefined;
   const problem = addressProblem(unitAddress) ?? serverIpProblem(serverIp);
   if (problem) throw new InputError(`The satellite link is not set up. ${problem}`);
-  return iridiumGo({ ...satelliteLink });
+  return unitAsSet();
 }
 
 async function connect(dialler: Dialler, stop: AbortSignal): Promise<void> {

@@ -5,14 +5,16 @@ import type { Endpoint } from "@/api/endpoint";
 import { ApiError } from "@/api/errors";
 import { MAX_SATELLITE_BYTES } from "@/api/forecasts";
 import { InputError } from "@/bytes/errors";
-import { persisted } from "@/settings/persisted";
+import { secrets } from "@/platform/secrets";
+import { persisted, persistedIn } from "@/settings/persisted";
 import { restartTransfers, transferQueue } from "@/transfers/queue";
 import { LinkLost, LinkSilent } from "@/transfers/receive";
 import { airtimeConsent, askAboutAirtime, sizeObjection } from "@/transfers/satellite/airtime";
 import { duringCall, hangUpUnit } from "@/transfers/satellite/call";
-import { satelliteCall, satelliteLink } from "@/transfers/satellite/store";
+import { satelliteCall, satelliteLink, unitSecret } from "@/transfers/satellite/store";
 import { INTERNET, type TransferLink } from "@/transfers/types";
 
+const PASSWORD_KEY = "iridiumGo";
 const ONLY_WEATHER = "The satellite link is on, and carries weather files only.";
 
 let isAllowed = () => true;
@@ -66,7 +68,10 @@ function linkPolicy({ reply }: Endpoint): string | undefined {
 export async function startSatelliteLink(tierAllowsIt: () => boolean): Promise<void> {
   isAllowed = tierAllowsIt;
   configureApi({ linkPolicy, isOnSatellite: () => satelliteLink.on });
-  await persisted("satellite", satelliteLink);
+  await Promise.all([
+    persisted("satellite", satelliteLink),
+    persistedIn(secrets, PASSWORD_KEY, unitSecret),
+  ]);
   if (satelliteLink.owesHangUp) void hangUpUnit();
   const changeLink = () => {
     airtimeConsent.unspent = 0;

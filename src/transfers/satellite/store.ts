@@ -9,12 +9,14 @@ export const satelliteLink = proxy({
   unitAddress: "",
   /** The unit's factory account. */
   userName: "guest",
-  password: "guest",
   /** For the unit's firewall, which takes addresses and not names. */
   serverIp: "",
   /** Set from dialling until the unit says that it has hung up, so that a kill is put right. */
   owesHangUp: false,
 });
+
+/** Apart from the link's settings, because it is kept in the secure store. */
+export const unitSecret = proxy({ password: "guest" });
 
 export const satelliteCall = proxy({
   phase: "idle" as "idle" | "dialling" | "connected" | "hangingUp",

@@ -2,15 +2,14 @@ import { useState } from "react";
 import { useSnapshot } from "valtio";
 
 import { messageOf } from "@/bytes/errors";
-import { hangUpUnit } from "@/transfers/satellite/call";
+import { hangUpUnit, unitAsSet } from "@/transfers/satellite/call";
 import { PHASE_WORDS } from "@/transfers/satellite/components/SatelliteNotice";
 import {
   addressProblem,
-  iridiumGo,
   serverIpProblem,
   type UnitSettings,
 } from "@/transfers/satellite/iridiumGo";
-import { satelliteCall, satelliteLink } from "@/transfers/satellite/store";
+import { satelliteCall, satelliteLink, unitSecret } from "@/transfers/satellite/store";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { TextField } from "@/ui/TextField";
@@ -21,10 +20,11 @@ const FOOTER =
 
 export function UnitSection() {
   const unit = useSnapshot(satelliteLink, { sync: true });
+  const { password } = useSnapshot(unitSecret, { sync: true });
   const { phase } = useSnapshot(satelliteCall);
   const [report, setReport] = useState<string>();
   const unusable = !!addressProblem(unit.unitAddress);
-  const field = (name: keyof UnitSettings) => ({
+  const field = (name: Exclude<keyof UnitSettings, "password">) => ({
     value: unit[name],
     onChange: (text: string) => void (satelliteLink[name] = text),
     autoCapitalize: "none" as const,
@@ -32,7 +32,7 @@ export function UnitSection() {
   });
   const check = () => {
     setReport("Asking…");
-    iridiumGo({ ...satelliteLink })
+    unitAsSet()
       .status()
       .then((status) => `The unit answers: ${PHASE_WORDS[status]}.`)
       .then(setReport, (error) => setReport(messageOf(error)));
@@ -46,7 +46,14 @@ export function UnitSection() {
         {...field("unitAddress")}
       />
       <TextField label="User name" {...field("userName")} />
-      <TextField label="Password" secureTextEntry {...field("password")} />
+      <TextField
+        label="Password"
+        secureTextEntry
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={password}
+        onChange={(text) => void (unitSecret.password = text)}
+      />
       <TextField
         label="Fairlead server's IP address"
         keyboardType="url"

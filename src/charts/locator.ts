@@ -10,6 +10,7 @@ import { openAsset } from "@/platform/assets";
 export const LOCATOR_POINTS = 84;
 /** Closer than this, a harbour's map would show no coast that anyone knows. */
 const CLOSEST_ZOOM = 7;
+const SHRINK_LEVELS = 2;
 
 const land = baseChartLayer(() => openAsset("baseChart"), { isBare: true });
 
@@ -19,9 +20,11 @@ export function* locatorPicture(
   charts: readonly Outlined[],
   look: Pick<Scene, "graphics" | "theme">,
 ): Job<string> {
-  const fitted = cameraFitting(box, { width: LOCATOR_POINTS * 0.7, height: LOCATOR_POINTS * 0.7 });
+  // Fitted large and then shrunk, since a set that spans an ocean needs less than the chart's least zoom.
+  const side = LOCATOR_POINTS * 0.7 * 2 ** SHRINK_LEVELS;
+  const fitted = cameraFitting(box, { width: side, height: side });
   const projection = new Projection(
-    { ...fitted, zoom: Math.min(fitted.zoom, CLOSEST_ZOOM) },
+    { ...fitted, zoom: Math.min(fitted.zoom - SHRINK_LEVELS, CLOSEST_ZOOM) },
     { width: LOCATOR_POINTS, height: LOCATOR_POINTS },
   );
   const layers = [land, outlinesLayer({ charts: () => charts }, 2)];

@@ -1,6 +1,7 @@
 import { LRUCache } from "lru-cache";
 
-const MB = 1024 * 1024;
+import { MB } from "@/bytes/sizes";
+
 const TOTAL_BYTES = 256 * MB;
 
 /** The most that each cache holds. No view fills them all, so they add up to more than the total. */

@@ -1,5 +1,6 @@
 import type { Feature } from "@/account/tiers";
 import type { ChartFormatName, ChartInfo } from "@/charts/chart";
+import { countOf } from "@/units/count";
 
 /** How each kind of set is named, and what the tier must hold for it to draw. */
 export const CHART_KINDS = {
@@ -19,10 +20,6 @@ export const kindOf = (format: ChartFormatName): ChartKind =>
 /** The formats whose depths are coloured by the safety depth. */
 export function followsSafetyDepth(kindOrFormat: string): boolean {
   return kindOrFormat === "s57" || kindOrFormat === "s63";
-}
-
-export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString("en-GB")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 /** "1:12,000", or the range of a set's scales. Empty if none has one. */

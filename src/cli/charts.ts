@@ -1,7 +1,8 @@
 import { InputError } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import type { ByteSource } from "@/bytes/source";
 import type { ChartInfo, OpenFile } from "@/charts/chart";
-import { baseName, type Shelf } from "@/charts/library/importer";
+import { type Shelf } from "@/charts/library/importer";
 import { describeCharts } from "@/charts/library/importers";
 import { byName } from "@/charts/library/sets";
 import { standInForDevice } from "@/charts/s63/keyring";

@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import { connectSql } from "@/platform/sql";
 import type { SqlConnection } from "@/platform/types";
 
@@ -11,13 +13,11 @@ export interface Tables extends Transaction {
 }
 
 let connection: SqlConnection | undefined;
-let lastInLine: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** There is one connection, so callers take turns, or their statements would join a transaction. */
 function inTurn<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
-  const result = lastInLine.then(async () => work((connection ??= await connect())));
-  lastInLine = result.catch(() => {});
-  return result;
+  return oneAtATime(async () => work((connection ??= await connect())));
 }
 
 async function connect(): Promise<SqlConnection> {

@@ -1,4 +1,5 @@
 import { InputError } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import type { ByteSource } from "@/bytes/source";
 import { bunzipStream, isBzip2 } from "@/files/archive/bzip2/stream";
 import { gunzipStream } from "@/files/archive/deflate";
@@ -176,5 +177,5 @@ export function noteFault(
   error: unknown,
 ): void {
   if (!(error instanceof InputError) || error instanceof OverLimit) throw error;
-  delivery.notes.add(`${name.slice(name.lastIndexOf("/") + 1)}: ${error.message}`);
+  delivery.notes.add(`${baseName(name)}: ${error.message}`);
 }

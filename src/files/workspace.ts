@@ -1,4 +1,5 @@
 import { InputError } from "@/bytes/errors";
+import { MB } from "@/bytes/sizes";
 import { type ByteSource, joinBytes } from "@/bytes/source";
 import { checkEntryCount, checkUnpackedBytes } from "@/files/archive/limits";
 import { type ByteStream, CutOff } from "@/files/archive/stream";
@@ -6,7 +7,6 @@ import { awaited, type Job } from "@/jobs/job";
 import { fileStore } from "@/platform/files";
 
 const WRITE_BYTES = 512 * 1024;
-const MB = 1024 * 1024;
 
 export interface StoredFile {
   /** In the app's storage. Absent for a file that is read where it lies. */

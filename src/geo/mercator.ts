@@ -1,3 +1,4 @@
+import { clamp } from "@/geo/clamp";
 import { DEGREES, RADIANS } from "@/geo/position";
 
 // Web Mercator with the world as a unit square: x runs east from 180° W, y south from the top.
@@ -9,7 +10,7 @@ export function worldX(lon: number): number {
 }
 
 export function worldY(lat: number): number {
-  const held = Math.max(-MERCATOR_LIMIT_DEG, Math.min(MERCATOR_LIMIT_DEG, lat));
+  const held = clamp(lat, -MERCATOR_LIMIT_DEG, MERCATOR_LIMIT_DEG);
   return 0.5 - Math.atanh(Math.sin(held * RADIANS)) / (2 * Math.PI);
 }
 

@@ -1,4 +1,5 @@
 import { DEGREES, directionOf, RADIANS } from "@/geo/position";
+import { cross, dot } from "@/geo/vector";
 import type { Vector3 } from "@/platform/motionTypes";
 
 export type CompassMount = "flat" | "vertical";
@@ -12,13 +13,6 @@ const AXES: Record<CompassMount, { bow: Vector3; mast: Vector3 }> = {
 const MOST_TILT_DEG = 60;
 /** The earth's field, with a margin. iOS reports zero until its compass is calibrated. */
 const FIELD_MICROTESLA = { least: 20, most: 75 };
-
-const dot = (a: Vector3, b: Vector3) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-const cross = (a: Vector3, b: Vector3): Vector3 => [
-  a[1] * b[2] - a[2] * b[1],
-  a[2] * b[0] - a[0] * b[2],
-  a[0] * b[1] - a[1] * b[0],
-];
 
 /** Positive to starboard. Undefined when the phone is tilted too far to be in its mount. */
 export function mountedHeelDeg(mount: CompassMount, up: Vector3): number | undefined {

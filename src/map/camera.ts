@@ -1,4 +1,5 @@
 import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
+import { clamp } from "@/geo/clamp";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
 import { type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
 import { SPHERE_RADIUS_M } from "@/geo/sphere";
@@ -39,7 +40,7 @@ export function cameraFitting(box: Bbox, { width, height }: Size): Camera {
   const spanX = bboxWidthDeg(box) / 360;
   const [top, bottom] = [worldY(box[2]), worldY(box[0])];
   const worldPoints = Math.min(width / spanX, height / (bottom - top));
-  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM - 3, Math.log2(worldPoints / TILE_POINTS)));
+  const zoom = clamp(Math.log2(worldPoints / TILE_POINTS), MIN_ZOOM, MAX_ZOOM - 3);
   return { x: (worldX(box[1]) + spanX / 2) % 1, y: (top + bottom) / 2, zoom, upDeg: 0 };
 }
 

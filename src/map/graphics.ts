@@ -8,15 +8,16 @@ import type {
   SkTypeface,
 } from "@shopify/react-native-skia";
 
-export type SkiaApi = typeof Skia;
+import {
+  LINEAR_FILTER,
+  NO_MIPMAPS,
+  RGBA_8888,
+  ROUND,
+  STROKE_STYLE,
+  UNPREMULTIPLIED,
+} from "@/map/skiaEnums";
 
-// Skia's enums by value, since importing them would pull React Native into the command line.
-const STROKE_STYLE = 1;
-const ROUND = 1;
-const RGBA_8888 = 4;
-const UNPREMULTIPLIED = 3;
-const LINEAR_FILTER = 1;
-const NO_MIPMAPS = 0;
+export type SkiaApi = typeof Skia;
 
 export interface Typefaces {
   regular: SkTypeface;

@@ -1,6 +1,7 @@
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
 
 import { boundedCache } from "@/bytes/cache";
+import { clamp } from "@/geo/clamp";
 import type { Job } from "@/jobs/job";
 import { MAX_ZOOM, type Projection, TILE_POINTS } from "@/map/camera";
 import type { Box } from "@/map/graphics";
@@ -50,7 +51,7 @@ const cache = boundedCache<Painted>(
 );
 
 export function tileZoomOf({ camera }: Projection): number {
-  return Math.max(0, Math.min(MAX_ZOOM, Math.round(camera.zoom)));
+  return clamp(Math.round(camera.zoom), 0, MAX_ZOOM);
 }
 
 /** The tiles in view, centre first. Their x is not wrapped: it tells which copy of the world. */

@@ -1,3 +1,4 @@
+import { clamp } from "@/geo/clamp";
 import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 
 /** The times that the slider runs over, rising. There is at least one. */
@@ -5,7 +6,7 @@ export type Timeline = readonly number[];
 
 export function fractionAlong(times: Timeline, timeMs: number): number {
   const span = times[times.length - 1] - times[0];
-  return span > 0 ? Math.max(0, Math.min(1, (timeMs - times[0]) / span)) : 0;
+  return span > 0 ? clamp((timeMs - times[0]) / span, 0, 1) : 0;
 }
 
 /** Rounded to a time that reads well: whole hours, or quarters on a short forecast. */
@@ -15,7 +16,7 @@ export function timeAlong(times: Timeline, fraction: number): number {
   if (fraction >= 1) return last;
   const grain = last - first > 48 * HOUR_MS ? HOUR_MS : 15 * MINUTE_MS;
   const rounded = Math.round((first + fraction * (last - first)) / grain) * grain;
-  return Math.max(first, Math.min(last, rounded));
+  return clamp(rounded, first, last);
 }
 
 /** The next or previous of the forecast's own times, stopping at either end. */

@@ -10,11 +10,11 @@ import { boatData, type BoatFix, onSimulated } from "@/position/store";
 import { lengthOf, offsetFrom } from "@/routes/legs";
 import { changeRecords, keepRealLeg } from "@/routes/library";
 import { pointsOf, type Route, routeLibrary, type Waypoint } from "@/routes/store";
-import { KNOTS_PER_MPS, SECOND_MS } from "@/units/measures";
+import { KNOTS_PER_MPS, METRES_PER_NM, SECOND_MS } from "@/units/measures";
 
 const ARRIVAL_RADIUS_M = 50;
 /** Further off than this, a boat abeam of a point is not rounding it. */
-const ABEAM_REACH_M = 1852;
+const ABEAM_REACH_M = METRES_PER_NM;
 const LEAST_CLOSING_KN = 0.2;
 
 const NO_FIGURES = {

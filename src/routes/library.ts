@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { proxy, ref } from "valtio/vanilla";
 
 import { messageOf } from "@/bytes/errors";
@@ -20,7 +21,7 @@ let stored = NO_RECORDS;
 let points = new Map<string, Waypoint>();
 /** The routes as they were when a simulation began. Null outside one. */
 let realRoutes: readonly Route[] | null = null;
-let lastInLine: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 const ROWS = { tables: routeTables, table: "routes", columns: ["waypointIds"], noun: "route" };
 
@@ -35,12 +36,6 @@ function show(records: Records): void {
   routeLibrary.routes = ref([...records.routes]);
   routeLibrary.loaded = true;
   routeLibrary.revision++;
-}
-
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const result = lastInLine.then(work);
-  lastInLine = result.catch(() => {});
-  return result;
 }
 
 /** Never rejects: a failure shows in the import banner. */

@@ -1,5 +1,6 @@
 import { proxy } from "valtio/vanilla";
 
+import { clamp } from "@/geo/clamp";
 import type { GeoPoint } from "@/geo/position";
 import { distanceM, greatCircleTrack } from "@/geo/sphere";
 import type { Projection, ScreenPoint } from "@/map/camera";
@@ -71,6 +72,6 @@ function nearest<T>(items: T[], reach: number, gapOf: (item: T) => number): T | 
 
 function gapTo(tap: ScreenPoint, from: ScreenPoint, to: ScreenPoint): number {
   const [dx, dy, x, y] = [to.x - from.x, to.y - from.y, tap.x - from.x, tap.y - from.y];
-  const along = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+  const along = clamp((x * dx + y * dy) / (dx * dx + dy * dy || 1), 0, 1);
   return Math.hypot(x - along * dx, y - along * dy);
 }

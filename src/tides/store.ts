@@ -3,6 +3,7 @@ import { proxy, ref } from "valtio/vanilla";
 import { callApi } from "@/api/client";
 import { getTidePrediction, type StationFacts, type TidePrediction } from "@/api/tides";
 import { messageOf } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import type { ByteSource } from "@/bytes/source";
 import { featureTables } from "@/files/database";
 import { reportProblem } from "@/files/imports";
@@ -158,7 +159,7 @@ export const tideReader: FileReader = {
   *read(set, entry) {
     const stored = [];
     for (const file of set) stored.push(yield* file.extract());
-    const name = set[0].name.replace(/^.*\//, "");
+    const name = baseName(set[0].name);
     const parts = stored.map((file) => file.source);
     const source = yield* harmonicSource({ id: entry.id, kind: "harmonic", name }, parts);
     const [path, indexPath] = stored.map((file) => entry.keep(file));

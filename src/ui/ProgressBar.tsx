@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { clamp } from "@/geo/clamp";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
@@ -11,7 +12,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ value, label }: ProgressBarProps) {
   const { colors } = useAppearance();
-  const percent = Math.round(100 * Math.min(1, Math.max(0, value || 0)));
+  const percent = Math.round(100 * clamp(value || 0, 0, 1));
   return (
     <View
       accessible

@@ -5,6 +5,7 @@ import type { PolarTable } from "@/boat/polar/polar";
 import { readPolarTable } from "@/boat/polar/table";
 import { countMatches } from "@/bytes/count";
 import { InputError } from "@/bytes/errors";
+import { MB } from "@/bytes/sizes";
 import { fileText } from "@/bytes/text";
 
 const MAX_POLAR_MB = 64;
@@ -13,7 +14,7 @@ const MOST_CELLS = 1_000_000;
 const MOST_LINE_LETTERS = 20_000;
 
 export function checkPolarSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_POLAR_MB * 1024 * 1024) {
+  if (sizeBytes > MAX_POLAR_MB * MB) {
     throw new InputError(`The file is over a polar's limit of ${MAX_POLAR_MB} MB`);
   }
 }

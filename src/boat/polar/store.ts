@@ -4,6 +4,7 @@ import { checkPolarSize, readPolar, startsLikePolar } from "@/boat/polar/formats
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import type { Polar } from "@/boat/polar/polar";
 import { messageOf } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import { withoutDamaged } from "@/files/damaged";
 import { featureTables } from "@/files/database";
 import { reportProblem } from "@/files/imports";
@@ -70,7 +71,7 @@ export async function deletePolar(id: string): Promise<void> {
 
 /** A second file of one name is numbered, so that the two can be told apart. */
 function freeName(path: string): string {
-  const stem = path.replace(/^.*\//, "").replace(/(.)\.[a-z]+$/i, "$1");
+  const stem = baseName(path).replace(/(.)\.[a-z]+$/i, "$1");
   const taken = new Set(allPolars().map(({ name }) => name));
   let name = stem;
   for (let n = 2; taken.has(name); n++) name = `${stem} (${n})`;

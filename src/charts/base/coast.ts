@@ -5,9 +5,9 @@ import type { BasePalette } from "@/charts/base/palette";
 import type { Job } from "@/jobs/job";
 import { TILE_POINTS } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
+import { CLOSE, LINE, MOVE } from "@/map/skiaEnums";
 import type { TileAddress } from "@/map/tiles";
 
-const [MOVE, LINE, CLOSE] = [0, 1, 5];
 const CHUNK_POINTS = 1500;
 /** Points beyond the tile in which a stroke may still reach into it. */
 const MARGIN = 3;

@@ -2,6 +2,7 @@ import { boundedCache } from "@/bytes/cache";
 import { BaseChartFile, type OpenSource } from "@/charts/base/file";
 import { FULL_DETAIL, type Polygon } from "@/charts/base/format";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
+import { clamp } from "@/geo/clamp";
 import type { LandShape, LandSource } from "@/geo/land";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
@@ -50,7 +51,7 @@ export function baseLand(openSource: OpenSource): LandSource {
 }
 
 function rowAt(lat: number): number {
-  return Math.max(0, Math.min(SIDE - 1, Math.floor(worldY(lat) * SIDE)));
+  return clamp(Math.floor(worldY(lat) * SIDE), 0, SIDE - 1);
 }
 
 function shapeOf(polygon: Polygon, tileX: number, tileY: number): LandShape {

@@ -9,19 +9,13 @@ import { useChartsToday } from "@/charts/hooks/useChartsToday";
 import type { ChartSet } from "@/charts/library/store";
 import { soundingWords } from "@/charts/quilt/facts";
 import { SetProtection } from "@/charts/s63/components/SetProtection";
-import {
-  CHART_KINDS,
-  countOf,
-  dotted,
-  editionWords,
-  scaleWords,
-  troublesOf,
-} from "@/charts/summary";
+import { CHART_KINDS, dotted, editionWords, scaleWords, troublesOf } from "@/charts/summary";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Icon } from "@/ui/Icon";
 import { Section } from "@/ui/Section";
 import { spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
+import { countOf } from "@/units/count";
 
 const needsPermit = ({ status, sse }: ChartInfo) =>
   status === "error" && sse?.some((code) => code === 10 || code === 11);

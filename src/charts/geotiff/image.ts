@@ -1,4 +1,5 @@
 import { InputError } from "@/bytes/errors";
+import { MB } from "@/bytes/sizes";
 import type { ByteSource } from "@/bytes/source";
 import { BandReader } from "@/charts/geotiff/bands";
 import { colourerOf, maskWriter } from "@/charts/geotiff/colours";
@@ -7,11 +8,11 @@ import { georeferenceOf } from "@/charts/geotiff/georeference";
 import { type Layout, layoutOf, shareCutOff } from "@/charts/geotiff/layout";
 import { scanWindow } from "@/charts/geotiff/window";
 import type { RasterImage, RasterLevel } from "@/charts/raster/image";
+import { clamp } from "@/geo/clamp";
 import { distanceM } from "@/geo/sphere";
 import type { Job } from "@/jobs/job";
 
 const [REDUCED, MASK] = [1, 4];
-const MB = 2 ** 20;
 /** Neighbouring windows share their strips, so this many whole rows are worth keeping. */
 const KEPT_ROWS = 768;
 const PER_CENTIMETRE = 3;
@@ -50,7 +51,7 @@ export function* openGeoTiff(source: ByteSource): Job<GeoTiff> {
     .flatMap((tags) => wholeLayout({ noData: first.noData, ...tags }, isLittleEndian, source.size));
 
   const rowBytes = width * main.samples * Math.ceil(main.bits / 8);
-  const bytes = Math.min(Math.max(rowBytes * KEPT_ROWS, 4 * MB), 24 * MB);
+  const bytes = clamp(rowBytes * KEPT_ROWS, 4 * MB, 24 * MB);
   const reader = new BandReader(source, bytes);
   const maskOf = (layout: Layout) =>
     extras.find(

@@ -1,10 +1,10 @@
+import { baseName } from "@/bytes/names";
 import type { ChartInfo } from "@/charts/chart";
 import { isTiff } from "@/charts/geotiff/directory";
 import { openStoredTiff } from "@/charts/geotiff/format";
 import { NO_GEOREFERENCE } from "@/charts/geotiff/georeference";
 import {
   type Arrival,
-  baseName,
   type ChartImporter,
   failedChart,
   type Shelf,

@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import type { HarbourEntry } from "@/api/harbours";
 import { harbourAboard, harboursAboard, isLaterEdition } from "@/charts/harbour/aboard";
 import { catalogueEntry, checkEditions, harbourCatalogue } from "@/charts/harbour/catalogue";
@@ -62,16 +64,14 @@ export async function sizeUpHarbours(selection: readonly HarbourEntry[]): Promis
   return { entries, sizeBytes, unsized: entries.length - sizes.length, freeBytes, fits };
 }
 
-let queueing: Promise<unknown> = Promise.resolve();
+/** One call at a time, so that a double tap queues nothing twice. */
+const inTurn = pLimit(1);
 
 /** Queues those that are missing or outdated. One that is paused or failed carries on. */
 export function downloadHarbours(entries: readonly HarbourEntry[]): Promise<void> {
-  // One call at a time, so that a double tap queues nothing twice.
-  const queued = queueing.then(async () => {
+  return inTurn(async () => {
     for (const entry of wantedOf(entries)) await enqueue(entry);
   });
-  queueing = queued.catch(() => {});
-  return queued;
 }
 
 async function enqueue(offered: HarbourEntry): Promise<void> {

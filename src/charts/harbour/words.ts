@@ -1,6 +1,7 @@
 import type { HarbourEntry } from "@/api/harbours";
 import type { HarbourLoad } from "@/charts/harbour/store";
-import { countOf, dotted } from "@/charts/summary";
+import { dotted } from "@/charts/summary";
+import { countOf } from "@/units/count";
 import { formatFileSize } from "@/units/quantities";
 
 export const scaleOf = ({ scale }: HarbourEntry) =>

@@ -1,9 +1,9 @@
+import { baseName } from "@/bytes/names";
 import type { ChartInfo } from "@/charts/chart";
 import { openStoredKap } from "@/charts/kap/format";
 import { KapHeader, looksLikeKap } from "@/charts/kap/header";
 import {
   type Arrival,
-  baseName,
   type ChartImporter,
   failedChart,
   type Shelf,

@@ -38,8 +38,6 @@ export interface Arrival {
   replaces?: ChartInfo;
 }
 
-export const baseName = (name: string) => name.slice(name.lastIndexOf("/") + 1);
-
 export function failedChart(format: ChartFormatName, name: string, error: string): ChartInfo {
   return {
     id: newId(),

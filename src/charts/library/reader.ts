@@ -1,6 +1,7 @@
 import { InputError } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import type { OpenFile } from "@/charts/chart";
-import { type Arrival, baseName, type Shelf } from "@/charts/library/importer";
+import { type Arrival, type Shelf } from "@/charts/library/importer";
 import { CHART_IMPORTERS, claimChartFiles, describeCharts } from "@/charts/library/importers";
 import { placeCharts } from "@/charts/library/placing";
 import { faultsOf, pathsOf, type SetChange, type StoredSet } from "@/charts/library/sets";

@@ -1,6 +1,7 @@
 import { InputError } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import { type ChartFile, type ChartInfo, FACT_LABELS } from "@/charts/chart";
-import { type Arrival, baseName, type ChartImporter, failedChart } from "@/charts/library/importer";
+import { type Arrival, type ChartImporter, failedChart } from "@/charts/library/importer";
 import { outlineOf } from "@/charts/mbtiles/footprint";
 import { statedBounds, wordsOf } from "@/charts/mbtiles/metadata";
 import { type Survey, surveyTiles } from "@/charts/mbtiles/survey";

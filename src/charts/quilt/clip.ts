@@ -2,9 +2,7 @@ import type { SkCanvas } from "@shopify/react-native-skia";
 
 import type { Patch } from "@/charts/quilt/coverage";
 import type { Graphics } from "@/map/graphics";
-
-const INTERSECT = 1;
-const EVEN_ODD = 1;
+import { EVEN_ODD, INTERSECT } from "@/map/skiaEnums";
 
 /** The edge is not smoothed, so each pixel belongs to one of two neighbours and no seam shows. */
 export function clipToPatch(canvas: SkCanvas, { skia }: Graphics, patch: Patch): void {

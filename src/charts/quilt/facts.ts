@@ -1,5 +1,6 @@
 import { type ChartInfo, FACT_LABELS } from "@/charts/chart";
-import { countOf, dotted } from "@/charts/summary";
+import { dotted } from "@/charts/summary";
+import { countOf } from "@/units/count";
 
 function factOf({ facts }: ChartInfo, label: string): string | undefined {
   return facts?.find((fact) => fact.label === label)?.value;

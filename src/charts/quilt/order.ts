@@ -2,6 +2,7 @@ import type { ChartInfo } from "@/charts/chart";
 import { UNDERZOOM_LEVELS } from "@/charts/mbtiles/underzoom";
 import { coverageOf, coversPoint, type Patch, patchOf } from "@/charts/quilt/coverage";
 import { type ChartChoice, chartChoice } from "@/charts/style";
+import { clamp } from "@/geo/clamp";
 import { worldX, worldY } from "@/geo/mercator";
 import type { GeoPoint } from "@/geo/position";
 import { cameraAt, MAX_ZOOM, Projection } from "@/map/camera";
@@ -93,7 +94,7 @@ function compare(a: string, b: string): number {
 
 /** The tile zoom that shows a place at 1:`scale`. */
 export function zoomAt({ lat }: GeoPoint, scale: number): number {
-  return Math.max(0, Math.min(MAX_ZOOM, Math.round(Math.log2(scaleAtZoom(lat, 0) / scale))));
+  return clamp(Math.round(Math.log2(scaleAtZoom(lat, 0) / scale)), 0, MAX_ZOOM);
 }
 
 /** Every chart of the quilt with data at a place, whatever its scale. */

@@ -4,6 +4,7 @@ import { isDrawable, isInScale, zoomAt } from "@/charts/quilt/order";
 import { chartChoice } from "@/charts/style";
 import { worldX, worldY } from "@/geo/mercator";
 import type { GeoPoint } from "@/geo/position";
+import { RADIANS } from "@/geo/position";
 import { TILE_POINTS } from "@/map/camera";
 import type { TileAddress } from "@/map/tiles";
 
@@ -45,7 +46,7 @@ export function overlaysAt(
   scale: number,
   radiusM = 0,
 ): ChartInfo[] {
-  const reach = radiusM / (EQUATOR_M * Math.cos((at.lat * Math.PI) / 180));
+  const reach = radiusM / (EQUATOR_M * Math.cos(at.lat * RADIANS));
   return overlaysAtZoom(charts, zoomAt(at, scale)).filter((chart) =>
     isNear(coverageOf(chart), worldX(at.lon), worldY(at.lat), reach),
   );

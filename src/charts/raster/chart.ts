@@ -9,9 +9,8 @@ import type { GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 import { TILE_POINTS } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
+import { INTERSECT, LINEAR_FILTER, NO_MIPMAPS } from "@/map/skiaEnums";
 import type { ThemeName } from "@/ui/themeName";
-
-const [INTERSECT, LINEAR_FILTER, NO_MIPMAPS] = [1, 1, 0];
 
 /** What is left of red, green and blue on a chart that has no colours for the theme. */
 const DIMMING: Record<ThemeName, readonly number[]> = {

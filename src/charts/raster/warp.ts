@@ -1,5 +1,6 @@
 import type { PixelPoint, RasterImage } from "@/charts/raster/image";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
+import { clamp } from "@/geo/clamp";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
 import type { Box } from "@/map/graphics";
 import type { Tile } from "@/map/tiles";
@@ -57,7 +58,7 @@ export function facetsOf(image: RasterImage, sheet: Bbox, tile: Tile): Facet[] {
     }
   }
 
-  const held = (at: number) => Math.max(0, Math.min(pixels, at));
+  const held = (at: number) => clamp(at, 0, pixels);
   const [top, bottom] = [sheet[2], sheet[0]].map((lat) =>
     held(worldY(lat) * world - tile.y * pixels),
   );

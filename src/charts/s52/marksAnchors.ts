@@ -1,4 +1,5 @@
 import type { Coordinates, EdgeUse, Geometry } from "@/charts/s57/cell";
+import { clamp } from "@/geo/clamp";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
 import { RADIANS } from "@/geo/position";
 
@@ -115,7 +116,7 @@ export function spotsAlong(edges: readonly EdgeUse[], spacing = Infinity): Spot[
     for (let i = 2; i < edge.points.length; i += 2) total += segmentLength(edge.points, i, stretch);
   }
   if (!(total > 0)) return [spotAt(edges[0].edge.points[0], edges[0].edge.points[1])];
-  const gap = total / Math.min(500, Math.max(1, Math.round(total / spacing)));
+  const gap = total / clamp(Math.round(total / spacing), 1, 500);
   const spots: Spot[] = [];
   let ahead = gap / 2;
   for (const { edge, reversed } of edges) {

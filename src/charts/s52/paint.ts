@@ -16,10 +16,10 @@ import { latAtY, lonAtX, worldX } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
 import { TILE_POINTS } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
+import { INTERSECT } from "@/map/skiaEnums";
 import type { TileAddress } from "@/map/tiles";
 import type { ThemeName } from "@/ui/themeName";
 
-const INTERSECT = 1;
 const TINT_ALPHA = "66";
 const SAFETY_PRIORITY = 7.5;
 const SAFETY_EDGES_PER_PAUSE = 200;

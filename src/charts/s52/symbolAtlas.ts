@@ -7,6 +7,7 @@ import { RADIANS } from "@/geo/position";
 import type { ScreenPoint } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
 import type { Scene } from "@/map/layer";
+import { INTERSECT } from "@/map/skiaEnums";
 
 const PAGE_PIXELS = 1024;
 export const MAX_PAGES = SHARE_BYTES.symbols / (PAGE_PIXELS * PAGE_PIXELS * 4);
@@ -14,8 +15,6 @@ export const MAX_PAGES = SHARE_BYTES.symbols / (PAGE_PIXELS * PAGE_PIXELS * 4);
 const MAX_SPRITE_POINTS = 96;
 /** Shelves come in steps of this height, so that symbols of like size share one. */
 const SHELF_STEP = 16;
-/** Skia's `ClipOp.Intersect`. */
-const INTERSECT = 1;
 
 export interface PlacedSymbol extends ScreenPoint {
   symbol: ChartSymbol;

@@ -3,12 +3,10 @@ import type { Pattern } from "@/charts/s52/patterns";
 import { HIGH, LOW, type TileEdges } from "@/charts/s52/tileEdges";
 import type { EdgeUse } from "@/charts/s57/cell";
 import { TILE_POINTS } from "@/map/camera";
+import { LINE, MOVE } from "@/map/skiaEnums";
 
 /** What `Path.MakeFromCmds` takes. Everything is cut to the tile here, in doubles. */
 export type Commands = number[][];
-
-const MOVE = 0;
-const LINE = 1;
 
 /** Adds a ring, turned so that holes cancel their own area and overlapping areas add up. */
 export function traceRing(

@@ -1,8 +1,9 @@
 import { strToU8 } from "fflate";
 
 import { InputError } from "@/bytes/errors";
+import { baseName, folderOf } from "@/bytes/names";
 import type { ChartFile } from "@/charts/chart";
-import { baseName, type Shelf } from "@/charts/library/importer";
+import { type Shelf } from "@/charts/library/importer";
 import { isIso8211 } from "@/charts/s57/iso8211/records";
 import { bytesOf, type CellPart, partOf } from "@/charts/s57/parts";
 import { type ExchangeEntry, exchangeEntries, matchesCrc } from "@/charts/s57/read/exchangeCatalog";
@@ -16,7 +17,6 @@ const BAD_CRC = "It does not match the CRC in CATALOG.031, so it is damaged. Dow
 
 const [CATD, DSID, SIGNATURE] = ["CATD", "DSID", "// Signature part"].map((text) => strToU8(text));
 
-export const folderOf = (name: string) => name.slice(0, name.lastIndexOf("/") + 1);
 const hasField = ({ head }: FoundFile, tag: Uint8Array) =>
   isIso8211(head) && findBytes(head, tag) >= 0;
 export const isSignature = ({ head }: FoundFile) =>

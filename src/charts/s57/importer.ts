@@ -1,7 +1,7 @@
+import { baseName } from "@/bytes/names";
 import type { ChartFile, ChartInfo } from "@/charts/chart";
 import {
   type Arrival,
-  baseName,
   type ChartImporter,
   failedChart,
   type Shelf,

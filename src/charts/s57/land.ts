@@ -3,6 +3,7 @@ import { pointsOf } from "@/charts/s57/geometry";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
 import { keepSide } from "@/geo/clip";
 import type { LandShape } from "@/geo/land";
+import { RADIANS } from "@/geo/position";
 import type { Job } from "@/jobs/job";
 
 /** Land, and what is built on the water: breakwaters, piers, causeways, dams and platforms. */
@@ -37,7 +38,7 @@ function shapesOf({ geometry }: Feature): LandShape[] {
       return [{ kind: "line", rings: geometry.edges.map(({ edge }) => edge.points) }];
     case "point": {
       const { lon, lat } = geometry;
-      const [x, y] = [POINT_REACH_DEG / Math.cos((lat * Math.PI) / 180), POINT_REACH_DEG];
+      const [x, y] = [POINT_REACH_DEG / Math.cos(lat * RADIANS), POINT_REACH_DEG];
       const ring = Float64Array.of(lon - x, lat, lon, lat + y, lon + x, lat, lon, lat - y);
       return [{ kind: "area", rings: [ring] }];
     }

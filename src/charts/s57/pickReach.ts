@@ -1,4 +1,5 @@
 import type { EdgeUse, Geometry } from "@/charts/s57/cell";
+import { clamp } from "@/geo/clamp";
 import { type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
 import { SPHERE_RADIUS_M } from "@/geo/sphere";
 
@@ -51,7 +52,7 @@ export class Reach {
         const dx = (points[i] - points[i - 2]) * this.metresPerLon;
         const dy = (points[i + 1] - points[i - 1]) * METRES_PER_DEGREE;
         if (points[i - 1] > lat !== points[i + 1] > lat && x - (y * dx) / dy > 0) inside = !inside;
-        const along = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+        const along = clamp(-(x * dx + y * dy) / (dx * dx + dy * dy || 1), 0, 1);
         least = Math.min(least, (x + along * dx) ** 2 + (y + along * dy) ** 2);
       }
     }

@@ -1,12 +1,6 @@
+import { baseName, folderOf } from "@/bytes/names";
 import { fileText } from "@/bytes/text";
-import { baseName } from "@/charts/library/importer";
-import {
-  folderOf,
-  isCatalogue,
-  isCellFile,
-  isSideFile,
-  isSignature,
-} from "@/charts/s57/exchangeSet";
+import { isCatalogue, isCellFile, isSideFile, isSignature } from "@/charts/s57/exchangeSet";
 import { isIso8211 } from "@/charts/s57/iso8211/records";
 import { looksEncrypted } from "@/charts/s57/read/foreign";
 import { signatureName } from "@/charts/s63/scheme/signature";

@@ -1,8 +1,9 @@
 import { buf as crc32 } from "crc-32";
 
+import { baseName, folderOf } from "@/bytes/names";
 import type { ChartFile } from "@/charts/chart";
-import { baseName, type Shelf } from "@/charts/library/importer";
-import { ExchangeSet, folderOf, isSideFile } from "@/charts/s57/exchangeSet";
+import { type Shelf } from "@/charts/library/importer";
+import { ExchangeSet, isSideFile } from "@/charts/s57/exchangeSet";
 import { bytesOf } from "@/charts/s57/parts";
 import {
   cellNameOf,

@@ -7,12 +7,12 @@ import { Keyring } from "@/charts/s63/keyring";
 import { fewOf, mergePermitFile } from "@/charts/s63/permitFiles";
 import { SseError, sseMessage } from "@/charts/s63/scheme/sse";
 import { saveRecords } from "@/charts/s63/store";
-import { countOf } from "@/charts/summary";
 import { MOST_ENTRIES, OverLimit } from "@/files/archive/limits";
 import { causeOf } from "@/files/dispatch";
 import { outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
 import { filtered, visitAll } from "@/jobs/lists";
+import { countOf } from "@/units/count";
 
 /** A set of up to this many cells is copied whole, since its permits are likely on their way. */
 export const SMALL_SET_CELLS = 20;

@@ -6,10 +6,10 @@ import { readPermitFile } from "@/charts/s63/scheme/permits";
 import { type SseCode, sseMessage } from "@/charts/s63/scheme/sse";
 import { linesOf } from "@/charts/s63/scheme/text";
 import { isoDate } from "@/charts/s63/store";
-import { countOf } from "@/charts/summary";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import { awaited, type Job } from "@/jobs/job";
+import { countOf } from "@/units/count";
 
 const MAX_BYTES = 64 * 1024 * 1024;
 const MOST_NAMED = 3;

@@ -1,8 +1,8 @@
 import { InputError } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import type { ChartFile, ChartInfo } from "@/charts/chart";
 import {
   type Arrival,
-  baseName,
   type ChartImporter,
   failedChart,
   type Shelf,
@@ -14,7 +14,7 @@ import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
 import { type Job, stage } from "@/jobs/job";
-import { filtered } from "@/jobs/lists";
+import { filtered, grouped } from "@/jobs/lists";
 
 const MOST_BYTES = 1024 ** 3;
 const READ = /\.(shp|shx|dbf|prj|cpg)$/i;
@@ -37,10 +37,8 @@ export const shapefileImporter: ChartImporter = {
   },
 
   *describe(files, shelf) {
-    const layers = new Map<string, FoundFile[]>();
-    for (const file of files.filter(({ name }) => READ.test(name))) {
-      layers.set(stemOf(file), [...(layers.get(stemOf(file)) ?? []), file]);
-    }
+    const readable = files.filter(({ name }) => READ.test(name));
+    const layers = yield* grouped(readable, stemOf);
     const arrivals: Arrival[] = [];
     for (const [i, own] of [...layers.values()].entries()) {
       const from = own.find(isShp) ?? own[0];

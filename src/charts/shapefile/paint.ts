@@ -10,10 +10,9 @@ import type { ShapeSource } from "@/charts/shapefile/source";
 import type { Job } from "@/jobs/job";
 import { TILE_POINTS } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
+import { CLOSE, EVEN_ODD, LINE, MOVE } from "@/map/skiaEnums";
 import type { Tile } from "@/map/tiles";
 
-const EVEN_ODD = 1;
-const [MOVE, LINE, CLOSE] = [0, 1, 5];
 /** Vertices closer than this, in points, are drawn as one. */
 const FINEST_STEP = 0.4;
 const TINT_ALPHA = "30";

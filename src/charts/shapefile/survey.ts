@@ -4,10 +4,10 @@ import { recogniseDepths } from "@/charts/shapefile/depths";
 import { type LayerFiles, readBlock } from "@/charts/shapefile/files";
 import { emptyExtent, type Extent, type ShapeLayer, widen } from "@/charts/shapefile/layer";
 import { depthsOf } from "@/charts/shapefile/source";
-import { countOf } from "@/charts/summary";
 import { type Bbox, bboxFromSpan } from "@/geo/bbox";
 import { latAtY, lonAtX } from "@/geo/mercator";
 import { type Job, stage } from "@/jobs/job";
+import { countOf } from "@/units/count";
 
 const NO_PRJ =
   "Its coordinates are not degrees, but probably metres, and it has no .prj file to say where " +

@@ -1,4 +1,6 @@
 import { InputError } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
+import { MB } from "@/bytes/sizes";
 import { fileText } from "@/bytes/text";
 import type { FileReader } from "@/files/reader";
 import { type Job, stage } from "@/jobs/job";
@@ -32,7 +34,7 @@ const isGpx = (head: Uint8Array) =>
   );
 
 function checkLength(sizeBytes: number): void {
-  if (sizeBytes > MAX_GPX_MB * 1024 * 1024) {
+  if (sizeBytes > MAX_GPX_MB * MB) {
     throw new InputError(`The GPX file is over the limit of ${MAX_GPX_MB} MB.`);
   }
 }
@@ -52,7 +54,7 @@ export const gpxReader: FileReader = {
     const { source } = yield* file.extract();
     checkLength(source.size);
     const content = yield* stage(0, 0.8, readGpx(source));
-    const fileName = file.name.replace(/^.*\/|\.gpx$/gi, "");
+    const fileName = baseName(file.name).replace(/\.gpx$/i, "");
     const tracks = yield* routesOfTracks(content, fileName);
     const added = yield* recordsOf(content.waypoints, [...content.routes, ...tracks], fileName);
     const entryIds = [...added.routes, ...added.waypoints].map(({ id }) => id);

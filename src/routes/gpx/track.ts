@@ -1,5 +1,6 @@
 import { type GeoPoint, RADIANS } from "@/geo/position";
 import { distanceM, SPHERE_RADIUS_M } from "@/geo/sphere";
+import { cross } from "@/geo/vector";
 import type { Job } from "@/jobs/job";
 import { visitAll } from "@/jobs/lists";
 
@@ -72,12 +73,6 @@ function worstOf(spans: readonly Span[]): number {
 }
 
 type Vector = ArrayLike<number>;
-
-const cross = (a: Vector, b: Vector) => [
-  a[1] * b[2] - a[2] * b[1],
-  a[2] * b[0] - a[0] * b[2],
-  a[0] * b[1] - a[1] * b[0],
-];
 
 function findFarthest(xyz: Float64Array, span: Span, start: number, end: number): void {
   const [a, b] = [span.from, span.to].map((i) => xyz.subarray(i * 3, i * 3 + 3));

@@ -1,4 +1,5 @@
 import { binAt } from "@/boat/polar/speed";
+import { clamp } from "@/geo/clamp";
 import type { Job } from "@/jobs/job";
 import { parallelLanes } from "@/routing/engine/lanes";
 import { type Passage, type Reached, trackTo } from "@/routing/engine/passage";
@@ -55,7 +56,7 @@ export function* refine(
     const middle = winners[LANES / 2] ?? winners[LANES / 2 - 1];
     if (middle) {
       const lead = ((middle.x - centre.x) * east + (middle.y - centre.y) * north) / run;
-      guideMs += Math.max(-0.5, Math.min(1, lead)) * stepMs;
+      guideMs += clamp(lead, -0.5, 1) * stepMs;
     }
     yield Math.min(1, (timeMs - departureMs) / (known.timeMs - departureMs));
   }
@@ -89,7 +90,7 @@ class Guide {
     const { times, track } = this;
     const timeMs = times[0] + share * (times[times.length - 1] - times[0]);
     // The last two legs are the approach, whose length is no guide.
-    const index = Math.max(0, Math.min(binAt(times, timeMs), times.length - 4));
+    const index = clamp(binAt(times, timeMs), 0, times.length - 4);
     const coastal = track[index].coastal || track[index + 1].coastal;
     const stepMs = times[index + 1] - times[index];
     return Math.max(MIN_STEP_MS, Math.ceil(coastal || stepMs > LONG_STEP_MS ? stepMs / 2 : stepMs));

@@ -4,9 +4,10 @@ import pLimit from "p-limit";
 
 import type { HarbourEntry } from "@/api/harbours";
 import { InputError } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import type { ByteSource } from "@/bytes/source";
 import { type ChartInfo, FACT_LABELS, type OpenFile } from "@/charts/chart";
-import { baseName, type Shelf } from "@/charts/library/importer";
+import { type Shelf } from "@/charts/library/importer";
 import { describeCharts } from "@/charts/library/importers";
 import { isDrawable } from "@/charts/quilt/order";
 import { describeStranger } from "@/files/strangers";

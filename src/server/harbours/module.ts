@@ -1,5 +1,6 @@
 import { join } from "node:path";
 
+import { MB } from "@/bytes/sizes";
 import { type Mode, serverModule } from "@/server/core/module";
 import { sweepScratch } from "@/server/harbours/disk";
 import type { HarbourCharts, SourceContext } from "@/server/harbours/harbourCharts";
@@ -10,12 +11,12 @@ import { catalogueCharts } from "@/server/harbours/sources/catalogue";
 import { folderCharts } from "@/server/harbours/sources/folder";
 import { noCharts, sampleCharts } from "@/server/harbours/sources/sample";
 import { tileCharts } from "@/server/harbours/sources/tiles";
+import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 
-const MB = 1024 * 1024;
 /** Well inside the 30 s after which the app, and many a proxy, gives a call up. */
 const PATIENCE_MS = 20_000;
 /** For a source that trickles. One that falls silent fails far sooner. */
-const DEADLINE_MS = 2 * 3_600_000;
+const DEADLINE_MS = 2 * HOUR_MS;
 
 export const harboursModule = serverModule({
   name: "harbours",
@@ -28,7 +29,7 @@ export const harboursModule = serverModule({
     const source = openSource(settings, context.mode, { stateDir, log });
     const shelf = new CopyShelf(join(root, "charts"), settings.FAIRLEAD_HARBOUR_CACHE_MB * MB);
     serveHarbours(context, source, shelf, {
-      recheckMs: settings.FAIRLEAD_HARBOUR_RECHECK_MINUTES * 60_000,
+      recheckMs: settings.FAIRLEAD_HARBOUR_RECHECK_MINUTES * MINUTE_MS,
       patienceMs: PATIENCE_MS,
       deadlineMs: DEADLINE_MS,
     });

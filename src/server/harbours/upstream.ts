@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { InputError } from "@/bytes/errors";
 import { joinBytes } from "@/bytes/source";
 import { addressRules, type SourceAccess } from "@/server/harbours/upstreamHosts";
+import { HOUR_MS } from "@/units/measures";
 
 export interface UpstreamSettings extends SourceAccess {
   /** How long a connection may stay silent. A slow one is left to finish. */
@@ -47,7 +48,7 @@ export type Upstream = ReturnType<typeof upstream>;
 type Reader<T> = (chunks: AsyncIterable<Uint8Array>) => Promise<T>;
 
 const MOST_REDIRECTS = 5;
-const LONGEST_REST_MS = 3_600_000;
+const LONGEST_REST_MS = HOUR_MS;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);
 
 /** The one way in which the server talks to a chart source. */

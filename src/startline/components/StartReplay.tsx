@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { clamp } from "@/geo/clamp";
 import { TimeTrack } from "@/map/components/TimeTrack";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { LineUp } from "@/startline/components/LineUp";
@@ -27,7 +28,7 @@ export function StartReplay({ start, track }: { start: SavedStart; track: readon
   const firstS = Math.min(-1, Math.ceil(secondsOf(track[0])));
   const lastS = Math.max(0, Math.floor(secondsOf(track.at(-1))));
   const fractionOf = (atS: number) => (atS - firstS) / (lastS - firstS);
-  const show = (atS: number) => setSeconds(Math.max(firstS, Math.min(lastS, Math.round(atS))));
+  const show = (atS: number) => setSeconds(clamp(Math.round(atS), firstS, lastS));
 
   const [playing, setPlaying] = useState(false);
   if (playing && seconds >= lastS) setPlaying(false);

@@ -8,6 +8,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
 import { spacing } from "@/ui/theme";
 import { useNow } from "@/ui/useNow";
+import { countOf } from "@/units/count";
 import { MINUTE_MS } from "@/units/measures";
 
 export function SourceRow({ source, onDelete }: { source: TideSource; onDelete: () => void }) {
@@ -18,7 +19,7 @@ export function SourceRow({ source, onDelete }: { source: TideSource; onDelete: 
   const unusable = skipped ? `, and ${skipped} left out as unusable` : "";
   const content =
     endMs === undefined
-      ? `${stations.length} ${stations.length === 1 ? "station" : "stations"}${unusable}`
+      ? `${countOf(stations.length, "station")}${unusable}`
       : `${endMs < nowMs ? "Ended" : "Saved until"} ${format.fullTime(endMs)}`;
   return (
     <View>

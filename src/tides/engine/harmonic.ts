@@ -1,10 +1,10 @@
 import { InputError } from "@/bytes/errors";
+import { RADIANS } from "@/geo/position";
 import type { ConstituentTable, HarmonicModel } from "@/tides/engine/station";
 import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 
 export type Curve = (timeMs: number) => number;
 
-const RADIANS = Math.PI / 180;
 /** The yearly tables step at New Year, which could double or hide an event, so years are blended. */
 const BLEND_MS = HOUR_MS;
 

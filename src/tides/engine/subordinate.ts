@@ -1,4 +1,5 @@
 import { InputError } from "@/bytes/errors";
+import { clamp } from "@/geo/clamp";
 import { checkCovered, type Curve, harmonicCurve } from "@/tides/engine/harmonic";
 import { inNaturalOrder, type MovedTurn } from "@/tides/engine/order";
 import type { HarmonicModel, OffsetModel } from "@/tides/engine/station";
@@ -79,7 +80,7 @@ function interpolate(reference: Curve, a: MovedTurn, b: MovedTurn, timeMs: numbe
   let share = (1 - Math.cos(part * Math.PI)) / 2;
   if (b.order === a.order + 1 && range !== 0 && part > 0) {
     const sourceMs = a.source.timeMs + part * (b.source.timeMs - a.source.timeMs);
-    share = Math.min(Math.max((reference(sourceMs) - a.source.value) / range, 0), 1);
+    share = clamp((reference(sourceMs) - a.source.value) / range, 0, 1);
   }
   return a.value + share * (b.value - a.value);
 }

@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import { InputError, messageOf } from "@/bytes/errors";
 import { rest } from "@/transfers/carry";
 import { LinkLost } from "@/transfers/receive";
@@ -14,14 +16,8 @@ export const callTiming = { pollMs: 2000, dialMs: 120_000, hangUpTries: 8 };
 /** A unit may still say "idle" just after it was told to dial. */
 const IDLE_POLLS = 5;
 
-let lastUse: Promise<unknown> = Promise.resolve();
-
 /** Keeps a late hang-up from cutting the next call. */
-function inTurn<T>(use: () => Promise<T>): Promise<T> {
-  const turn = lastUse.then(use);
-  lastUse = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = pLimit(1);
 
 export const unitAsSet = (): Dialler => iridiumGo({ ...satelliteLink, ...unitSecret });
 

@@ -1,3 +1,4 @@
+import { clamp } from "@/geo/clamp";
 import { roundTicks } from "@/units/ticks";
 
 export type Extent = readonly [from: number, to: number];
@@ -66,7 +67,7 @@ export function barsPath({ x, y }: PlotFrame, bars: readonly Bar[], base: number
 /** The part of `whole` to show. It stays at `from` until the cursor leaves it, then centres on it. */
 export function windowOf(whole: Extent, span: number, from: number, cursor: number): Extent {
   const wanted = cursor >= from && cursor <= from + span ? from : cursor - span / 2;
-  const start = Math.max(whole[0], Math.min(wanted, whole[1] - span));
+  const start = clamp(wanted, whole[0], whole[1] - span);
   return [start, Math.min(whole[1], start + span)];
 }
 

@@ -1,6 +1,7 @@
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
+import { countOf } from "@/units/count";
 import { quantityTitle } from "@/weather/display";
 import type { Forecast } from "@/weather/forecast";
 import { sortedTimes } from "@/weather/grib/summary";
@@ -12,7 +13,7 @@ export function WeatherFileFacts({ file, forecast }: { file: GribFile; forecast?
   const quantities = forecast?.quantities() ?? file.params;
   const named = quantities.filter((each) => !isFieldQuantity(each)).map(quantityTitle);
   const others = quantities.length - named.length;
-  const layers = others > 0 ? [...named, `${others} other field${others > 1 ? "s" : ""}`] : named;
+  const layers = others > 0 ? [...named, countOf(others, "other field")] : named;
   const times = sortedTimes(quantities.flatMap((each) => forecast?.validTimes(each) ?? []));
   return (
     <Section title="File">
@@ -21,7 +22,7 @@ export function WeatherFileFacts({ file, forecast }: { file: GribFile; forecast?
       <Row title="From" value={format.dateTime(times[0])} />
       <Row
         title="Until"
-        subtitle={`${file.steps} step${file.steps === 1 ? "" : "s"}`}
+        subtitle={countOf(file.steps, "step")}
         value={format.dateTime(times.at(-1))}
       />
       <Row title="Area" value={format.area(file.bbox).replace(", ", "\n")} />

@@ -3,6 +3,7 @@ import { proxy } from "valtio/vanilla";
 import type { ForecastModel, ForecastParam, ForecastRequest } from "@/api/forecasts";
 import { messageOf } from "@/bytes/errors";
 import type { Bbox } from "@/geo/bbox";
+import { clamp } from "@/geo/clamp";
 import { planCut, plannedBytes } from "@/weather/cut/plan";
 
 export interface DownloadChoice {
@@ -46,7 +47,7 @@ export function requestFor(
     model: model.id,
     resolution: nearest(model.resolutions, choice.resolution),
     step: nearest(model.steps, choice.step),
-    days: Math.max(1, Math.min(choice.days, model.days)),
+    days: clamp(choice.days, 1, model.days),
     params: params.length === 0 && choice.params.length > 0 ? model.params.slice(0, 1) : params,
   };
 }

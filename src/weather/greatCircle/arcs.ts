@@ -1,7 +1,6 @@
+import { clamp } from "@/geo/clamp";
 import { DEGREES, type GeoPoint, RADIANS } from "@/geo/position";
-
-/** A point of the unit sphere, on which 180° and the poles are nothing special. */
-export type Vector = readonly [number, number, number];
+import { cross, dot, type Vector } from "@/geo/vector";
 
 /** A piece of a great circle. Its angles are radians. */
 export interface Arc {
@@ -13,6 +12,7 @@ export interface Arc {
   length: number;
 }
 
+/** A point of the unit sphere, on which 180° and the poles are nothing special. */
 export function vectorOf({ lat, lon }: GeoPoint): Vector {
   const reach = Math.cos(lat * RADIANS);
   return [
@@ -24,14 +24,6 @@ export function vectorOf({ lat, lon }: GeoPoint): Vector {
 
 export function pointOf([x, y, z]: Vector): GeoPoint {
   return { lat: Math.atan2(z, Math.hypot(x, y)) * DEGREES, lon: Math.atan2(y, x) * DEGREES };
-}
-
-export function dot(a: Vector, b: Vector): number {
-  return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-}
-
-function cross(a: Vector, b: Vector): Vector {
-  return [a[1] * b[2] - a[2] * b[1], a[2] * b[0] - a[0] * b[2], a[0] * b[1] - a[1] * b[0]];
 }
 
 /** `from`, turned by an angle towards a vector that is square to it. */
@@ -66,7 +58,7 @@ export function nearestOnArc(arc: Arc, point: Vector): { along: number; away: nu
   const y = dot(point, arc.ahead);
   const abeam = Math.atan2(y, x);
   const isNearerEnd = abeam < arc.length / 2 - Math.PI;
-  const along = isNearerEnd ? arc.length : Math.min(arc.length, Math.max(0, abeam));
+  const along = isNearerEnd ? arc.length : clamp(abeam, 0, arc.length);
   const chord = Math.hypot(x - Math.cos(along), y - Math.sin(along), dot(point, arc.left));
   return { along, away: 2 * Math.asin(Math.min(1, chord / 2)) };
 }

@@ -1,16 +1,15 @@
 import type { GeoPoint } from "@/geo/position";
 import { SPHERE_RADIUS_M } from "@/geo/sphere";
+import { dot, type Vector } from "@/geo/vector";
 import { HOUR_MS, METRES_PER_NM } from "@/units/measures";
 import {
   type Arc,
   arcBetween,
-  dot,
   nearestOnArc,
   partOfArc,
   pointOf,
   reversedArc,
   turned,
-  type Vector,
   vectorOf,
 } from "@/weather/greatCircle/arcs";
 

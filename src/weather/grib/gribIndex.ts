@@ -2,6 +2,7 @@ import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
 import { describeStranger } from "@/files/strangers";
 import type { Job } from "@/jobs/job";
+import { countOf } from "@/units/count";
 import { readEdition1 } from "@/weather/grib/edition1";
 import { readEdition2 } from "@/weather/grib/edition2";
 import { type GribField, type GribIndex, isUsable } from "@/weather/grib/field";
@@ -65,10 +66,10 @@ export function* indexGrib(source: ByteSource): Job<GribIndex> {
     throw new InputError(describeStranger(head) ?? "This is not a GRIB file.");
   }
   const warnings = problemWarnings(fields);
-  if (damaged > 0) warnings.push(`Left out ${counted(damaged, "damaged message")}. ${firstDamage}`);
+  if (damaged > 0) warnings.push(`Left out ${countOf(damaged, "damaged message")}. ${firstDamage}`);
   if (isCutOff) {
     warnings.push(
-      `The file is cut off after ${counted(fields.length, "field")}. The rest is lost.`,
+      `The file is cut off after ${countOf(fields.length, "field")}. The rest is lost.`,
     );
   }
   return { serial: serials++, source, fields, warnings };
@@ -81,10 +82,6 @@ function problemWarnings(fields: readonly GribField[]): string[] {
   }
   return Array.from(
     counts,
-    ([problem, count]) => `Left out ${counted(count, "field")}. ${problem}`,
+    ([problem, count]) => `Left out ${countOf(count, "field")}. ${problem}`,
   );
-}
-
-function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }

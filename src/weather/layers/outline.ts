@@ -4,10 +4,10 @@ import { worldX, worldY } from "@/geo/mercator";
 import type { Projection, ScreenPoint } from "@/map/camera";
 import type { Scene } from "@/map/layer";
 import { drawScreenLines } from "@/map/polyline";
+import { INTERSECT } from "@/map/skiaEnums";
 import type { Outlined } from "@/weather/greatCircle/passage/coverage";
 import { INK } from "@/weather/layers/ink";
 
-const INTERSECT = 1;
 const DASH = [5, 4];
 
 /** A shape's edge in world units. */

@@ -1,4 +1,5 @@
 import { InputError } from "@/bytes/errors";
+import { MB } from "@/bytes/sizes";
 import type { Bbox } from "@/geo/bbox";
 import type { Job } from "@/jobs/job";
 import type { UsableField } from "@/weather/grib/field";
@@ -58,7 +59,7 @@ function partsOf(fields: UsableField[], area: Bbox | undefined): Parts {
     parts.set(grid, part);
     bytes += part.grid.columns * part.grid.rows * Float32Array.BYTES_PER_ELEMENT;
   }
-  if (bytes > MAX_HELD_MB * 1024 * 1024) {
+  if (bytes > MAX_HELD_MB * MB) {
     throw new InputError(
       `This needs over ${MAX_HELD_MB} MB of forecast at once. Use a smaller area or fewer days.`,
     );

@@ -15,12 +15,12 @@ import { StorageButton } from "@/charts/harbour/components/StorageButton";
 import { useHarbourMarks } from "@/charts/harbour/hooks/useHarbourMarks";
 import { useHarbourEntries, useHarboursAboard } from "@/charts/harbour/hooks/useHarbours";
 import { type HarbourFilter, useHarbourSearch } from "@/charts/harbour/hooks/useHarbourSearch";
-import { countOf } from "@/charts/summary";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 import { spacing, TOUCH_SIZE } from "@/ui/theme";
+import { countOf } from "@/units/count";
 
 /** A longer list is narrowed first, so that one slip does not queue a whole catalogue. */
 const MOST_AT_ONCE = 300;

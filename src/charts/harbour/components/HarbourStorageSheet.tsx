@@ -11,7 +11,6 @@ import { RouteGaps } from "@/charts/harbour/components/RouteGaps";
 import { entryOf } from "@/charts/harbour/harbourTransfers";
 import { useFreeBytes } from "@/charts/harbour/hooks/useFreeBytes";
 import { useHarboursAboard, useHarbourTransfers } from "@/charts/harbour/hooks/useHarbours";
-import { countOf } from "@/charts/summary";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { TransferRow } from "@/transfers/components/TransferRow";
 import { Button } from "@/ui/Button";
@@ -19,6 +18,7 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Stat } from "@/ui/Stat";
+import { countOf } from "@/units/count";
 
 export function HarbourStorageSheet() {
   const { route } = useLocalSearchParams<{ route?: string }>();

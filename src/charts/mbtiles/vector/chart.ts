@@ -8,6 +8,7 @@ import { pickContents } from "@/charts/mbtiles/vector/pick";
 import type { Spot } from "@/charts/s52/marksAnchors";
 import { type DrawList, marksOf } from "@/charts/s52/marksDraw";
 import { Reach } from "@/charts/s57/pickReach";
+import { clamp } from "@/geo/clamp";
 import { worldX, worldY } from "@/geo/mercator";
 import type { Job } from "@/jobs/job";
 import { type TileAddress, tilesInView, tileZoomOf, wrapTile } from "@/map/tiles";
@@ -128,7 +129,7 @@ export function vectorChart(tiles: VectorTiles): OpenChart {
       );
       // The finest zoom at which the corners' tiles hold the finger's whole reach.
       const fitting = Math.floor(Math.log2(360 / (east - west)));
-      const zoom = Math.max(0, Math.min(fitting, finestFirst[0] ?? 0));
+      const zoom = clamp(fitting, 0, finestFirst[0] ?? 0);
       const sources = yield* gather(corners.map((corner) => tileAt(corner, zoom)));
       return yield* pickContents(
         sources.map(({ content }) => content),

@@ -13,9 +13,8 @@ import type { Cell } from "@/charts/s57/cell";
 import type { Job } from "@/jobs/job";
 import { TILE_POINTS } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
+import { INTERSECT } from "@/map/skiaEnums";
 import type { TileAddress } from "@/map/tiles";
-
-const INTERSECT = 1;
 
 const strokesOf = (cell: Cell, tile: TileAddress) =>
   new TileStrokes(new TileEdges(cell, tile), new Uint8Array(cell.edges.length));

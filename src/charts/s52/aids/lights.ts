@@ -5,6 +5,7 @@ import { structureOf } from "@/charts/s52/aids/structures";
 import type { ColourToken } from "@/charts/s52/palette";
 import type { ChartSymbol } from "@/charts/s52/symbol";
 import type { Cell, Feature } from "@/charts/s57/cell";
+import { wrap360 } from "@/geo/position";
 
 const WHITE_LIGHT: ColourToken = "LITYW";
 /** By the colours of COLOUR, sorted. */
@@ -50,7 +51,7 @@ export function isDirectional(light: Feature): boolean {
 export function arcOf(light: Feature): { fromDeg: number; sweepDeg: number } | null {
   const [first, second] = [numberOf(light, "SECTR1"), numberOf(light, "SECTR2")];
   if (first === null || second === null) return null;
-  const sweepDeg = (((second - first) % 360) + 360) % 360;
+  const sweepDeg = wrap360(second - first);
   return sweepDeg ? { fromDeg: (first + 180) % 360, sweepDeg } : null;
 }
 

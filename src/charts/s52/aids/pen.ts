@@ -4,8 +4,7 @@ import type { ColourToken } from "@/charts/s52/palette";
 import type { ChartSymbol, ColourOf } from "@/charts/s52/symbol";
 import { oval, pen as line, solid } from "@/charts/s52/symbolPen";
 import type { Graphics } from "@/map/graphics";
-
-const INTERSECT = 1;
+import { INTERSECT } from "@/map/skiaEnums";
 
 /** Draws SVG path data in the colours of S-52 tokens. */
 export class Pen {

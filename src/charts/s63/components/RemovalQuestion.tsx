@@ -6,11 +6,11 @@ import { messageOf } from "@/bytes/errors";
 import { allCharts, chartLibrary } from "@/charts/library/store";
 import { fewOf } from "@/charts/s63/permitFiles";
 import { chartsStoppedBy, type PermitChoice, removePermits } from "@/charts/s63/removal";
-import { countOf } from "@/charts/summary";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
+import { countOf } from "@/units/count";
 
 const MOST_NAMED = 24;
 

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 
 import type { ChartInfo } from "@/charts/chart";
 import { SSE, type SseCode, sseLabel } from "@/charts/s63/scheme/sse";
-import { countOf } from "@/charts/summary";
 import { Row } from "@/ui/Row";
+import { countOf } from "@/units/count";
 
 /** Those that a permit or another administrator key puts right. */
 const FOR_PERMITS_SHEET = [5, 6, 8, 10, 11, 12, 13, 15, 19, 20, 21, 22, 25, 26];

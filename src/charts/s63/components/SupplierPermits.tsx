@@ -4,12 +4,13 @@ import { RemovalQuestion } from "@/charts/s63/components/RemovalQuestion";
 import { daysLeft, WARNING_DAYS } from "@/charts/s63/expiry";
 import type { PermitChoice } from "@/charts/s63/removal";
 import type { ListedPermit } from "@/charts/s63/store";
-import { countOf, dotted } from "@/charts/summary";
+import { dotted } from "@/charts/summary";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { useNow } from "@/ui/useNow";
+import { countOf } from "@/units/count";
 import { MINUTE_MS } from "@/units/measures";
 
 /** A supplier's file can hold thousands. */

@@ -1,5 +1,6 @@
 import { InputError, messageOf } from "@/bytes/errors";
 import { type Bbox, bboxesMeet } from "@/geo/bbox";
+import { clamp } from "@/geo/clamp";
 import type { LandShape, LandSource } from "@/geo/land";
 
 /** Land from the polygons and lines of a GeoJSON text. */
@@ -81,7 +82,7 @@ function ringOf(value: unknown): Float64Array {
         `${JSON.stringify([lon, lat])} is not a longitude and latitude in degrees`,
       );
     }
-    ring[i * 2] = Math.max(-180, Math.min(180, lon));
+    ring[i * 2] = clamp(lon, -180, 180);
     ring[i * 2 + 1] = lat;
   });
   return ring;

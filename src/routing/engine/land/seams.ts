@@ -1,9 +1,11 @@
+import { clamp } from "@/geo/clamp";
+
 /** The ends of the edges that lie along each parallel, or each meridian, cut to the block. */
 export type EdgeEnds = Map<number, number[]>;
 
 export function noteEnds(lines: EdgeEnds, level: number, from: number, to: number): void {
   const ends = lines.get(level) ?? [];
-  ends.push(Math.max(0, Math.min(1, from)), Math.max(0, Math.min(1, to)));
+  ends.push(clamp(from, 0, 1), clamp(to, 0, 1));
   lines.set(level, ends);
 }
 

@@ -2,6 +2,7 @@ import { mkdirSync } from "node:fs";
 import { unescape as unescapePath } from "node:querystring";
 
 import { InputError } from "@/bytes/errors";
+import { MB } from "@/bytes/sizes";
 import type { HarbourCharts, Listing, SourceContext } from "@/server/harbours/harbourCharts";
 import {
   catalogueFeed,
@@ -11,6 +12,7 @@ import {
 } from "@/server/harbours/sources/catalogueFeed";
 import { catalogueSurvey } from "@/server/harbours/sources/catalogueSurvey";
 import { upstream, type UpstreamSettings } from "@/server/harbours/upstream";
+import { HOUR_MS } from "@/units/measures";
 
 export interface CatalogueSettings extends UpstreamSettings {
   /** The format has no place for these three, so the operator gives them. */
@@ -25,14 +27,12 @@ export interface CatalogueSettings extends UpstreamSettings {
   mostSurveyBytes?: number;
 }
 
-const MB = 2 ** 20;
-
 /** Charts listed in the XML catalogue format of NOAA and OpenCPN's chart downloader. */
 export function catalogueCharts(
   settings: CatalogueSettings,
   context: SourceContext,
 ): HarbourCharts {
-  const { url, refreshMs = 3_600_000, mostChartBytes = 4096 * MB } = settings;
+  const { url, refreshMs = HOUR_MS, mostChartBytes = 4096 * MB } = settings;
   const { surveyPauseMs = 10_000, mostSurveyBytes = 256 * MB } = settings;
   const source = upstream(settings);
   const closing = new AbortController();

@@ -8,6 +8,7 @@ import { withScratch } from "@/server/harbours/disk";
 import type { SourceContext } from "@/server/harbours/harbourCharts";
 import type { FeedItem } from "@/server/harbours/sources/catalogueFeed";
 import { UpstreamError } from "@/server/harbours/upstream";
+import { HOUR_MS } from "@/units/measures";
 
 /** What the last look at an entry's file found. */
 interface Finding {
@@ -28,7 +29,6 @@ interface SurveyPlan {
   fetchTo?: (item: FeedItem, to: string) => Promise<string>;
 }
 
-const HOUR_MS = 3_600_000;
 const MOST_SLOWING = 256;
 
 /** Learns where charts are by reading their files, one at a time, and remembers it on disk. */

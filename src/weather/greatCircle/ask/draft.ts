@@ -1,6 +1,7 @@
 import { proxy } from "valtio/vanilla";
 
 import type { ForecastParam } from "@/api/forecasts";
+import { clamp } from "@/geo/clamp";
 import type { GeoPoint } from "@/geo/position";
 import { rounded, viaFromText } from "@/weather/greatCircle/ask/track";
 
@@ -68,5 +69,5 @@ export function draftFromLink(viaText: string, widthText?: string): Partial<Corr
   if (!via || !widthText) return via && { via };
   const { min, max } = HALF_WIDTH_NM;
   const nm = Number(widthText);
-  return nm > 0 ? { via, halfWidthNm: Math.min(max, Math.max(min, Math.round(nm))) } : null;
+  return nm > 0 ? { via, halfWidthNm: clamp(Math.round(nm), min, max) } : null;
 }

@@ -1,4 +1,5 @@
 import { geoPointSchema } from "@/api/forecasts";
+import { clamp } from "@/geo/clamp";
 import { type GeoPoint, wrap180 } from "@/geo/position";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 import { METRES_PER_NM } from "@/units/measures";
@@ -32,7 +33,7 @@ function thinned(points: readonly GeoPoint[], bendM: number): readonly GeoPoint[
 /** The `via` of a link to the request sheet. */
 export function viaText(points: readonly GeoPoint[]): string {
   const shareM = corridorLengthM({ via: points }) * BEND.share;
-  return thinned(points, Math.max(BEND.leastM, Math.min(BEND.mostM, shareM)))
+  return thinned(points, clamp(shareM, BEND.leastM, BEND.mostM))
     .map(rounded)
     .map(({ lat, lon }) => `${lat},${lon}`)
     .join(";");

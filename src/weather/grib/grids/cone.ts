@@ -1,4 +1,5 @@
 import type { Bbox } from "@/geo/bbox";
+import { clamp } from "@/geo/clamp";
 import { DEGREES, RADIANS, wrap180 } from "@/geo/position";
 import {
   type Earth,
@@ -106,10 +107,9 @@ function placed(placing: Placing): Grid {
 
   function crop(area: Bbox): GridPart {
     const [x0, y0, x1, y1] = extentOf(area, locate);
-    const clamp = (value: number, last: number) => Math.min(last, Math.max(0, value));
-    const [left, top] = [clamp(Math.floor(x0), lastColumn), clamp(Math.floor(y0), lastRow)];
-    const width = clamp(Math.ceil(x1), lastColumn) - left + 1;
-    const height = clamp(Math.ceil(y1), lastRow) - top + 1;
+    const [left, top] = [clamp(Math.floor(x0), 0, lastColumn), clamp(Math.floor(y0), 0, lastRow)];
+    const width = clamp(Math.ceil(x1), 0, lastColumn) - left + 1;
+    const height = clamp(Math.ceil(y1), 0, lastRow) - top + 1;
     const moved = { poleColumn: poleColumn - left, poleRow: poleRow - top };
     const cut = (values: Float32Array) => {
       if (width * height === values.length) return values;

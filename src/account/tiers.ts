@@ -1,6 +1,6 @@
 /** Which tier each feature belongs to. It imports nothing, so that the server can ask it too. */
 
-export type Tier = "free" | "full";
+type Tier = "free" | "full";
 
 export interface FeatureInfo {
   title: string;

@@ -1,6 +1,6 @@
 import type { GeoPoint } from "@/geo/position";
 
-export type StationKind = "vessel" | "base" | "aid";
+type StationKind = "vessel" | "base" | "aid";
 
 /** What one message says. A field that it does not carry is absent; "not available" is null. */
 export interface StationReport {

@@ -3,8 +3,8 @@ import { distanceM } from "@/geo/sphere";
 import { MINUTE_MS } from "@/units/measures";
 
 export const RADIUS_M = { min: 10, max: 500 } as const;
-export const FIXES_OUTSIDE = 3;
-export const NO_FIX_MS = MINUTE_MS;
+const FIXES_OUTSIDE = 3;
+const NO_FIX_MS = MINUTE_MS;
 export const SILENCE_MS = 2 * MINUTE_MS;
 /** Room for a receiver's wander, which would otherwise ring at full stretch. */
 const GPS_MARGIN_M = 10;

@@ -82,7 +82,7 @@ interface Input {
 }
 
 /** The path and query of a call, under `apiBase()`. */
-export function pathOf({ path }: Endpoint, { params = {}, query = {} }: Input): string {
+function pathOf({ path }: Endpoint, { params = {}, query = {} }: Input): string {
   const escape = (value: unknown) => encodeURIComponent(String(value));
   const pairs = Object.entries(query).filter(([, value]) => value !== undefined);
   const search = pairs.map(([name, value]) => `${name}=${escape(value)}`).join("&");

@@ -70,7 +70,7 @@ export type CorridorOrder = z.infer<typeof corridorOrderSchema>;
 
 const fineness = { resolution: z.number(), stepHours: z.number() };
 
-export const corridorQuoteSchema = z.object({
+const corridorQuoteSchema = z.object({
   bytes: z.int().describe("The file's exact length."),
   boxBytes: z.int().describe("The likely length of an area download around the corridor."),
   chosen: z.object({

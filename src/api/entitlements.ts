@@ -2,7 +2,7 @@ import { z } from "zod";
 import { userSchema } from "@/api/account";
 import { endpoint } from "@/api/endpoint";
 
-export const receiptSchema = z.discriminatedUnion("store", [
+const receiptSchema = z.discriminatedUnion("store", [
   z.object({ store: z.literal("apple"), jws: z.string().min(1).max(16_000) }),
   z.object({
     store: z.literal("play"),

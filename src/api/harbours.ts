@@ -15,7 +15,7 @@ export const HARBOUR_HEADERS = {
 /** A chart that the server is still fetching is answered with this status. Ask again. */
 export const STILL_FETCHING = 503;
 
-export const MAX_ROUTE_POINTS = 1000;
+const MAX_ROUTE_POINTS = 1000;
 
 const lat = z.number().min(-90).max(90);
 const lon = z.number().min(-180).max(180);
@@ -41,7 +41,7 @@ export const harbourEntrySchema = z.object({
 
 export type HarbourEntry = z.infer<typeof harbourEntrySchema>;
 
-export const harbourQuerySchema = z.object({
+const harbourQuerySchema = z.object({
   name: z.string().max(200).optional().describe("Words of the name or country, in any order."),
   bbox: bboxSchema.optional(),
   near: z

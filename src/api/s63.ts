@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { endpoint } from "@/api/endpoint";
 
-export const deviceIdentitySchema = z.object({
+const deviceIdentitySchema = z.object({
   hwId: z.string().regex(/^[0-9A-F]{5}$/),
   /** The test identity has none, so that nobody pays for charts with it. */
   userPermit: z

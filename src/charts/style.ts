@@ -7,7 +7,7 @@ import { settings } from "@/settings/store";
 import type { ThemeName } from "@/ui/themeName";
 
 /** Stands until the draught is known. It is deep enough for nearly any yacht. */
-export const UNSET_SAFETY_DEPTH_M = 5;
+const UNSET_SAFETY_DEPTH_M = 5;
 export const MARGIN_LIMITS_M = [0, 30] as const;
 
 export const chartChoice = proxy({

@@ -7,7 +7,7 @@ import { chartText } from "@/map/chartText";
 import type { MapLayer, Scene } from "@/map/layer";
 
 /** Every layer drawn for one view. A gesture moves this picture until the next is ready. */
-export interface Frame {
+interface Frame {
   picture: SkPicture;
   projection: Projection;
 }

@@ -31,7 +31,7 @@ export interface FileStore {
   freeBytes(): Promise<number>;
 }
 
-export interface FileWriter {
+interface FileWriter {
   write(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }

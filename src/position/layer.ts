@@ -22,7 +22,7 @@ const COURSE_LINE_HOURS = 10 / 60;
 /** Slower than this, a receiver's course is noise. */
 const LEAST_COURSE_KN = 0.5;
 
-export interface BoatView {
+interface BoatView {
   at: GeoPoint;
   /** The position is only the last known. */
   lost: boolean;

@@ -8,8 +8,9 @@ import { RADIANS } from "@/geo/position";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 import { boatData, type BoatFix, onSimulated } from "@/position/store";
 import { lengthOf, offsetFrom } from "@/routes/legs";
-import { changeRecords, keepRealLeg } from "@/routes/library";
-import { pointsOf, type Route, routeLibrary, type Waypoint } from "@/routes/store";
+import { changeRecords, keepRealLeg, routeLibrary } from "@/routes/library";
+import { pointsOf } from "@/routes/store";
+import type { Route, Waypoint } from "@/routes/tables";
 import { KNOTS_PER_MPS, METRES_PER_NM, SECOND_MS } from "@/units/measures";
 
 const ARRIVAL_RADIUS_M = 50;

@@ -5,8 +5,9 @@ import { chartText } from "@/map/chartText";
 import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
+import { routeLibrary } from "@/routes/library";
 import { routeDisplay, routeFocus, shownRoutes, shownWaypoints, trackOf } from "@/routes/onChart";
-import { pointsOf, routeLibrary } from "@/routes/store";
+import { pointsOf } from "@/routes/store";
 import { PALETTES } from "@/ui/palettes";
 
 const MARK_RADIUS = 5;

@@ -5,8 +5,9 @@ import type { GeoPoint } from "@/geo/position";
 import { distanceM, greatCircleTrack } from "@/geo/sphere";
 import type { Projection, ScreenPoint } from "@/map/camera";
 import { trackOnScreen } from "@/map/polyline";
+import { routeLibrary } from "@/routes/library";
 import type { Route, Waypoint } from "@/routes/tables";
-import { pointsOf, routeLibrary } from "@/routes/store";
+import { pointsOf } from "@/routes/store";
 
 /** A great circle this short bows by less than a fix can tell. */
 const STRAIGHT_M = 5000;

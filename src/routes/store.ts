@@ -2,10 +2,8 @@ import { InputError } from "@/bytes/errors";
 import { type GeoPoint, wrap180 } from "@/geo/position";
 import { newId } from "@/platform/ids";
 import { turningPoints } from "@/routes/legs";
-import { changeRecords, routeLibrary, waypointById } from "@/routes/library";
+import { changeRecords, waypointById } from "@/routes/library";
 import type { Route, Waypoint } from "@/routes/tables";
-
-export { type Route, routeLibrary, type Waypoint, waypointById };
 
 /** With the id of a waypoint, the route passes through that one. Otherwise it gets its own point. */
 export type NewPoint = GeoPoint & { id?: string; name?: string };

@@ -43,7 +43,7 @@ export const INTERNET: TransferLink = {
   retryMs: 1000,
 };
 
-export interface Asking {
+interface Asking {
   signal: AbortSignal;
   timeoutMs: number;
   /** The Range and If-Range of a resumed transfer. */

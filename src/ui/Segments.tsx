@@ -3,7 +3,7 @@ import { Text } from "@/ui/Text";
 import { radii, TOUCH_SIZE } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
 
-export interface Choice<T> {
+interface Choice<T> {
   value: T;
   label: string;
 }

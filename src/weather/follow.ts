@@ -13,15 +13,9 @@ import {
   weatherChoice,
 } from "@/weather/active";
 import { Forecast, RIVAL_RUN_MS } from "@/weather/forecast";
+import type { GribFile } from "@/weather/gribFiles";
 import { quantitiesOf } from "@/weather/layers/choice";
-import {
-  filesInUse,
-  forecastOf,
-  type GribFile,
-  isIndexed,
-  isInService,
-  weatherLibrary,
-} from "@/weather/store";
+import { filesInUse, forecastOf, isIndexed, isInService, weatherLibrary } from "@/weather/store";
 
 /** Keeps `activeWeather` in step with the library and the choice. Call it once the library is loaded. */
 export function followWeatherLibrary(): void {

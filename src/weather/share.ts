@@ -2,7 +2,8 @@ import { runJob } from "@/jobs/runner";
 import { fileStore } from "@/platform/files";
 import { shareFile } from "@/platform/share";
 import { inSimplePacking } from "@/weather/greatCircle/share";
-import { type GribFile, openForecast } from "@/weather/store";
+import type { GribFile } from "@/weather/gribFiles";
+import { openForecast } from "@/weather/store";
 
 /** Kept until the next export, since the other app may still be reading it. */
 const EXPORT_PATH = "exports/shared.grb";

@@ -10,7 +10,8 @@ import { awaited, type Job, JobCancelled, stage } from "@/jobs/job";
 import { runJob } from "@/jobs/runner";
 import { fileStore } from "@/platform/files";
 import { Forecast, type ForecastFile } from "@/weather/forecast";
-import { type GribIndex, indexGrib } from "@/weather/grib/gribIndex";
+import type { GribIndex } from "@/weather/grib/field";
+import { indexGrib } from "@/weather/grib/gribIndex";
 import {
   deleteGribRow,
   type GribFile,
@@ -22,8 +23,6 @@ import {
 import { createGribReader } from "@/weather/gribReader";
 import type { EnsembleChoice } from "@/weather/quantities";
 import { sampleForecast } from "@/weather/sample";
-
-export type { GribFile };
 
 /** The last added comes first. `loaded` tells an empty library from one not yet read. */
 export const weatherLibrary = proxy({ files: [] as GribFile[], loaded: false });

@@ -8,6 +8,7 @@ import { clearBoatData, sinkFor } from "@/position/store";
 import { activeLeg, followRoute, startFollowing } from "@/routes/following";
 import { gpxReader } from "@/routes/gpx/reader";
 import { legsOf, offsetFrom, turningPoints } from "@/routes/legs";
+import { routeLibrary } from "@/routes/library";
 import * as store from "@/routes/store";
 import { selectRecords } from "@/routes/tables";
 import { outside, text } from "@tests/support/archives";
@@ -46,7 +47,7 @@ test("a routing loses only points that leave its line alone", () => {
 test("a deleted waypoint stays in its route, and goes with it", async () => {
   const buoy = await store.addWaypoint(at(50, -1));
   const route = await store.createRoute("Out", [buoy, at(51, -1)]);
-  expect(store.routeLibrary.waypoints).toEqual([buoy]);
+  expect(routeLibrary.waypoints).toEqual([buoy]);
   await store.deleteWaypoint(buoy.id);
   expect(store.pointsOf(route)[0]).toEqual(buoy);
   expect(await selectRecords()).toMatchObject({ waypoints: [], routePoints: [buoy, {}] });
@@ -105,6 +106,6 @@ test("a GPX file is imported whole or not at all", async () => {
   expect((await give("north")).problems[0].message).toMatch(/Point 1 of route 1/);
   expect(await selectRecords()).toEqual(before);
   expect((await give(4)).problems).toEqual([]);
-  expect(store.routeLibrary.routes.at(-1).name).toBe("trip");
-  expect(store.routeLibrary.waypoints).toMatchObject([at(1, 2)]);
+  expect(routeLibrary.routes.at(-1).name).toBe("trip");
+  expect(routeLibrary.waypoints).toMatchObject([at(1, 2)]);
 });

@@ -3,7 +3,7 @@ import path from "node:path";
 
 const PYTHON = "/usr/bin/python3";
 
-export const hasEccodes = spawnSync(PYTHON, ["-c", "import eccodes"]).status === 0;
+const hasEccodes = spawnSync(PYTHON, ["-c", "import eccodes"]).status === 0;
 
 /** A suite that needs ecCodes. Without it the body never runs and one skip is reported. */
 export function describeEccodes(name, body) {

@@ -1,7 +1,8 @@
+import { harboursAboard } from "@/charts/harbour/aboard";
 import { catalogueEntries } from "@/charts/harbour/catalogue";
 import { entryOf } from "@/charts/harbour/harbourTransfers";
 import { searchCatalogue } from "@/charts/harbour/search";
-import { harbourQueue, harboursAboard, harbourUpdates } from "@/charts/harbour/store";
+import { harbourQueue, harbourUpdates } from "@/charts/harbour/store";
 
 export const findHarbours = (query) => searchCatalogue(catalogueEntries(), query);
 

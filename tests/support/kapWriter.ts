@@ -3,7 +3,7 @@ import { joinBytes } from "@/bytes/source";
 const latin1 = (text: string) => Uint8Array.from(text, (letter) => letter.charCodeAt(0));
 
 /** Index 1 is black, 2 white, 3 blue and 4 buff. */
-export const KAP_COLOURS = [
+const KAP_COLOURS = [
   [0, 0, 0],
   [255, 255, 255],
   [170, 210, 240],

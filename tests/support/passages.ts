@@ -29,7 +29,7 @@ export const corridors = fc
     return { via, halfWidthNm, departureMs, speedRangeKn: [slowKn, slowKn + moreKn], keepsStart };
   });
 
-export const WORLD = gridOf(-90, 0, 90, 359, 1);
+const WORLD = gridOf(-90, 0, 90, 359, 1);
 
 /** A made-up run of wind and pressure. `eastMps` is a number or a function of place and hour. */
 export async function windSource(id, { grid = WORLD, hours, eastMps, process = 96 }) {

@@ -25,7 +25,7 @@ export const polarLibrary = proxy({ polars: [] as Polar[] });
 /** The Boat sheet's choice. */
 export const polarChoice = proxy({ polarId: null as string | null });
 
-export const allPolars = (): Polar[] => [...polarLibrary.polars, ...GENERIC_POLARS];
+const allPolars = (): Polar[] => [...polarLibrary.polars, ...GENERIC_POLARS];
 
 export const polarWithId = (id: string | null): Polar | null =>
   allPolars().find((polar) => polar.id === id) ?? null;

@@ -6,7 +6,7 @@ import { ChartFacts } from "@/charts/components/ChartFacts";
 import { ChartSetActions } from "@/charts/components/ChartSetActions";
 import { LocatorMap } from "@/charts/components/LocatorMap";
 import { useChartsToday } from "@/charts/hooks/useChartsToday";
-import type { ChartSet } from "@/charts/library/store";
+import type { ChartSet } from "@/charts/library/sets";
 import { soundingWords } from "@/charts/quilt/facts";
 import { SetProtection } from "@/charts/s63/components/SetProtection";
 import { CHART_KINDS, dotted, editionWords, scaleWords, troublesOf } from "@/charts/summary";

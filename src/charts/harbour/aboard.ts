@@ -1,5 +1,6 @@
 import type { HarbourEntry } from "@/api/harbours";
-import { chartLibrary, type ChartSet, chartsOf } from "@/charts/library/store";
+import type { ChartSet } from "@/charts/library/sets";
+import { chartLibrary, chartsOf } from "@/charts/library/store";
 
 export interface HarbourAboard {
   /** As it was delivered, with the bounds and size that it has aboard. */

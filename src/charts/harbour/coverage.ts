@@ -9,7 +9,7 @@ const STEP_M = 5000;
 /** Neighbouring charts meet only to within their rounding. */
 const SEAM_M = 5;
 /** The coarsest scale on which a port can be entered. */
-export const HARBOUR_SCALE = 50_000;
+const HARBOUR_SCALE = 50_000;
 
 export interface Stretch {
   /** Its ends, and the route's points between them. */

@@ -29,7 +29,7 @@ export function showHarbourMarks(marks: HarbourMarks): () => void {
   };
 }
 
-export function distinctOutlines(projection: Projection, boxes: readonly Bbox[]): ScreenPoint[][] {
+function distinctOutlines(projection: Projection, boxes: readonly Bbox[]): ScreenPoint[][] {
   const view = projection.bbox;
   const cellOf = ({ x, y }: ScreenPoint) =>
     `${Math.round(x / ALIKE_POINTS)} ${Math.round(y / ALIKE_POINTS)} `;

@@ -2,15 +2,12 @@ import pLimit from "p-limit";
 
 import type { HarbourEntry } from "@/api/harbours";
 import { harbourAboard, harboursAboard, isLaterEdition } from "@/charts/harbour/aboard";
-import { catalogueEntry, checkEditions, harbourCatalogue } from "@/charts/harbour/catalogue";
+import { catalogueEntry } from "@/charts/harbour/catalogue";
 import { entryOf, harbourTransfers } from "@/charts/harbour/harbourTransfers";
-import { previewOf } from "@/charts/harbour/previews";
 import { chartsOf, deleteChartSet } from "@/charts/library/store";
 import { fileStore } from "@/platform/files";
 import { addTransfer, cancelTransfer, resumeTransfer, transferQueue } from "@/transfers/queue";
 import type { Transfer } from "@/transfers/types";
-
-export { checkEditions, harbourCatalogue, harboursAboard, previewOf };
 
 export interface HarbourLoad {
   /** Those that are not aboard in their latest edition. */

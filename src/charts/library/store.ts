@@ -33,8 +33,6 @@ import { runJob } from "@/jobs/runner";
 import { fileStore } from "@/platform/files";
 import { newId } from "@/platform/ids";
 
-export type { ChartSet };
-
 /**
  * The last added comes first. `revision` rises whenever the functions below would answer
  * differently. `loaded` tells an empty library from one not yet read.

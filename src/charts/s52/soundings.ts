@@ -12,7 +12,7 @@ const SIZE = 11;
 const SUBSCRIPT_SIZE = 8;
 const SURE_POSITIONS = [0, 1, 10, 11];
 
-export interface DepthFigure {
+interface DepthFigure {
   whole: string;
   /** Tenths, or feet after fathoms. */
   subscript: string;
@@ -24,7 +24,7 @@ export function cutDown(value: number): number {
   return Math.floor(value + 1e-6);
 }
 
-export function depthFigure(depthM: number, unit: ChartStyle["depthUnit"]): DepthFigure {
+function depthFigure(depthM: number, unit: ChartStyle["depthUnit"]): DepthFigure {
   const feet = depthM / METRES_PER_FOOT;
   const parts = unit === "fathom" ? 6 : 10;
   const signed = cutDown({ m: depthM * 10, ft: feet * 10, fathom: feet }[unit]);

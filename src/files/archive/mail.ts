@@ -15,7 +15,7 @@ const DAMAGED_NOTE = "Part of the base64 text is damaged and was left out.";
 export const MAIL_START =
   /^\W{0,3}(From |(Received|Return-Path|Delivered-To|MIME-Version|Content-[\w-]+|From|To|Subject|Date|Message-ID|X-[\w-]+):)/i;
 
-export interface Attachment {
+interface Attachment {
   name?: string;
   stream: ByteStream;
 }

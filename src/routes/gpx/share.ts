@@ -1,7 +1,8 @@
 import { fileStore } from "@/platform/files";
 import { shareFile } from "@/platform/share";
 import { type GpxContent, writeGpx } from "@/routes/gpx/write";
-import { pointsOf, type Route, type Waypoint } from "@/routes/store";
+import { pointsOf } from "@/routes/store";
+import type { Route, Waypoint } from "@/routes/tables";
 
 /** Kept until the next export, since the other app may still be reading it. */
 const EXPORT_PATH = "exports/shared.gpx";

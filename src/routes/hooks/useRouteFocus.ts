@@ -2,9 +2,9 @@ import { useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback } from "react";
 import { useSnapshot } from "valtio";
 
+import { routeLibrary } from "@/routes/library";
 import type { Route, Waypoint } from "@/routes/tables";
 import { routeFocus } from "@/routes/onChart";
-import { routeLibrary } from "@/routes/store";
 
 /** The route in this sheet's link, picked out on the chart while the sheet is on top. */
 export function useRouteFocus(editing: boolean): Route | undefined {

@@ -20,8 +20,8 @@ import { type Survey, survey } from "@/routing/engine/survey";
 import type { RoutingRequest, RoutingResult } from "@/routing/engine/types";
 import { DAY_MS, HOUR_MS } from "@/units/measures";
 
-export const MIN_STEP_MIN = 1;
-export const MAX_STEP_MIN = 1440;
+const MIN_STEP_MIN = 1;
+const MAX_STEP_MIN = 1440;
 const FINE_SURVEY = 3;
 /** The lanes' half-width in each refinement, in steps. */
 const REFINE_WIDTHS = [3, 1, 2, 1, 2, 1, 2, 1];

@@ -13,7 +13,7 @@ const EACH_SIDE = 4;
 const LIMITED_STRIDE = 6;
 const BECALMED_KN = 0.02;
 /** Land is looked for, and the goal made for, this many steps ahead. */
-export const LOOKOUT_STEPS = 1.6;
+const LOOKOUT_STEPS = 1.6;
 /** Points handled between two pauses. */
 export const BATCH = 48;
 

@@ -9,7 +9,7 @@ import { BATCH, Stepper } from "@/routing/engine/stepper";
 import type { Isochrone } from "@/routing/engine/types";
 import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 
-export const MAX_FRONT_POINTS = 20_000;
+const MAX_FRONT_POINTS = 20_000;
 const LANES = 120;
 /** Wind half way along a longer leg says too little about the rest of it. */
 const MAX_STEP_MS = HOUR_MS;

@@ -40,7 +40,7 @@ export interface RoutingRequest {
   land: readonly LandSource[];
 }
 
-export interface SailedLeg {
+interface SailedLeg {
   /** True, over the ground. */
   courseDeg: number;
   /** Over the ground. Zero while the boat waits for wind. */

@@ -6,7 +6,7 @@ import type { Logger } from "pino";
 export type Database = PgDatabase<PgQueryResultHKT>;
 
 /** Plain SQL inside one transaction. */
-export interface SqlSession {
+interface SqlSession {
   query(text: string, values: unknown[]): Promise<{ rows: unknown[] }>;
   /** Runs any number of statements. */
   exec(text: string): Promise<unknown>;

@@ -62,7 +62,7 @@ export function greatCircleShelf(store: string): Shelf {
 }
 
 /** Made-up weather. A run follows from its time alone, so any process can make it again. */
-export const sampleShelf: Shelf = {
+const sampleShelf: Shelf = {
   modelIds: async () => ["sample"],
   async find(id, runTimeMs) {
     const latestMs = sampleRunTimeMs(Date.now());
@@ -75,7 +75,7 @@ export const sampleShelf: Shelf = {
 };
 
 /** Each GRIB file of a folder is a model, and so is each folder of them within it. */
-export function folderShelf(folder: string, onSkip: (name: string, why: string) => void): Shelf {
+function folderShelf(folder: string, onSkip: (name: string, why: string) => void): Shelf {
   const skipped = new Set<string>();
 
   async function entries(): Promise<Map<string, string>> {

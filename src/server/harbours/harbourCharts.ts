@@ -8,7 +8,7 @@ export interface Listing extends HarbourEntry {
   revision?: string;
 }
 
-export interface DeliveryOrder {
+interface DeliveryOrder {
   /** The file to write. Its folder exists, and the service removes it after a failure. */
   to: string;
   /** Aborts at shutdown, and when the source has taken too long. */

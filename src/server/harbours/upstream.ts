@@ -11,8 +11,6 @@ export interface UpstreamSettings extends SourceAccess {
   retries?: number;
   /** Doubled at each further retry. */
   firstPauseMs?: number;
-  /** A longer Retry-After fails the call, and later ones until it has passed. */
-  longestPauseMs?: number;
 }
 
 export interface Ask {
@@ -48,20 +46,21 @@ export type Upstream = ReturnType<typeof upstream>;
 type Reader<T> = (chunks: AsyncIterable<Uint8Array>) => Promise<T>;
 
 const MOST_REDIRECTS = 5;
+/** A longer Retry-After fails the call, and later ones until it has passed. */
+const LONGEST_PAUSE_MS = 30_000;
 const LONGEST_REST_MS = HOUR_MS;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);
 
 /** The one way in which the server talks to a chart source. */
 export function upstream(settings: UpstreamSettings) {
   const { silenceMs = 30_000, retries = 2, firstPauseMs = 1000 } = settings;
-  const { longestPauseMs = 30_000 } = settings;
   const rules = addressRules(settings);
   /** By host, so that one Retry-After holds back every caller. */
   const restingUntil = new Map<string, number>();
 
   async function waitForTurn(host: string, { signal, pace }: Ask) {
     const restMs = (restingUntil.get(host) ?? 0) - Date.now();
-    if (restMs > longestPauseMs) {
+    if (restMs > LONGEST_PAUSE_MS) {
       const seconds = Math.ceil(restMs / 1000);
       throw new UpstreamError(`The chart source is busy. Try again in ${seconds} s.`, true, 429);
     }

@@ -25,7 +25,7 @@ import { readPoint } from "@/weather/point";
 /** Below this a course over the ground is mostly noise. */
 const LEAST_WAY_KN = 1;
 /** The wind may have shifted since an older course, so it is not paired. */
-export const TACK_KEEPS_MS = 10 * MINUTE_MS;
+const TACK_KEEPS_MS = 10 * MINUTE_MS;
 
 /** The first of the two close-hauled courses, while it waits for the other. */
 export const firstTack = proxy({

@@ -1,6 +1,6 @@
 import { proxy } from "valtio/vanilla";
 
-export const WIND_SOURCES = ["instruments", "typed", "headToWind", "tacks", "forecast"] as const;
+const WIND_SOURCES = ["instruments", "typed", "headToWind", "tacks", "forecast"] as const;
 export type WindSource = (typeof WIND_SOURCES)[number];
 const CURRENT_SOURCES = ["none", "instruments", "typed"] as const;
 export type CurrentSource = (typeof CURRENT_SOURCES)[number];

@@ -4,7 +4,7 @@ import { METRES_PER_FOOT } from "@/units/preferences";
 /** Hears of each station that is left out of an otherwise good file, and why. */
 export type OnSkipped = (name: string, cause: string) => void;
 
-export interface LevelUnit {
+interface LevelUnit {
   kind: TideStation["kind"];
   /** To metres or knots. */
   scale: number;

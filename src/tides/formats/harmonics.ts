@@ -13,14 +13,14 @@ import { readHarmonicText } from "@/tides/formats/text";
 const OPENINGS = [0x5b, 0x23, 0x58, 0xef, 0xfe, 0xff];
 const MOST_BYTES = 64 * 1024 * 1024;
 /** Enough for `harmonicFormat` to see past the pages of comments that open a text file. */
-export const HARMONIC_HEAD_BYTES = 64 * 1024;
+const HARMONIC_HEAD_BYTES = 64 * 1024;
 
-export function checkHarmonicSize(bytes: number): void {
+function checkHarmonicSize(bytes: number): void {
   if (bytes > MOST_BYTES) throw new InputError("The harmonic file is over the limit of 64 MB.");
 }
 
 /** What a file is, from its first bytes. `text` is harmonics.txt or HARMONIC. */
-export function harmonicFormat(head: Uint8Array): "tcd" | "text" | "index" | null {
+function harmonicFormat(head: Uint8Array): "tcd" | "text" | "index" | null {
   if (latin1.decode(head.subarray(0, 9)) === "[VERSION]") return "tcd";
   const lines = new HarmonicLines(head.subarray(0, HARMONIC_HEAD_BYTES));
   const first = lines.next() ?? "";

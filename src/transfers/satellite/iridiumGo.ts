@@ -5,7 +5,7 @@ import { z } from "zod";
 import { InputError } from "@/bytes/errors";
 import { backendLink } from "@/platform/backend";
 
-export type CallStatus = "idle" | "dialling" | "connected" | "hangingUp";
+type CallStatus = "idle" | "dialling" | "connected" | "hangingUp";
 
 /** A hotspot that must be dialled. Dialling and hanging up only begin when they resolve. */
 export interface Dialler {

@@ -10,8 +10,6 @@ import { GridReader } from "@/weather/grib/grids/table";
 import { checkFieldCount, checkFileSize, LimitError } from "@/weather/grib/limits";
 import { CutOffError, findMessage, Scanner } from "@/weather/grib/scanner";
 
-export type { GribIndex };
-
 let serials = 0;
 
 /** Whether a file's first bytes hold the start of a message, perhaps after a bulletin's text. */

@@ -3,7 +3,7 @@ import { sortedTimes } from "@/weather/grib/summary";
 import type { Quantity } from "@/weather/quantities";
 
 export const ARROW_QUANTITIES = ["current", "waveDirection", "swellDirection"] as const;
-export type ArrowQuantity = (typeof ARROW_QUANTITIES)[number];
+type ArrowQuantity = (typeof ARROW_QUANTITIES)[number];
 
 export interface WeatherLayers {
   colours: Quantity | null;

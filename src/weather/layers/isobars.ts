@@ -31,7 +31,7 @@ export interface Isobars {
   centres: (Extreme & { hpa: number })[];
 }
 
-export function isobarIntervalHpa(zoom: number): number {
+function isobarIntervalHpa(zoom: number): number {
   return zoom < 2.5 ? 8 : zoom < 5.5 ? 4 : zoom < 7.5 ? 2 : 1;
 }
 

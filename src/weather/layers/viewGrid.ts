@@ -63,7 +63,7 @@ function sampleRow(grid: ViewGrid, row: number, sampler: Sampler, timeMs: number
 }
 
 /** The shift in x that brings a lattice made for an earlier view into this view's copy of the world. */
-export function copyShift({ left, cell, columns }: Lattice, projection: Projection): number {
+function copyShift({ left, cell, columns }: Lattice, projection: Projection): number {
   return Math.round(projection.camera.x - (left + (cell * columns) / 2));
 }
 

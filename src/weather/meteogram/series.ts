@@ -12,7 +12,7 @@ const STEPS_AT_ONCE = 6;
 /** Over this, the time between two steps is sampled once: enough to find that it is a gap. */
 const LONGEST_FILLED_MS = 3 * DAY_MS;
 
-export interface Track {
+interface Track {
   /** In the quantity's inner unit. NaN where there is no data. */
   values: number[];
   /** The bearing that the air or water goes to. Only for vectors. */

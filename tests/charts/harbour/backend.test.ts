@@ -1,7 +1,9 @@
 import { account } from "@/account/store";
 import { configureApi } from "@/api/client";
+import { checkEditions, harbourCatalogue } from "@/charts/harbour/catalogue";
 import { uncoveredPorts } from "@/charts/harbour/coverage";
 import { harbourTransfers } from "@/charts/harbour/harbourTransfers";
+import { previewOf } from "@/charts/harbour/previews";
 import * as store from "@/charts/harbour/store";
 import { loadChartLibrary, visibleCharts } from "@/charts/library/store";
 import { creditsOf } from "@/charts/quilt/facts";
@@ -28,13 +30,13 @@ async function signIn(full) {
 
 test("the server refuses a free account", async () => {
   await signIn(false);
-  expect(await store.checkEditions()).toBe(false);
-  expect(store.harbourCatalogue.error).toMatch(/full tier/);
+  expect(await checkEditions()).toBe(false);
+  expect(harbourCatalogue.error).toMatch(/full tier/);
 });
 
 test("the server's sample comes aboard, and says what it is on the chart", async () => {
   await signIn(true);
-  await store.checkEditions();
+  await checkEditions();
   const [entry] = findHarbours({ name: "sample" }).entries;
   await store.downloadHarbours([entry]);
   while (store.harbourQueue().some(({ state }) => state !== "error")) {
@@ -45,5 +47,5 @@ test("the server's sample comes aboard, and says what it is on the chart", async
   const [south, west, north, east] = entry.bbox;
   const port = { lat: (south + north) / 2, lon: (west + east) / 2 };
   expect(uncoveredPorts([port], visibleCharts())).toEqual([]);
-  expect(await store.previewOf(entry.id)).toMatch(/^data:image\/png/);
+  expect(await previewOf(entry.id)).toMatch(/^data:image\/png/);
 }, 30_000);

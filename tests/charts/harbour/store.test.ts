@@ -6,7 +6,10 @@ import { account } from "@/account/store";
 import { configureApi } from "@/api/client";
 import { HARBOUR_HEADERS, packCatalogue } from "@/api/harbours";
 import { memorySource } from "@/bytes/source";
+import { harboursAboard } from "@/charts/harbour/aboard";
+import { checkEditions, harbourCatalogue } from "@/charts/harbour/catalogue";
 import { harbourTransfers } from "@/charts/harbour/harbourTransfers";
+import { previewOf } from "@/charts/harbour/previews";
 import * as store from "@/charts/harbour/store";
 import { harbourTables } from "@/charts/harbour/tables";
 import {
@@ -87,7 +90,7 @@ const download = (...entries) => settled(store.downloadHarbours(entries));
 async function publishEdition(bytes) {
   listed = [{ ...A, editionDate: "2026-06-01" }, B];
   if (bytes) files.a = { bytes, date: "2026-06-01" };
-  await store.checkEditions();
+  await checkEditions();
 }
 
 beforeAll(async () => {
@@ -100,7 +103,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   [listed, faults, ranges, isDown, account.fullUnlocked] = [[A, B], [], [], false, true];
   files = { a: { bytes: OLD, date: A.editionDate }, b: { bytes: OLD, date: B.editionDate } };
-  await store.checkEditions();
+  await checkEditions();
 });
 afterEach(async () => {
   jest.restoreAllMocks();
@@ -122,11 +125,9 @@ test("a selection is sized first, and each becomes a credited set of its own", a
   expect(creditsOf(visibleCharts())).toBe("Sample");
   expect((await store.sizeUpHarbours([A, B])).entries).toEqual([]);
   await loadChartLibrary();
-  expect(store.harboursAboard().reduce((sum, { set }) => sum + set.sizeBytes, 0)).toBe(
-    2 * OLD.length,
-  );
+  expect(harboursAboard().reduce((sum, { set }) => sum + set.sizeBytes, 0)).toBe(2 * OLD.length);
   await store.removeHarbour("a");
-  expect(store.harboursAboard().map(({ entry }) => entry.id)).toEqual(["b"]);
+  expect(harboursAboard().map(({ entry }) => entry.id)).toEqual(["b"]);
 });
 
 test("a cut download resumes, also after waiting for a busy server", async () => {
@@ -225,8 +226,8 @@ test("a harbour's cells and the sailor's own copies leave each other alone", asy
 
 test("a free account is refused the catalogue and the charts", async () => {
   account.fullUnlocked = false;
-  expect(await store.checkEditions()).toBe(false);
-  expect(store.harbourCatalogue.error).toMatch(/full tier/);
+  expect(await checkEditions()).toBe(false);
+  expect(harbourCatalogue.error).toMatch(/full tier/);
   expect(await download(A)).toEqual(["This needs the full tier."]);
 });
 
@@ -235,7 +236,7 @@ test.each([
   ["on the satellite link", (isCut) => configureApi({ isOnSatellite: () => isCut })],
 ])("%s, the catalogue is searched and a download waits", async (_, cutOff) => {
   cutOff(true);
-  expect(await store.checkEditions()).toBe(false);
+  expect(await checkEditions()).toBe(false);
   await store.downloadHarbours(findHarbours({ name: "moulin" }).entries);
   await until(() => transfer().state === "waiting");
   expect(ranges).toEqual([]);
@@ -251,15 +252,15 @@ test("the next start finds the catalogue with no server", async () => {
   jest.isolateModules(() => (restarted = require("@/charts/harbour/catalogue")));
   await restarted.loadHarbourCatalogue();
   expect(restarted.catalogueEntries()).toEqual([A, B]);
-  expect(restarted.harbourCatalogue.checkedAtMs).toBe(store.harbourCatalogue.checkedAtMs);
+  expect(restarted.harbourCatalogue.checkedAtMs).toBe(harbourCatalogue.checkedAtMs);
 });
 
 test("a preview is kept for use offline, and a login page is not", async () => {
   const uri = `data:image/png;base64,${PNG.toString("base64")}`;
   faults = ["login"];
-  expect(await store.previewOf("a")).toBeNull();
-  expect(await store.previewOf("a")).toBe(uri);
+  expect(await previewOf("a")).toBeNull();
+  expect(await previewOf("a")).toBe(uri);
   await publishEdition(NEW);
   isDown = true;
-  expect([await store.previewOf("a"), await store.previewOf("b")]).toEqual([uri, null]);
+  expect([await previewOf("a"), await previewOf("b")]).toEqual([uri, null]);
 });

@@ -1,46 +1,21 @@
-import { readdirSync, statSync } from "node:fs";
-
 import { zipSync } from "fflate";
 
 import { account } from "@/account/store";
 import { InputError } from "@/bytes/errors";
-import {
-  chartLibrary,
-  chartReader,
-  chartsOf,
-  deleteChartSet,
-  loadChartLibrary,
-} from "@/charts/library/store";
-import { chartTables } from "@/charts/library/tables";
+import { chartLibrary, chartReader, loadChartLibrary } from "@/charts/library/store";
 import { datedCodes } from "@/charts/s63/expiry";
 import { importAdminKey } from "@/charts/s63/store";
 import { importFiles, startImports } from "@/files/imports";
 import { fileStore } from "@/platform/files";
 import { secrets } from "@/platform/secrets";
 import { noise, outside, text } from "@tests/support/archives";
-import { corpusBytes, corpusPath, describeCorpus } from "@tests/support/corpus";
+import { corpusBytes, describeCorpus } from "@tests/support/corpus";
 import { encryptCell, protectedSet } from "@tests/support/s63";
+import { charts, clear, contents, TODAY, told, updates, zip } from "@tests/support/s63Library";
 
-const TODAY = Date.parse("2026-07-01");
 const SET = "s63/generated/sets/valid";
-const validSet = (prefix = "") =>
-  Object.fromEntries(
-    readdirSync(corpusPath(SET), { recursive: true })
-      .filter((name) => statSync(corpusPath(`${SET}/${name}`)).isFile())
-      .map((name) => [prefix + name, corpusBytes(`${SET}/${name}`)]),
-  );
-const zip = (files, name = "set.zip") => outside(name, zipSync(files, { level: 0 }));
+const validSet = (prefix = "") => contents(SET, prefix);
 const permit = () => outside("PERMIT.TXT", corpusBytes("s63/generated/permits/valid/PERMIT.TXT"));
-const charts = () => chartLibrary.sets.flatMap(({ id }) => chartsOf(id));
-const updates = () => charts().map(({ updateNumber }) => updateNumber);
-const told = async (...files) =>
-  (await importFiles(files)).problems.map(({ name, message }) => `${name}: ${message}`).join("\n");
-
-async function clear() {
-  for (const { id } of [...chartLibrary.sets]) await deleteChartSet(id);
-  await chartTables.query("DELETE FROM s63_records");
-  await loadChartLibrary();
-}
 
 describeCorpus("large sets and media", () => {
   beforeAll(async () => {

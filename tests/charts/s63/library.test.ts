@@ -1,14 +1,10 @@
-import { readdirSync, readFileSync, statSync } from "node:fs";
-
-import { zipSync } from "fflate";
+import { readFileSync } from "node:fs";
 
 import { account } from "@/account/store";
 import {
   allCharts,
   chartLibrary,
   chartReader,
-  chartsOf,
-  deleteChartSet,
   loadChartLibrary,
   openChartFile,
 } from "@/charts/library/store";
@@ -37,31 +33,23 @@ import { secrets } from "@/platform/secrets";
 import { noise, outside } from "@tests/support/archives";
 import { corpusBytes, corpusPath, describeCorpus } from "@tests/support/corpus";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
+import {
+  charts,
+  clear,
+  contents,
+  filesIn,
+  TODAY,
+  told,
+  updates,
+  zip,
+} from "@tests/support/s63Library";
 import { tracesOf } from "@tests/support/secrecy";
 import { encryptCell, permitFile, permitLine } from "@tests/support/s63";
 
-const TODAY = Date.parse("2026-07-01");
-const filesIn = (root) =>
-  readdirSync(root, { recursive: true }).filter((name) => statSync(`${root}/${name}`).isFile());
-const contents = (path, prefix = "") =>
-  Object.fromEntries(
-    filesIn(corpusPath(path)).map((n) => [prefix + n, corpusBytes(`${path}/${n}`)]),
-  );
-const zip = (files, name = "set.zip") => outside(name, zipSync(files, { level: 0 }));
 const setFiles = (name, prefix) => contents(`s63/generated/sets/${name}`, prefix);
 const set = (name = "valid") => zip(setFiles(name));
 const loose = (path) => outside(path.split("/").pop(), corpusBytes(`s63/${path}`));
 const permit = (name = "valid") => loose(`generated/permits/${name}/PERMIT.TXT`);
-const charts = () => chartLibrary.sets.flatMap(({ id }) => chartsOf(id));
-const updates = () => charts().map(({ updateNumber }) => updateNumber);
-const told = async (...files) =>
-  (await importFiles(files)).problems.map(({ name, message }) => `${name}: ${message}`).join("\n");
-
-async function clear() {
-  for (const { id } of [...chartLibrary.sets]) await deleteChartSet(id);
-  await chartTables.query("DELETE FROM s63_records");
-  await loadChartLibrary();
-}
 
 describeCorpus("protected charts", () => {
   const expected = () =>

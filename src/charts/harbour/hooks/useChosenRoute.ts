@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 import { useSnapshot } from "valtio";
 
-import { pointsOf, routeLibrary } from "@/routes/store";
+import { routeLibrary } from "@/routes/library";
+import { pointsOf } from "@/routes/store";
 
 /** The route with this id, or else the one being sailed, or else the last made. */
 export function useChosenRoute(id: string | undefined) {

@@ -20,19 +20,20 @@ export interface CatalogueSettings extends UpstreamSettings {
   attribution?: string;
   licence?: string;
   refreshMs?: number;
-  mostChartBytes?: number;
   /** The rest before each download that is made to learn bounds. */
   surveyPauseMs?: number;
   /** A larger chart is placed only when a sailor downloads it. With 0, so are all. */
   mostSurveyBytes?: number;
 }
 
+const MOST_CHART_BYTES = 4096 * MB;
+
 /** Charts listed in the XML catalogue format of NOAA and OpenCPN's chart downloader. */
 export function catalogueCharts(
   settings: CatalogueSettings,
   context: SourceContext,
 ): HarbourCharts {
-  const { url, refreshMs = HOUR_MS, mostChartBytes = 4096 * MB } = settings;
+  const { url, refreshMs = HOUR_MS } = settings;
   const { surveyPauseMs = 10_000, mostSurveyBytes = 256 * MB } = settings;
   const source = upstream(settings);
   const closing = new AbortController();
@@ -90,7 +91,7 @@ export function catalogueCharts(
       if (!item) throw new InputError("The catalogue no longer lists this chart.");
       const headers = validator ? JSON.parse(validator) : undefined;
       const answer = await source.toFile(item.url, to, {
-        mostBytes: mostChartBytes,
+        mostBytes: MOST_CHART_BYTES,
         signal,
         headers,
       });

@@ -8,7 +8,7 @@ export const SAMPLE_CELL = "SAMPLE01";
 export const SAMPLE_SCALE = 12_000;
 export const SAMPLE_DATE = "2026-01-01";
 /** Mid-Atlantic, over 500 miles from any land. */
-export const SAMPLE_CENTRE = { lat: 33, lon: -41 };
+const SAMPLE_CENTRE = { lat: 33, lon: -41 };
 
 const WARNING = "SAMPLE: not for navigation";
 const METRES_PER_DEGREE = 111_120;

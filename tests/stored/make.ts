@@ -1,4 +1,4 @@
-// Writes the fixture of the version in package.json. See docs/stored-data.md.
+// Writes the fixture of the version in package.json. See docs/developing/stored-data.md.
 import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";

@@ -1,4 +1,4 @@
-// What any release stored opens whole in this one. See docs/stored-data.md.
+// What any release stored opens whole in this one. See docs/developing/stored-data.md.
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 

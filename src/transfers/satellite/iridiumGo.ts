@@ -1,4 +1,4 @@
-/** The Iridium GO!'s SOAP service. docs/satellite.md says what is known of it, and from where. */
+/** The Iridium GO!'s SOAP service. docs/developing/phones.md says what is known of it. */
 import { XMLBuilder, XMLParser } from "fast-xml-parser";
 import { z } from "zod";
 

@@ -7,7 +7,7 @@ import type { GribIndex } from "@/weather/grib/field";
 import { hasMark, MARKS } from "@/weather/grib/marks";
 import type { Corridor } from "@/weather/greatCircle/corridor";
 
-// The layout is in docs/great-circle-format.md.
+// The layout is in docs/reference/great-circle-format.md.
 const HAS_DEPARTURE = 1;
 const HAS_SPEEDS = 2;
 const KEEPS_START = 4;

@@ -1,7 +1,7 @@
 import { proxy } from "valtio/vanilla";
 
-import { clamp } from "@/geo/clamp";
 import type { GeoPoint } from "@/geo/position";
+import { squaredGapToSegment } from "@/geo/segment";
 import { distanceM, greatCircleTrack } from "@/geo/sphere";
 import type { Projection, ScreenPoint } from "@/map/camera";
 import { trackOnScreen } from "@/map/polyline";
@@ -73,6 +73,5 @@ function nearest<T>(items: T[], reach: number, gapOf: (item: T) => number): T | 
 
 function gapTo(tap: ScreenPoint, from: ScreenPoint, to: ScreenPoint): number {
   const [dx, dy, x, y] = [to.x - from.x, to.y - from.y, tap.x - from.x, tap.y - from.y];
-  const along = clamp((x * dx + y * dy) / (dx * dx + dy * dy || 1), 0, 1);
-  return Math.hypot(x - along * dx, y - along * dy);
+  return Math.sqrt(squaredGapToSegment(x, y, dx, dy));
 }

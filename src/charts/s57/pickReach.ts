@@ -1,6 +1,6 @@
 import type { EdgeUse, Geometry } from "@/charts/s57/cell";
-import { clamp } from "@/geo/clamp";
 import { type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
+import { squaredGapToSegment } from "@/geo/segment";
 import { SPHERE_RADIUS_M } from "@/geo/sphere";
 
 const METRES_PER_DEGREE = SPHERE_RADIUS_M * RADIANS;
@@ -52,8 +52,7 @@ export class Reach {
         const dx = (points[i] - points[i - 2]) * this.metresPerLon;
         const dy = (points[i + 1] - points[i - 1]) * METRES_PER_DEGREE;
         if (points[i - 1] > lat !== points[i + 1] > lat && x - (y * dx) / dy > 0) inside = !inside;
-        const along = clamp(-(x * dx + y * dy) / (dx * dx + dy * dy || 1), 0, 1);
-        least = Math.min(least, (x + along * dx) ** 2 + (y + along * dy) ** 2);
+        least = Math.min(least, squaredGapToSegment(-x, -y, dx, dy));
       }
     }
     return filled && inside ? 0 : Math.sqrt(least);

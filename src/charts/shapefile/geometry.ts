@@ -1,5 +1,5 @@
 import type { Shape } from "@/charts/shapefile/files";
-import { clamp } from "@/geo/clamp";
+import { squaredGapToSegment } from "@/geo/segment";
 
 /** Where an area's rings cross a parallel, from west to east. It is inside between each pair. */
 export function crossingsAt({ xy, parts }: Shape, y: number): number[] {
@@ -20,8 +20,7 @@ export function distanceToLine({ xy, parts }: Shape, x: number, y: number): numb
     for (let i = 2 * parts[part - 1] + 2; i < 2 * parts[part]; i += 2) {
       const [dx, dy] = [xy[i - 2] - xy[i], xy[i - 1] - xy[i + 1]];
       const [px, py] = [x - xy[i], y - xy[i + 1]];
-      const along = clamp((px * dx + py * dy) / (dx * dx + dy * dy) || 0, 0, 1);
-      least = Math.min(least, Math.hypot(px - along * dx, py - along * dy));
+      least = Math.min(least, Math.sqrt(squaredGapToSegment(px, py, dx, dy)));
     }
   }
   return least;

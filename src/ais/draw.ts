@@ -76,11 +76,12 @@ function drawVectors(canvas: SkCanvas, scene: Scene, targets: Target[], ink: str
   drawTracks(canvas, scene, tracks, scene.graphics.stroke(ink, 1.5));
 }
 
-export function drawTargets(canvas: SkCanvas, scene: Scene, targets: readonly Target[]): void {
+/** Gives whether any is in view. */
+export function drawTargets(canvas: SkCanvas, scene: Scene, targets: readonly Target[]): boolean {
   const { camera } = scene.projection;
   const colors = PALETTES[scene.theme];
   const shown = inView(targets, scene.projection);
-  if (shown.length === 0) return;
+  if (shown.length === 0) return false;
   const isHeap = shown.length > MOST_SYMBOLS && camera.zoom < CROWD_SYMBOLS_FROM_ZOOM;
   const urgent = shown.filter(({ target }) => isUrgent(target)).length;
   const specks = shown.splice(Math.max(urgent, isHeap ? 0 : MOST_SYMBOLS));
@@ -119,4 +120,5 @@ export function drawTargets(canvas: SkCanvas, scene: Scene, targets: readonly Ta
       { size: 11, color, halo: colors.floating, sides: ["right", "left"], gap: 19 },
     );
   }
+  return true;
 }

@@ -7,10 +7,18 @@ import type { MapLayer } from "@/map/layer";
 
 const TAP_POINTS = 22;
 
+/** The last view drawn, if it had no target. It needs no frame until one comes into it. */
+let emptyView: Projection | undefined;
+
 export const aisLayer: MapLayer = {
   title: "AIS targets",
-  watch: onTargets,
-  draw: (canvas, scene) => drawTargets(canvas, scene, currentTargets()),
+  watch: (changed) =>
+    onTargets(() => {
+      if (!emptyView || inView(currentTargets(), emptyView).length > 0) changed();
+    }),
+  draw(canvas, scene) {
+    emptyView = drawTargets(canvas, scene, currentTargets()) ? undefined : scene.projection;
+  },
 };
 
 /** The nearest target within a thumb's reach of a tap. */

@@ -3,6 +3,7 @@ import type { SkCanvas } from "@shopify/react-native-skia";
 import type { BoatProfile } from "@/boat/store";
 import type { GeoPoint } from "@/geo/position";
 import { travel } from "@/geo/sphere";
+import type { Projection } from "@/map/camera";
 import type { MapLayer, Scene } from "@/map/layer";
 import { drawTracks } from "@/map/polyline";
 import type { Readings } from "@/position/feed";
@@ -36,12 +37,36 @@ export interface BoatFeed {
   watch?: MapLayer["watch"];
 }
 
+function courseOf({ at, lost, readings: { sogKn = 0, cogDeg } }: BoatView) {
+  if (lost || sogKn < LEAST_COURSE_KN || cogDeg === undefined) return undefined;
+  return { deg: cogDeg, ahead: travel(at, cogDeg, sogKn * METRES_PER_NM * COURSE_LINE_HOURS) };
+}
+
+/** Equal for two boats that a view shows alike, to half a point and a degree. */
+function lookOf(boat: BoatView | null, projection: Projection): string {
+  if (!boat) return "";
+  const course = courseOf(boat);
+  const places = [boat.at, course?.ahead ?? boat.at].map((place) => {
+    const { x, y } = projection.toScreen(place);
+    return [Math.round(2 * x), Math.round(2 * y)];
+  });
+  const { headingTrueDeg } = boat.readings;
+  const bow = headingTrueDeg?.toFixed(0) ?? `along ${course?.deg.toFixed(0)}`;
+  return JSON.stringify([places, bow, boat.lost, boat.profile, boat.trail.length]);
+}
+
 export function boatLayer(feed: BoatFeed): MapLayer {
+  let drawn: { look: string; projection: Projection } | undefined;
   return {
     title: "The boat",
-    watch: feed.watch,
+    // A frame repaints the whole chart, and most fixes move the boat by less than a pixel.
+    watch: (changed) =>
+      feed.watch?.(() => {
+        if (!drawn || lookOf(feed.boat(), drawn.projection) !== drawn.look) changed();
+      }) ?? (() => {}),
     draw(canvas, scene) {
       const boat = feed.boat();
+      drawn = { look: lookOf(boat, scene.projection), projection: scene.projection };
       if (!boat) return;
       const { graphics, projection } = scene;
       const ink = BOAT_INKS[scene.theme];
@@ -49,10 +74,9 @@ export function boatLayer(feed: BoatFeed): MapLayer {
       const wake = trail.map((part, i) => (i === trail.length - 1 ? [...part, at] : part));
       drawTracks(canvas, scene, wake, graphics.stroke(`${lost ? ink.ghost : ink.boat}80`, 2));
 
-      const { sogKn = 0, cogDeg, headingTrueDeg } = lost ? {} : boat.readings;
-      const courseDeg = sogKn >= LEAST_COURSE_KN ? cogDeg : undefined;
-      if (courseDeg !== undefined) {
-        const ahead = travel(at, courseDeg, sogKn * METRES_PER_NM * COURSE_LINE_HOURS);
+      const course = courseOf(boat);
+      if (course) {
+        const { ahead } = course;
         const paints = [graphics.stroke(ink.casing, 4), graphics.stroke(ink.boat, 2)];
         drawTracks(canvas, scene, [[at, ahead]], ...paints);
         const end = projection.toScreen(ahead);
@@ -65,7 +89,8 @@ export function boatLayer(feed: BoatFeed): MapLayer {
         boat.profile.lengthM / projection.metresPerPoint,
       );
       if (!projection.holds(point, lengthPoints + HEADING_LINE_POINTS)) return;
-      const bowDeg = headingTrueDeg ?? courseDeg;
+      const { headingTrueDeg } = boat.readings;
+      const bowDeg = headingTrueDeg ?? course?.deg;
       canvas.save();
       canvas.translate(point.x, point.y);
       if (lost) drawGhost(canvas, scene);

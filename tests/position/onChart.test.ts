@@ -77,3 +77,23 @@ test("following survives a zoom, and lets go on a drag or a look elsewhere", () 
   expect(following.on).toBe(false);
   stop();
 });
+
+test.each([
+  ["3 m on an ocean chart", 6, { at: { lat: 50.00003, lon: -4 } }, false],
+  ["3 m in a harbour", 17, { at: { lat: 50.00003, lon: -4 } }, true],
+  ["a turn", 6, { readings: { sogKn: 6, cogDeg: 20 } }, true],
+  ["more speed", 13, { readings: { sogKn: 7, cogDeg: 0 } }, true],
+  ["a lost fix", 6, { lost: true }, true],
+  ["a longer boat", 6, { profile: { ...boatProfile, lengthM: 30 } }, true],
+])("a frame is drawn only for a change that shows: %s", async (_, zoom, change, draws) => {
+  const readings = { sogKn: 6, cogDeg: 0 };
+  let boat = { at, lost: false, readings, profile: boatProfile, trail: [] };
+  let tell;
+  const layer = boatLayer({ boat: () => boat, watch: (changed) => (tell = changed) });
+  const changed = jest.fn();
+  layer.watch(changed);
+  await pictureOf([layer], await sceneOf(cameraAt(at, zoom)));
+  boat = { ...boat, ...change };
+  tell();
+  expect(changed).toHaveBeenCalledTimes(Number(draws));
+});

@@ -124,7 +124,22 @@ export class Forecast {
    * Unpacks what is needed to read from `fromMs` to `toMs`. Give `area` with a long range: only
    * that part of each field is then held, and reads outside it may find nothing.
    */
-  *sampler(quantity: Quantity, fromMs: number, toMs: number, area?: Bbox): Job<ForecastSampler> {
+  sampler(quantity: Quantity, fromMs: number, toMs: number, area?: Bbox): Job<ForecastSampler> {
+    return this.samplerOver(quantity, fromMs, toMs, area, area);
+  }
+
+  /** For one time, from the files that reach into a view. Their fields stay whole, for the next view. */
+  viewSampler(quantity: Quantity, timeMs: number, view: Bbox): Job<ForecastSampler> {
+    return this.samplerOver(quantity, timeMs, timeMs, view);
+  }
+
+  private *samplerOver(
+    quantity: Quantity,
+    fromMs: number,
+    toMs: number,
+    area?: Bbox,
+    kept?: Bbox,
+  ): Job<ForecastSampler> {
     const needed = this.candidatesFor(quantity).flatMap(({ origin, series, spans: all }) => {
       const spans = spansWithin(series, all, fromMs, toMs);
       const isNeeded = spans.some(
@@ -137,7 +152,7 @@ export class Forecast {
     for (const { series, spans } of needed) {
       const from = samplers.length / needed.length;
       samplers.push(
-        yield* stage(from, from + 1 / needed.length, seriesSampler(series, spans, area)),
+        yield* stage(from, from + 1 / needed.length, seriesSampler(series, spans, kept)),
       );
     }
     return bestOf(

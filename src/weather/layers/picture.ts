@@ -1,7 +1,7 @@
-import { bboxesMeet } from "@/geo/bbox";
+import { type Bbox, bboxesMeet } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
 import type { Job } from "@/jobs/job";
-import type { Projection } from "@/map/camera";
+import { Projection } from "@/map/camera";
 import type { Forecast } from "@/weather/forecast";
 import { coverageAt, type Outlined, trackAt } from "@/weather/greatCircle/passage/coverage";
 import { isVector, quantitiesOf, type WeatherLayers } from "@/weather/layers/choice";
@@ -15,6 +15,8 @@ import type { Quantity } from "@/weather/quantities";
 const COLOUR_CELLS = 16_000;
 const SYMBOL_SPACING_POINTS = 48;
 const LONE_ARROW_SPACING_POINTS = 36;
+/** No lattice reaches further beyond the view. */
+const LATTICE_MARGIN_POINTS = 200;
 
 const OF_THE_SEA: ReadonlySet<Quantity> = new Set<Quantity>([
   "current",
@@ -37,6 +39,12 @@ export interface WeatherPicture {
   track: GeoPoint[][];
 }
 
+/** The view and the margins of its lattices. Files outside it need not be unpacked. */
+export function sampledArea({ camera, size: { width, height } }: Projection): Bbox {
+  const margins = 2 * LATTICE_MARGIN_POINTS;
+  return new Projection(camera, { width: width + margins, height: height + margins }).bbox;
+}
+
 export function* weatherPicture(
   forecast: Forecast,
   layers: WeatherLayers,
@@ -48,7 +56,8 @@ export function* weatherPicture(
     coverage: first ? coverageAt(forecast, first, timeMs) : [],
     track: first ? trackAt(forecast, first, timeMs) : [],
   };
-  const samplerOf = (quantity: Quantity) => forecast.sampler(quantity, timeMs, timeMs);
+  const reach = sampledArea(projection);
+  const samplerOf = (quantity: Quantity) => forecast.viewSampler(quantity, timeMs, reach);
   function* sample(quantity: Quantity, lattice: Lattice): Job<ViewGrid> {
     return yield* sampleLattice(lattice, yield* samplerOf(quantity), timeMs, isVector(quantity));
   }

@@ -15,7 +15,7 @@ import { type ColourField, colourPixels, drawColourField } from "@/weather/layer
 import { INK } from "@/weather/layers/ink";
 import { drawIsobars } from "@/weather/layers/isobars";
 import { clipToOutlines, drawOutlines } from "@/weather/layers/outline";
-import { type WeatherPicture, weatherPicture } from "@/weather/layers/picture";
+import { sampledArea, type WeatherPicture, weatherPicture } from "@/weather/layers/picture";
 
 /** A barb or an arrow gives way to a label that comes within this square. */
 const SYMBOL_CORE_POINTS = 14;
@@ -52,7 +52,7 @@ export function weatherLayer(feed: WeatherFeed): MapLayer {
         shown = next;
       }
       preparation.show();
-      if (feed.watch) yield* unpackAhead(forecast, layers, scene.timeMs, preparation);
+      if (feed.watch) yield* unpackAhead(forecast, layers, scene, preparation);
     },
     draw(canvas, scene) {
       if (shown) draw(canvas, scene, shown, feed.pressureUnit?.() ?? PRESSURE_UNITS.hpa);
@@ -100,7 +100,7 @@ function draw(canvas: SkCanvas, scene: Scene, shown: Prepared, pressureUnit: Uni
 function* unpackAhead(
   forecast: Forecast,
   layers: WeatherLayers,
-  timeMs: number,
+  { timeMs, projection }: Scene,
   preparation: Preparation,
 ): Job<void> {
   for (const quantity of quantitiesOf(layers)) {
@@ -108,7 +108,7 @@ function* unpackAhead(
     yield;
     if (nextMs === undefined || preparation.superseded) continue;
     try {
-      yield* forecast.sampler(quantity, nextMs, nextMs);
+      yield* forecast.viewSampler(quantity, nextMs, sampledArea(projection));
     } catch (error) {
       // A damaged step is reported when the slider reaches it.
       if (!(error instanceof InputError)) throw error;

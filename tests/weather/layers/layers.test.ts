@@ -159,3 +159,15 @@ test("the bar's figures are round in the user's unit", () => {
   );
   expect(thirty.at).toBeCloseTo((1015.92 - 983) / 60);
 });
+
+test("a file is unpacked only once the view nears it", async () => {
+  const forecast = await forecastOf([message(3)]);
+  const read = jest.spyOn(forecast.files[0].index.source, "read");
+  const readsAt = async (centre) => {
+    const { projection } = await sceneOf(cameraAt(centre, 6));
+    await runJob(weatherPicture(forecast, only("waves"), projection, RUN));
+    return read.mock.calls.length;
+  };
+  expect(await readsAt({ lat: -35, lon: 175 })).toBe(0);
+  expect(await readsAt({ lat: 46, lon: -7 })).toBeGreaterThan(0);
+});

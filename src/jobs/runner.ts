@@ -2,6 +2,8 @@ import { type Job, JobCancelled } from "@/jobs/job";
 import { pause } from "@/jobs/pause";
 
 const SLICE_MS = 8;
+/** Leaves room for a job's last step within the 50 ms at which a touch feels late. */
+const LONGEST_SLICE_MS = 24;
 
 /** What the sailor is looking at goes first, then what they asked for, then housekeeping. */
 const PRIORITIES = ["screen", "task", "background"] as const;
@@ -26,6 +28,7 @@ interface Running extends JobOptions {
 const queues: Running[][] = PRIORITIES.map(() => []);
 let scheduled = false;
 let sliceEnd = 0;
+let pausedMs = 0;
 let slices = 0;
 
 export function runJob<T>(job: Job<T>, options: JobOptions = {}): Promise<T> {
@@ -38,11 +41,19 @@ function enqueue(running: Running): void {
   scheduled = true;
   // A quick promise should not cost a whole pause while the slice still has time left.
   if (performance.now() < sliceEnd) void Promise.resolve().then(drain);
-  else pause(beginSlice);
+  else giveWay();
 }
 
+function giveWay(): void {
+  pausedMs = performance.now();
+  pause(beginSlice);
+}
+
+/** Where slow frames keep a task waiting, its slice grows with the wait, so that it keeps its share. */
 function beginSlice(): void {
-  sliceEnd = performance.now() + SLICE_MS;
+  const nowMs = performance.now();
+  const owedMs = queues[1].length > 0 ? Math.min(nowMs - pausedMs, LONGEST_SLICE_MS) : 0;
+  sliceEnd = nowMs + Math.max(SLICE_MS, owedMs);
   slices++;
   drain();
 }
@@ -53,7 +64,7 @@ function drain(): void {
     if (performance.now() >= sliceEnd) break;
   }
   scheduled = nextQueue() !== undefined;
-  if (scheduled) pause(beginSlice);
+  if (scheduled) giveWay();
 }
 
 /** Every fourth slice goes to a waiting task, so that a busy screen cannot starve it. */

@@ -72,3 +72,30 @@ test("a busy screen does not starve a task", async () => {
   await runJob(spin([], "task", 3)).then(() => (taskDone = true));
   await expect(screen).resolves.toBeUndefined();
 });
+
+let fakeClockMs = 1e12;
+
+test.each([
+  ["task", 1, 8],
+  ["task", 16, 16],
+  ["task", 200, 24],
+  ["background", 200, 8],
+])("a %s job that waits %i ms for a frame runs for %i ms", async (priority, frameMs, sliceMs) => {
+  // Well past the slice of the test before.
+  let nowMs = (fakeClockMs += 1e6);
+  const clock = jest.spyOn(performance, "now").mockImplementation(() => nowMs);
+  const cancel = new AbortController();
+  let ranMs = 0;
+  function* ticking() {
+    for (; ; ranMs++) {
+      nowMs++;
+      yield 0;
+    }
+  }
+  const options = { priority, signal: cancel.signal, onProgress: () => cancel.abort() };
+  const running = runJob(ticking(), options).catch(() => {});
+  nowMs += frameMs;
+  await running;
+  clock.mockRestore();
+  expect(ranMs + 1).toBe(sliceMs);
+});

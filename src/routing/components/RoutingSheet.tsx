@@ -37,10 +37,15 @@ const STEPS = [15, 30, 60, 180].map((value) => ({
   label: value < 60 ? `${value} min` : `${value / 60} h`,
 }));
 
+/** Apart from the form, which costs more to draw fifty times than the routing does. */
+function RoutingProgress() {
+  return <ProgressBar value={useSnapshot(routingRun).progress} label="Finding the route" />;
+}
+
 export function RoutingSheet() {
   const format = useFormat();
   const { from, to, polarId, stepMin, skippedGribIds } = useSnapshot(routingChoice);
-  const { running, progress, failure, failureWarning, answer } = useSnapshot(routingRun);
+  const { running, failure, failureWarning, answer } = useSnapshot(routingRun);
   const polars = usePolarOptions();
   const boatPolarId = useSnapshot(polarChoice).polarId;
   const { timeMs } = useSnapshot(chartTime);
@@ -81,7 +86,7 @@ export function RoutingSheet() {
   };
   const footer = running ? (
     <>
-      <ProgressBar value={progress} label="Finding the route" />
+      <RoutingProgress />
       <Button title="Cancel" variant="secondary" onPress={cancelRouting} />
     </>
   ) : (

@@ -44,6 +44,13 @@ export type OutsideFile =
   | { name: string; source: ByteSource }
   | { name: string; size: number; source?: ByteSource; placeAt(path: string): Promise<void> };
 
+/** SHA-256 in hexadecimal. It may put a copy at `scratchPath` meanwhile. Throws `JobCancelled`. */
+export type ChecksumOf = (
+  source: ByteSource,
+  scratchPath: string,
+  signal: AbortSignal,
+) => Promise<string>;
+
 /** Gives no files when the user backs out. */
 export type PickFiles = () => Promise<OutsideFile[]>;
 

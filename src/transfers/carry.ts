@@ -1,7 +1,6 @@
 import { InputError } from "@/bytes/errors";
-import { runJob } from "@/jobs/runner";
-import { checksumOf } from "@/transfers/checksum";
-import { openPieces } from "@/transfers/pieces";
+import { checksumOf } from "@/platform/checksum";
+import { openPieces, TRANSFERS_FOLDER } from "@/transfers/pieces";
 import { LinkLost, receive, startAfresh } from "@/transfers/receive";
 import type { Transfer, TransferKind } from "@/transfers/types";
 
@@ -17,7 +16,8 @@ export async function carry(transfer: Transfer, kind: TransferKind, signal: Abor
   }
   transfer.state = "checking";
   const file = await openPieces(transfer.id);
-  if ((await runJob(checksumOf(file), { signal })) !== transfer.promised?.sha256) {
+  const checksum = await checksumOf(file, `${TRANSFERS_FOLDER}/${transfer.id}/whole`, signal);
+  if (checksum !== transfer.promised?.sha256) {
     await startAfresh(transfer);
     throw new InputError("The file was damaged on the way. Retry to fetch it again.");
   }

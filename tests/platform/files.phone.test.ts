@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -5,6 +7,8 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
 import { redirectSystemPath } from "@/app/+native-intent";
+import { memorySource } from "@/bytes/source";
+import { checksumOf } from "@/platform/checksum";
 import { fileStore } from "@/platform/files";
 import { incomingFiles } from "@/platform/incoming";
 import { pickFiles, pickFolder } from "@/platform/picker";
@@ -50,6 +54,25 @@ test("a file is written in pieces, read by range, moved and removed", async () =
   await fileStore.remove("a");
   expect(await fileStore.list("a/c")).toEqual([]);
   await expect(fileStore.open("a/c/two")).rejects.toThrow("No such file");
+});
+
+test("the system hashes a whole copy of a download, which is then removed", async () => {
+  // The in-memory file system makes its digests up.
+  const digest = jest.spyOn(File.prototype, "digest").mockImplementation(async function () {
+    return createHash("sha256")
+      .update(await this.bytes())
+      .digest("hex");
+  });
+  const bytes = new Uint8Array(2 ** 21 + 3).fill(7, -5);
+  const stop = new AbortController();
+  const checksum = () => checksumOf(memorySource(bytes), "t/whole", stop.signal);
+  expect(await checksum()).toBe(createHash("sha256").update(bytes).digest("hex"));
+  expect(digest).toHaveBeenCalledWith("SHA-256");
+  expect(await fileStore.list("t")).toEqual([]);
+
+  stop.abort();
+  await expect(checksum()).rejects.toThrow("Cancelled");
+  expect(await fileStore.list("t")).toEqual([]);
 });
 
 test("the file that launched the app waits for a listener, and its original stays", async () => {

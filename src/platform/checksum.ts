@@ -3,13 +3,16 @@ import { bytesToHex } from "@noble/hashes/utils";
 
 import type { ByteSource } from "@/bytes/source";
 import { awaited, type Job } from "@/jobs/job";
+import { runJob } from "@/jobs/runner";
+import type { ChecksumOf } from "@/platform/types";
 
 const READ_BYTES = 1 << 20;
-/** What Hermes hashes within a slice. */
-const STEP_BYTES = 1 << 13;
+const STEP_BYTES = 1 << 16;
 
-/** SHA-256 in hexadecimal. */
-export function* checksumOf(source: ByteSource): Job<string> {
+/** Node and browsers share this version. */
+export const checksumOf: ChecksumOf = (source, _, signal) => runJob(hashed(source), { signal });
+
+function* hashed(source: ByteSource): Job<string> {
   const hash = sha256.create();
   for (let offset = 0; offset < source.size; offset += READ_BYTES) {
     const bytes = yield* awaited(source.read(offset, READ_BYTES));

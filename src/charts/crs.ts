@@ -11,6 +11,20 @@ export interface Crs {
   isGeographic: boolean;
 }
 
+const PLAIN_DEGREES: Crs = {
+  forward: (lat, lon) => ({ x: lon, y: lat }),
+  inverse: (x, y) => ({ lat: y, lon: x }),
+  isGeographic: true,
+};
+/** Far apart, so that no shift or turn of a datum leaves them all in place. */
+const PROBES = [
+  { lat: 50, lon: -4 },
+  { lat: -35, lon: 150 },
+  { lat: 20, lon: -110 },
+];
+/** A millimetre. */
+const SAME_PLACE_DEG = 1e-8;
+
 type Projection = InstanceType<typeof proj4.Proj>;
 
 /** Sets right what proj4 takes otherwise than the programs that write the files. */
@@ -41,12 +55,19 @@ export function crsFromProj(text: string): Crs {
       return { x: NaN, y: NaN };
     }
   };
+  const isGeographic = own.names.includes("longlat");
+  const staysPut = ({ lat, lon }: GeoPoint) => {
+    const { x, y } = convert("inverse", lon, lat);
+    return Math.hypot(x - lon, y - lat) < SAME_PLACE_DEG;
+  };
+  // Most shapefiles are in such degrees, and proj4 would take half of the time to read them.
+  if (isGeographic && PROBES.every(staysPut)) return PLAIN_DEGREES;
   return {
     forward: (lat, lon) => convert("forward", lon, lat),
     inverse(x, y) {
       const place = convert("inverse", x, y);
       return { lat: place.y, lon: place.x };
     },
-    isGeographic: own.names.includes("longlat"),
+    isGeographic,
   };
 }

@@ -114,7 +114,10 @@ const SURVEYED = new Uint8Array(1);
 
 /** Whether the segment from `at` lies on or past one side of the tile. */
 function isBeyond(path: number[], at: number): boolean {
-  const [x0, y0, x1, y1] = [path[at], path[at + 1], path[at + 2], path[at + 3]];
+  const x0 = path[at];
+  const y0 = path[at + 1];
+  const x1 = path[at + 2];
+  const y1 = path[at + 3];
   return (
     (x0 <= 0 && x1 <= 0) || (x0 >= 1 && x1 >= 1) || (y0 <= 0 && y1 <= 0) || (y0 >= 1 && y1 >= 1)
   );

@@ -1,5 +1,5 @@
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
-import { DEGREES, type GeoPoint, RADIANS, wrap360 } from "@/geo/position";
+import { type GeoPoint, RADIANS } from "@/geo/position";
 import { bearingDeg, distanceM, SPHERE_RADIUS_M, travel } from "@/geo/sphere";
 
 /** Along a piece this short, the distance to a box falls and rises at most once. */
@@ -24,15 +24,21 @@ export interface Target {
 interface Stretch {
   middle: Vector;
   radius: number;
+  radiusM: number;
   from: Vector;
   to: Vector;
   halves: [Stretch, Stretch] | undefined;
 }
 
+type Ruler = (point: Vector) => number;
+
 function vectorOf({ lat, lon }: GeoPoint): Vector {
   const cos = Math.cos(lat * RADIANS);
-  const [x, y] = [cos * Math.cos(lon * RADIANS), cos * Math.sin(lon * RADIANS)];
-  return { x, y, z: Math.sin(lat * RADIANS) };
+  return {
+    x: cos * Math.cos(lon * RADIANS),
+    y: cos * Math.sin(lon * RADIANS),
+    z: Math.sin(lat * RADIANS),
+  };
 }
 
 function chord(a: Vector, b: Vector): number {
@@ -43,6 +49,7 @@ function chord(a: Vector, b: Vector): number {
 }
 
 const dot = (a: Vector, b: Vector) => a.x * b.x + a.y * b.y + a.z * b.z;
+const squared = (a: number, b: number) => a * a + b * b;
 const metresOf = (length: number) => 2 * SPHERE_RADIUS_M * Math.asin(Math.min(1, length / 2));
 
 function between(a: Vector, b: Vector, share: number): Vector {
@@ -54,36 +61,52 @@ function between(a: Vector, b: Vector, share: number): Vector {
 }
 
 export function targetOf(box: Bbox): Target {
-  const [south, west, north] = box;
   const width = bboxWidthDeg(box);
-  const middle = { lat: (south + north) / 2, lon: west + width / 2 };
-  const corners = [south, north].map((lat) => distanceM(middle, { lat, lon: west }));
-  const radiusM = width > 180 ? Math.PI * SPHERE_RADIUS_M : Math.max(...corners);
+  const middle = { lat: (box[0] + box[2]) / 2, lon: box[1] + width / 2 };
+  // The corners nearer the equator are the further from the middle.
+  const corner = { lat: middle.lat > 0 ? box[0] : box[2], lon: box[1] };
+  const radiusM = width > 180 ? Math.PI * SPHERE_RADIUS_M : distanceM(middle, corner);
   return { box, middle: vectorOf(middle), radiusM };
 }
 
-function pointToBoxM({ x, y, z }: Vector, box: Bbox): number {
-  const from = { lat: Math.atan2(z, Math.hypot(x, y)) * DEGREES, lon: Math.atan2(y, x) * DEGREES };
-  const past = wrap360(from.lon - box[1]) - bboxWidthDeg(box);
-  const before = wrap360(box[1] - from.lon);
-  const lon = past <= 0 ? from.lon : past < before ? box[3] : box[1];
-  const toLat = (lat: number) => distanceM(from, { lat, lon });
-  // A meridian is nearest on the pole's side of the point's own latitude.
-  const foot = Math.atan2(z, Math.hypot(x, y) * Math.cos((lon - from.lon) * RADIANS)) * DEGREES;
-  return foot >= box[0] && foot <= box[2] ? toLat(foot) : Math.min(toLat(box[0]), toLat(box[2]));
+/** Measures from points to one box. It runs dozens of times a box, so it keeps off angles. */
+function rulerTo(box: Bbox): Ruler {
+  const half = (bboxWidthDeg(box) / 2) * RADIANS;
+  const cosHalf = Math.cos(half);
+  const sinHalf = Math.sin(half);
+  const cosLon = Math.cos(box[1] * RADIANS + half);
+  const sinLon = Math.sin(box[1] * RADIANS + half);
+  const cosSouth = Math.cos(box[0] * RADIANS);
+  const sinSouth = Math.sin(box[0] * RADIANS);
+  const cosNorth = Math.cos(box[2] * RADIANS);
+  const sinNorth = Math.sin(box[2] * RADIANS);
+  return ({ x, y, z }) => {
+    const ahead = x * cosLon + y * sinLon;
+    const aside = Math.abs(y * cosLon - x * sinLon);
+    // The point is `off` the plane of the box's nearest meridian, and `out` from the axis in it.
+    const past = aside * cosHalf - ahead * sinHalf;
+    const off = past < 0 ? 0 : past;
+    const out = past < 0 ? Math.sqrt(x * x + y * y) : ahead * cosHalf + aside * sinHalf;
+    const isAbeam = out > 0 && z * cosSouth >= out * sinSouth && z * cosNorth <= out * sinNorth;
+    const within = isAbeam
+      ? squared(1 - Math.sqrt(out * out + z * z), 0)
+      : Math.min(squared(out - cosSouth, z - sinSouth), squared(out - cosNorth, z - sinNorth));
+    return metresOf(Math.sqrt(off * off + within));
+  };
 }
 
 function stretchOf(points: Vector[], first: number, last: number): Stretch {
   const [from, to] = [points[first], points[last]];
   if (last - first < 2) {
     const middle = between(from, to, 0.5);
-    return { middle, radius: chord(middle, from), from, to, halves: undefined };
+    const radius = chord(middle, from);
+    return { middle, radius, radiusM: metresOf(radius), from, to, halves: undefined };
   }
   const half = (first + last) >> 1;
   const halves: Stretch["halves"] = [stretchOf(points, first, half), stretchOf(points, half, last)];
   const middle = points[half];
   const radius = Math.max(...halves.map((each) => chord(middle, each.middle) + each.radius));
-  return { middle, radius, from, to, halves };
+  return { middle, radius, radiusM: metresOf(radius), from, to, halves };
 }
 
 /** The shortest chord from a point to a stretch, or `best` if none is shorter. */
@@ -92,9 +115,9 @@ function shortestChord(stretch: Stretch, point: Vector, best: number): number {
   if (halves) {
     const first = chord(point, halves[0].middle) - halves[0].radius;
     const second = chord(point, halves[1].middle) - halves[1].radius;
-    const nearer = first <= second ? 0 : 1;
-    if (Math.min(first, second) < best) best = shortestChord(halves[nearer], point, best);
-    return Math.max(first, second) < best ? shortestChord(halves[1 - nearer], point, best) : best;
+    if (first <= second && first < best) best = shortestChord(halves[0], point, best);
+    if (second < best) best = shortestChord(halves[1], point, best);
+    return first > second && first < best ? shortestChord(halves[0], point, best) : best;
   }
   const cos = dot(from, to);
   const ofFrom = dot(point, from) - cos * dot(point, to);
@@ -103,29 +126,37 @@ function shortestChord(stretch: Stretch, point: Vector, best: number): number {
   return Math.min(best, chord(point, between(from, to, ofTo / (ofFrom + ofTo))));
 }
 
-function stretchToBoxM(stretch: Stretch, box: Bbox, bestM: number): number {
-  const { halves, from, to, middle } = stretch;
-  const middleM = pointToBoxM(middle, box);
-  const radiusM = metresOf(stretch.radius);
-  bestM = Math.min(bestM, middleM);
-  if (Math.max(0, middleM - radiusM) >= bestM - PRECISION_M) return bestM;
+/** `middleM` is from the stretch's middle. Gives `bestM` if no part of it is nearer. */
+function stretchToBoxM(stretch: Stretch, middleM: number, ruler: Ruler, bestM: number): number {
+  const { halves, from, to, radiusM } = stretch;
+  if (middleM < bestM) bestM = middleM;
+  if (bestM <= PRECISION_M || middleM - radiusM >= bestM - PRECISION_M) return bestM;
   if (halves) {
-    const isOnward = pointToBoxM(halves[0].middle, box) <= pointToBoxM(halves[1].middle, box);
-    bestM = stretchToBoxM(halves[isOnward ? 0 : 1], box, bestM);
-    return stretchToBoxM(halves[isOnward ? 1 : 0], box, bestM);
+    const firstM = ruler(halves[0].middle);
+    const secondM = ruler(halves[1].middle);
+    if (firstM <= secondM) bestM = stretchToBoxM(halves[0], firstM, ruler, bestM);
+    bestM = stretchToBoxM(halves[1], secondM, ruler, bestM);
+    return firstM <= secondM ? bestM : stretchToBoxM(halves[0], firstM, ruler, bestM);
   }
   // A golden-section search, which ends early once nothing between its bounds can be nearer.
-  const at = (share: number) => pointToBoxM(between(from, to, share), box);
-  let [outer, far, inner] = [0, 1, 1 - GOLDEN];
-  let innerM = at(inner);
-  for (;;) {
-    const leftM = Math.abs(far - outer) * 2 * radiusM;
-    if (leftM < PRECISION_M || innerM - leftM > bestM) return Math.min(bestM, innerM);
+  let outer = 0;
+  let far = 1;
+  let inner = 1 - GOLDEN;
+  let innerM = ruler(between(from, to, inner));
+  for (let leftM = 2 * radiusM; leftM >= PRECISION_M; leftM *= GOLDEN) {
+    if (innerM === 0 || innerM - leftM > bestM) break;
     const probe = outer + (far - outer) * GOLDEN;
-    const probeM = at(probe);
-    if (probeM < innerM) [outer, inner, innerM] = [inner, probe, probeM];
-    else [outer, far] = [probe, outer];
+    const probeM = ruler(between(from, to, probe));
+    if (probeM < innerM) {
+      outer = inner;
+      inner = probe;
+      innerM = probeM;
+    } else {
+      far = outer;
+      outer = probe;
+    }
   }
+  return Math.min(bestM, innerM);
 }
 
 /** Measures from one point, or from a track of great-circle legs, to many boxes. */
@@ -148,13 +179,15 @@ export class TrackGauge {
   /** Infinity if the middle is further than `limitM`. */
   toMiddleM({ middle }: Target, limitM: number): number {
     const limit = (limitM + PRECISION_M) / SPHERE_RADIUS_M;
+    if (chord(middle, this.track.middle) - this.track.radius > limit) return Infinity;
     const length = shortestChord(this.track, middle, limit);
     return length < limit ? metresOf(length) : Infinity;
   }
 
   /** To the nearest edge, within a metre. Zero if the track enters the box. */
   toBoxM({ box }: Target): number {
-    const metres = stretchToBoxM(this.track, box, Infinity);
+    const ruler = rulerTo(box);
+    const metres = stretchToBoxM(this.track, ruler(this.track.middle), ruler, Infinity);
     return metres <= PRECISION_M ? 0 : metres;
   }
 }

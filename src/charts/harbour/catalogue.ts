@@ -8,7 +8,9 @@ import {
   unpackCatalogue,
 } from "@/api/harbours";
 import { messageOf } from "@/bytes/errors";
+import { indexCatalogue } from "@/charts/harbour/search";
 import { harbourTables } from "@/charts/harbour/tables";
+import { runJob } from "@/jobs/runner";
 import { log } from "@/platform/log";
 
 /** A large catalogue is a few megabytes, and harbour Wi-Fi is slow. */
@@ -36,8 +38,10 @@ let checking: Promise<boolean> | undefined;
 export const catalogueEntries = () => entries;
 export const catalogueEntry = (id: string) => byId.get(id);
 
-function show(packed: PackedCatalogue): void {
-  entries = unpackCatalogue(packed);
+async function show(packed: PackedCatalogue): Promise<void> {
+  const unpacked = unpackCatalogue(packed);
+  await runJob(indexCatalogue(unpacked));
+  entries = unpacked;
   byId = new Map(entries.map((entry) => [entry.id, entry]));
   harbourCatalogue.count = entries.length;
   harbourCatalogue.revision++;
@@ -56,7 +60,7 @@ async function readKept(): Promise<void> {
   );
   if (!row) return;
   const packed: PackedCatalogue = JSON.parse(row.packed);
-  show(packed);
+  await show(packed);
   known = packed.revision;
   harbourCatalogue.checkedAtMs = row.checkedAtMs;
 }
@@ -72,7 +76,7 @@ async function check(): Promise<boolean> {
     await loadHarbourCatalogue();
     const options = { timeoutMs: TIMEOUT_MS };
     const packed = await callApi(getHarbourCatalogue, { query: { known } }, options);
-    if (packed.rows) show(packed);
+    if (packed.rows) await show(packed);
     Object.assign(harbourCatalogue, { checkedAtMs: Date.now(), error: null });
     await keep(packed).catch((error) => {
       known = undefined;

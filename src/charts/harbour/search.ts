@@ -1,6 +1,8 @@
 import type { HarbourEntry, HarbourPage, HarbourQuery } from "@/api/harbours";
 import { bboxesMeet } from "@/geo/bbox";
 import { type Target, targetOf, TrackGauge } from "@/geo/trackGauge";
+import type { Job } from "@/jobs/job";
+import { visitAll } from "@/jobs/lists";
 
 const PAGE_SIZE = 50;
 /** Letters that Unicode does not take apart into a plain one and a mark. */
@@ -28,21 +30,32 @@ function fold(text: string): string {
     .trim();
 }
 
-const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
-
-function indexOf(entries: readonly HarbourEntry[]): Card[] {
-  let cards = indexes.get(entries);
-  if (cards) return cards;
-  cards = entries
-    .map((entry) => ({ entry, name: fold(entry.name) }))
-    .sort((a, b) => compare(a.name, b.name) || compare(a.entry.id, b.entry.id))
-    // Made after sorting, so that a search walks through memory in order.
-    .map(({ entry, name }) => {
-      const words = entry.country ? `${name} ${fold(entry.country)}` : name;
-      return { entry, name, words, target: entry.bbox ? targetOf([...entry.bbox]) : undefined };
-    });
+/** Done ahead of the first search, it spares that search the wait. */
+export function* indexCatalogue(entries: readonly HarbourEntry[]): Job<Card[]> {
+  const byKey = new Map<string, HarbourEntry>();
+  yield* visitAll(entries, (entry) =>
+    byKey.set(`${fold(entry.name)}\0${entry.id}\0${byKey.size}`, entry),
+  );
+  const countries = new Map<string, string>();
+  const cards: Card[] = [];
+  // Hermes sorts plain strings far faster than it calls a comparison.
+  yield* visitAll(Array.from(byKey.keys()).sort(), (key) => {
+    const entry = byKey.get(key) as HarbourEntry;
+    const { country, bbox } = entry;
+    const name = key.slice(0, key.indexOf("\0"));
+    if (country && !countries.has(country)) countries.set(country, fold(country));
+    const words = country ? `${name} ${countries.get(country)}` : name;
+    cards.push({ entry, name, words, target: bbox ? targetOf([...bbox]) : undefined });
+  });
   indexes.set(entries, cards);
   return cards;
+}
+
+function indexOf(entries: readonly HarbourEntry[]): Card[] {
+  const cards = indexes.get(entries);
+  if (cards) return cards;
+  const job = indexCatalogue(entries);
+  for (let step = job.next(); ; step = job.next()) if (step.done) return step.value;
 }
 
 /**
@@ -85,7 +98,8 @@ function nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: numbe
   const lastOfPageM = () =>
     new Float64Array(reached.map(({ middleM }) => middleM)).sort()[count - 1] ?? Infinity;
   let [reachM, nextReview] = [withinM, count];
-  for (const { entry, target } of cards) {
+  for (let i = 0; i < cards.length; i++) {
+    const { entry, target } = cards[i];
     if (!target) continue;
     const middleM = gauge.toMiddleM(target, reachM + target.radiusM);
     if (middleM === Infinity) continue;

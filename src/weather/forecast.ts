@@ -83,6 +83,16 @@ export class Forecast {
     return [...QUANTITIES, ...others].filter((each) => this.candidatesFor(each).length > 0);
   }
 
+  /** Does in slices the work that the first `quantities` of these files would do at once. */
+  *sortFields(): Job<void> {
+    for (const quantity of QUANTITIES) {
+      this.candidatesFor(quantity);
+      yield;
+    }
+    this.quantities();
+    yield;
+  }
+
   /** One entry for each file that offers a choice. */
   members(): Ensemble[] {
     return this.files.flatMap(({ id, name, index, ensembleChoice = "mean" }) => {

@@ -127,7 +127,9 @@ export function* forecastOf(
   for (const [i, file] of files.entries()) {
     try {
       const index = yield* stage(i / files.length, (i + 1) / files.length, indexOf(file));
-      opened.push({ id: file.id, name: file.name, index, ensembleChoice: file.ensembleChoice });
+      const one = { id: file.id, name: file.name, index, ensembleChoice: file.ensembleChoice };
+      yield* new Forecast([one]).sortFields();
+      opened.push(one);
     } catch (error) {
       if (error instanceof JobCancelled) throw error;
       const message = `The stored file cannot be read. Import it again. ${messageOf(error)}`;

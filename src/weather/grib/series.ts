@@ -10,6 +10,7 @@ import {
 } from "@/weather/grib/field";
 import { describeField, fieldQuantityOf, kindOf } from "@/weather/grib/fieldNames";
 import { hasMark } from "@/weather/grib/marks";
+import { onceEach } from "@/weather/grib/once";
 import { levelOf, parameterOf } from "@/weather/grib/parameters";
 import { type Conversion, RECIPES } from "@/weather/grib/recipes";
 import { strandsOf } from "@/weather/grib/strands";
@@ -48,12 +49,21 @@ const byCode = catalogued(fieldQuantityOf);
 const AS_GIVEN: Conversion = { scale: 1 };
 const AS_ANGLE: Conversion = { scale: 1, bearing: "towards", result: "degrees" };
 
+const foundIn = onceEach((_: GribIndex) => new Map<string, readonly Series[]>());
+
 /** A file's series of a quantity: one for each area, from the recipe with the most steps. */
 export function seriesOf(
   index: GribIndex,
   quantity: Quantity,
   choice: EnsembleChoice = "mean",
-): Series[] {
+): readonly Series[] {
+  const [found, key] = [foundIn(index), `${quantity} ${choice}`];
+  const series = found.get(key) ?? findSeries(index, quantity, choice);
+  found.set(key, series);
+  return series;
+}
+
+function findSeries(index: GribIndex, quantity: Quantity, choice: EnsembleChoice): Series[] {
   const make = (recipe: Conversion, isOverIntervals: boolean, [xs, ys]: UsableField[][]) => {
     const chosen = xs.filter((field) => rankFor(field, choice) < Infinity);
     const pairs = pairUp(chosen, ys).filter(({ x, y = x }) => !recipe.bearing || x.grid === y.grid);
@@ -110,18 +120,14 @@ function stepCount(all: Series[]): number {
 
 /** Sorts a file's fields by a key, once for each file. */
 function catalogued(keyOf: (field: GribField) => string | undefined) {
-  const catalogues = new WeakMap<GribIndex, Catalogue>();
-  return (index: GribIndex): Catalogue => {
-    let catalogue = catalogues.get(index);
-    if (catalogue) return catalogue;
-    catalogue = new Map();
+  return onceEach((index: GribIndex) => {
+    const catalogue: Catalogue = new Map();
     for (const field of index.fields.filter(isUsable)) {
       const key = keyOf(field);
       if (key) append(catalogue, key, field);
     }
-    catalogues.set(index, catalogue);
     return catalogue;
-  };
+  });
 }
 
 /** Finds each x its y: on the same grid if there is one, else on one that is offset from it. */

@@ -3,6 +3,7 @@ import { type GribIndex, isUsable } from "@/weather/grib/field";
 import { fieldQuantityOf } from "@/weather/grib/fieldNames";
 import { hasMark } from "@/weather/grib/marks";
 import { modelName } from "@/weather/grib/models";
+import { onceEach } from "@/weather/grib/once";
 import { seriesOf } from "@/weather/grib/series";
 import { descriptionOf } from "@/weather/greatCircle/section";
 import { type FieldQuantity, QUANTITIES, type Quantity } from "@/weather/quantities";
@@ -37,12 +38,12 @@ export function summariseGrib(index: GribIndex): GribSummary {
 }
 
 /** The fields that no named quantity reads, in file order. */
-export function otherFieldsOf(index: GribIndex): FieldQuantity[] {
+export const otherFieldsOf = onceEach((index: GribIndex): readonly FieldQuantity[] => {
   const steps = QUANTITIES.flatMap((each) => seriesOf(index, each)).flatMap(({ steps }) => steps);
   const read = new Set(steps.flatMap(({ x, y = x }) => [x, y]).map(fieldQuantityOf));
   const all = new Set(index.fields.filter(isUsable).map(fieldQuantityOf));
   return Array.from(all).filter((quantity) => !read.has(quantity));
-}
+});
 
 /** The members' numbers in order. None if there is nothing to choose between. */
 export function membersOf({ fields }: GribIndex): number[] {

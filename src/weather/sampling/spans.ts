@@ -1,6 +1,7 @@
 import { HOUR_MS } from "@/units/measures";
 import { append, newestRunsAhead } from "@/weather/grib/areas";
 import { intervalStartMs } from "@/weather/grib/field";
+import { onceEach } from "@/weather/grib/once";
 import type { Series, Step } from "@/weather/grib/series";
 
 /** Steps further apart than this say nothing about the time between them. */
@@ -18,7 +19,7 @@ export interface Span {
 }
 
 /** Where an older run reaches past a newer one in the same file, that stretch keeps its own age. */
-export function spansByRun(series: Series): Map<number, Span[]> {
+export const spansByRun = onceEach((series: Series): ReadonlyMap<number, Span[]> => {
   const runs = newestRunsAhead(series.steps);
   const runOf = new Map(series.steps.map((step, at) => [step, runs[at]]));
   const byRun = new Map<number, Span[]>();
@@ -26,7 +27,7 @@ export function spansByRun(series: Series): Map<number, Span[]> {
     append(byRun, Math.min(series.runTimeMs, runOf.get(span.after) as number), span);
   }
   return byRun;
-}
+});
 
 function spansOf({ steps, isOverIntervals }: Series): Span[] {
   return steps.flatMap((after, at): Span | Span[] => {

@@ -54,7 +54,8 @@ function assess(station: Station, own: Mover | null, nowMs: number): Target {
     bearingDeg: approach.bearingDeg,
     cpaM: approach.cpaM,
     tcpaMs: approach.tcpaMs,
-    dangerous: approach.dangerous,
+    // A mast ashore or a buoy is passed close by on purpose.
+    dangerous: approach.dangerous && station.kind === "vessel",
     at,
     beacon: beaconOf(station),
   };

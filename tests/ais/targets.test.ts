@@ -123,3 +123,11 @@ test("the store publishes in batches, in the full tier, without the sailor's own
   stop();
   expect(currentTargets()).toMatchObject([{ mmsi: "000000002" }]);
 });
+
+test.each(["base", "aid"])(
+  "a station of kind %s dead ahead has figures but is no danger",
+  (kind) => {
+    const [target] = review([station("1", { kind, at: travel(here, 0, 1852) })]);
+    expect(target).toMatchObject({ tcpaMs: expect.closeTo(600_000), dangerous: false });
+  },
+);

@@ -62,7 +62,7 @@ function TargetFacts({ target }: { target: Target }) {
       </Section>
       <Section>
         <Row title="Heading" value={format.bearing(target.headingDeg)} />
-        <Row title="Position" value={format.position(target.at)} />
+        <Row title="Position" subtitle={format.position(target.at)} />
         <Row title="Position reported" value={format.age(target.placedMs, monotonicMs())} />
       </Section>
       <Section>

@@ -10,6 +10,7 @@ import {
   type User,
 } from "@/api/account";
 import { apiBase, callApi, checkLinkTakes, configureApi } from "@/api/client";
+import { getHealth } from "@/api/health";
 import { messageOf } from "@/bytes/errors";
 import { authSession } from "@/platform/authSession";
 import { secrets } from "@/platform/secrets";
@@ -18,6 +19,7 @@ import { appearance } from "@/ui/theme";
 import { SECOND_MS } from "@/units/measures";
 
 const TOKEN_KEY = "sessionToken";
+const HEAD_START_MS = 500;
 const PATIENCE = { timeoutMs: 8 * SECOND_MS };
 
 export const account = proxy({
@@ -81,12 +83,16 @@ export async function refreshAccount(): Promise<boolean> {
 export async function signIn(): Promise<boolean> {
   // The sign-in page is the browser's own call.
   checkLinkTakes(openSession);
-  const accessToken = await authSession.authorize({
+  // That page cannot tell us that it failed to load. A long wait would get its window blocked.
+  const reached = callApi(getHealth, {});
+  await Promise.race([reached, new Promise((resolve) => setTimeout(resolve, HEAD_START_MS))]);
+  const authorized = authSession.authorize({
     ...OAUTH,
     authorizationEndpoint: apiBase() + OAUTH.authorizePath,
     tokenEndpoint: apiBase() + OAUTH.tokenPath,
     extraParams: { theme: appearance.name },
   });
+  const accessToken = await Promise.race([authorized, reached.then(() => authorized)]);
   if (!accessToken) return false;
   const { platformLabel } = authSession;
   await keep(await callApi(openSession, { body: { accessToken, platformLabel } }));

@@ -104,3 +104,10 @@ test("out of reach, deleting fails and changes nothing, and signing out works", 
   expect(app.account).toEqual({ user: null, fullUnlocked: false });
   expect(await app.storedToken()).toBeNull();
 });
+
+test("signing in out of reach says so, and opens no page", async () => {
+  const app = await started(unreachable, { token: null });
+  const authorize = jest.spyOn(require("@/platform/authSession").authSession, "authorize");
+  await expect(app.signIn()).rejects.toThrow("The server cannot be reached");
+  expect(authorize).not.toHaveBeenCalled();
+});

@@ -12,6 +12,7 @@ import { forecastSources } from "@/routing/engine/forecastWind";
 import type { RoutingConstraints, RoutingResult, SailedPoint } from "@/routing/engine/types";
 import type { Forecast } from "@/weather/forecast";
 import { type CorridorWarning, corridorWarning } from "@/weather/greatCircle/passage/routeWarning";
+import type { Quantity } from "@/weather/quantities";
 import { openForecast } from "@/weather/store";
 
 export interface RoutingOrder {
@@ -27,6 +28,7 @@ export interface RoutingOrder {
 /** A result, with what it was worked out from. */
 export interface RoutingAnswer extends RoutingResult {
   polarName: string;
+  /** The files that gave the wind, or a limited field, somewhere along the route. */
   fileNames: string[];
   isSample: boolean;
   limits: RoutingConstraints;
@@ -61,12 +63,19 @@ export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
   const search = findRoute({ ...trip, ...sources, stepMin, polar, land, constraints: limits });
   const result = yield* stage(0.05, 0.99, search);
 
-  const current = yield* stage(0.99, 0.99, currentAlong(forecast, result.points));
+  const along = (quantity: Quantity) =>
+    stage(0.99, 0.99, filesAlong(forecast, quantity, result.points));
+  const current = yield* along("current");
+  const used = new Set((yield* along("wind")).fileNames);
+  for (const { name, quantity } of LIMITED_FIELDS) {
+    if (limits[name] === undefined) continue;
+    for (const fileName of (yield* along(quantity)).fileNames) used.add(fileName);
+  }
   return {
     ...result,
     warning: yield* stage(0.99, 1, corridorWarning(forecast, trip, result.points)),
     polarName: polar.name,
-    fileNames: forecast.files.map(({ name }) => name),
+    fileNames: Array.from(used),
     isSample: forecast.isSample,
     limits,
     currentFrom: current.fileNames,
@@ -74,14 +83,15 @@ export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
   };
 }
 
-/** Which files hold a current where and when the boat passes. */
-function* currentAlong(
+/** Which files give a quantity where and when the boat passes. */
+function* filesAlong(
   forecast: Forecast,
+  quantity: Quantity,
   points: readonly SailedPoint[],
 ): Job<{ fileNames: string[]; hasGaps: boolean }> {
   if (points.length === 0) return { fileNames: [], hasGaps: false };
   const [fromMs, toMs] = [points[0].timeMs, points[points.length - 1].timeMs];
-  const sampler = yield* forecast.sampler("current", fromMs, toMs, bboxOfTrack(points));
+  const sampler = yield* forecast.sampler(quantity, fromMs, toMs, bboxOfTrack(points));
   const value = new Float64Array(2);
   const origins = points.map(({ lat, lon, timeMs }) => sampler.trace(lat, lon, timeMs, value));
   return {

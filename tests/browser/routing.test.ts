@@ -22,10 +22,26 @@ describeBrowser("routing", () => {
     const app = await withSample();
     await app.page.goto("/routing");
     await app.button("Try a sample passage").click();
+    await app.button("Leave an hour later").click();
+    const departure = await app.page
+      .getByText("Departure", { exact: true })
+      .locator("..")
+      .innerText();
     await app.button("Run routing").click();
     await app.page.getByText("ETA (Sample)").waitFor();
     await app.page.getByRole("row").nth(20).waitFor();
     expect(await app.page.getByRole("row").count()).toBeGreaterThan(20);
+
+    // A row moves the slider, which must not move the next run's departure.
+    const slider = () => app.page.getByRole("slider").first().getAttribute("aria-valuetext");
+    const before = await slider();
+    await app.page.getByRole("row").nth(20).click();
+    expect(await slider()).not.toBe(before);
+    await app.button("Back").click();
+    await app.button("Run routing").waitFor();
+    expect(await app.page.getByText("Departure", { exact: true }).locator("..").innerText()).toBe(
+      departure,
+    );
   });
 
   test("a limit shapes the run, and the result is back after a reload", async () => {

@@ -2,7 +2,9 @@ import { account } from "@/account/store";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { joinBytes } from "@/bytes/source";
 import { importFiles, startImports } from "@/files/imports";
+import { travel } from "@/geo/sphere";
 import { boatOnRoute } from "@/routing/boatLayer";
+import { cornersOf } from "@/routing/corners";
 import { pastRuns, recordStart } from "@/routing/runs";
 import * as routing from "@/routing/store";
 import { addSampleForecast, gribReader, loadWeatherLibrary, weatherLibrary } from "@/weather/store";
@@ -102,9 +104,21 @@ test("several files make one run, which names its current and a limit checked in
   const still = await routing.startRouting(idsOf("wind"), RUN);
   expect(still).toMatchObject({ currentFrom: [], warnings: [] });
 
+  expect((await routing.startRouting(idsOf("wind", "waves"), RUN)).fileNames).toEqual(["wind"]);
+
   routing.setLimit("maxWaveM", 3);
   const carried = await routing.startRouting(idsOf("wind", "current", "waves"), RUN);
+  expect(carried.fileNames).toEqual(["wind", "waves"]);
   expect(carried.currentFrom).toEqual(["current"]);
   expect(carried.warnings).toEqual([expect.stringMatching(/wave limit was not checked/)]);
   expect(carried.etaMs - RUN).toBeLessThan((still.etaMs - RUN) * 0.85);
+});
+
+test("a saved track keeps its corners, a swerve and a turn back, and no point between", () => {
+  const start = { lat: 50, lon: 179.98 };
+  const east = (metres) => travel(start, 90, metres);
+  expect(cornersOf([0, 0, 1000, 2000, 3000].map(east))).toEqual([east(0), east(3000)]);
+  expect(cornersOf([0, 1000, 2000, 1500].map(east))).toEqual([0, 2000, 1500].map(east));
+  const swerve = [east(0), travel(east(1000), 0, 10), east(2000)];
+  expect(cornersOf(swerve)).toEqual(swerve);
 });

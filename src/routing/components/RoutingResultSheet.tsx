@@ -8,6 +8,7 @@ import { showArea } from "@/map/store";
 import { SaveRouteButton } from "@/routes/components/SaveRouteButton";
 import type { RoutingAnswer } from "@/routing/answer";
 import { EtaTable } from "@/routing/components/EtaTable";
+import { cornersOf } from "@/routing/corners";
 import { distancesToGoM } from "@/routing/etaTable";
 import { describeLimits } from "@/routing/limits";
 import { clearRouting, noteSavedRoute, routingChoice, routingRun } from "@/routing/store";
@@ -49,7 +50,7 @@ function Result({ answer }: { answer: RoutingAnswer }) {
     <Sheet
       title={etaMs === null ? "Route stops short" : "Route"}
       parent="/routing"
-      footer={<SaveRouteButton name={name} points={points} onSaved={noteSavedRoute} />}
+      footer={<SaveRouteButton name={name} points={cornersOf(points)} onSaved={noteSavedRoute} />}
     >
       {reason && <Banner tone="warning" message={reason} />}
       {answer.warnings.map((message) => (

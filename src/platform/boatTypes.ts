@@ -58,6 +58,10 @@ export interface Vigil {
   end(): Promise<void>;
   /** Keeps fixes coming to a locked phone with no watch armed. It asks nothing. */
   keepLocating(on: boolean): Promise<void>;
+  /** Whether `keepLocating` lacks a permission that the sailor can give. */
+  lacksPermission(): Promise<boolean>;
+  /** Asks for that permission, and resolves once the sailor is back in the app. */
+  askPermission(): Promise<void>;
   /** Has the system raise an alarm at this time unless called again, even if the app has died. */
   raiseAt(timeMs: number, title: string, message: string): Promise<void>;
   hindrances(): Promise<Hindrance[]>;

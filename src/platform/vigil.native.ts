@@ -1,5 +1,5 @@
 import { getBackgroundPermissionsAsync } from "expo-location";
-import { AppState } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 
 import type { Vigil } from "@/platform/boatTypes";
 import { keepAwake } from "@/platform/keepAwake";
@@ -71,6 +71,15 @@ export const vigil: Vigil = {
   },
   async keepLocating(on) {
     locating = on;
+    await update();
+  },
+  // iOS carries on with what was begun in the foreground.
+  lacksPermission: async () =>
+    Platform.OS === "android" && !(await getBackgroundPermissionsAsync()).granted,
+  async askPermission() {
+    const { canAskAgain } = await getBackgroundPermissionsAsync();
+    await (canAskAgain ? askToLocate() : Linking.openSettings());
+    await backInForeground();
     await update();
   },
   raiseAt: (timeMs, title, message) => deadline.set({ timeMs, title, message }),

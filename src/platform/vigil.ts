@@ -8,6 +8,8 @@ export const vigil: Vigil = {
   resume: async () => (vigilRecord.active = true),
   end: async () => void Object.assign(vigilRecord, { active: false, raiseAtMs: null }),
   keepLocating: async () => {},
+  lacksPermission: async () => false,
+  askPermission: async () => {},
   raiseAt: async (timeMs) => void (vigilRecord.raiseAtMs = timeMs),
   hindrances: async () => [],
 };

@@ -29,6 +29,8 @@ export const vigil: Vigil = {
   },
   // A hidden page gets no fixes.
   keepLocating: async () => {},
+  lacksPermission: async () => false,
+  askPermission: async () => {},
   // Nothing of a page outlives it.
   raiseAt: async () => {},
   async hindrances() {

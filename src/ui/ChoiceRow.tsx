@@ -13,6 +13,9 @@ const MOST_LETTERS = 26;
 /** One of several options: segments when they fit on a line, or else a list that unfolds. */
 export function ChoiceRow<T>(props: ChoiceProps<T>) {
   const { title, options } = props;
+  if (options.length === 1 && options[0].value === props.value) {
+    return <Row title={title} value={options[0].label} />;
+  }
   const letters = options.reduce((sum, { label }) => sum + label.length, 0);
   if (options.length > MOST_SEGMENTS || letters > MOST_LETTERS) return <Picker {...props} />;
   return (

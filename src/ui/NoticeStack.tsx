@@ -1,29 +1,56 @@
-import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
-import { Notice } from "@/ui/Notice";
-import { NoticeFoldContext } from "@/ui/noticeFold";
-import { sheetCover } from "@/ui/sheetCover";
+import { foldNotices, noticeBoard, postedOn, PostsNotices } from "@/ui/noticeBoard";
+import { NoticePill } from "@/ui/NoticePill";
+import { spacing } from "@/ui/theme";
 
-/** More would fill the strip of chart above a sheet, where the sailor may need to tap. */
-const MOST_ABOVE_SHEET = 4;
-
-/** Above a sheet, a crowd of notices folds down to its dangers. The bare chart shows them all. */
-export function NoticeStack({ children }: { children: ReactNode }) {
-  const { bottom } = useSnapshot(sheetCover);
-  const [{ all, lesser }, setTally] = useState({ all: 0, lesser: 0 });
-  const count = useCallback((stays: boolean) => {
-    const add = (by: number) =>
-      setTally((old) => ({ all: old.all + by, lesser: old.lesser + (stays ? 0 : by) }));
-    add(1);
-    return () => add(-1);
-  }, []);
-  const isFolded = bottom > 0 && all > MOST_ABOVE_SHEET && lesser > 1;
-  const fold = useMemo(() => ({ isFolded, count }), [isFolded, count]);
+/** Gathers the notices within it and shows all but the dangers. Past `room`, some fold away. */
+export function NoticeStack({ room, children }: { room: number; children: ReactNode }) {
   return (
     <>
-      <NoticeFoldContext value={fold}>{children}</NoticeFoldContext>
-      {isFolded && <Notice tone="warning" text={`${lesser} notices: close the sheet to read`} />}
+      <LesserNotices room={room} />
+      <PostsNotices value>{children}</PostsNotices>
     </>
   );
 }
+
+function LesserNotices({ room }: { room: number }) {
+  const { shown, folded } = foldNotices(postedOn(useSnapshot(noticeBoard)), room);
+  const [open, setOpen] = useState(false);
+  if (open && folded.length === 0) setOpen(false);
+  const pillsOf = (notices: typeof shown) =>
+    notices.map(({ id, ...notice }) => (
+      <NoticePill key={id} {...notice} slim quiet={notice.tone === "info" && !notice.stays} />
+    ));
+  const pills = (
+    <View style={styles.flow}>
+      {pillsOf(shown)}
+      {folded.length > 0 && (
+        <NoticePill
+          slim
+          quiet={folded[0].tone === "info"}
+          tone={folded[0].tone}
+          text={open ? "Fewer" : `${folded.length} more`}
+          hint={open ? "collapse" : "expand"}
+          onPress={() => setOpen(!open)}
+        />
+      )}
+      {open && pillsOf(folded)}
+    </View>
+  );
+  // Only when open, since a scrolling view takes the touches that are meant for the chart.
+  return open ? <ScrollView style={styles.scroll}>{pills}</ScrollView> : pills;
+}
+
+const styles = StyleSheet.create({
+  flow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.xs,
+    pointerEvents: "box-none",
+  },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+});

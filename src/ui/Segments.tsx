@@ -15,8 +15,14 @@ export interface ChoiceProps<T> {
   onChange: (value: T) => void;
 }
 
-/** A few options side by side. The title is only read by screen readers. */
-export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>) {
+/** A few options side by side. The title is only read by screen readers. `tight` keeps short labels to one row. */
+export function Segments<T>({
+  title,
+  options,
+  value,
+  onChange,
+  tight,
+}: ChoiceProps<T> & { tight?: boolean }) {
   const { name, colors } = useAppearance();
   // At night the raised ground is too dim to mark the choice by itself.
   const chosenTone = name === "night" ? "accent" : "text";
@@ -25,7 +31,7 @@ export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>)
     <View
       role="radiogroup"
       aria-label={title}
-      style={[styles.track, { backgroundColor: colors.fill }]}
+      style={[styles.track, tight && styles.oneRow, { backgroundColor: colors.fill }]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -35,9 +41,13 @@ export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>)
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.target, { opacity: pressed ? 0.6 : 1 }]}
+            style={({ pressed }) => [
+              styles.target,
+              tight && styles.tightTarget,
+              { opacity: pressed ? 0.6 : 1 },
+            ]}
           >
-            <View style={[styles.segment, chosen && raised]}>
+            <View style={[styles.segment, tight && styles.tightSegment, chosen && raised]}>
               <Text variant="caption" tone={chosen ? chosenTone : "secondary"} bold={chosen}>
                 {option.label}
               </Text>
@@ -52,6 +62,9 @@ export function Segments<T>({ title, options, value, onChange }: ChoiceProps<T>)
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radii.md },
   target: { flexGrow: 1, minWidth: 48, minHeight: TOUCH_SIZE, padding: 3 },
+  oneRow: { flexWrap: "nowrap" },
+  tightTarget: { minWidth: TOUCH_SIZE, paddingHorizontal: 2 },
+  tightSegment: { paddingHorizontal: 0 },
   segment: {
     flexGrow: 1,
     alignItems: "center",

@@ -9,6 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { closeSheets } from "@/ui/closeSheets";
+import { DangerNotices } from "@/ui/DangerNotices";
 import {
   type Detent,
   detentHeights,
@@ -16,6 +17,7 @@ import {
   PANEL_WIDTH,
   restingDetent,
 } from "@/ui/detents";
+import { dangerPlace } from "@/ui/noticeBoard";
 import { SheetControlsContext } from "@/ui/sheetControls";
 import { sheetCover } from "@/ui/sheetCover";
 import { SheetGrabber } from "@/ui/SheetGrabber";
@@ -27,6 +29,8 @@ import { useAppearance } from "@/ui/useAppearance";
 
 /** A browser ends a mouse drag with a click, which is no tap on the grabber. */
 const CLICK_AFTER_DRAG_MS = 250;
+/** The data bar and two dangers. */
+const ROOM_FOR_DANGERS = 180;
 const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 /**
@@ -58,6 +62,11 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
     reach.set(withTiming(leftCover, GLIDE));
     Object.assign(sheetCover, { bottom: bottomCover, left: leftCover });
   }, [bottomCover, leftCover, height, reach]);
+
+  const hidesDangers = window.height - insets.top - bottomCover < ROOM_FOR_DANGERS;
+  useEffect(() => {
+    dangerPlace.on = screen ? "screen" : hidesDangers ? "sheet" : "chart";
+  }, [screen, hidesDangers]);
 
   const releasedAtMs = useRef(0);
   const toggle = () => {
@@ -115,6 +124,7 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
       >
         <SheetControlsContext value={controls}>
           {open && !wide && !screen && <SheetGrabber raised={detent === "full"} onPress={toggle} />}
+          <DangerNotices on="sheet" style={styles.dangers} />
           <ThemeProvider
             value={{ ...stock, colors: { ...stock.colors, background: colors.surface } }}
           >
@@ -129,6 +139,7 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
 const styles = StyleSheet.create({
   window: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "box-none" },
   frame: { position: "absolute", overflow: "hidden", borderWidth: StyleSheet.hairlineWidth },
+  dangers: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
   screen: { left: 0, right: 0, bottom: 0, borderWidth: 0 },
   sheet: { bottom: 0, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   panel: { width: PANEL_WIDTH, borderRadius: radii.sheet, paddingTop: spacing.md },

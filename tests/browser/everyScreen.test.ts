@@ -192,9 +192,26 @@ describeBrowser("every screen", () => {
       await tour.go(at);
       for (const route of ROUTES.filter((each) => !tour.seen.has(each))) await tour.visit(route);
 
+      await tour.go("/settings");
+      await app.page
+        .getByTestId("sheet")
+        .getByText(/^Collision risk/)
+        .waitFor();
+
+      await tour.go("/startline");
+      await app.page.setViewportSize({ width: 1180, height: 820 });
+      await tour.check("the start on a tablet");
+      const countdown = app.page.getByTestId("countdown").last();
+      expect(await countdown.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+
       await tour.go(at);
       await app.page.setViewportSize({ width: 320, height: 568 });
       await tour.check("a crowded small phone");
+      const danger = await app.button(/^Collision risk/).boundingBox();
+      for (const name of [/^Turn the chart/, "Layers", "Menu"]) {
+        const { y } = await app.button(name).boundingBox();
+        expect(y).toBeGreaterThan(danger.y + danger.height);
+      }
       const menu = await app.button("Menu").boundingBox();
       await app.page.mouse.click(menu.x + menu.width / 2, menu.y + menu.height / 2);
       await app.page.waitForURL("/menu");

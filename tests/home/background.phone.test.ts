@@ -236,3 +236,20 @@ test("a start on the phone's GPS keeps the task running, and shares it with the 
   await locate(7, 2);
   expect(await running()).toBe(false);
 });
+
+test("a start warns on Android until location is allowed all the time", async () => {
+  await launch({ positionSource: { kind: "internal", active: true } }, "active");
+  const { allowLockedGps, locateDuringStarts, lockedGps } = require("@/startline/timer/locked");
+  const openSettings = jest.spyOn(require("react-native").Linking, "openSettings");
+  openSettings.mockImplementation(async () => void (phone.granted.background = true));
+  phone.granted.background = false;
+  await require("@/position/sources/store").restoreSource();
+  locateDuringStarts();
+  require("@/startline/timer/store").startCountdown();
+  await settle();
+  expect([lockedGps.barred, phone.taskOptions === null]).toEqual([android, android]);
+
+  allowLockedGps();
+  await settle();
+  expect([lockedGps.barred, phone.taskOptions === null]).toEqual([false, false]);
+});

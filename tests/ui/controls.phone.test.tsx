@@ -5,12 +5,12 @@ import { AirtimeWarning } from "@/transfers/satellite/components/AirtimeWarning"
 import { askAboutAirtime } from "@/transfers/satellite/airtime";
 import { ChoiceRow } from "@/ui/ChoiceRow";
 import { ConfirmButton } from "@/ui/ConfirmButton";
+import { DangerNotices } from "@/ui/DangerNotices";
 import { ErrorBoundary } from "@/ui/ErrorBoundary";
 import { Icon } from "@/ui/Icon";
 import { Notice } from "@/ui/Notice";
 import { NoticeStack } from "@/ui/NoticeStack";
 import { NumberField } from "@/ui/NumberField";
-import { sheetCover } from "@/ui/sheetCover";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
 
@@ -99,22 +99,32 @@ if (Platform.OS === "android") {
   });
 }
 
-test("a crowd of notices folds above a sheet, but never a danger, and never on the bare chart", async () => {
-  const stackOf = (lesser) => (
-    <NoticeStack>
-      <Notice tone="danger" text="Collision" />
-      <Notice tone="warning" text="Simulation" stays />
-      {lesser.map((text) => (
-        <Notice key={text} text={text} />
-      ))}
-    </NoticeStack>
+test("a crowd of notices folds into a count, but never a danger or one that stays", async () => {
+  const stackOf = (room, danger = "Collision") => (
+    <>
+      <DangerNotices on="chart" />
+      <NoticeStack room={room}>
+        <Notice text="Credits" />
+        <Notice text="No position" stays />
+        <Notice tone="warning" text="Draught" />
+        <Notice text="Legend" />
+        {!!danger && <Notice tone="danger" text={danger} />}
+      </NoticeStack>
+    </>
   );
   const shown = () => screen.getAllByText(/\w/).map((text) => text.props.children);
-  await render(stackOf(["A", "B", "C"]));
-  expect(shown()).toEqual(["Collision", "Simulation", "A", "B", "C"]);
-  await act(async () => void (sheetCover.bottom = 400));
-  expect(shown()).toEqual(["Collision", "Simulation", "3 notices: close the sheet to read"]);
-  await screen.rerender(stackOf(["A", "B"]));
-  expect(shown()).toEqual(["Collision", "Simulation", "A", "B"]);
-  await act(async () => void (sheetCover.bottom = 0));
+  const show = async (...args) => (
+    await screen.rerender(stackOf(...args)),
+    await act(async () => {})
+  );
+  await render(stackOf(5));
+  await show(5);
+  expect(shown()).toEqual(["Collision", "Draught", "Credits", "No position", "Legend"]);
+  await show(4, "Closer");
+  expect(shown()).toEqual(["Closer", "Draught", "No position", "2 more"]);
+  await show(1);
+  expect(shown()).toEqual(["Collision", "No position", "3 more"]);
+  await show(1, "");
+  await fireEvent.press(screen.getByText("3 more"));
+  expect(shown()).toEqual(["No position", "Fewer", "Draught", "Credits", "Legend"]);
 });

@@ -40,13 +40,19 @@ function WatchNotices() {
         <>
           <Notice
             tone={safe ? "info" : "warning"}
+            stays={!safe}
             text={`${title}: ${tooRough ? "position too rough" : place}`}
           />
           {onBackupGps && <Notice tone="warning" text="Anchor watch is using the internal GPS" />}
           {hindered && (
-            <Notice tone="warning" text="The anchor alarm may not be heard" onPress={openSheet} />
+            <Notice
+              tone="warning"
+              stays
+              text="The anchor alarm may not be heard"
+              onPress={openSheet}
+            />
           )}
-          {appOpenOnly && <Notice tone="warning" text={APP_OPEN_ONLY} />}
+          {appOpenOnly && <Notice tone="warning" stays text={APP_OPEN_ONLY} />}
         </>
       )}
     </>

@@ -45,7 +45,12 @@ export function QuiltNotices({ onOpen }: { onOpen: () => void }) {
       {caution && <Notice key={revision} tone="warning" text={caution} />}
       {pinned && <Notice tone="warning" text={`Pinned to ${pinned.name}`} onPress={onOpen} />}
       {!!legend && (
-        <Notice tone={top?.warnings.length ? "warning" : "info"} text={legend} onPress={onOpen} />
+        <Notice
+          tone={top?.warnings.length ? "warning" : "info"}
+          stays={!!top?.warnings.length}
+          text={legend}
+          onPress={onOpen}
+        />
       )}
       {!!credits && (
         <Notice

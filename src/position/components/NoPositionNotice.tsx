@@ -16,7 +16,7 @@ export function NoPositionNotice({ onPress }: NoPositionProps) {
   return lastFix ? (
     <LostNotice onPress={onPress} />
   ) : (
-    <Notice text="No position" onPress={onPress} />
+    <Notice stays text="No position" onPress={onPress} />
   );
 }
 

@@ -72,6 +72,7 @@ export function StartDeck({ onLock }: { onLock: () => void }) {
         <IconButton icon="close" label="Close" onPress={closeSheets} />
         <View style={styles.tabs}>
           <Segments
+            tight
             title="Controls"
             options={names.map((name) => ({ value: name, label: name }))}
             value={chosen.panel}

@@ -19,6 +19,8 @@ import { useAppearance } from "@/ui/useAppearance";
 
 /** The burn's type size, as a part of the height that the labels and notices leave. */
 const FIGURE_SHARE = { portrait: 0.145, landscape: 0.34 };
+/** The width of "+0:00" in type sizes, with some to spare for a wide font. */
+const COUNTDOWN_EMS = 3;
 const LABELS_HEIGHT = 110;
 const NOTICE_HEIGHT = 50;
 /** Upright on a short phone, the figures give up some height so that the picture can be read. */
@@ -37,10 +39,12 @@ export function StartScreen() {
   const landscape = width > height;
   const { message, soundFault } = useSnapshot(startTimer);
   const notices = [message, soundFault].filter(Boolean).length;
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const room = height - top - bottom - LABELS_HEIGHT - notices * NOTICE_HEIGHT;
   const upright = room < SHORT.room ? SHORT.share : FIGURE_SHARE.portrait;
-  const size = Math.round(room * (landscape ? FIGURE_SHARE.landscape : upright));
+  const byHeight = room * (landscape ? FIGURE_SHARE.landscape : upright);
+  const across = (width - left - right) / (landscape ? 2 : 1) - 2 * spacing.sm;
+  const size = Math.round(Math.min(byHeight, across / COUNTDOWN_EMS));
   const touches = { pointerEvents: locked ? "none" : "auto" } as const;
   return (
     <Screen>

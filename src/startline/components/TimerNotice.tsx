@@ -9,6 +9,10 @@ export function TimerNotice({ onPress }: { onPress: () => void }) {
   if (second === null || !isStarting({ second })) return null;
   const time = countdownText(Math.abs(second));
   return (
-    <Notice text={second > 0 ? `Gun in ${time}` : `${time} since the gun`} onPress={onPress} />
+    <Notice
+      stays
+      text={second > 0 ? `Gun in ${time}` : `${time} since the gun`}
+      onPress={onPress}
+    />
   );
 }

@@ -30,9 +30,11 @@ export function WeatherNotices() {
   return (
     <>
       {error && <Notice tone="danger" text={`Weather could not be opened: ${error}`} />}
-      {forecast.isSample && <Notice tone="warning" text="Sample forecast: not real weather" />}
+      {forecast.isSample && (
+        <Notice tone="warning" stays text="Sample forecast: not real weather" />
+      )}
       {endMs < nowMs && (
-        <Notice tone="warning" text={`Forecast ended ${format.age(endMs, nowMs)}`} />
+        <Notice tone="warning" stays text={`Forecast ended ${format.age(endMs, nowMs)}`} />
       )}
       {absent.length > 0 && <Notice text={absence} />}
       {pinned && (

@@ -47,6 +47,7 @@ export function ProtectionNotices({
       {s63Notices(inView, nowMs).map(({ code, message }) => (
         <Notice
           key={`${code} ${disagrees}`}
+          stays
           tone="warning"
           text={code in BRIEFLY ? `${sseLabel(code as SseCode)}: ${BRIEFLY[code]}` : message}
           onPress={() => onOpen(FOR_RENEWAL.includes(code) ? "/charts/permits" : "/charts")}

@@ -19,5 +19,7 @@ export function SatelliteNotice({ onPress }: { onPress: () => void }) {
   if (!on) return null;
   if (rehearsing) return <Notice text="Satellite link: rehearsal" onPress={onPress} />;
   if (phase === "idle") return <Notice text="Satellite link on" onPress={onPress} />;
-  return <Notice tone="warning" text={`Satellite link: ${PHASE_WORDS[phase]}`} onPress={onPress} />;
+  return (
+    <Notice tone="warning" stays text={`Satellite link: ${PHASE_WORDS[phase]}`} onPress={onPress} />
+  );
 }

@@ -9,6 +9,7 @@ export const SHARE_BYTES = {
   tiles: 112 * MB,
   weather: 80 * MB,
   charts: 64 * MB,
+  weatherParts: 24 * MB,
   vectorTiles: 24 * MB,
   rasterBlocks: 16 * MB,
   baseChart: 8 * MB,

@@ -1,3 +1,4 @@
+import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
 import { type Job, stage } from "@/jobs/job";
 import { bboxOfLattice, cornersOf, degreesAt } from "@/weather/cut/lattice";
 import type { CutPlan, CutStep } from "@/weather/cut/plan";
@@ -25,11 +26,23 @@ export function* cutFields(
   }
 }
 
-function* fieldsAt({ forecast, origin }: CutSource, quantity: NamedQuantity, step: CutStep) {
+/** Areas are widened to blocks of this many of the source's cells, so that like cuts share parts. */
+const BLOCK_CELLS = 16;
+
+function inBlocks(area: Bbox, blockDeg: number): Bbox {
+  const down = (deg: number) => Math.floor(deg / blockDeg) * blockDeg;
+  const up = (deg: number) => Math.ceil(deg / blockDeg) * blockDeg;
+  const [south, west, north] = area;
+  const widthDeg = up(west + bboxWidthDeg(area)) - down(west);
+  return bboxFromSpan(Math.max(-90, down(south)), down(west), Math.min(90, up(north)), widthDeg);
+}
+
+function* fieldsAt(source: CutSource, quantity: NamedQuantity, step: CutStep) {
+  const { forecast, origin, model } = source;
   const { lattice, timeMs } = step;
   const meanFromMs = quantity === "precipitation" ? step.sinceMs : undefined;
   if (meanFromMs !== undefined && meanFromMs < origin.runTimeMs) return [];
-  const area = bboxOfLattice(lattice);
+  const area = inBlocks(bboxOfLattice(lattice), BLOCK_CELLS * model.resolutions[0]);
   const sampler = yield* forecast.sampler(quantity, meanFromMs ?? timeMs, timeMs, area);
   const moments =
     meanFromMs === undefined

@@ -4,6 +4,7 @@ import { plainBytes } from "@/bytes/source";
 import { awaited, type Job } from "@/jobs/job";
 import { type GribField, type GribIndex, isUsable, type UsableField } from "@/weather/grib/field";
 import type { GridPart } from "@/weather/grib/grids/grid";
+import { complex, complexHead } from "@/weather/grib/packings/complex";
 import { damagedValues, SPARE_BYTES } from "@/weather/grib/packings/packing";
 import { straightenRows } from "@/weather/grib/packings/secondOrderRows";
 import { simple } from "@/weather/grib/packings/simple";
@@ -19,40 +20,82 @@ const cache = boundedCache<Float32Array | Uint8Array>(
   (entry) => entry.byteLength + ENTRY_BYTES,
 );
 
+/** Small parts of large fields, which outlast the whole fields that a long forecast sweeps through. */
+const parts = boundedCache<Float32Array>("weatherParts", (part) => part.byteLength + ENTRY_BYTES);
+
+const keyOf = (index: GribIndex, field: GribField) => `${index.serial}:${field.data.offset}`;
+
 /**
  * A field's values in the file's own units, row by row as its grid locates them, with NaN where
  * one is missing. The array is shared, so the caller must not change it.
  */
 export function* fieldValues(index: GribIndex, field: GribField): Job<Float32Array> {
-  const key = `${index.serial}:${field.data.offset}`;
+  const key = keyOf(index, field);
   const cached = cache.get(key);
   if (cached) return cached as Float32Array;
   const { grid, values } = yield* unpackField(index, field);
   const arranged = grid.arrange(values);
   cache.set(key, arranged);
+  cache.delete(`${key} head`);
   return arranged;
 }
 
 /** Below this many points a field is worth unpacking whole, and so caching, for a smaller part. */
 const LARGE_FIELD = 200_000;
 
-/** The values of a part of a field. Of a small part in simple packing, only its rows are read. */
+/** Whether the packed values are the grid's points, one for one. */
+const isFull = ({ grid, packing, bitmap }: UsableField) =>
+  !bitmap && (packing.count ?? grid.pointCount) === grid.pointCount;
+
+/** The values of a part of a field, for which as little is unpacked as its packing allows. */
 export function* partValues(
   index: GribIndex,
   field: UsableField,
-  { cut, band }: GridPart,
+  part: GridPart,
 ): Job<Float32Array> {
-  const { grid, packing, data, bitmap } = field;
+  const { grid, packing, data } = field;
   const { pointCount } = grid;
+  const { band } = part;
   const isSeekable =
-    !bitmap &&
-    packingOf(packing) === simple &&
-    (packing.count ?? pointCount) === pointCount &&
-    data.length * 8 >= pointCount * packing.bits;
+    isFull(field) && packingOf(packing) === simple && data.length * 8 >= pointCount * packing.bits;
   const widestBand = pointCount / (pointCount < LARGE_FIELD ? 16 : 4);
-  if (!band || !isSeekable || band[1] - band[0] > widestBand) {
-    return cut(yield* fieldValues(index, field));
+  if (band && isSeekable && band[1] - band[0] <= widestBand) {
+    return yield* soughtPart(index, field, part, band);
   }
+  if (pointCount < LARGE_FIELD || part.grid.pointCount > pointCount / 8) {
+    return part.cut(yield* fieldValues(index, field));
+  }
+  const key = `${keyOf(index, field)} ${part.grid.bbox}`;
+  const values = parts.get(key) ?? part.cut(yield* valuesUpTo(index, field, band?.[1]));
+  parts.set(key, values);
+  return values;
+}
+
+/**
+ * Complex packing must be read from its start, but can stop early. A view that then moves past that
+ * point gets the whole field, so that panning never unpacks one more than twice.
+ */
+function* valuesUpTo(index: GribIndex, field: UsableField, end?: number): Job<Float32Array> {
+  const { grid, packing, data } = field;
+  const key = keyOf(index, field);
+  const held = (cache.get(key) ?? cache.get(`${key} head`)) as Float32Array | undefined;
+  if (held && end && held.length >= end) return held;
+  if (held || !end || !isFull(field) || packingOf(packing) !== complex) {
+    return yield* fieldValues(index, field);
+  }
+  const bytes = yield* readRange(index, data.offset, data.length + SPARE_BYTES);
+  const head = yield* complexHead(packing, bytes, grid.pointCount, end);
+  cache.set(`${key} head`, head);
+  return head;
+}
+
+/** In simple packing, only the part's rows are read. */
+function* soughtPart(
+  index: GribIndex,
+  { packing, data }: UsableField,
+  { cut }: GridPart,
+  band: NonNullable<GridPart["band"]>,
+): Job<Float32Array> {
   // Every eighth value starts on a byte.
   const first = band[0] - (band[0] % 8);
   const count = band[1] - first;

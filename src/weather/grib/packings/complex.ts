@@ -4,6 +4,7 @@ import { readBits, WORD_BITS } from "@/weather/grib/packings/bits";
 import { type Groups, ListReader, requireGroups } from "@/weather/grib/packings/groups";
 import {
   damagedValues,
+  type Packing,
   type PackingHeader,
   requireBits,
   scaling,
@@ -32,10 +33,14 @@ interface Unpacking extends Groups {
 }
 
 /** GRIB 2 templates 5.2 and 5.3: groups, and groups of first or second differences. */
-export function* complex(
+export const complex: Packing = (header, data, count) => complexHead(header, data, count, count);
+
+/** The first `wanted` values, and perhaps some more. */
+export function* complexHead(
   header: PackingHeader,
   data: Uint8Array,
   count: number,
+  wanted: number,
 ): Job<Float32Array> {
   const { section } = header;
   const isDifferenced = header.kind === "2.3";
@@ -49,6 +54,7 @@ export function* complex(
   if (hasNoValues || unsigned(section, 31, 4) === 0) return new Float32Array(count).fill(base);
 
   const groups = readGroups(header, data, (order + 1) * seedBytes * 8, count);
+  const length = wanted < count ? endOfGroup(groups.lengths, wanted) : count;
   const seed = (index: number) => (seedBytes ? signed(data, index * seedBytes, seedBytes) : 0);
   const field: Unpacking = {
     references: groups.references,
@@ -56,7 +62,7 @@ export function* complex(
     lengths: groups.lengths,
     position: groups.position,
     data,
-    values: new Float32Array(count),
+    values: new Float32Array(length),
     base,
     step,
     referenceBits: header.bits,
@@ -69,11 +75,17 @@ export function* complex(
     last: 0,
     slope: 0,
   };
-  while (field.done < count) {
+  while (field.done < length) {
     if (field.done > 0) yield;
-    unpackGroups(field, Math.min(count, field.done + VALUES_PER_SLICE));
+    unpackGroups(field, Math.min(length, field.done + VALUES_PER_SLICE));
   }
   return field.values;
+}
+
+function endOfGroup(lengths: Int32Array, wanted: number): number {
+  let end = 0;
+  for (let group = 0; end < wanted; group++) end += lengths[group];
+  return end;
 }
 
 function readGroups(header: PackingHeader, data: Uint8Array, start: number, count: number): Groups {

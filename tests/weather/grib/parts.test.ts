@@ -1,0 +1,34 @@
+import { memorySource } from "@/bytes/source";
+import { runJob } from "@/jobs/runner";
+import { indexGrib } from "@/weather/grib/gribIndex";
+import { fieldValues, partValues, unpackField } from "@/weather/grib/values";
+import { corpusBytes, describeCorpus } from "@tests/support/corpus";
+
+/** In an order that stops early, reuses what is held, goes past it, and comes back. */
+const AREAS = [
+  [36, -32, 51, -1],
+  [36, 100, 51, 131],
+  [89, 0, 90, 5],
+  [35.75, -32, 51, -1],
+  [-40, 170, -30, -170],
+  [36, -32, 51, -1],
+];
+
+describeCorpus("parts of a global field", () => {
+  test.each([
+    ["gfs-global-0p25-uv-spatial-diff.grib2", AREAS],
+    ["gfs-global-0p25-uv-spatial-diff.grib2", [[-90, -10, -80, 10]]],
+    ["ecmwf-ifs-global-0p25-ccsds.grib2", AREAS],
+  ])("of %s are those of the whole", async (name, areas) => {
+    const index = await runJob(indexGrib(memorySource(corpusBytes(`grib/${name}`))));
+    const [field] = index.fields;
+    const { values: whole } = await runJob(unpackField(index, field));
+    const isSame = (a, b) => Buffer.from(a.buffer).equals(Buffer.from(b.buffer));
+    for (const area of areas) {
+      const part = field.grid.crop(area);
+      const values = await runJob(partValues(index, field, part));
+      expect([area, isSame(values, part.cut(whole))]).toEqual([area, true]);
+    }
+    expect(isSame(await runJob(fieldValues(index, field)), whole)).toBe(true);
+  });
+});

@@ -2,8 +2,8 @@ import { Argument, program } from "commander";
 import { messageOf } from "@/bytes/errors";
 import { runNode } from "./tools";
 
-/** The base chart and the tide stations always come first. */
-const DATA = ["scripts/baseChart/build.ts", "scripts/tideStations.ts"];
+/** The base chart, the tide stations and the empty database always come first. */
+const DATA = ["scripts/baseChart/build.ts", "scripts/tideStations.ts", "scripts/emptyDatabase.ts"];
 
 /** Each is quick when it has nothing to do. */
 const PARTS: Record<string, () => Promise<void>> = {

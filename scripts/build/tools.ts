@@ -1,6 +1,14 @@
 import { spawn } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, readdirSync, statSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import path from "node:path";
 
 export const root = path.resolve(__dirname, "../..");
@@ -40,4 +48,16 @@ export function runNode(args: string[]): Promise<void> {
     child.on("error", reject);
     child.on("close", (code) => (code === 0 ? resolve() : reject(new Error(output.trim()))));
   });
+}
+
+/** Writes a file of generated/ in one step, unless it was made from these same inputs. */
+export async function generate(name: string, inputs: string[], make: () => Promise<Uint8Array>) {
+  const output = path.join(root, "generated", name);
+  const [stampFile, stamp] = [`${output}.inputs`, fingerprint(inputs)];
+  const isMade = existsSync(output) && existsSync(stampFile);
+  if (isMade && readFileSync(stampFile, "utf8") === stamp) return;
+  mkdirSync(path.dirname(output), { recursive: true });
+  writeFileSync(`${output}.${process.pid}`, await make());
+  renameSync(`${output}.${process.pid}`, output);
+  writeFileSync(stampFile, stamp);
 }

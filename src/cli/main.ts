@@ -1,3 +1,4 @@
+import nodeModule from "node:module";
 import { Command } from "commander";
 import { addChartCommands } from "@/cli/commands/chart";
 import { addForecastCommands } from "@/cli/commands/forecast";
@@ -11,6 +12,9 @@ import { addStartLineCommands } from "@/cli/commands/startline";
 import { addTideCommands } from "@/cli/commands/tide";
 import { failWith } from "@/cli/output";
 import { description, version } from "../../package.json";
+
+// From Node 22, compiled code is kept between runs.
+(nodeModule as { enableCompileCache?(): unknown }).enableCompileCache?.();
 
 const program = new Command("fairlead")
   .description(description)

@@ -34,9 +34,11 @@ async function cutFrom(offers: Offer[], request: CorridorRequest) {
     offers.map(async ({ open, model }) => ({ ...(await open()), model })),
   );
   const { bytes, chosen } = await runJob(cutCorridor(request, sources));
-  const { boxBytes } = estimateCorridor(
-    { ...request, maxBytes: undefined, resolution: chosen.resolution, step: chosen.stepHours },
-    offers.map(({ model }) => model),
+  const { boxBytes } = await runJob(
+    estimateCorridor(
+      { ...request, maxBytes: undefined, resolution: chosen.resolution, step: chosen.stepHours },
+      offers.map(({ model }) => model),
+    ),
   );
   const sha256 = createHash("sha256").update(bytes).digest("hex");
   return { parts: [bytes], length: bytes.length, sha256, boxBytes, chosen };

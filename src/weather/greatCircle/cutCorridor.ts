@@ -46,8 +46,7 @@ export function* cutCorridor(
   const ladder = ladderOf(passage);
   const estimates: number[] = [];
   for (const quality of ladder) {
-    estimates.push(likelyBytes(passage, planParts(passage, quality), quality.coarseness));
-    yield;
+    estimates.push(yield* likelyBytes(passage, planParts(passage, quality), quality.coarseness));
   }
   return yield* bestWithin(request.maxBytes, estimates, (rung) =>
     cutAt(passage, ladder[rung], sources),
@@ -62,7 +61,7 @@ function* cutAt(
   const { coarseness } = quality;
   const { corridor, params } = passage.request;
   const planned = planParts(passage, quality);
-  checkParts(passage, planned, likelyBytes(passage, planned, coarseness));
+  checkParts(passage, planned, yield* likelyBytes(passage, planned, coarseness));
 
   const { isSample } = passage.models[0];
   const mark = writeCorridorSection({ isSample });

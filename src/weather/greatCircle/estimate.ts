@@ -1,4 +1,5 @@
 import { type ForecastModel, MAX_FORECAST_BYTES } from "@/api/forecasts";
+import type { Job } from "@/jobs/job";
 import { latticeOver } from "@/weather/cut/lattice";
 import { MAX_POINTS, plannedBytes } from "@/weather/cut/plan";
 import { PRODUCTS } from "@/weather/cut/products";
@@ -31,17 +32,18 @@ export interface CorridorEstimate {
 }
 
 /** Needs only the models' descriptions, so it costs no airtime. Throws `CorridorError`. */
-export function estimateCorridor(
+export function* estimateCorridor(
   request: CorridorRequest,
   models: readonly ForecastModel[],
-): CorridorEstimate {
+): Job<CorridorEstimate> {
   const passage = passageOf(request, models);
   const ladder = request.maxBytes === undefined ? [passage.asked] : ladderOf(passage);
   for (let rung = 0; ; rung++) {
     const { coarseness } = ladder[rung];
     const parts = planParts(passage, ladder[rung]);
-    const bytes = likelyBytes(passage, parts, coarseness);
-    if (rung < ladder.length - 1 && bytes > (request.maxBytes ?? Infinity)) continue;
+    const mostBytes = rung < ladder.length - 1 ? request.maxBytes : undefined;
+    const bytes = yield* likelyBytes(passage, parts, coarseness, mostBytes);
+    if (mostBytes !== undefined && bytes > mostBytes) continue;
     checkParts(passage, parts, bytes);
     return {
       bytes,
@@ -64,8 +66,13 @@ export function checkParts({ models }: Passage, parts: Part[], bytes: number): v
   }
 }
 
-/** Infinite where a grid is too large to be cut. */
-export function likelyBytes({ request }: Passage, parts: Part[], coarseness: number): number {
+/** Infinite where a grid is too large to be cut, or as soon as the count passes `mostBytes`. */
+export function* likelyBytes(
+  { request }: Passage,
+  parts: Part[],
+  coarseness: number,
+  mostBytes = Infinity,
+): Job<number> {
   let bytes = FILE_BYTES + POINT_BYTES * request.corridor.via.length;
   for (const { steps, quantities, resolution } of parts) {
     const fields = quantities.flatMap((quantity) => PRODUCTS[quantity]).length;
@@ -73,8 +80,9 @@ export function likelyBytes({ request }: Passage, parts: Part[], coarseness: num
     const bits = Math.max(1.2, 3.85 + 0.7 * Math.log2(resolution / coarseness));
     const counts = new Map<Window, number>();
     for (const step of steps) {
+      yield;
       const { rows, columns } = step.lattice;
-      if (rows * columns > MAX_POINTS) return Infinity;
+      if (rows * columns > MAX_POINTS || bytes > mostBytes) return Infinity;
       const known = counts.get(step.window);
       const points = known ?? keptPoints(step);
       counts.set(step.window, points);

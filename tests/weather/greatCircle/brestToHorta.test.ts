@@ -66,7 +66,7 @@ describeCorpus("ten days of wind from Brest to Horta", () => {
     async (_name, most, corridor) => {
       const { bytes } = await cut(corridor);
       expect(bytes.length).toBeLessThanOrEqual(most);
-      const estimate = estimateCorridor(requestOf(corridor), [source.model]);
+      const estimate = await runJob(estimateCorridor(requestOf(corridor), [source.model]));
       expect(Math.abs(estimate.bytes / bytes.length - 1)).toBeLessThan(0.15);
     },
     30_000,

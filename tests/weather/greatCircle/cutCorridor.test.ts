@@ -138,7 +138,7 @@ test.each([{}, { resolution: 1, step: 6 }, { maxBytes: 4000 }])(
 );
 
 test("says what the models cannot give", async () => {
-  const estimate = (more) => estimateCorridor(requestOf(more), [world.model, coast.model]);
+  const estimate = (more) => runJob(estimateCorridor(requestOf(more), [world.model, coast.model]));
   const pacific = {
     ...biscay,
     via: [
@@ -146,10 +146,16 @@ test("says what the models cannot give", async () => {
       { lat: 5, lon: -170 },
     ],
   };
-  expect(() => estimate({ params: ["wind", "waves"] })).toThrow("no waves in world");
-  expect(() => estimate({ days: 9 })).toThrow("days up to 5");
-  expect(() => estimate({ models: ["coast"], corridor: pacific })).toThrow("outside the area");
-  expect(estimate({ models: ["coast"] }).chosen.summary).toMatch("No model has wind for all");
+  await expect(estimate({ params: ["wind", "waves"] })).rejects.toThrow("no waves in world");
+  await expect(estimate({ days: 9 })).rejects.toThrow("days up to 5");
+  await expect(estimate({ models: ["coast"], corridor: pacific })).rejects.toThrow(
+    "outside the area",
+  );
+  expect((await estimate({ models: ["coast"] })).chosen.summary).toMatch(
+    "No model has wind for all",
+  );
+  expect(await estimate({ maxBytes: 1e9 })).toEqual(await estimate({}));
+  expect((await estimate({ maxBytes: 3000 })).bytes).toBeLessThanOrEqual(3000);
   const { chosen } = await cut({ models: ["coast", "world"], corridor: pacific });
   expect(chosen.summary).toMatch("coast has nothing for this corridor");
 });

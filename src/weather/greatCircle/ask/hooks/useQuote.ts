@@ -5,6 +5,7 @@ import { type CorridorOrder, quoteCorridor } from "@/api/corridors";
 import { ApiError } from "@/api/errors";
 import type { ForecastModel } from "@/api/forecasts";
 import { messageOf } from "@/bytes/errors";
+import { runJob } from "@/jobs/runner";
 import { estimateCorridor } from "@/weather/greatCircle/estimate";
 
 /** Editing must pause this long, so that a drag or a typed number asks once. */
@@ -17,9 +18,13 @@ export interface Quote {
   objection?: string;
 }
 
-function estimated(order: CorridorOrder, models: readonly ForecastModel[]): Quote {
+async function estimated(
+  order: CorridorOrder,
+  models: readonly ForecastModel[],
+  signal: AbortSignal,
+): Promise<Quote> {
   try {
-    const { bytes, boxBytes, chosen } = estimateCorridor(order, models);
+    const { bytes, boxBytes, chosen } = await runJob(estimateCorridor(order, models), { signal });
     return { size: { bytes, boxBytes, isExact: false }, summary: `Likely: ${chosen.summary}` };
   } catch (error) {
     return { objection: messageOf(error) };
@@ -53,7 +58,8 @@ export function useQuote(
     const stop = new AbortController();
     const timer = setTimeout(async () => {
       const exact = staysAboard ? undefined : await quoted(asked, stop.signal);
-      if (!stop.signal.aborted) setAnswer({ question, quote: exact ?? estimated(asked, models) });
+      const quote = exact ?? (await estimated(asked, models, stop.signal));
+      if (!stop.signal.aborted) setAnswer({ question, quote });
     }, PAUSE_MS);
     return () => {
       clearTimeout(timer);

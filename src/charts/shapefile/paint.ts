@@ -79,9 +79,9 @@ function addRing(points: number[], into: Commands): void {
 function pathOf(commands: Commands, { skia }: Graphics) {
   const builder = skia.PathBuilder.Make();
   builder.setFillType(EVEN_ODD);
-  for (const [verb, x, y] of commands) {
-    if (verb === MOVE) builder.moveTo(x, y);
-    else if (verb === LINE) builder.lineTo(x, y);
+  for (const command of commands) {
+    if (command[0] === MOVE) builder.moveTo(command[1], command[2]);
+    else if (command[0] === LINE) builder.lineTo(command[1], command[2]);
     else builder.close();
   }
   const path = builder.build();

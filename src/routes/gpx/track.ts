@@ -79,13 +79,20 @@ function findFarthest(xyz: Float64Array, span: Span, start: number, end: number)
   const pole = cross(a, b);
   const sine = Math.hypot(...pole);
   const [ahead, behind] = [cross(pole, a), cross(b, pole)];
-  const dot = (v: Vector, i: number) => v[0] * xyz[i] + v[1] * xyz[i + 1] + v[2] * xyz[i + 2];
   const chord = (v: Vector, i: number) =>
     Math.hypot(v[0] - xyz[i], v[1] - xyz[i + 1], v[2] - xyz[i + 2]);
   for (let i = start * 3; i < end * 3; i += 3) {
+    // Written out, since calls are slow on Hermes.
+    const x = xyz[i];
+    const y = xyz[i + 1];
+    const z = xyz[i + 2];
     // Ends under a metre apart, as on a round trip, give no direction to be abeam of.
-    const isAbeam = sine > 1e-7 && dot(ahead, i) >= 0 && dot(behind, i) >= 0;
-    const off = isAbeam ? Math.abs(dot(pole, i)) / sine : Math.min(chord(a, i), chord(b, i));
+    const isAbeam =
+      sine > 1e-7 &&
+      ahead[0] * x + ahead[1] * y + ahead[2] * z >= 0 &&
+      behind[0] * x + behind[1] * y + behind[2] * z >= 0;
+    const side = pole[0] * x + pole[1] * y + pole[2] * z;
+    const off = isAbeam ? (side < 0 ? -side : side) / sine : Math.min(chord(a, i), chord(b, i));
     if (off * SPHERE_RADIUS_M <= span.offM) continue;
     span.offM = off * SPHERE_RADIUS_M;
     span.farthest = i / 3;

@@ -21,7 +21,7 @@ const NEEDED = {
 };
 
 /** The round buttons, in the room that bars and notices leave. In too little they lie in a row. */
-export function ChartButtons() {
+export function ChartButtons({ withScale = true }: { withScale?: boolean }) {
   const [inRow, setInRow] = useState(false);
   const [hasZoom, setHasZoom] = useState(true);
   const [hasScale, setHasScale] = useState(true);
@@ -42,7 +42,7 @@ export function ChartButtons() {
               <RoundButton icon="layers" label="Layers" onPress={() => openSheet("/layers")} />
             </Guarded>
           </View>
-          <Guarded name="The scale bar">{hasScale && <ScaleBar />}</Guarded>
+          <Guarded name="The scale bar">{withScale && hasScale && <ScaleBar />}</Guarded>
         </View>
         <View style={group}>
           {hasZoom && <RoundButton icon="plus" label="Zoom in" onPress={() => zoomBy(1)} />}

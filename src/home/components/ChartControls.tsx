@@ -11,8 +11,10 @@ import { openSheet } from "@/home/components/openSheet";
 import { barCover } from "@/map/store";
 import { LegCard } from "@/routes/components/LegCard";
 import { routeLink } from "@/routes/components/links";
+import { activeLeg } from "@/routes/following";
 import { TideBar } from "@/tides/components/TideBar";
 import { DangerNotices } from "@/ui/DangerNotices";
+import { PANEL_FROM_WIDTH } from "@/ui/detents";
 import { Guarded } from "@/ui/Guarded";
 import { NoticeStack } from "@/ui/NoticeStack";
 import { sheetCover } from "@/ui/sheetCover";
@@ -25,15 +27,17 @@ const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 /** With less chart than this above a sheet, only the slider stays; with less again, nothing. */
 const ROOM_FOR_BUTTONS = 560;
 const ROOM_FOR_SLIDER = 280;
-/** A small phone on its side. */
-const LOW_WINDOW = 360;
-/** How many notices show before the lesser ones fold, in a tall strip of chart and a short one. */
-const NOTICES = { tall: 5, short: 3, from: 600 };
+/** A lower window than this is a phone on its side, and a lower strip of chart is short. */
+const HEIGHTS = { smallOnSide: 360, onSide: 440, short: 600 };
+/** In less, the scale bar of a phone on its side would run into the slider. */
+const WIDTH_FOR_SCALE = 760;
+/** How many notices show before the lesser ones fold. */
+const NOTICES = { short: 3, tall: 5, wide: 8 };
 
 /** Everything that floats over the chart. It keeps to the part that no sheet covers. */
 export function ChartControls() {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { bottom, left } = useSnapshot(sheetCover);
   const hasWeather = useSnapshot(activeWeather).times.length > 0;
   const room = bottom > 0 ? height - bottom : Infinity;
@@ -48,14 +52,28 @@ export function ChartControls() {
   const measureBars = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     barCover.bottom = marginBottom - bottom + spacing.sm + layout.height;
   };
-  const isLow = bottom > 0 || height < LOW_WINDOW;
   const hasButtons = room >= ROOM_FOR_BUTTONS;
+  const isOnSide = height < HEIGHTS.onSide;
+  const isShort = height - bottom < HEIGHTS.short;
+  const hasLeg = !!useSnapshot(activeLeg).routeId;
+  const isLow = bottom > 0 || height < HEIGHTS.smallOnSide || (isShort && hasLeg);
+  const shape = isShort ? "short" : width >= PANEL_FROM_WIDTH ? "wide" : "tall";
+  const leg = hasButtons && (
+    <Guarded name="A bar">
+      <LegCard onOpen={(id) => openSheet(routeLink(id))} />
+    </Guarded>
+  );
 
   return (
     // As a prop, because Reanimated inlines styles on the web, where "box-none" is no CSS value.
     <Animated.View
       pointerEvents="box-none"
-      style={[styles.frame, { top: insets.top, right: insets.right }, clear]}
+      style={[
+        styles.frame,
+        hasButtons && isOnSide && styles.between,
+        { top: insets.top, right: insets.right },
+        clear,
+      ]}
     >
       <View style={[styles.column, styles.uppermost]}>
         <Guarded name="A bar">
@@ -64,16 +82,23 @@ export function ChartControls() {
         <DangerNotices on="chart" />
       </View>
       <View style={[styles.column, styles.yielding]}>
-        <Guarded name="A bar">
-          {hasButtons && <LegCard onOpen={(id) => openSheet(routeLink(id))} />}
-        </Guarded>
-        <NoticeStack room={height - bottom < NOTICES.from ? NOTICES.short : NOTICES.tall}>
+        {!isOnSide && leg}
+        <NoticeStack room={NOTICES[shape]}>
           <ChartNotices />
         </NoticeStack>
+        {isOnSide && leg}
       </View>
-      <View style={[styles.rest, hasButtons && styles.forButtons]} onLayout={measureHead}>
-        {hasButtons && <ChartButtons />}
+      <View
+        style={[styles.rest, hasButtons && !isOnSide && styles.forButtons]}
+        onLayout={measureHead}
+      >
+        {hasButtons && !isOnSide && <ChartButtons />}
       </View>
+      {hasButtons && isOnSide && (
+        <View style={styles.flanks}>
+          <ChartButtons withScale={width - marginLeft >= WIDTH_FOR_SCALE} />
+        </View>
+      )}
       {room >= ROOM_FOR_SLIDER && (
         <View style={styles.column} onLayout={measureBars}>
           <Guarded name="A bar">
@@ -101,5 +126,8 @@ const styles = StyleSheet.create({
   // What still does not fit spills under the buttons, so that Menu stays on the screen.
   yielding: { flexShrink: 1, minHeight: 0, gap: 2 },
   rest: { flex: 1, pointerEvents: "box-none" },
+  // On its side, a phone has the buttons beside the bars instead of between them.
+  between: { paddingHorizontal: BUTTON_SIZE + spacing.lg + spacing.xs },
+  flanks: { position: "absolute", inset: spacing.sm, pointerEvents: "box-none" },
   forButtons: { minHeight: BUTTON_SIZE },
 });

@@ -42,23 +42,24 @@ function tap(at: GeoPoint): void {
 
 const longPress = (at: GeoPoint) => openAbout("/create", at);
 
-/** A link with `at` and `zoom` sets the view. */
-function useLinkedView(): void {
+/** A link with `at` and `zoom` sets the view. It stands alone, since every navigation renders it. */
+function LinkedView() {
   const { at, zoom } = useGlobalSearchParams();
   useEffect(() => {
     const centre = fromLinkParam(at);
     if (centre && Number(zoom) > 0) moveCamera(cameraAt(centre, Number(zoom)), false);
   }, [at, zoom]);
+  return null;
 }
 
 export function ChartScreen() {
-  useLinkedView();
   return (
     <>
       <Guarded name="The chart">
         <Chart />
       </Guarded>
       <ChartControls />
+      <LinkedView />
     </>
   );
 }

@@ -28,10 +28,16 @@ const guardRoute = ({ children }: { children: ReactNode }) => (
   <ErrorBoundary fallback={failedSheet}>{children}</ErrorBoundary>
 );
 
+const ROUTES = <Stack screenOptions={{ headerShown: false }} screenLayout={guardRoute} />;
+
+/** Apart from the shell, so that going to another sheet does not render the chart screen again. */
+function Sheets() {
+  return <SheetHost open={usePathname() !== "/"}>{ROUTES}</SheetHost>;
+}
+
 /** The chart, which never unmounts, with every route as a sheet over it. */
 export function Shell() {
   const { dark, colors } = useAppearance();
-  const pathname = usePathname();
   const [started, setStarted] = useState(false);
   useEffect(() => void startApp().then(() => setStarted(true)), []);
 
@@ -43,9 +49,7 @@ export function Shell() {
       <ErrorBoundary>
         <ChartScreen />
       </ErrorBoundary>
-      <SheetHost open={pathname !== "/"}>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={guardRoute} />
-      </SheetHost>
+      <Sheets />
       <Guarded name="A question">
         <PurchasePrompt />
         <SignInPrompt />

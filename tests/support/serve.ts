@@ -6,9 +6,13 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 
 /** Starts `fairlead serve` on a free loopback port. `stop` gives its exit code. */
-export async function serve(flags: string[], env: Record<string, string> = {}) {
+export async function serve(
+  flags: string[],
+  env: Record<string, string> = {},
+  program = ["--import=tsx", "src/cli/main.ts"],
+) {
   const dataDir = mkdtempSync(path.join(os.tmpdir(), "fairlead-serve-"));
-  const command = ["--import=tsx", "src/cli/main.ts", "serve", "--port=0", ...flags];
+  const command = [...program, "serve", "--port=0", ...flags];
   const child = spawn(process.execPath, command, {
     cwd: path.resolve(__dirname, "../.."),
     env: { ...process.env, DATABASE_URL: "", FAIRLEAD_DATA_DIR: dataDir, ...env },

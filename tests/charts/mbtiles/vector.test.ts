@@ -87,7 +87,10 @@ const pick = (chart, at) =>
   runJob(chart.pick({ ...viewOf(), at, radiusM: 100, format: createFormatters() }));
 
 async function painted(bytes, tile = TILE, view = viewOf()) {
-  const draw = (canvas, { graphics }) => [...chartOf(bytes).paint(canvas, tile, view, graphics)];
+  const chart = chartOf(bytes);
+  // Unpacking waits, which `draw` cannot, so the tile is loaded first.
+  await pick(chart, placeAt(128, 128));
+  const draw = (canvas, { graphics }) => [...chart.paint(canvas, tile, view, graphics)];
   return (await pictureOf([{ title: "Tile", draw }], await scene())).at;
 }
 

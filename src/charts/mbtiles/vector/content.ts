@@ -59,9 +59,10 @@ function addNautical(cell: CellBuilder, acronym: string, source: TileFeature): b
 
 function attributesOf(properties: Properties): Attributes {
   const attributes: Record<string, string> = {};
-  for (const [key, value] of Object.entries(properties)) {
-    const acronym = attributeCode(key.toUpperCase()) === undefined ? key : key.toUpperCase();
-    const text = valueText(value);
+  for (const key of Object.keys(properties)) {
+    const capitals = key.toUpperCase();
+    const acronym = attributeCode(capitals) === undefined ? key : capitals;
+    const text = valueText(properties[key]);
     // GDAL writes a list as "(2:1,3)" or as JSON.
     attributes[acronym] =
       attributeType(acronym) === "L" ? text.replace(/^\(\d+:|[[\]")\s]/g, "") : text;

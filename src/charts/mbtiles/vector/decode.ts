@@ -1,11 +1,10 @@
 import { VectorTile } from "@mapbox/vector-tile";
-import { buf as crc32 } from "crc-32";
-import { gunzipSync } from "fflate";
 import Pbf from "pbf";
 
 import { InputError, messageOf } from "@/bytes/errors";
-import { viewOf } from "@/bytes/source";
-import type { Job } from "@/jobs/job";
+import { joinBytes, memorySource } from "@/bytes/source";
+import { gunzipStream } from "@/files/archive/deflate";
+import { type Job, JobCancelled, stage } from "@/jobs/job";
 import type { TileAddress } from "@/map/tiles";
 
 const MAX_TILE_BYTES = 32 * 1024 * 1024;
@@ -24,34 +23,33 @@ export interface TileFeature {
 
 /** Every feature of a Mapbox vector tile, gzipped or not. */
 export function* decodeTile(stored: Uint8Array, tile: TileAddress): Job<TileFeature[]> {
-  const checked = <T>(read: () => T): T => {
-    try {
-      return read();
-    } catch (error) {
-      const name = `${tile.zoom}/${tile.x}/${tile.y}`;
-      throw new InputError(`Vector tile ${name} is damaged (${messageOf(error)}).`);
-    }
-  };
-  const pbf = new Pbf(checked(() => unpacked(stored)));
+  try {
+    return yield* featuresIn(new Pbf(yield* stage(0, 0, unpacked(stored))), tile);
+  } catch (error) {
+    if (error instanceof JobCancelled) throw error;
+    const cause = error instanceof InputError ? "it cannot be unpacked" : messageOf(error);
+    throw new InputError(`Vector tile ${tile.zoom}/${tile.x}/${tile.y} is damaged (${cause}).`);
+  }
+}
+
+function* featuresIn(pbf: Pbf, tile: TileAddress): Job<TileFeature[]> {
   // The library is typed for a later pbf, whose reader has the same methods.
-  const { layers } = checked(() => new VectorTile(pbf as never));
-  checked(() => insist(pbf.pos === pbf.length, "it is cut short"));
+  const { layers } = new VectorTile(pbf as never);
+  insist(pbf.pos === pbf.length, "it is cut short");
   const features: TileFeature[] = [];
   for (const [name, layer] of Object.entries(layers)) {
     for (let i = 0; i < layer.length; i++) {
-      checked(() => {
-        const feature = layer.feature(i);
-        const { type, properties } = feature;
-        // Private, but the only way to the outline without `loadGeometry`: see `readPaths`.
-        const start: number = feature["_geometry"];
-        const kind = KINDS[type];
-        if (!kind || start < 0) return;
-        insist(!Object.values<unknown>(properties).includes(undefined), "a value is missing");
-        pbf.pos = start;
-        const paths = readPaths(pbf, layer.extent, 2 ** tile.zoom);
-        features.push({ layer: name, properties, kind, paths });
-      });
       if (i % 64 === 0) yield;
+      const feature = layer.feature(i);
+      const { type, properties } = feature;
+      // Private, but the only way to the outline without `loadGeometry`: see `readPaths`.
+      const start: number = feature["_geometry"];
+      const kind = KINDS[type];
+      if (!kind || start < 0) continue;
+      insist(!Object.values<unknown>(properties).includes(undefined), "a value is missing");
+      pbf.pos = start;
+      const paths = readPaths(pbf, layer.extent, 2 ** tile.zoom);
+      features.push({ layer: name, properties, kind, paths });
     }
   }
   return features;
@@ -61,20 +59,24 @@ function insist(isSound: boolean, fault: string): void {
   if (!isSound) throw new Error(fault);
 }
 
-function unpacked(stored: Uint8Array): Uint8Array {
+function* unpacked(stored: Uint8Array): Job<Uint8Array> {
   if (stored[0] !== 0x1f || stored[1] !== 0x8b) return stored;
-  const trailer = viewOf(stored.subarray(-8));
-  insist(trailer.getUint32(4, true) <= MAX_TILE_BYTES, "it is cut short, or over 32 MB");
-  const bytes = gunzipSync(stored);
-  insist(crc32(bytes) === trailer.getInt32(0, true), "its checksum is wrong");
-  return bytes;
+  const stream = gunzipStream(memorySource(stored));
+  const pieces: Uint8Array[] = [];
+  let length = 0;
+  for (let piece = yield* stream(); piece; piece = yield* stream()) {
+    insist((length += piece.length) <= MAX_TILE_BYTES, "it is over 32 MB");
+    pieces.push(piece);
+  }
+  return joinBytes(pieces);
 }
 
 /** The library's own reader repeats a damaged "close" millions of times, until memory runs out. */
 function readPaths(pbf: Pbf, extent: number, worldTiles: number): number[][] {
   const end = pbf.readVarint() + pbf.pos;
   const paths: number[][] = [];
-  let [x, y] = [0, 0];
+  let x = 0;
+  let y = 0;
   let path: number[] = [];
   while (pbf.pos < end) {
     const word = pbf.readVarint();

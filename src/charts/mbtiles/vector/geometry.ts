@@ -30,9 +30,17 @@ export class CellBuilder {
     for (const geometry of this.geometriesOf(source, depthM)) {
       const index = this.features.length;
       const group = /^(DEPARE|DRGARE|LNDARE|UNSARE)$/.test(what.class) ? 1 : 2;
-      this.features.push({ ...what, index, id: index, group, geometry, related: [] });
+      this.features.push({
+        class: what.class,
+        attributes: what.attributes,
+        index,
+        id: index,
+        group,
+        geometry,
+        related: [],
+      });
       this.boxes.push(this.box);
-      include(this.extent, ...this.box);
+      include(this.extent, this.box[0], this.box[1], this.box[2], this.box[3]);
       this.box = emptyBounds();
       this.bytes += FEATURE_BYTES;
     }

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   Easing,
@@ -102,7 +102,10 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
     borderColor: colors.separator,
     boxShadow: `0 0 24px ${colors.shadow}`,
   };
-  const stock = dark ? DarkTheme : DefaultTheme;
+  const routerTheme = useMemo(() => {
+    const stock = dark ? DarkTheme : DefaultTheme;
+    return { ...stock, colors: { ...stock.colors, background: colors.surface } };
+  }, [dark, colors.surface]);
   const controls = {
     bottomInset: wide || keyboard > 0 ? 0 : insets.bottom,
     setDetent,
@@ -125,11 +128,7 @@ export function SheetHost({ open, children }: { open: boolean; children: ReactNo
         <SheetControlsContext value={controls}>
           {open && !wide && !screen && <SheetGrabber raised={detent === "full"} onPress={toggle} />}
           <DangerNotices on="sheet" style={styles.dangers} />
-          <ThemeProvider
-            value={{ ...stock, colors: { ...stock.colors, background: colors.surface } }}
-          >
-            {children}
-          </ThemeProvider>
+          <ThemeProvider value={routerTheme}>{children}</ThemeProvider>
         </SheetControlsContext>
       </Animated.View>
     </View>

@@ -78,7 +78,8 @@ export function RoutingSheet() {
     const used = files.map(({ id }) => id).filter((id) => !skippedGribIds.includes(id));
     if (!(await startRouting(used, timeMs))) return;
     ranFromMs.current = timeMs;
-    router.navigate("/routing/result");
+    // In a task of its own, since this one already renders the form and the pins.
+    setTimeout(() => router.navigate("/routing/result"));
   };
   const include = (id: string, on: boolean) => {
     const others = skippedGribIds.filter((skipped) => skipped !== id);

@@ -120,8 +120,10 @@ function shortestChord(stretch: Stretch, point: Vector, best: number): number {
     return first > second && first < best ? shortestChord(halves[0], point, best) : best;
   }
   const cos = dot(from, to);
-  const ofFrom = dot(point, from) - cos * dot(point, to);
-  const ofTo = dot(point, to) - cos * dot(point, from);
+  const alongFrom = dot(point, from);
+  const alongTo = dot(point, to);
+  const ofFrom = alongFrom - cos * alongTo;
+  const ofTo = alongTo - cos * alongFrom;
   if (ofFrom <= 0 || ofTo <= 0) return Math.min(best, chord(point, from), chord(point, to));
   return Math.min(best, chord(point, between(from, to, ofTo / (ofFrom + ofTo))));
 }
@@ -184,10 +186,13 @@ export class TrackGauge {
     return length < limit ? metresOf(length) : Infinity;
   }
 
-  /** To the nearest edge, within a metre. Zero if the track enters the box. */
-  toBoxM({ box }: Target): number {
+  /**
+   * To the nearest edge, within a metre. Zero if the track enters the box. `middleM`, from
+   * `toMiddleM`, rules out most of the track.
+   */
+  toBoxM({ box }: Target, middleM: number): number {
     const ruler = rulerTo(box);
-    const metres = stretchToBoxM(this.track, ruler(this.track.middle), ruler, Infinity);
+    const metres = stretchToBoxM(this.track, ruler(this.track.middle), ruler, middleM);
     return metres <= PRECISION_M ? 0 : metres;
   }
 }

@@ -69,7 +69,7 @@ export function searchCatalogue(
   const { bbox, near, withinM = Infinity, offset = 0, limit = PAGE_SIZE } = query;
   let cards = named(indexOf(entries), fold(query.name ?? ""));
   const count = cards.length;
-  if (bbox || near) cards = cards.filter(({ target }) => target);
+  if (bbox || near) cards = placed(cards);
   const unplaced = count - cards.length;
   if (bbox) cards = cards.filter(({ target }) => target && bboxesMeet(target.box, bbox));
   if (!near) {
@@ -79,6 +79,14 @@ export function searchCatalogue(
   const { first, total } = nearest(cards, new TrackGauge(near), withinM, offset + limit);
   const page = first.slice(offset).map(({ entry, distanceM }) => ({ ...entry, distanceM }));
   return { entries: page, total, unplaced };
+}
+
+/** Most catalogues place every chart, and are spared a copy. */
+function placed(cards: Card[]): Card[] {
+  for (let i = 0; i < cards.length; i++) {
+    if (!cards[i].target) return cards.filter(({ target }) => target);
+  }
+  return cards;
 }
 
 function named(cards: Card[], phrase: string): Card[] {
@@ -94,7 +102,7 @@ function named(cards: Card[], phrase: string): Card[] {
 
 /** A chart's middle is cheap to measure to, and settles most. Only the rest go by their edges. */
 function nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: number) {
-  const reached: { entry: HarbourEntry; target: Target; middleM: number }[] = [];
+  const reached: { entry: HarbourEntry; target: Target; middleM: number; boxM?: number }[] = [];
   const lastOfPageM = () =>
     new Float64Array(reached.map(({ middleM }) => middleM)).sort()[count - 1] ?? Infinity;
   let [reachM, nextReview] = [withinM, count];
@@ -103,8 +111,9 @@ function nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: numbe
     if (!target) continue;
     const middleM = gauge.toMiddleM(target, reachM + target.radiusM);
     if (middleM === Infinity) continue;
-    if (middleM > withinM && gauge.toBoxM(target) > withinM) continue;
-    reached.push({ entry, target, middleM });
+    const boxM = middleM > withinM ? gauge.toBoxM(target, middleM) : undefined;
+    if (boxM !== undefined && boxM > withinM) continue;
+    reached.push({ entry, target, middleM, boxM });
     // With no limit all count as found, and only those that may make the page need measuring.
     if (withinM === Infinity && reached.length >= nextReview) {
       [reachM, nextReview] = [lastOfPageM(), reached.length * 1.25];
@@ -113,7 +122,11 @@ function nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: numbe
   const furthestM = lastOfPageM();
   const first = reached
     .filter(({ middleM, target }) => middleM - target.radiusM <= furthestM)
-    .map(({ entry, target }) => ({ entry, target, distanceM: Math.floor(gauge.toBoxM(target)) }))
+    .map(({ entry, target, middleM, boxM }) => ({
+      entry,
+      target,
+      distanceM: Math.floor(boxM ?? gauge.toBoxM(target, middleM)),
+    }))
     // Of those that the boat is on, the harbour plan comes before the coastal sheet.
     .sort((a, b) => a.distanceM - b.distanceM || a.target.radiusM - b.target.radiusM)
     .slice(0, count);

@@ -38,7 +38,8 @@ export function* surveyLayer(name: string, files: LayerFiles): Job<Survey> {
     for (const shape of content.shapes) {
       const { extent, xy, row } = shape;
       vertexCount += xy.length / 2;
-      for (const box of [block[4], whole]) include(box, extent, 0);
+      include(block[4], extent, 0);
+      include(whole, extent, 0);
       if (extent[2] - extent[0] > 0.5 && files.header.kind === "point") {
         for (let at = 0; at < xy.length; at += 2) widen(pacific, (xy[at] + 0.5) % 1, xy[at + 1]);
       } else include(pacific, extent, extent[0] < 0.5 ? 0.5 : -0.5);
@@ -87,9 +88,9 @@ export function* surveyLayer(name: string, files: LayerFiles): Job<Survey> {
   return { layer, bbox: isAcross ? boxOf(pacific, 0.5) : boxOf(whole, 0), warnings };
 }
 
-function include(box: Extent, [left, top, right, bottom]: Extent, shift: number): void {
-  widen(box, left + shift, top);
-  widen(box, right + shift, bottom);
+function include(box: Extent, extent: Extent, shift: number): void {
+  widen(box, extent[0] + shift, extent[1]);
+  widen(box, extent[2] + shift, extent[3]);
 }
 
 function boxOf([left, top, right, bottom]: Extent, shift: number): Bbox {

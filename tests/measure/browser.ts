@@ -1,16 +1,36 @@
 /** Drives the built app in Chromium and prints the figures that bench/browser.ts reports. */
 import { openApp } from "@tests/support/browser";
 import { chartSettled, viewChart } from "@tests/support/chart";
-import { corpusPath } from "@tests/support/corpus";
 import { amongTargets } from "@tests/measure/ais";
+import { importEveryKind } from "@tests/measure/imports";
 import { routingTasksMs } from "@tests/measure/routing";
 import { fixToScreenMs } from "@tests/measure/startLine";
+import { longestTaskMs } from "@tests/measure/trace";
 
 const PAN_FRAMES = 240;
 const SLIDER_STEPS = 20;
 
+async function framesWhileStill(app) {
+  await app.page.waitForTimeout(2000);
+  await chartSettled(app);
+  await app.page.evaluate(() => {
+    const { prototype } = WebGL2RenderingContext;
+    const { clear } = prototype;
+    globalThis.clears = 0;
+    prototype.clear = function (mask) {
+      globalThis.clears++;
+      clear.call(this, mask);
+    };
+  });
+  await app.page.waitForTimeout(3000);
+  const frames = await app.page.evaluate(() => globalThis.clears);
+  await app.button("Zoom in").click();
+  await app.page.waitForFunction((before) => globalThis.clears > before, frames);
+  return frames;
+}
+
 async function measure() {
-  const app = await openApp({ at: "/weather", tier: "full" });
+  const app = await openApp({ tier: "full" });
   const { page } = app;
   const devTools = await app.context.newCDPSession(page);
   // In the page's own CPU time, which leaves out waiting for the software rasteriser.
@@ -24,15 +44,7 @@ async function measure() {
     await work();
     return (await read()) - before;
   };
-  const longestTaskOf = async (work) => {
-    await app.context
-      .browser()
-      .startTracing(page, { categories: ["toplevel", "devtools.timeline"] });
-    await work();
-    const { traceEvents } = JSON.parse(String(await app.context.browser().stopTracing()));
-    const calls = traceEvents.filter(({ name }) => /^(FunctionCall|RunMicrotasks)$/.test(name));
-    return calls.reduce((most, { tdur = 0 }) => Math.max(most, tdur), 0) / 1000;
-  };
+  const longestTaskOf = (work) => longestTaskMs(app, work);
   const pan = async () => {
     await page.mouse.move(195, 300);
     await page.mouse.down();
@@ -43,10 +55,7 @@ async function measure() {
     await page.mouse.up();
   };
 
-  const importTaskMs = await longestTaskOf(async () => {
-    await app.importFile(corpusPath("grib/route-gfs-biscay-16d-gust-rain-cloud.grb2"));
-    await page.getByText(/^Forecast ended/).waitFor();
-  });
+  const importTasksMs = await importEveryKind(app, longestTaskOf);
 
   await viewChart(app, { lat: 46, lon: -5 }, 7);
   const panFrameMs = (await scriptMsOf(pan)) / PAN_FRAMES;
@@ -58,13 +67,6 @@ async function measure() {
     }
   });
 
-  await page.goto("/charts");
-  await app.importFile(corpusPath("s57/chesapeake/US5MD1MC/US5MD1MC.000"));
-  await page
-    .getByText(/US5MD1MC|draught/i)
-    .first()
-    .waitFor();
-  await page.waitForTimeout(2000);
   await viewChart(app, { lat: 38.975, lon: -76.47 }, 15);
   const chartPanFrameMs = (await scriptMsOf(pan)) / PAN_FRAMES;
   await chartSettled(app);
@@ -72,6 +74,8 @@ async function measure() {
   await page.reload({ waitUntil: "commit" });
   await page.locator('[aria-label="Chart"][aria-busy="false"]').waitFor({ state: "attached" });
   const usableMs = await page.evaluate(() => performance.now());
+
+  const stillFrames = await framesWhileStill(app);
 
   const ais = await amongTargets(app, async () => ({
     aisPanFrameMs: (await scriptMsOf(pan)) / PAN_FRAMES,
@@ -85,7 +89,8 @@ async function measure() {
     panFrameMs,
     chartPanFrameMs,
     sliderStepMs: sliderMs / SLIDER_STEPS,
-    importTaskMs,
+    importTasksMs,
+    stillFrames,
     ...(await routingTasksMs()),
     fixToScreenMs: await fixToScreenMs(),
   };

@@ -2,6 +2,7 @@
 import { openApp } from "@tests/support/browser";
 import { chartSettled, viewChart } from "@tests/support/chart";
 import { corpusPath } from "@tests/support/corpus";
+import { longestTaskMs } from "@tests/measure/trace";
 
 const PASSAGES = {
   oceanRoutingTaskMs: {
@@ -16,26 +17,17 @@ const PASSAGES = {
   },
 };
 
-async function longestTaskMs(app, passage) {
-  const { page, context } = app;
+async function routingTaskMs(app, passage) {
+  const { page } = app;
   await page.evaluate((form) => (localStorage.routing = form), JSON.stringify(passage));
   await viewChart(app, passage.from, 5, "/routing");
   await app.button("Run routing").waitFor();
-  await context.browser().startTracing(page, { categories: ["toplevel", "devtools.timeline"] });
-  await app.button("Run routing").click();
-  // To the end: the run is stored, and its isochrones and table are drawn.
-  await page.getByRole("table").waitFor();
-  await chartSettled(app);
-  const { traceEvents } = JSON.parse(String(await context.browser().stopTracing()));
-  // A worker's tasks hold nothing up.
-  const main = traceEvents.filter(({ args }) => args?.name === "CrRendererMain");
-  const calls = traceEvents.filter(
-    ({ name, pid, tid }) =>
-      /^(FunctionCall|RunMicrotasks)$/.test(name) &&
-      main.some((thread) => thread.pid === pid && thread.tid === tid),
-  );
-  if (calls.length === 0) throw new Error("The trace holds no script task.");
-  return calls.reduce((most, { tdur = 0 }) => Math.max(most, tdur), 0) / 1000;
+  return longestTaskMs(app, async () => {
+    await app.button("Run routing").click();
+    // To the end: the run is stored, and its isochrones and table are drawn.
+    await page.getByRole("table").waitFor();
+    await chartSettled(app);
+  });
 }
 
 export async function routingTasksMs() {
@@ -45,7 +37,7 @@ export async function routingTasksMs() {
     await app.page.getByText(/^Forecast ended/).waitFor();
     const figures = {};
     for (const [key, passage] of Object.entries(PASSAGES)) {
-      figures[key] = await longestTaskMs(app, passage);
+      figures[key] = await routingTaskMs(app, passage);
     }
     return figures;
   } finally {

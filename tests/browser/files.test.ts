@@ -40,6 +40,9 @@ describeBrowser("files in a browser", () => {
     await page.getByText(EMPTY).waitFor();
     await page.reload();
     await page.getByText(EMPTY).waitFor();
+    // The list shows before the start sweeps up a removal that the reload cut short.
+    for (let tries = 0; tries < 100 && (await storedImports(page)) > 0; tries++)
+      await page.waitForTimeout(200);
     expect(await storedImports(page)).toBe(0);
   });
 

@@ -69,6 +69,22 @@ async function start(device = newDevice()) {
   });
 }
 
+test("a kill at any step of a delete leaves no stray file or folder", async () => {
+  const app = await start();
+  const { id } = await app.addSampleForecast(Date.UTC(2027, 0, 6));
+  const kills = [];
+  app.onWrite = (what) =>
+    /^(library|COMMIT|DELETE FROM kept)/.test(what) && kills.push(killed(app.device));
+  await app.deleteWeatherFile(id);
+  const left = [];
+  for (const device of kills) {
+    const again = await start(device);
+    expect(again.stored()).toEqual(again.listed());
+    left.push(readdirSync(path.join(device, "library")).length);
+  }
+  expect(left).toEqual([1, 0, 0]);
+});
+
 /** From its nth write on, the disk takes nothing more. */
 function fillDisk(app, writes = 0) {
   app.onWrite = () => {

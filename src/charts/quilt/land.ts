@@ -1,11 +1,11 @@
 import { InputError, messageOf } from "@/bytes/errors";
 import type { ChartInfo, OpenFile } from "@/charts/chart";
 import { openChart } from "@/charts/quilt/open";
-import { landOutside, openingAt } from "@/charts/quilt/openings";
+import { landOutside, type Opening, openingAt } from "@/charts/quilt/openings";
 import { bboxesMeet } from "@/geo/bbox";
 import type { LandShape, LandSource } from "@/geo/land";
 import type { GeoPoint } from "@/geo/position";
-import { JobCancelled } from "@/jobs/job";
+import { type Job, JobCancelled } from "@/jobs/job";
 
 const NAME = "the installed charts' land";
 
@@ -20,10 +20,23 @@ export function landForRoute(
     ({ format, status }) => /^s(57|63)$/.test(format) && status === "ready",
   );
   if (cells.length === 0) return [base];
-  const openings = ends.flatMap((end) => openingAt(cells, end) ?? []);
+  let known: Opening[] | undefined;
+  function* allOpenings(): Job<Opening[]> {
+    if (known) return known;
+    const found: Opening[] = [];
+    for (const end of ends) found.push(...(yield* openingWithLand(cells, end, openFile)));
+    return (known = found);
+  }
+  const openedBase: LandSource = {
+    name: base.name,
+    *shapesIn(box) {
+      return yield* landOutside(base, yield* allOpenings()).shapesIn(box);
+    },
+  };
   const cellsLand: LandSource = {
     name: NAME,
     *shapesIn(box) {
+      const openings = yield* allOpenings();
       const found: LandShape[][] = [];
       for (const info of cells) {
         if (!info.bbox || !bboxesMeet(info.bbox, box)) continue;
@@ -33,7 +46,17 @@ export function landForRoute(
       return found.flat();
     },
   };
-  return [landOutside(base, openings), cellsLand];
+  return [openedBase, cellsLand];
+}
+
+/** A cell with no land near the end may hold only buoys or depths, and must not clear the shore. */
+function* openingWithLand(cells: ChartInfo[], end: GeoPoint, openFile: OpenFile): Job<Opening[]> {
+  const opening = openingAt(cells, end);
+  if (!opening) return [];
+  const shapes = yield* landOf(opening.cell, openFile).shapesIn(opening.box);
+  if (shapes.some(({ kind }) => kind === "area")) return [opening];
+  const others = cells.filter((cell) => cell !== opening.cell);
+  return yield* openingWithLand(others, end, openFile);
 }
 
 function landOf(info: ChartInfo, openFile: OpenFile): LandSource {

@@ -16,6 +16,7 @@ const STEP = 1e-6;
 export interface Opening {
   /** It lies wholly in one cell's coverage, and never crosses 180°. */
   box: Bbox;
+  cell: ChartInfo;
   /** That cell's. */
   scale: number;
 }
@@ -46,7 +47,7 @@ export function openingAt(charts: readonly ChartInfo[], at: GeoPoint): Opening |
   }
   const [west, east] = [sides[0], sides[2]].map((each) => lonAtX(each + copy));
   const box: Bbox = [latAtY(sides[3]), Math.max(-180, west), latAtY(sides[1]), Math.min(180, east)];
-  return { box, scale: scaleOf(cell) };
+  return { box, cell, scale: scaleOf(cell) };
 }
 
 const grown = (sides: number[], by: number) => sides.map((each, i) => each + (i < 2 ? -by : by));

@@ -1,6 +1,7 @@
 import { snapshot } from "valtio/vanilla";
 
 import { baseLand } from "@/charts/base/land";
+import { CHART_FORMATS } from "@/charts/formats";
 import { chartCaution } from "@/charts/quilt/caution";
 import { chartLegend } from "@/charts/quilt/facts";
 import { landForRoute } from "@/charts/quilt/land";
@@ -203,6 +204,42 @@ test.each([0, 180])("an opening at %d° stays in its cell, and leads into no lan
   expect(coast.blocksLeg(0.001, end.lon, -0.03, lon - 0.08)).toBe(false);
   expect(coast.blocksLeg(0.001, end.lon, -0.04, end.lon)).toBe(true);
   expect(coast.blocksLeg(0.001, end.lon, 0.001, lon - 0.09)).toBe(true);
+});
+
+test("a cell of buoys alone opens no harbour, and lets the next cell do so", async () => {
+  const area = (west, east) => ({
+    kind: "area",
+    rings: [Float64Array.of(west, 0, east, 0, east, 1, west, 1)],
+  });
+  const open = jest.spyOn(CHART_FORMATS.s57, "open").mockImplementation(function* ({ name }) {
+    return {
+      bytes: 1,
+      *land() {
+        return name === "buoys" ? [] : [area(0.51, 0.9)];
+      },
+    };
+  });
+  const base = {
+    name: "base",
+    *shapesIn() {
+      return [area(0.49, 0.9)];
+    },
+  };
+  const [buoys, harbour] = [flat("buoys", 2000), flat("harbour", 12_000)].map((cell) => ({
+    ...cell,
+    format: "s57",
+    bbox: [0.4, 0.4, 0.6, 0.6],
+    warnings: [],
+  }));
+  const end = { lat: 0.5, lon: 0.5 };
+  const isLand = async (cells, lon) => {
+    const coast = new Coast(landForRoute(base, cells, null, [end]));
+    return !!(await runJob(coast.sourceWithLandAt({ ...end, lon })));
+  };
+  expect(await isLand([buoys], 0.52)).toBe(true);
+  expect(await isLand([buoys, harbour], 0.52)).toBe(true);
+  expect(await isLand([buoys, harbour], 0.5)).toBe(false);
+  open.mockRestore();
 });
 
 describe("the sailor's choices", () => {

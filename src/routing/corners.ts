@@ -1,8 +1,8 @@
 import { type GeoPoint, RADIANS } from "@/geo/position";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 
-/** Less than a fix can tell, so that the route stays as clear of land as the routing was. */
-const STRAY_M = 5;
+/** Within the router's berth from land. That is in degrees, so it narrows towards the poles. */
+const STRAY_AT_EQUATOR_M = 5;
 
 function isStraight(points: readonly GeoPoint[], first: number, last: number): boolean {
   const from = points[first];
@@ -13,7 +13,10 @@ function isStraight(points: readonly GeoPoint[], first: number, last: number): b
     const off = (bearingDeg(from, point) - courseDeg) * RADIANS;
     const alongM = awayM * Math.cos(off);
     const pastEndM = Math.max(0, -alongM, alongM - lengthM);
-    return Math.hypot(awayM * Math.sin(off), pastEndM) <= STRAY_M;
+    return (
+      Math.hypot(awayM * Math.sin(off), pastEndM) <=
+      STRAY_AT_EQUATOR_M * Math.cos(point.lat * RADIANS)
+    );
   });
 }
 

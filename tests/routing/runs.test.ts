@@ -121,4 +121,8 @@ test("a saved track keeps its corners, a swerve and a turn back, and no point be
   expect(cornersOf([0, 1000, 2000, 1500].map(east))).toEqual([0, 2000, 1500].map(east));
   const swerve = [east(0), travel(east(1000), 0, 10), east(2000)];
   expect(cornersOf(swerve)).toEqual(swerve);
+  // At 60° the router passes under 3 m east of a pier's head.
+  const pier = { lat: 60, lon: 5 };
+  const round = [travel(pier, 180, 200), travel(pier, 90, 4), travel(pier, 0, 200)];
+  expect(cornersOf(round)).toEqual(round);
 });

@@ -65,7 +65,10 @@ export function* partValues(
   if (pointCount < LARGE_FIELD || part.grid.pointCount > pointCount / 8) {
     return part.cut(yield* fieldValues(index, field));
   }
-  const key = `${keyOf(index, field)} ${part.grid.bbox}`;
+  // Not by its box, which different parts share when they hold a pole.
+  const { columns, rows, outline } = part.grid;
+  const [{ lat, lon }] = outline();
+  const key = `${keyOf(index, field)} ${columns} ${rows} ${lat} ${lon}`;
   const values = parts.get(key) ?? part.cut(yield* valuesUpTo(index, field, band?.[1]));
   parts.set(key, values);
   return values;

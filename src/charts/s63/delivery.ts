@@ -22,8 +22,6 @@ import type { FoundFile } from "@/files/unwrap";
 import type { Job } from "@/jobs/job";
 import { filtered, grouped, visitAll } from "@/jobs/lists";
 
-const PRODUCTS_BYTES_A_STEP = 16 * 1024;
-
 /** By date first, since a cancellation has no edition to compare. Within a day it comes last. */
 export function laterOf(old: Latest | null | undefined, offered: Latest | undefined) {
   if (!old || !offered) return offered ?? old ?? null;
@@ -75,17 +73,10 @@ export class ProtectedSets {
   }
 
   private *noteProducts(bytes: Uint8Array): Job<void> {
-    for (let from = 0, to = 0; from < bytes.length; from = to) {
-      to += PRODUCTS_BYTES_A_STEP;
-      while (to < bytes.length && bytes[to] !== 10 && bytes[to] !== 13) to++;
-      for (const { cell, edition, update, issued, updated } of readProducts(
-        bytes.subarray(from, to),
-      )) {
-        const listed = { edition, update, date: updated && updated > issued ? updated : issued };
-        this.latest.set(cell, laterOf(this.latest.get(cell), listed) ?? listed);
-      }
-      yield;
-    }
+    yield* visitAll(yield* readProducts(bytes), ({ cell, edition, update, issued, updated }) => {
+      const listed = { edition, update, date: updated && updated > issued ? updated : issued };
+      this.latest.set(cell, laterOf(this.latest.get(cell), listed) ?? listed);
+    });
   }
 
   supplierOf({ name }: FoundFile): string | null {

@@ -1,6 +1,8 @@
 // The plain text files that describe a protected exchange set. Dates are YYYYMMDD.
 import { InputError } from "@/bytes/errors";
 import { fieldsOf, isDate, linesOf } from "@/charts/s63/scheme/text";
+import type { Job } from "@/jobs/job";
+import { visitAll } from "@/jobs/lists";
 
 export interface Serial {
   /** Selects the permits. */
@@ -31,16 +33,18 @@ export function readSerial(bytes: Uint8Array): Serial {
 }
 
 /** The list only advises, so a line that describes no cell is passed over. */
-export function readProducts(bytes: Uint8Array): Product[] {
-  return linesOf(bytes).flatMap((line) => {
+export function* readProducts(bytes: Uint8Array): Job<Product[]> {
+  const products: Product[] = [];
+  yield* visitAll(linesOf(bytes), (line) => {
     const [file, issued = "", edition = "", updated = "", update = ""] = fieldsOf(line);
-    if (!/^\w{8}\.\d{3}$/.test(file) || !/^\d+$/.test(edition) || !/^\d*$/.test(update)) return [];
-    return {
+    if (!/^\w{8}\.\d{3}$/.test(file) || !/^\d+$/.test(edition) || !/^\d*$/.test(update)) return;
+    products.push({
       cell: file.slice(0, 8),
       issued,
       edition: Number(edition),
       update: Number(update),
       updated: isDate(updated) ? updated : undefined,
-    };
+    });
   });
+  return products;
 }

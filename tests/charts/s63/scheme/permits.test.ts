@@ -4,6 +4,7 @@ import { cellKeys, readPermitFile } from "@/charts/s63/scheme/permits";
 import { readProducts, readSerial } from "@/charts/s63/scheme/setFiles";
 import { asciiBytes, upperHex } from "@/charts/s63/scheme/text";
 import { userPermit } from "@/charts/s63/scheme/userPermit";
+import { runJob } from "@/jobs/runner";
 import { permitFile, permitLine, TEST_HW_ID } from "@tests/support/s63";
 
 const EXAMPLE = "NO4D061320000830BEB9BFE3C7C6CE68B16411FD09F96982795C77B204F54D48";
@@ -66,16 +67,24 @@ test("a damaged permit is refused, spoils no other, and shows no secret", () => 
   fc.assert(fc.property(damage, holds), { seed: 63, numRuns: 300 });
 });
 
-test("the files that describe a set", () => {
+test("the files that describe a set", async () => {
   const serial = readSerial(asciiBytes("ZZWK27-26   20260701UPDATE    02.00U01X01\x0b\r\n"));
   expect(serial).toEqual({ supplier: "ZZ", week: "WK27-26", date: "20260701", isUpdate: true });
   expect(() => readSerial(asciiBytes("?"))).toThrow("SERIAL.ENC is damaged");
   expect(
-    readProducts(
-      asciiBytes(":ENC\nxx5test1.000,20250923,5,20260623,1,9\nXX5TEST2.000,20251124,0,,,7"),
+    await runJob(
+      readProducts(
+        asciiBytes(":ENC\nxx5test1.000,20250923,5,20260623,1,9\nXX5TEST2.000,20251124,0,,,7"),
+      ),
     ),
   ).toEqual([
     { cell: "XX5TEST1", issued: "20250923", edition: 5, update: 1, updated: "20260623" },
     { cell: "XX5TEST2", issued: "20251124", edition: 0, update: 0 },
   ]);
+});
+
+test("a long product list saved as UTF-16 is read to its end", async () => {
+  const list = Array.from({ length: 1000 }, (_, i) => `XX5A${1000 + i}.000,20250923,5,,,9`);
+  const bytes = Buffer.from(`\ufeff${list.join("\r\n")}`, "utf16le");
+  expect(await runJob(readProducts(bytes))).toHaveLength(1000);
 });

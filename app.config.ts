@@ -30,6 +30,8 @@ const SYSTEM_FILE_TYPES = [
   "public.tiff",
   "com.topografix.gpx",
   "public.comma-separated-values-text",
+  // An S-63 PERMIT.TXT arrives as a mail attachment.
+  "public.plain-text",
 ];
 /** Android knows no type for a GRIB file, so mail and file apps call it an octet stream. */
 const MIME_TYPES = [
@@ -40,8 +42,11 @@ const MIME_TYPES = [
   "application/x-gzip",
   "application/x-bzip2",
   "application/zip",
+  // What mail written on Windows calls a zip.
+  "application/x-zip-compressed",
   "application/gpx+xml",
   "image/tiff",
+  "text/plain",
   "text/csv",
   "text/comma-separated-values",
 ];

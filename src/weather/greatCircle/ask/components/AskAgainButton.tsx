@@ -3,6 +3,7 @@ import { useSnapshot } from "valtio";
 import { whenAllowed } from "@/account/gate";
 import { messageOf } from "@/bytes/errors";
 import { reportProblem } from "@/files/imports";
+import { transferQueue } from "@/transfers/queue";
 import { IconButton } from "@/ui/IconButton";
 import { pastOrders } from "@/weather/download/requests";
 import { askAgain, isSuperseded } from "@/weather/greatCircle/ask/again";
@@ -14,7 +15,11 @@ export function AskAgainButton({ file }: { file: GribFile }) {
   const orders = useSnapshot(pastOrders) as Record<string, PastCorridor | undefined>;
   const aboard = useSnapshot(weatherLibrary).files.flatMap(({ id }) => orders[id] ?? []);
   const past = orders[file.id];
-  if (!past || isSuperseded(past, aboard)) return null;
+  // A file is listed just before its download leaves the queue, and asking then would be refused.
+  const isArriving = useSnapshot(transferQueue).transfers.some(
+    ({ name, state }) => name === past?.name && state === "checking",
+  );
+  if (!past || isArriving || isSuperseded(past, aboard)) return null;
   const ask = () => askAgain(past).catch((error) => reportProblem(file.name, messageOf(error)));
   return (
     <IconButton

@@ -86,7 +86,8 @@ function gpxParser() {
     open.pop();
     const { named } = open[open.length - 1];
     if (name === null || !named) return;
-    named.name ||= name.trim().replace(/\r\n?/g, "\n");
+    // Copied, since in V8 a part of a string keeps all the file's text around it in memory.
+    named.name ||= name.trim().replace(/\r\n?/g, "\n").split("").join("");
     name = null;
   };
 

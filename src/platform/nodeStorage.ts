@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import type { ByteSource } from "@/bytes/source";
+import { clamp } from "@/geo/clamp";
 
 let root: string | undefined;
 
@@ -28,7 +29,7 @@ export function diskSource(file: string): ByteSource {
     size,
     origin: file,
     async read(offset, length) {
-      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+      const bytes = new Uint8Array(clamp(length, 0, size - offset));
       const handle = openSync(file, "r");
       try {
         return bytes.subarray(0, readSync(handle, bytes, 0, bytes.length, offset));

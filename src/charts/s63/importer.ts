@@ -17,7 +17,8 @@ import { countOf } from "@/units/count";
 /** A set of up to this many cells is copied whole, since its permits are likely on their way. */
 const SMALL_SET_CELLS = 20;
 const TOO_MANY =
-  "The cells to copy come to more than the limit of 100,000 entries. Import your PERMIT.TXT first, so that only its cells are copied, or import the set in parts.";
+  "The cells to copy come to more than the limit of 100,000 entries. " +
+  "Import your PERMIT.TXT first, so that only its cells are copied, or import the set in parts.";
 
 export const s63Importer: ChartImporter = {
   label: "S-63",

@@ -1,5 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import { type ByteSource, joinBytes } from "@/bytes/source";
+import { clamp } from "@/geo/clamp";
 import { awaited, type Job } from "@/jobs/job";
 
 const BLOCK_BYTES = 1 << 20;
@@ -21,11 +22,10 @@ export function damaged(what = "compressed data"): InputError {
 }
 
 export function sliceOf(source: ByteSource, start: number, length: number): ByteSource {
-  const size = Math.max(0, Math.min(length, source.size - start));
+  const size = clamp(length, 0, source.size - start);
   return {
     size,
-    read: (offset, count) =>
-      source.read(start + offset, Math.max(0, Math.min(count, size - offset))),
+    read: (offset, count) => source.read(start + offset, clamp(count, 0, size - offset)),
   };
 }
 

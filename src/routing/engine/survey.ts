@@ -72,7 +72,7 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
     const front = leaders.concat(explorers).slice(0, MAX_FRONT_POINTS);
     stepper.mayHeaveTo = leaders.length;
     const winners = yield* stepper.step(front, stepMs, place);
-    nearest = nearestOf(stepper, goal, nearest);
+    nearest = nearestOf(stepper, toGoal, nearest);
 
     explorers = [];
     const { count } = stepper.candidates;
@@ -123,10 +123,14 @@ function isShutIn(leader: Reached): boolean {
   return leader.speedKn > 0 && leader.parent?.coastal === true;
 }
 
-function nearestOf({ front, topKn }: Stepper, goal: Spot, nearest: Reached): Reached {
-  let least = gap(nearest.x, nearest.y, goal.x, goal.y);
+function nearestOf(
+  { front, topKn }: Stepper,
+  toGoal: (spot: Spot) => number,
+  nearest: Reached,
+): Reached {
+  let least = toGoal(nearest);
   for (let i = 0; i < front.length; i++) {
-    const toGo = gap(front[i].x, front[i].y, goal.x, goal.y);
+    const toGo = toGoal(front[i]);
     if (toGo >= least || topKn[i] < 0) continue;
     least = toGo;
     nearest = front[i];

@@ -39,7 +39,7 @@ export const ChartEntry = memo(function ChartEntry({ chart }: { chart: ChartInfo
           />
         )}
       </View>
-      <LayerLookRows chart={chart} />{" "}
+      <LayerLookRows chart={chart} />
     </View>
   );
 });

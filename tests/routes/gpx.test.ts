@@ -1,3 +1,5 @@
+import { setFlagsFromString } from "node:v8";
+import { runInNewContext } from "node:vm";
 import fc from "fast-check";
 
 import { memorySource } from "@/bytes/source";
@@ -113,3 +115,18 @@ test.each([
 ])("refuses %s times %d before it fills the memory", (tag, count, message) =>
   expect(read(`<gpx>${tag.repeat(count)}`)).rejects.toThrow(message),
 );
+
+test("names do not keep the file's text in memory", async () => {
+  setFlagsFromString("--expose-gc");
+  const collect = runInNewContext("gc");
+  const heapBytes = () => (collect(), process.memoryUsage().heapUsed);
+  // V8 copies a part of under 13 letters by itself.
+  const point = `<wpt lat="1" lon="2"><name>A name of some length</name><desc>${"x".repeat(4000)}</desc></wpt>`;
+  const file = Buffer.concat(
+    ["<gpx>", ...Array(2000).fill(point), "</gpx>"].map((text) => Buffer.from(text)),
+  );
+  const before = heapBytes();
+  const { waypoints } = await read(file);
+  expect(heapBytes() - before).toBeLessThan(file.length / 2);
+  expect(waypoints).toHaveLength(2000);
+});

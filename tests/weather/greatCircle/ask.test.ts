@@ -1,9 +1,10 @@
+import { createHash } from "node:crypto";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { greatCircleTrack } from "@/geo/sphere";
 import { boatData } from "@/position/store";
-import { startTransfers, transferQueue } from "@/transfers/queue";
-import { askAgain } from "@/weather/greatCircle/ask/again";
-import { corridorNews } from "@/weather/greatCircle/ask/corridorTransfers";
+import { addTransfer, startTransfers, transferQueue } from "@/transfers/queue";
+import { askAgain, isArriving } from "@/weather/greatCircle/ask/again";
+import { corridorNews, corridorTransfers } from "@/weather/greatCircle/ask/corridorTransfers";
 import { corridorDraft, draftFromLink } from "@/weather/greatCircle/ask/draft";
 import { chainOf, orderOf } from "@/weather/greatCircle/ask/order";
 import { suggestedSpeedsKn } from "@/weather/greatCircle/ask/speeds";
@@ -128,4 +129,24 @@ test("a boat that has left her corridor gets a new one even from the same run", 
   await askAgain({ name: "Astray", request: { corridor }, runs: "same", sizeBytes: 20_000 });
   const { request } = transferQueue.transfers.find(({ name }) => name === "Astray");
   expect([request.corridor.via[0], request.newerThan]).toEqual([at(5, 175), undefined]);
+});
+
+test("asking again is held back from the moment a file is listed until its download has ended", async () => {
+  const arriving = (name) => isArriving({ name }, transferQueue.transfers);
+  const headers = {
+    "X-Forecast-Length": "4",
+    "X-Forecast-Sha256": createHash("sha256").update("GRIB").digest("hex"),
+  };
+  let whenListed;
+  const kind = {
+    ...corridorTransfers,
+    name: "stand-in",
+    ask: async () => new Response("GRIB", { headers }),
+    complete: async () => void (whenListed = [arriving("Horta"), arriving("Brest")]),
+  };
+  await startTransfers([kind]);
+  const id = await addTransfer(kind.name, "Horta", {});
+  while (transferQueue.transfers.some((other) => other.id === id && other.state !== "error"))
+    await new Promise(setImmediate);
+  expect([whenListed, arriving("Horta")]).toEqual([[true, false], false]);
 });

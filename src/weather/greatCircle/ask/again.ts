@@ -3,6 +3,7 @@ import { MAX_SATELLITE_BYTES } from "@/api/forecasts";
 import { boatData } from "@/position/store";
 import { transferQueue } from "@/transfers/queue";
 import { satelliteLink } from "@/transfers/satellite/store";
+import type { Transfer } from "@/transfers/types";
 import {
   corridorNews,
   corridorTransfers,
@@ -25,6 +26,14 @@ export function isSuperseded(past: PastCorridor, aboard: readonly PastCorridor[]
   return aboard.some(
     (other) => subjectOf(other) === subjectOf(past) && (other.runs ?? "") > (past.runs ?? ""),
   );
+}
+
+/** A file is listed just before its download leaves the queue, and asking then would be refused. */
+export function isArriving(
+  past: PastCorridor,
+  transfers: readonly Pick<Transfer, "name" | "state">[],
+): boolean {
+  return transfers.some(({ name, state }) => name === past.name && state === "checking");
 }
 
 /** Asks for a newer run of a downloaded corridor, from where the boat is now. */

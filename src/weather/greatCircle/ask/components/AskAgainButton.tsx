@@ -6,7 +6,7 @@ import { reportProblem } from "@/files/imports";
 import { transferQueue } from "@/transfers/queue";
 import { IconButton } from "@/ui/IconButton";
 import { pastOrders } from "@/weather/download/requests";
-import { askAgain, isSuperseded } from "@/weather/greatCircle/ask/again";
+import { askAgain, isArriving, isSuperseded } from "@/weather/greatCircle/ask/again";
 import type { PastCorridor } from "@/weather/greatCircle/ask/corridorTransfers";
 import type { GribFile } from "@/weather/gribFiles";
 import { weatherLibrary } from "@/weather/store";
@@ -15,11 +15,8 @@ export function AskAgainButton({ file }: { file: GribFile }) {
   const orders = useSnapshot(pastOrders) as Record<string, PastCorridor | undefined>;
   const aboard = useSnapshot(weatherLibrary).files.flatMap(({ id }) => orders[id] ?? []);
   const past = orders[file.id];
-  // A file is listed just before its download leaves the queue, and asking then would be refused.
-  const isArriving = useSnapshot(transferQueue).transfers.some(
-    ({ name, state }) => name === past?.name && state === "checking",
-  );
-  if (!past || isArriving || isSuperseded(past, aboard)) return null;
+  const { transfers } = useSnapshot(transferQueue);
+  if (!past || isArriving(past, transfers) || isSuperseded(past, aboard)) return null;
   const ask = () => askAgain(past).catch((error) => reportProblem(file.name, messageOf(error)));
   return (
     <IconButton

@@ -27,7 +27,7 @@ const SHEETS = readdirSync("src/app", { recursive: true })
   .filter((file) => /^[^_+[]+\.tsx$/.test(file) && file !== "index.tsx")
   .map((file) => `/${file.replace(/(\/index)?\.tsx$/, "")}`);
 
-test("the app draws its chart and opens every sheet", async () => {
+test("the app draws its chart and opens every sheet, and a start screen that throws can be left", async () => {
   standInPhone();
   const { account } = require("@/account/store");
   const { mapActivity, mapView } = require("@/map/store");
@@ -52,5 +52,14 @@ test("the app draws its chart and opens every sheet", async () => {
     await act(async () => router.dismissTo("/"));
   }
   expect([...broken, ...errors.mock.calls.map(String)]).toEqual([]);
+
+  errors.mockImplementation(() => {});
+  jest.spyOn(require("@/startline/components/Countdown"), "Countdown").mockImplementation(() => {
+    throw new Error("No countdown");
+  });
+  await act(async () => router.push("/startline"));
+  expect(screen.getByText("No countdown")).toBeTruthy();
+  await fireEvent.press(screen.getByRole("button", { name: "Close" }));
+  expect(screen.queryByText(FAULT)).toBeNull();
   // With a cold cache, Babel compiles the whole app inside this test.
 }, 900_000);

@@ -1,6 +1,7 @@
 import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
+import { directionOf } from "@/geo/position";
 import { type Job, stage } from "@/jobs/job";
-import { bboxOfLattice, cornersOf, degreesAt } from "@/weather/cut/lattice";
+import { bboxOfLattice, cornersOf, degreesAt, type Lattice } from "@/weather/cut/lattice";
 import type { CutPlan, CutStep } from "@/weather/cut/plan";
 import { type CutProduct, PRODUCTS } from "@/weather/cut/products";
 import type { CutSource } from "@/weather/cut/source";
@@ -39,7 +40,7 @@ function inBlocks(area: Bbox, blockDeg: number): Bbox {
 
 function* fieldsAt(source: CutSource, quantity: NamedQuantity, step: CutStep) {
   const { forecast, origin, model } = source;
-  const { lattice, timeMs } = step;
+  const { lattice, timeMs, mask } = step;
   const meanFromMs = quantity === "precipitation" ? step.sinceMs : undefined;
   if (meanFromMs !== undefined && meanFromMs < origin.runTimeMs) return [];
   const area = inBlocks(bboxOfLattice(lattice), BLOCK_CELLS * model.resolutions[0]);
@@ -51,9 +52,15 @@ function* fieldsAt(source: CutSource, quantity: NamedQuantity, step: CutStep) {
 
   const products = PRODUCTS[quantity];
   const planes = products.map(() => new Float32Array(lattice.rows * lattice.columns));
+  const row = rowOf(lattice);
   for (const moment of moments) {
-    for (let row = 0; row < lattice.rows; row++) {
-      addRow(sampler, step, row, moment, products, planes);
+    for (let at = 0; at < lattice.rows; at++) {
+      const [from, to] = [at * lattice.columns, (at + 1) * lattice.columns];
+      const lat = degreesAt(lattice, lattice.firstRow + at);
+      readRow(sampler, lat, moment.timeMs, row, mask?.subarray(from, to));
+      for (let part = 0; part < products.length; part++) {
+        addRow(row, products[part], moment.share, planes[part].subarray(from, to));
+      }
       yield;
     }
   }
@@ -81,23 +88,36 @@ function middles(fromMs: number, toMs: number, sourceTimesMs: number[]): Moment[
   }));
 }
 
+/** One row of a lattice as a sampler reads it, with NaN where there is nothing. */
+interface Row {
+  lons: Float64Array;
+  xs: Float64Array;
+  ys: Float64Array;
+}
+
+function rowOf(lattice: Lattice): Row {
+  const [lons, xs, ys] = [0, 1, 2].map(() => new Float64Array(lattice.columns));
+  for (let at = 0; at < lons.length; at++) lons[at] = degreesAt(lattice, lattice.firstColumn + at);
+  return { lons, xs, ys };
+}
+
 const reading = new Float64Array(2);
 
-function addRow(
-  sampler: Sampler,
-  { lattice, mask }: CutStep,
-  row: number,
-  { timeMs, share }: Moment,
-  products: readonly CutProduct[],
-  planes: Float32Array[],
-): void {
-  const { columns, firstColumn } = lattice;
-  const lat = degreesAt(lattice, lattice.firstRow + row);
-  for (let column = 0, at = row * columns; column < columns; column++, at++) {
-    const lon = degreesAt(lattice, firstColumn + column);
-    const isPresent = mask?.[at] !== 0 && sampler.read(lat, lon, timeMs, reading);
-    for (let part = 0; part < products.length; part++) {
-      planes[part][at] += isPresent ? share * products[part].toGrib(reading[0], reading[1]) : NaN;
-    }
+function readRow(sampler: Sampler, lat: number, timeMs: number, row: Row, mask?: Uint8Array): void {
+  const { lons, xs, ys } = row;
+  for (let at = 0; at < lons.length; at++) {
+    const isPresent = (!mask || mask[at] !== 0) && sampler.read(lat, lons[at], timeMs, reading);
+    xs[at] = isPresent ? reading[0] : NaN;
+    ys[at] = isPresent ? reading[1] : NaN;
+  }
+}
+
+function addRow({ xs, ys }: Row, product: CutProduct, share: number, out: Float32Array): void {
+  const { takes, perUnit = 1, offset = 0 } = product;
+  const values = takes === "y" ? ys : xs;
+  const isDirection = takes === "direction";
+  for (let at = 0; at < out.length; at++) {
+    const value = isDirection ? directionOf(-xs[at], -ys[at]) : values[at];
+    out[at] += share * (value / perUnit + offset);
   }
 }

@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import { joinBytes, memorySource } from "@/bytes/source";
 import { bboxContains, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
+import { directionOf } from "@/geo/position";
 import { runJob } from "@/jobs/runner";
 import { cutFields } from "@/weather/cut/cut";
 import { bboxOfLattice, degreesAt, latticeOver } from "@/weather/cut/lattice";
@@ -90,8 +91,9 @@ describeCorpus("real forecasts", () => {
         const lon = degreesAt(lattice, lattice.firstColumn + (at % lattice.columns));
         const isPresent = before.read(lat, lon, atMs, right);
         expect([quantity, after.read(lat, lon, atMs, found)]).toEqual([quantity, isPresent]);
-        for (const { toGrib, precision } of isPresent ? PRODUCTS[quantity] : []) {
-          const miss = Math.abs(toGrib(right[0], right[1]) - toGrib(found[0], found[1]));
+        for (const { takes, perUnit = 1, precision } of isPresent ? PRODUCTS[quantity] : []) {
+          const taken = ([x, y]) => (takes === "direction" ? directionOf(x, y) : takes ? y : x);
+          const miss = Math.abs(taken(right) - taken(found)) / perUnit;
           expect(Math.min(miss, Math.abs(360 - miss))).toBeLessThan(precision * 0.51);
           compared++;
         }

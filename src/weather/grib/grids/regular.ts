@@ -83,9 +83,13 @@ export function regularGrid(corners: Corners): Grid {
     });
     const cut = (values: Float32Array, first = 0) => {
       const part = new Float32Array(grid.pointCount);
-      for (let row = top, to = 0; row <= bottom; row++) {
-        for (let i = left; i <= right; i++)
-          part[to++] = values[row * columns + (i % columns) - first];
+      // On a grid that wraps, the rest of a row comes from its start.
+      const straight = Math.min(width, columns - left);
+      for (let row = top, to = 0; row <= bottom; row++, to += width) {
+        const start = row * columns - first;
+        part.set(values.subarray(start + left, start + left + straight), to);
+        if (straight < width)
+          part.set(values.subarray(start, start + width - straight), to + straight);
       }
       return part;
     };

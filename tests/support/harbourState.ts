@@ -3,8 +3,9 @@ import { catalogueEntries } from "@/charts/harbour/catalogue";
 import { entryOf } from "@/charts/harbour/harbourTransfers";
 import { searchCatalogue } from "@/charts/harbour/search";
 import { harbourQueue, harbourUpdates } from "@/charts/harbour/store";
+import { runJob } from "@/jobs/runner";
 
-export const findHarbours = (query) => searchCatalogue(catalogueEntries(), query);
+export const findHarbours = (query) => runJob(searchCatalogue(catalogueEntries(), query));
 
 /** What the store says of one harbour, gathered for an assertion. */
 export function harbourState(id) {

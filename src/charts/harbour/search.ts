@@ -2,7 +2,7 @@ import type { HarbourEntry, HarbourPage, HarbourQuery } from "@/api/harbours";
 import { bboxesMeet } from "@/geo/bbox";
 import { type Target, targetOf, TrackGauge } from "@/geo/trackGauge";
 import type { Job } from "@/jobs/job";
-import { visitAll } from "@/jobs/lists";
+import { filtered, visitAll } from "@/jobs/lists";
 
 const PAGE_SIZE = 50;
 /** Letters that Unicode does not take apart into a plain one and a mark. */
@@ -51,84 +51,68 @@ export function* indexCatalogue(entries: readonly HarbourEntry[]): Job<Card[]> {
   return cards;
 }
 
-function indexOf(entries: readonly HarbourEntry[]): Card[] {
-  const cards = indexes.get(entries);
-  if (cards) return cards;
-  const job = indexCatalogue(entries);
-  for (let step = job.next(); ; step = job.next()) if (step.done) return step.value;
-}
-
 /**
  * A page of the entries that meet every part of the query: the nearest first, or else by name with
  * those that start with the words first. The array is indexed once, so replace it to change it.
  */
-export function searchCatalogue(
+export function* searchCatalogue(
   entries: readonly HarbourEntry[],
   query: HarbourQuery,
-): HarbourPage {
+): Job<HarbourPage> {
   const { bbox, near, withinM = Infinity, offset = 0, limit = PAGE_SIZE } = query;
-  let cards = named(indexOf(entries), fold(query.name ?? ""));
+  const index = indexes.get(entries) ?? (yield* indexCatalogue(entries));
+  let cards = yield* named(index, fold(query.name ?? ""));
   const count = cards.length;
-  if (bbox || near) cards = placed(cards);
+  if (bbox || near) cards = yield* filtered(cards, ({ target }) => target);
   const unplaced = count - cards.length;
-  if (bbox) cards = cards.filter(({ target }) => target && bboxesMeet(target.box, bbox));
+  if (bbox) cards = yield* filtered(cards, ({ target }) => target && bboxesMeet(target.box, bbox));
   if (!near) {
     const page = cards.slice(offset, offset + limit).map(({ entry }) => entry);
     return { entries: page, total: cards.length, unplaced };
   }
-  const { first, total } = nearest(cards, new TrackGauge(near), withinM, offset + limit);
+  const { first, total } = yield* nearest(cards, new TrackGauge(near), withinM, offset + limit);
   const page = first.slice(offset).map(({ entry, distanceM }) => ({ ...entry, distanceM }));
   return { entries: page, total, unplaced };
 }
 
-/** Most catalogues place every chart, and are spared a copy. */
-function placed(cards: Card[]): Card[] {
-  for (let i = 0; i < cards.length; i++) {
-    if (!cards[i].target) return cards.filter(({ target }) => target);
-  }
-  return cards;
-}
-
-function named(cards: Card[], phrase: string): Card[] {
+function* named(cards: Card[], phrase: string): Job<Card[]> {
   if (!phrase) return cards;
   const words = phrase.split(" ");
   const [leading, others]: Card[][] = [[], []];
-  for (const card of cards) {
+  yield* visitAll(cards, (card) => {
     if (card.name.startsWith(phrase)) leading.push(card);
     else if (words.every((word) => card.words.includes(word))) others.push(card);
-  }
+  });
   return leading.concat(others);
 }
 
 /** A chart's middle is cheap to measure to, and settles most. Only the rest go by their edges. */
-function nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: number) {
+function* nearest(cards: Card[], gauge: TrackGauge, withinM: number, count: number) {
   const reached: { entry: HarbourEntry; target: Target; middleM: number; boxM?: number }[] = [];
   const lastOfPageM = () =>
     new Float64Array(reached.map(({ middleM }) => middleM)).sort()[count - 1] ?? Infinity;
   let [reachM, nextReview] = [withinM, count];
-  for (let i = 0; i < cards.length; i++) {
-    const { entry, target } = cards[i];
-    if (!target) continue;
+  yield* visitAll(cards, ({ entry, target }) => {
+    if (!target) return;
     const middleM = gauge.toMiddleM(target, reachM + target.radiusM);
-    if (middleM === Infinity) continue;
+    if (middleM === Infinity) return;
     const boxM = middleM > withinM ? gauge.toBoxM(target, middleM) : undefined;
-    if (boxM !== undefined && boxM > withinM) continue;
+    if (boxM !== undefined && boxM > withinM) return;
     reached.push({ entry, target, middleM, boxM });
     // With no limit all count as found, and only those that may make the page need measuring.
     if (withinM === Infinity && reached.length >= nextReview) {
       [reachM, nextReview] = [lastOfPageM(), reached.length * 1.25];
     }
-  }
+  });
   const furthestM = lastOfPageM();
-  const first = reached
-    .filter(({ middleM, target }) => middleM - target.radiusM <= furthestM)
-    .map(({ entry, target, middleM, boxM }) => ({
-      entry,
-      target,
-      distanceM: Math.floor(boxM ?? gauge.toBoxM(target, middleM)),
-    }))
-    // Of those that the boat is on, the harbour plan comes before the coastal sheet.
-    .sort((a, b) => a.distanceM - b.distanceM || a.target.radiusM - b.target.radiusM)
-    .slice(0, count);
-  return { first, total: withinM === Infinity ? cards.length : reached.length };
+  const measured: { entry: HarbourEntry; radiusM: number; distanceM: number }[] = [];
+  yield* visitAll(reached, ({ entry, target, middleM, boxM }) => {
+    if (middleM - target.radiusM > furthestM) return;
+    const distanceM = Math.floor(boxM ?? gauge.toBoxM(target, middleM));
+    measured.push({ entry, radiusM: target.radiusM, distanceM });
+  });
+  // Of those that the boat is on, the harbour plan comes before the coastal sheet.
+  measured.sort((a, b) => a.distanceM - b.distanceM || a.radiusM - b.radiusM);
+  const total = withinM === Infinity ? cards.length : reached.length;
+  return { first: measured.slice(0, count), total };
 }

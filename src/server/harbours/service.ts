@@ -14,6 +14,7 @@ import {
   searchHarbours,
 } from "@/api/harbours";
 import { searchCatalogue } from "@/charts/harbour/search";
+import { runJob } from "@/jobs/runner";
 import type { ModuleContext } from "@/server/core/module";
 import { rangeReply } from "@/server/core/ranges";
 import { Refusal } from "@/server/core/refusal";
@@ -75,7 +76,9 @@ export function serveHarbours(
     return listing;
   }
 
-  handle(searchHarbours, async ({ body }) => searchCatalogue((await catalogue()).entries, body));
+  handle(searchHarbours, async ({ body }) =>
+    runJob(searchCatalogue((await catalogue()).entries, body)),
+  );
   handle(getHarbour, ({ params }) => listingOf(params.id));
 
   handle(getHarbourCatalogue, async ({ query, c }) => {

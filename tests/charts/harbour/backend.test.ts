@@ -37,7 +37,7 @@ test("the server refuses a free account", async () => {
 test("the server's sample comes aboard, and says what it is on the chart", async () => {
   await signIn(true);
   await checkEditions();
-  const [entry] = findHarbours({ name: "sample" }).entries;
+  const [entry] = (await findHarbours({ name: "sample" })).entries;
   await store.downloadHarbours([entry]);
   while (store.harbourQueue().some(({ state }) => state !== "error")) {
     await new Promise((resolve) => setTimeout(resolve, 5));

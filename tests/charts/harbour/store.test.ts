@@ -237,7 +237,7 @@ test.each([
 ])("%s, the catalogue is searched and a download waits", async (_, cutOff) => {
   cutOff(true);
   expect(await checkEditions()).toBe(false);
-  await store.downloadHarbours(findHarbours({ name: "moulin" }).entries);
+  await store.downloadHarbours((await findHarbours({ name: "moulin" })).entries);
   await until(() => transfer().state === "waiting");
   expect(ranges).toEqual([]);
   cutOff(false);

@@ -33,7 +33,7 @@ export function HarbourBrowserSheet() {
   const [filter, setFilter] = useState<HarbourFilter>(
     route ? { ...NO_FILTER, scope: "route", routeId: route } : NO_FILTER,
   );
-  const { entries, total, unplaced, lacks } = useHarbourSearch(filter);
+  const { entries, total, unplaced, ...search } = useHarbourSearch(filter);
   const { ids, chosen, choose, toggle } = useChosenHarbours();
   const [headerHeight, setHeaderHeight] = useState(0);
   const height = rowHeight(useWindowDimensions().fontScale);
@@ -115,7 +115,7 @@ export function HarbourBrowserSheet() {
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
-        ListEmptyComponent={<NoHarbours lacks={lacks} />}
+        ListEmptyComponent={<NoHarbours {...search} />}
       />
     </Sheet>
   );

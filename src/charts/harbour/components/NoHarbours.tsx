@@ -4,7 +4,13 @@ import { useSnapshot } from "valtio";
 import { harbourCatalogue } from "@/charts/harbour/catalogue";
 import { EmptyState } from "@/ui/EmptyState";
 
-export function NoHarbours({ lacks }: { lacks?: string }) {
+interface Props {
+  lacks?: string;
+  pending: boolean;
+  error?: string;
+}
+
+export function NoHarbours({ lacks, pending, error }: Props) {
   const { count, loaded, checking, checkedAtMs } = useSnapshot(harbourCatalogue);
   if (count === 0) {
     if (!loaded || checking) return <EmptyState icon="chart" title="Fetching the list…" />;
@@ -21,5 +27,7 @@ export function NoHarbours({ lacks }: { lacks?: string }) {
     const action = { title: "Make a route", onPress: () => router.push("/routes") };
     return <EmptyState icon="route" title="No route to look along" action={action} />;
   }
+  if (pending) return null;
+  if (error) return <EmptyState title="The search failed" message={error} />;
   return <EmptyState title="No chart matches" message="Try fewer letters or a wider area." />;
 }

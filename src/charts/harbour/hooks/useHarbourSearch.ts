@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { subscribe } from "valtio/vanilla";
 
 import type { HarbourPage } from "@/api/harbours";
@@ -11,6 +11,7 @@ import { dragged } from "@/map/motion";
 import { currentProjection, lastView, mapView } from "@/map/store";
 import { boatData, onFix } from "@/position/store";
 import { sheetCover } from "@/ui/sheetCover";
+import { useJob } from "@/ui/useJob";
 import { METRES_PER_NM } from "@/units/measures";
 
 export interface HarbourFilter {
@@ -56,18 +57,17 @@ function useViewBox() {
 }
 
 /** Every match, for the list and the chart. `lacks` names the place that there is none of. */
-export function useHarbourSearch(filter: HarbourFilter) {
-  const { name, scope, withinM, routeId } = useDeferredValue(filter);
+export function useHarbourSearch({ name, scope, withinM, routeId }: HarbourFilter) {
   const entries = useHarbourEntries();
   const [boat, view, { points }] = [useBoatPlace(), useViewBox(), useChosenRoute(routeId)];
   const bbox = scope === "view" ? view : undefined;
   const from = scope === "boat" ? boat : undefined;
   const track = scope === "route" ? points : undefined;
   const lacks = from === null || track?.length === 0 ? scope : undefined;
-  const page = useMemo(() => {
-    if (lacks) return NOTHING;
-    const near = from ? [from] : track;
-    return searchCatalogue(entries, { name, bbox, near, withinM, limit: Infinity });
+  const search = useCallback(() => {
+    const query = { name, bbox, near: from ? [from] : track, withinM, limit: Infinity };
+    return lacks ? searchCatalogue([], {}) : searchCatalogue(entries, query);
   }, [entries, name, bbox, from, track, withinM, lacks]);
-  return { ...page, lacks };
+  const { value = NOTHING, pending, error } = useJob(search);
+  return { ...value, lacks, pending, error };
 }

@@ -1,17 +1,12 @@
 import { type Bbox, bboxWidthDeg } from "@/geo/bbox";
 import { type GeoPoint, RADIANS } from "@/geo/position";
 import { bearingDeg, distanceM, SPHERE_RADIUS_M, travel } from "@/geo/sphere";
+import { chord, dot, type Vector, vectorOf } from "@/geo/vector";
 
 /** Along a piece this short, the distance to a box falls and rises at most once. */
 const LONGEST_PIECE_M = 500_000;
 const PRECISION_M = 0.5;
 const GOLDEN = (Math.sqrt(5) - 1) / 2;
-
-interface Vector {
-  x: number;
-  y: number;
-  z: number;
-}
 
 /** A box, and a circle round it. */
 export interface Target {
@@ -32,32 +27,15 @@ interface Stretch {
 
 type Ruler = (point: Vector) => number;
 
-function vectorOf({ lat, lon }: GeoPoint): Vector {
-  const cos = Math.cos(lat * RADIANS);
-  return {
-    x: cos * Math.cos(lon * RADIANS),
-    y: cos * Math.sin(lon * RADIANS),
-    z: Math.sin(lat * RADIANS),
-  };
-}
-
-function chord(a: Vector, b: Vector): number {
-  const x = a.x - b.x;
-  const y = a.y - b.y;
-  const z = a.z - b.z;
-  return Math.sqrt(x * x + y * y + z * z);
-}
-
-const dot = (a: Vector, b: Vector) => a.x * b.x + a.y * b.y + a.z * b.z;
 const squared = (a: number, b: number) => a * a + b * b;
 const metresOf = (length: number) => 2 * SPHERE_RADIUS_M * Math.asin(Math.min(1, length / 2));
 
 function between(a: Vector, b: Vector, share: number): Vector {
-  const x = a.x + (b.x - a.x) * share;
-  const y = a.y + (b.y - a.y) * share;
-  const z = a.z + (b.z - a.z) * share;
+  const x = a[0] + (b[0] - a[0]) * share;
+  const y = a[1] + (b[1] - a[1]) * share;
+  const z = a[2] + (b[2] - a[2]) * share;
   const length = Math.sqrt(x * x + y * y + z * z);
-  return { x: x / length, y: y / length, z: z / length };
+  return [x / length, y / length, z / length];
 }
 
 export function targetOf(box: Bbox): Target {
@@ -80,7 +58,7 @@ function rulerTo(box: Bbox): Ruler {
   const sinSouth = Math.sin(box[0] * RADIANS);
   const cosNorth = Math.cos(box[2] * RADIANS);
   const sinNorth = Math.sin(box[2] * RADIANS);
-  return ({ x, y, z }) => {
+  return ({ 0: x, 1: y, 2: z }) => {
     const ahead = x * cosLon + y * sinLon;
     const aside = Math.abs(y * cosLon - x * sinLon);
     // The point is `off` the plane of the box's nearest meridian, and `out` from the axis in it.

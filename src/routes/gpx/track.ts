@@ -1,6 +1,6 @@
-import { type GeoPoint, RADIANS } from "@/geo/position";
+import type { GeoPoint } from "@/geo/position";
 import { distanceM, SPHERE_RADIUS_M } from "@/geo/sphere";
-import { cross } from "@/geo/vector";
+import { chord, cross, type Vector, vectorOf } from "@/geo/vector";
 import type { Job } from "@/jobs/job";
 import { visitAll } from "@/jobs/lists";
 
@@ -40,12 +40,7 @@ export function* simplified<P extends GeoPoint>(
 ): Job<{ points: P[]; offM: number }> {
   const xyz = new Float64Array(track.length * 3);
   let at = 0;
-  yield* visitAll(track, ({ lat, lon }) => {
-    const radius = Math.cos(lat * RADIANS);
-    xyz[at++] = radius * Math.cos(lon * RADIANS);
-    xyz[at++] = radius * Math.sin(lon * RADIANS);
-    xyz[at++] = Math.sin(lat * RADIANS);
-  });
+  yield* visitAll(track, (point) => xyz.set(vectorOf(point), 3 * at++));
   function* measured(from: number, to: number): Job<Span> {
     const span = { from, to, farthest: from, offM: 0 };
     for (let start = from + 1; start < to; start += POINTS_A_STEP) {
@@ -72,15 +67,14 @@ function worstOf(spans: readonly Span[]): number {
   return worst;
 }
 
-type Vector = ArrayLike<number>;
+const vectorAt = (xyz: Float64Array, i: number): Vector => [xyz[i], xyz[i + 1], xyz[i + 2]];
 
 function findFarthest(xyz: Float64Array, span: Span, start: number, end: number): void {
-  const [a, b] = [span.from, span.to].map((i) => xyz.subarray(i * 3, i * 3 + 3));
+  const [a, b] = [vectorAt(xyz, span.from * 3), vectorAt(xyz, span.to * 3)];
   const pole = cross(a, b);
   const sine = Math.hypot(...pole);
   const [ahead, behind] = [cross(pole, a), cross(b, pole)];
-  const chord = (v: Vector, i: number) =>
-    Math.hypot(v[0] - xyz[i], v[1] - xyz[i + 1], v[2] - xyz[i + 2]);
+  const toNearerEnd = (point: Vector) => Math.min(chord(a, point), chord(b, point));
   for (let i = start * 3; i < end * 3; i += 3) {
     // Written out, since calls are slow on Hermes.
     const x = xyz[i];
@@ -92,7 +86,7 @@ function findFarthest(xyz: Float64Array, span: Span, start: number, end: number)
       ahead[0] * x + ahead[1] * y + ahead[2] * z >= 0 &&
       behind[0] * x + behind[1] * y + behind[2] * z >= 0;
     const side = pole[0] * x + pole[1] * y + pole[2] * z;
-    const off = isAbeam ? (side < 0 ? -side : side) / sine : Math.min(chord(a, i), chord(b, i));
+    const off = isAbeam ? (side < 0 ? -side : side) / sine : toNearerEnd([x, y, z]);
     if (off * SPHERE_RADIUS_M <= span.offM) continue;
     span.offM = off * SPHERE_RADIUS_M;
     span.farthest = i / 3;

@@ -1,6 +1,6 @@
 import { clamp } from "@/geo/clamp";
-import { DEGREES, type GeoPoint, RADIANS } from "@/geo/position";
-import { cross, dot, type Vector } from "@/geo/vector";
+import type { GeoPoint } from "@/geo/position";
+import { cross, dot, type Vector, vectorOf } from "@/geo/vector";
 
 /** A piece of a great circle. Its angles are radians. */
 export interface Arc {
@@ -10,20 +10,6 @@ export interface Arc {
   /** Square to its plane, on the left hand. */
   left: Vector;
   length: number;
-}
-
-/** A point of the unit sphere, on which 180° and the poles are nothing special. */
-export function vectorOf({ lat, lon }: GeoPoint): Vector {
-  const reach = Math.cos(lat * RADIANS);
-  return [
-    reach * Math.cos(lon * RADIANS),
-    reach * Math.sin(lon * RADIANS),
-    Math.sin(lat * RADIANS),
-  ];
-}
-
-export function pointOf([x, y, z]: Vector): GeoPoint {
-  return { lat: Math.atan2(z, Math.hypot(x, y)) * DEGREES, lon: Math.atan2(y, x) * DEGREES };
 }
 
 /** `from`, turned by an angle towards a vector that is square to it. */

@@ -1,16 +1,14 @@
 import type { GeoPoint } from "@/geo/position";
 import { SPHERE_RADIUS_M } from "@/geo/sphere";
-import { dot, type Vector } from "@/geo/vector";
+import { dot, pointOf, type Vector, vectorOf } from "@/geo/vector";
 import { HOUR_MS, METRES_PER_NM } from "@/units/measures";
 import {
   type Arc,
   arcBetween,
   nearestOnArc,
   partOfArc,
-  pointOf,
   reversedArc,
   turned,
-  vectorOf,
 } from "@/weather/greatCircle/arcs";
 
 /** The water within a distance of a track of great-circle legs. */

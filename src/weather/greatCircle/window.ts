@@ -2,9 +2,10 @@ import { type Bbox, bboxFromSpan } from "@/geo/bbox";
 import { clamp } from "@/geo/clamp";
 import { DEGREES, type GeoPoint, RADIANS, wrap180 } from "@/geo/position";
 import { SPHERE_RADIUS_M } from "@/geo/sphere";
+import { pointOf } from "@/geo/vector";
 import { METRES_PER_NM } from "@/units/measures";
 import type { Lattice } from "@/weather/cut/lattice";
-import { pointOf, turned } from "@/weather/greatCircle/arcs";
+import { turned } from "@/weather/greatCircle/arcs";
 import { arcsOf, type Corridor, type Stretch } from "@/weather/greatCircle/corridor";
 
 /** Overlapping circles that cover a stretch of a corridor. Longitudes run on past 180°. */

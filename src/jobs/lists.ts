@@ -40,3 +40,11 @@ export function* grouped<T, K>(items: readonly T[], keyOf: (item: T) => K): Job<
   });
   return groups;
 }
+
+export function* hasAny<T>(items: readonly T[], isWanted: (item: T) => boolean): Job<boolean> {
+  for (let from = 0; from < items.length; from += ITEMS_A_STEP) {
+    if (items.slice(from, from + ITEMS_A_STEP).some(isWanted)) return true;
+    yield;
+  }
+  return false;
+}

@@ -11,7 +11,7 @@ import { MOST_ENTRIES, OverLimit } from "@/files/archive/limits";
 import { causeOf } from "@/files/dispatch";
 import { outermost } from "@/files/unwrap";
 import { type Job, stage } from "@/jobs/job";
-import { filtered, visitAll } from "@/jobs/lists";
+import { filtered, hasAny, visitAll } from "@/jobs/lists";
 import { countOf } from "@/units/count";
 
 /** A set of up to this many cells is copied whole, since its permits are likely on their way. */
@@ -72,9 +72,7 @@ function* chooseCells(
       (file) => !(keyring.permitFor(cell, sets.supplierOf(file)) instanceof SseError),
     );
   const cells = [...sets.cells.keys()];
-  let isChoosy = false;
-  if (cells.length > SMALL_SET_CELLS)
-    yield* visitAll(cells, (cell) => (isChoosy ||= isPermitted(cell)));
+  const isChoosy = cells.length > SMALL_SET_CELLS && (yield* hasAny(cells, isPermitted));
   const chosen: string[] = [];
   let setName = "";
   yield* visitAll(cells, (cell) => {

@@ -2,7 +2,7 @@ import { type ByteSource, viewOf } from "@/bytes/source";
 import { checkEntryCount, checkListedCount, marksProtectedSet } from "@/files/archive/limits";
 import { findBytes } from "@/files/archive/stream";
 import { awaited, type Job } from "@/jobs/job";
-import { visitAll } from "@/jobs/lists";
+import { hasAny } from "@/jobs/lists";
 
 export const LOCAL_HEADER = 0x04034b50;
 const CENTRAL_HEADER = 0x02014b50;
@@ -37,8 +37,7 @@ export function* listZip(
   const directory = yield* findDirectory(source);
   const listed = directory && (yield* readDirectory(source, directory.start, directory.end));
   const entries = listed ?? (yield* walk(source));
-  let isProtected = false;
-  yield* visitAll(entries, (entry) => (isProtected ||= marksProtectedSet(entry)));
+  const isProtected = yield* hasAny(entries, marksProtectedSet);
   if (!isProtected) checkEntryCount(Math.max(entries.length, directory?.count ?? 0));
   return { entries, cutOff: !listed, isProtected };
 }

@@ -6,7 +6,8 @@ import type { Cell, Coordinates, Feature } from "@/charts/s57/cell";
 import { pointsOf } from "@/charts/s57/geometry";
 import { type Bounds, emptyBounds, include } from "@/charts/s57/read/bounds";
 import type { Parameters } from "@/charts/s57/read/header";
-import { type CellRecord, FEATURE, type Records } from "@/charts/s57/read/records";
+import { type CellRecord, FEATURE } from "@/charts/s57/read/records";
+import type { RecordTable } from "@/charts/s57/read/recordTable";
 import { Topology } from "@/charts/s57/read/topology";
 import { bboxFromSpan } from "@/geo/bbox";
 import type { Job } from "@/jobs/job";
@@ -27,9 +28,8 @@ const FEATURE_BYTES = 450;
 const EDGE_BYTES = 150;
 
 /** Builds features, geometry and the spatial index from updated records. */
-export function* buildContent(records: Records, parameters: Parameters): Job<Content> {
-  const sources: CellRecord[] = [];
-  records.forEach((record) => record.kind === FEATURE && sources.push(record));
+export function* buildContent(records: RecordTable, parameters: Parameters): Job<Content> {
+  const sources = records.list.filter((record): record is CellRecord => record?.kind === FEATURE);
   let built = yield* buildFeatures(sources, new Topology(records, parameters, 0));
   if (widthOf(built.extent) > 180 || built.extent[0] < -180) {
     const across = yield* buildFeatures(sources, new Topology(records, parameters, 360));

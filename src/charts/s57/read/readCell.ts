@@ -8,7 +8,8 @@ import {
   openCellFile,
   readParameters,
 } from "@/charts/s57/read/header";
-import { keyOf, readRecords, type Records } from "@/charts/s57/read/records";
+import { readRecords } from "@/charts/s57/read/records";
+import { RecordTable } from "@/charts/s57/read/recordTable";
 import { applyUpdate } from "@/charts/s57/read/update";
 import { type Job, stage } from "@/jobs/job";
 
@@ -34,11 +35,11 @@ function* assemble(base: Uint8Array, updates: Uint8Array[], checkEach: boolean) 
     throw new InputError(`This is an update. It needs its base cell, ${file.name}.000.`);
   }
   const parameters = readParameters(file);
-  let records: Records = new Map();
+  let records = RecordTable.forFileOf(base.length);
   yield* stage(
     0,
     0.55,
-    readRecords(file, (record) => records.set(keyOf(record.kind, record.id), record)),
+    readRecords(file, (record) => records.put(record)),
   );
 
   const { chain, cancelled, warnings } = sortUpdates(file, updates);
@@ -52,7 +53,7 @@ function* assemble(base: Uint8Array, updates: Uint8Array[], checkEach: boolean) 
       break;
     }
     try {
-      const next: Records = content ? new Map(records) : records;
+      const next: RecordTable = content ? records.copy() : records;
       yield* stage(0.55, 0.55, applyUpdate(next, update));
       if (content) {
         const updated = yield* stage(0.55, 0.55, buildContent(next, parameters));

@@ -1,7 +1,8 @@
 import { InputError } from "@/bytes/errors";
+import type { Attributes } from "@/charts/s57/cell";
 import { cutShort, tagOf } from "@/charts/s57/iso8211/records";
 import { int32, uint16, UNIT_END } from "@/charts/s57/iso8211/subfields";
-import { readAttributes } from "@/charts/s57/read/attributes";
+import { type AttributeReader, attributeReader } from "@/charts/s57/read/attributes";
 import type { CellFile } from "@/charts/s57/read/header";
 import { NO_ROWS, type Rows, spliceRows } from "@/charts/s57/read/rows";
 import type { Job } from "@/jobs/job";
@@ -23,7 +24,7 @@ export interface CellRecord {
   classCode: number;
   /** The name by which other features point to this one. */
   objectName: string;
-  attributes: Record<string, string> | undefined;
+  attributes: Attributes | undefined;
   /** FSPT or VRPT. */
   pointers: Rows;
   /** SG2D, or SG3D if `hasDepths`. */
@@ -42,13 +43,8 @@ export interface Edit {
   count: number;
 }
 
-/** Records by `keyOf`. */
-export type Records = Map<number, CellRecord>;
-
 /** An id is unique only within its kind. Ordinary ids give small integers, which are quick keys. */
 export const keyOf = (kind: number, id: number) => id * 256 + kind;
-export const pointerKey = ({ bytes, start }: Rows, at: number) =>
-  keyOf(bytes[start + at], int32(bytes, start + at + 1));
 
 const YIELD_BYTES = 16_384;
 const [FRID, FOID, ATTF, NATF, FFPC, FFPT, FSPC, FSPT, VRID, ATTV, VRPC, VRPT, SGCC, SG2D, SG3D] =
@@ -59,11 +55,12 @@ const [FRID, FOID, ATTF, NATF, FFPC, FFPT, FSPC, FSPT, VRID, ATTV, VRPC, VRPT, S
 /** Hands each of a file's records to `take`, in order. */
 export function* readRecords(file: CellFile, take: (record: CellRecord) => void): Job<void> {
   const { cursor } = file;
+  const attributesAt = attributeReader(cursor.bytes);
   let count = 0;
   const readSome = () => {
     for (const stop = cursor.offset + YIELD_BYTES; cursor.offset < stop;) {
       if (!cursor.next()) return false;
-      const record = readRecord(file);
+      const record = readRecord(file, attributesAt);
       if (record) take(record);
       count++;
     }
@@ -73,7 +70,10 @@ export function* readRecords(file: CellFile, take: (record: CellRecord) => void)
   if (count < file.recordCount) throw cutShort();
 }
 
-function readRecord({ cursor, wideText, wideNationalText }: CellFile): CellRecord | undefined {
+function readRecord(
+  { cursor, wideText, wideNationalText }: CellFile,
+  attributesAt: AttributeReader,
+): CellRecord | undefined {
   const { bytes, tags, starts, ends, count } = cursor;
   let record: CellRecord | undefined;
   for (let index = 0; index < count; index++) {
@@ -97,7 +97,8 @@ function readRecord({ cursor, wideText, wideNationalText }: CellFile): CellRecor
       record.pointers = withRows(record.pointers, { bytes, start, length }, pointerBytes(record));
     } else if (tag === ATTF || tag === ATTV || tag === NATF) {
       const wide = tag === NATF ? wideNationalText : tag === ATTF && wideText;
-      readAttributes(cursor.field(index), wide, (record.attributes ??= {}));
+      const values = attributesAt(start, ends[index], wide);
+      record.attributes = record.attributes ? { ...record.attributes, ...values } : values;
     } else if (tag === FOID) record.objectName = objectName(bytes, start);
     else if (tag === FFPT) readRelated(cursor.field(index), (record.related ??= []));
     else if (tag === VRPC || tag === FSPC)

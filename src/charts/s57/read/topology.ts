@@ -7,10 +7,9 @@ import { MAX_CELL_BYTES, type Parameters } from "@/charts/s57/read/header";
 import {
   type CellRecord,
   FEATURE_POINTER_BYTES,
-  pointerKey,
-  type Records,
   VECTOR_POINTER_BYTES,
 } from "@/charts/s57/read/records";
+import type { RecordTable } from "@/charts/s57/read/recordTable";
 import type { Rows } from "@/charts/s57/read/rows";
 
 const POINT = 1;
@@ -26,18 +25,25 @@ export class Topology {
   /** Pointers that lead nowhere, and rings that do not close. */
   faults = 0;
   bytes = 0;
-  private readonly edgesByKey = new Map<number, Edge>();
-  private readonly edgeBounds: Bounds[] = [];
+  /** By their records' places. */
+  private readonly built: (Edge | undefined)[];
+  /** Four numbers for each of `edges`. */
+  private readonly edgeBounds: Float64Array;
   private pool = new Float64Array(0);
   private poolUsed = 0;
+  /** The ring or line in hand. A list grown by `push` would keep room for 17 uses. */
+  private readonly uses: EdgeUse[] = [];
   private readonly point = new Float64Array(2);
 
   constructor(
-    private readonly records: Records,
+    private readonly records: RecordTable,
     private readonly parameters: Parameters,
     /** Added to western longitudes: 360 for a cell across 180°, otherwise 0. */
     private readonly westShift: number,
-  ) {}
+  ) {
+    this.built = new Array(records.list.length);
+    this.edgeBounds = new Float64Array(4 * records.list.length);
+  }
 
   /** A feature's geometry. `bounds` grows to hold it. */
   geometryOf({ primitive, pointers }: CellRecord, bounds: Bounds): Geometry {
@@ -46,45 +52,51 @@ export class Topology {
     if (primitive !== LINE && primitive !== AREA) return NONE;
 
     const rings: EdgeUse[][] = [];
-    let uses: EdgeUse[] = [];
+    const { uses, edgeBounds } = this;
+    let count = 0;
     let outerRings = 0;
     for (let at = 0; at < pointers.length; at += FEATURE_POINTER_BYTES) {
-      const edge = this.edge(pointerKey(pointers, at));
+      const edge = this.edge(pointers, at);
       if (!edge) {
         this.faults++;
         continue;
       }
-      const box = this.edgeBounds[edge.index];
-      include(bounds, box[0], box[1], box[2], box[3]);
+      const box = 4 * edge.index;
+      include(
+        bounds,
+        edgeBounds[box],
+        edgeBounds[box + 1],
+        edgeBounds[box + 2],
+        edgeBounds[box + 3],
+      );
       const usage = pointers.bytes[pointers.start + at + 6];
       const use = {
         edge,
         reversed: pointers.bytes[pointers.start + at + 5] === 2,
         hidden: usage === 3 || pointers.bytes[pointers.start + at + 7] === 1,
       };
-      if (primitive === AREA && uses.length > 0 && !continues(uses[uses.length - 1], use))
-        this.faults++;
-      uses.push(use);
+      if (primitive === AREA && count > 0 && !continues(uses[count - 1], use)) this.faults++;
+      uses[count++] = use;
       if (primitive === AREA && continues(use, uses[0])) {
-        if (usage === 2) rings.push(uses);
-        else rings.splice(outerRings++, 0, uses);
-        uses = [];
+        if (usage === 2) rings.push(uses.slice(0, count));
+        else rings.splice(outerRings++, 0, uses.slice(0, count));
+        count = 0;
       }
     }
     this.bytes += pointers.length * 6;
-    if (primitive === LINE) return uses.length > 0 ? { kind: "line", edges: uses } : NONE;
-    if (uses.length > 0) {
+    if (primitive === LINE) return count > 0 ? { kind: "line", edges: uses.slice(0, count) } : NONE;
+    if (count > 0) {
       this.faults++;
-      rings.push(uses);
+      rings.push(uses.slice(0, count));
     }
-    return rings.length > 0 ? { kind: "area", rings } : NONE;
+    return rings.length > 0 ? { kind: "area", rings: rings.slice() } : NONE;
   }
 
   private pointsAt(pointers: Rows, bounds: Bounds): Geometry {
     const nodes: CellRecord[] = [];
     let count = 0;
     for (let at = 0; at < pointers.length; at += FEATURE_POINTER_BYTES) {
-      const node = this.node(pointerKey(pointers, at));
+      const node = this.node(pointers, at);
       if (!node) this.faults++;
       else if (nodes.length === 0 || (node.hasDepths && nodes[0].hasDepths)) {
         nodes.push(node);
@@ -108,21 +120,23 @@ export class Topology {
     return { kind: "soundings", points, qualities };
   }
 
-  private node(key: number): CellRecord | undefined {
-    const node = this.records.get(key);
+  private node({ bytes, start }: Rows, at: number): CellRecord | undefined {
+    const node = this.records.get(bytes[start + at], int32(bytes, start + at + 1));
     return node && node.coordinates.length > 0 ? node : undefined;
   }
 
-  private edge(key: number): Edge | undefined {
-    const known = this.edgesByKey.get(key);
-    if (known) return known;
-    const record = this.records.get(key);
+  private edge({ bytes, start }: Rows, at: number): Edge | undefined {
+    const place = this.records.placeOf(bytes[start + at], int32(bytes, start + at + 1));
+    return place < 0 ? undefined : (this.built[place] ??= this.buildEdge(this.records.list[place]));
+  }
+
+  private buildEdge(record: CellRecord | undefined): Edge | undefined {
     if (!record || record.hasDepths || record.pointers.length !== 2 * VECTOR_POINTER_BYTES)
       return undefined;
     const { pointers, coordinates } = record;
     const startAt = pointers.bytes[pointers.start + 7] === 2 ? VECTOR_POINTER_BYTES : 0;
-    const start = this.node(pointerKey(pointers, startAt));
-    const end = this.node(pointerKey(pointers, VECTOR_POINTER_BYTES - startAt));
+    const start = this.node(pointers, startAt);
+    const end = this.node(pointers, VECTOR_POINTER_BYTES - startAt);
     if (!start || !end) return undefined;
 
     const points = this.allocate(coordinates.length / 4 + 4);
@@ -132,8 +146,7 @@ export class Topology {
     this.decode(end.coordinates, 8, points, size, bounds);
     const edge = { index: this.edges.length, points, quality: qualityOf(record) };
     this.edges.push(edge);
-    this.edgeBounds.push(bounds);
-    this.edgesByKey.set(key, edge);
+    for (let side = 0; side < 4; side++) this.edgeBounds[4 * edge.index + side] = bounds[side];
     return edge;
   }
 

@@ -8,8 +8,8 @@ import {
   keyOf,
   pointerBytes,
   readRecords,
-  type Records,
 } from "@/charts/s57/read/records";
+import type { RecordTable } from "@/charts/s57/read/recordTable";
 import { type Rows, spliceRows } from "@/charts/s57/read/rows";
 import type { Job } from "@/jobs/job";
 
@@ -18,13 +18,17 @@ const DELETE = 2;
 const MODIFY = 3;
 
 /** Applies a whole update file, or throws and leaves the records as they were. */
-export function* applyUpdate(records: Records, file: CellFile): Job<void> {
-  const changes = new Map<number, CellRecord | undefined>();
+export function* applyUpdate(records: RecordTable, file: CellFile): Job<void> {
+  const changes = new Map<number, { kind: number; id: number; record: CellRecord | undefined }>();
   yield* readRecords(file, (change) => {
-    const key = keyOf(change.kind, change.id);
-    changes.set(key, changed(changes.has(key) ? changes.get(key) : records.get(key), change));
+    const { kind, id } = change;
+    const earlier = changes.get(keyOf(kind, id));
+    const record = changed(earlier ? earlier.record : records.get(kind, id), change);
+    changes.set(keyOf(kind, id), { kind, id, record });
   });
-  changes.forEach((record, key) => (record ? records.set(key, record) : records.delete(key)));
+  changes.forEach(({ kind, id, record }) =>
+    record ? records.put(record) : records.delete(kind, id),
+  );
 }
 
 function changed(target: CellRecord | undefined, change: CellRecord): CellRecord | undefined {

@@ -7,6 +7,7 @@ import { pointsOf } from "@/charts/s57/geometry";
 import { matchesCrc, readExchangeCatalog } from "@/charts/s57/read/exchangeCatalog";
 import { foreignChartMessage } from "@/charts/s57/read/foreign";
 import { cellHeader } from "@/charts/s57/read/header";
+import { RecordTable } from "@/charts/s57/read/recordTable";
 import { cellOf } from "@tests/support/cells";
 import {
   attributeField,
@@ -69,6 +70,47 @@ test("reads geometry, all text levels and unknown classes", () => {
     update: 2,
     purpose: "update",
   });
+});
+
+test("features share attributes only where every byte agrees", () => {
+  // The two names have one hash.
+  const names = ["Aa", "BB", "Aa", "BB", "BB"];
+  const wrecks = names.map((OBJNAM, at) => ({
+    class: "WRECKS",
+    point: [at, 1],
+    attributes: { OBJNAM },
+    national: at === 3 ? { NOBJNM: "海" } : undefined,
+  }));
+  const read = cellOf(writeCell(wrecks)).features.map(({ attributes }) =>
+    Object.values(attributes).join(),
+  );
+  expect(read).toEqual(["Aa", "BB", "Aa", "BB,海", "BB"]);
+});
+
+test("the record table finds what a map would, however the ids fall", () => {
+  const id = fc.oneof(
+    fc.integer({ min: -2, max: 5 }),
+    fc.constantFrom(2 ** 30, 2 ** 31 - 1, -(2 ** 31)),
+  );
+  const step = fc.record({
+    kind: fc.constantFrom(100, 110, 118, 130),
+    id,
+    isDeleted: fc.boolean(),
+  });
+  const agrees = (steps) => {
+    let table = RecordTable.forFileOf(256);
+    const model = new Map();
+    for (const record of steps) {
+      const { kind, id, isDeleted } = record;
+      table = table.copy();
+      if (isDeleted) table.delete(kind, id);
+      else table.put(record);
+      model[isDeleted ? "delete" : "set"](`${kind} ${id}`, record);
+    }
+    for (const { kind, id } of steps) expect(table.get(kind, id)).toBe(model.get(`${kind} ${id}`));
+    expect(table.list.filter(Boolean)).toEqual([...model.values()]);
+  };
+  fc.assert(fc.property(fc.array(step, { maxLength: 80, size: "max" }), agrees), { seed: 1 });
 });
 
 test("reads a record of more than 99,999 bytes", () => {

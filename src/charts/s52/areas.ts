@@ -159,11 +159,8 @@ const RULES = new Map(
   ),
 );
 
-/** The classes whose lines and areas have a style. */
-export const PAINTED_CLASSES: ReadonlySet<string> = new Set(RULES.keys());
-
 /** The classes whose outlines mean nothing on the water: they show by a name, a symbol or a tap. */
-export const UNPAINTED_CLASSES: ReadonlySet<string> = new Set(
+const UNPAINTED_CLASSES: ReadonlySet<string> = new Set(
   (
     "SEAARE MAGVAR TSSLPT TSSCRS TSSRON RCTLPT TS_FEB TS_PAD TS_PNH TS_PRH TS_TIS T_HMON T_NHMN " +
     "T_TIMS M_ACCY M_COVR M_CSCL M_HDAT M_HOPA M_NPUB M_NSYS M_PROD M_QUAL M_SDAT M_SREL M_UNIT " +

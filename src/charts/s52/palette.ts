@@ -53,8 +53,6 @@ const COLOURS = {
 
 export type ColourToken = keyof typeof COLOURS;
 
-export const COLOUR_TOKENS = Object.keys(COLOURS) as ColourToken[];
-
 const COLUMN: Record<ThemeName, 0 | 1 | 2> = { day: 0, dusk: 1, night: 2 };
 
 export function s52Colour(token: ColourToken, theme: ThemeName): string {

@@ -1,5 +1,5 @@
 import { aidSymbols } from "@/charts/s52/aids/aidSymbols";
-import { PAINTED_CLASSES, UNPAINTED_CLASSES } from "@/charts/s52/areas";
+import { lookOf } from "@/charts/s52/areas";
 import { ISOLATED_DANGER } from "@/charts/s52/dangers";
 import { drawListOf } from "@/charts/s52/marks";
 import { edgesOf, encloses } from "@/charts/s52/marksAnchors";
@@ -122,7 +122,7 @@ describeCorpus("marks of real cells", () => {
         const { kind } = feature.geometry;
         if (kind === "none" || kind === "soundings" || aidSymbols(feature, cell)) continue;
         const symbols = planMark(feature, cell, STYLE, 5)?.symbols ?? [];
-        const isStyled = PAINTED_CLASSES.has(feature.class) || UNPAINTED_CLASSES.has(feature.class);
+        const isStyled = lookOf(feature, 5)?.line !== "unknown";
         if (symbols.includes(ART.unknown) || (kind !== "point" && !isStyled && !symbols.length)) {
           missing.add(`${feature.class} ${kind}`);
         }

@@ -1,12 +1,13 @@
 import { isDepthArea, leastDepthM, safetyContourM, safetyOf } from "@/charts/s52/depth";
 import { paintCell } from "@/charts/s52/paint";
-import { COLOUR_TOKENS, s52Colour } from "@/charts/s52/palette";
+import { s52Colour } from "@/charts/s52/palette";
 import { isShownAt } from "@/charts/s52/visibility";
 import { nodeGraphics } from "@/map/nodeGraphics";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
 import { corpusCell } from "@tests/support/cells";
 import { describeCorpus } from "@tests/support/corpus";
 
+const TOKENS = "NODTA DEPDW DEPMD DEPMS DEPVS DEPIT DEPSC LANDA CHMGD".split(" ");
 const TILE = { zoom: 14, x: 9000, y: 6000 };
 const viewOf = (safetyDepthM = 5, today = "2026-07-01") => ({
   scale: 20_000,
@@ -28,7 +29,7 @@ async function painted(cell, safetyDepthM = 5, tile = TILE) {
     const i = 4 * (Math.floor(2 * y) * 512 + Math.floor(2 * x));
     if (rgba[i + 3] === 0) return "clear";
     const colour = `#${rgba.toString("hex", i, i + 4).toUpperCase()}`;
-    return COLOUR_TOKENS.find((token) => `${s52Colour(token, "day")}FF` === colour) ?? colour;
+    return TOKENS.find((token) => `${s52Colour(token, "day")}FF` === colour) ?? colour;
   };
 }
 

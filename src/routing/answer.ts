@@ -44,6 +44,8 @@ const LIMITED_FIELDS = [
   { name: "maxWaveM", quantity: "waves", noun: "waves" },
 ] as const;
 
+const BASE_LAND = baseLand(() => openAsset("baseChart"));
+
 export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
   const { from, to, departureMs, stepMin, polar, limits } = order;
   const forecast = yield* stage(0, 0.05, openForecast(order.gribIds));
@@ -55,9 +57,8 @@ export function* answerTo(order: RoutingOrder): Job<RoutingAnswer> {
       `No chosen weather file has ${lacking.noun}. Add one that does, or empty that limit.`,
     );
   }
-  const base = baseLand(() => openAsset("baseChart"));
   // Hiding a chart does not take its land away.
-  const land = landForRoute(base, allCharts(), openChartFile, [from, to]);
+  const land = landForRoute(BASE_LAND, allCharts(), openChartFile, [from, to]);
   const trip = { from, to, departureMs };
   const sources = forecastSources(forecast);
   const search = findRoute({ ...trip, ...sources, stepMin, polar, land, constraints: limits });

@@ -117,7 +117,7 @@ export class BlockBuilder {
     starts[CELLS * CELLS] = total;
     const members = new Uint32Array(total);
     for (let i = 0; i < entries.length; i += 2) members[--starts[entries[i]]] = entries[i + 1];
-    return { edges: Float32Array.from(this.edges), starts, members, sums };
+    return { edges: new Float32Array(this.edges), starts, members, sums };
   }
 }
 

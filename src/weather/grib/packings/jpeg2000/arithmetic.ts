@@ -21,39 +21,55 @@ const AFTER_UNLIKELY = [
 ];
 const SWITCHING = [0, 6, 14];
 
-/** By state and likely symbol: the probability, both successors and that symbol, in one word. */
-const STATES = Int32Array.from({ length: 94 }, (_, index) => {
-  const [state, symbol] = [index >> 1, index & 1];
-  const likely = AFTER_LIKELY[state] * 2 + symbol;
-  const unlikely = AFTER_UNLIKELY[state] * 2 + (SWITCHING.includes(state) ? 1 - symbol : symbol);
-  return (PROBABILITIES[state] << 16) | (unlikely << 8) | (likely << 1) | symbol;
-});
+/** The registers hold 16 bits above a byte of the codeword. They stay small integers in a browser. */
+const SCALE = 256;
+const HALF = 0x8000 * SCALE;
+
+/**
+ * A state is a row of that table and a likely symbol. States are odd, and the even number before
+ * one stands for its unlikely outcome. Look-ups cost Hermes less than unpacking bits would.
+ */
+const stateOf = (row: number, likely: number) => 4 * row + 2 * likely + 1;
+const byOutcome = (entry: (row: number, likely: number, isLikely: boolean) => number) =>
+  Int32Array.from({ length: 4 * 47 }, (_, at) => entry(at >> 2, (at >> 1) & 1, (at & 1) === 1));
+const WIDTHS = byOutcome((row) => PROBABILITIES[row] * SCALE);
+const SYMBOLS = byOutcome((_, likely, isLikely) => (isLikely ? likely : 1 - likely));
+const SUCCESSORS = byOutcome((row, likely, isLikely) =>
+  isLikely
+    ? stateOf(AFTER_LIKELY[row], likely)
+    : stateOf(AFTER_UNLIKELY[row], SWITCHING.includes(row) ? 1 - likely : likely),
+);
+
+const { clz32 } = Math;
 
 export const RUN_CONTEXT = 17;
 export const UNIFORM_CONTEXT = 18;
 
-const contexts = new Int32Array(19);
+/** Table D.7. */
+const FIRST_STATES = Int32Array.from([4, ...Array<number>(16).fill(0), 3, 46], (row) =>
+  stateOf(row, 0),
+);
+
+const contexts = FIRST_STATES.slice();
 var bytes: Uint8Array = new Uint8Array(0);
 var at = 0;
+var lastByte = 0;
 var code = 0;
 var interval = 0;
 var held = 0;
 
 export function resetContexts(): void {
-  contexts.fill(STATES[0]);
-  contexts[0] = STATES[4 * 2];
-  contexts[RUN_CONTEXT] = STATES[3 * 2];
-  contexts[UNIFORM_CONTEXT] = STATES[46 * 2];
+  contexts.set(FIRST_STATES);
 }
 
 export function startCodeword(codeword: Uint8Array, raw: boolean): void {
   bytes = codeword;
   at = code = held = 0;
   if (raw) return;
-  code = byteAt(0) << 16;
-  code = (code + nextByte()) << 7;
+  lastByte = byteAt(at++);
+  code = (lastByte * SCALE + nextByte()) << 7;
   held -= 7;
-  interval = 0x8000;
+  interval = HALF;
 }
 
 /** A codeword is followed by ones without end. */
@@ -62,40 +78,41 @@ function byteAt(index: number): number {
 }
 
 function nextByte(): number {
-  const next = byteAt(at + 1);
-  const stuffed = byteAt(at) === 0xff;
+  const next = byteAt(at);
+  const isStuffed = lastByte === 0xff;
   held = 8;
-  if (stuffed && next > 0x8f) return 0xff00;
+  if (isStuffed && next > 0x8f) return 0xff;
   at++;
-  if (!stuffed) return next << 8;
+  lastByte = next;
+  if (!isStuffed) return next;
   held = 7;
-  return next << 9;
+  return 2 * next;
 }
 
 export function decide(context: number): number {
   const state = contexts[context];
-  const probability = state >> 16;
-  const upper = (interval - probability) | 0;
+  const lower = WIDTHS[state];
+  const upper = interval - lower;
   // Masks of all ones stand in for branches, which noisy low bits make unpredictable.
-  const inLower = ((code >>> 16) - probability) >> 31;
-  let c = (code - ((probability << 16) & ~inLower)) | 0;
-  const a = (probability & inLower) | (upper & ~inLower);
-  if (a >= 0x8000) {
+  const inLower = (code - lower) >> 31;
+  let c = code - lower + (lower & inLower);
+  const a = upper + ((lower - upper) & inLower);
+  if (a >= HALF) {
     interval = a;
     code = c;
-    return state & 1;
+    return SYMBOLS[state];
   }
-  const unlikely = (inLower ^ ((upper - probability) >> 31)) & 1;
-  contexts[context] = STATES[(state >> (1 + 7 * unlikely)) & 127];
-  let shift = Math.clz32(a) - 16;
+  const outcome = state + (inLower ^ ((upper - lower) >> 31));
+  contexts[context] = SUCCESSORS[outcome];
+  let shift = clz32(a) - 8;
   interval = a << shift;
   while (shift > held) {
     shift -= held;
-    c = ((c << held) + nextByte()) | 0;
+    c = (c << held) + nextByte();
   }
   held -= shift;
   code = c << shift;
-  return (state ^ unlikely) & 1;
+  return SYMBOLS[outcome];
 }
 
 /** A bit of a pass that bypasses the arithmetic coder. */

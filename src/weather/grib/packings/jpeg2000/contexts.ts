@@ -1,17 +1,17 @@
-/**
- * Contexts of the coding passes (T.800, D.3), looked up by a sample's neighbours. Bits 0 to 3 say
- * that north, south, west and east are significant. Bits 4 to 7 are the four diagonals in the
- * significance tables, and the first four's minus signs in the sign table.
- */
+/** Contexts of the coding passes (T.800, D.3). */
 
 const bit = (flags: number, index: number) => (flags >> index) & 1;
 
-/** By sub-band: LL, HL, LH, HH. */
+/**
+ * By sub-band (LL, HL, LH, HH), and by which of three rows of three samples are significant.
+ * It is -1 if the middle one is, and 0 only if none is.
+ */
 export const SIGNIFICANCE_CONTEXTS = [0, 1, 2, 3].map((band) =>
-  Uint8Array.from({ length: 256 }, (_, flags) => {
-    const vertical = bit(flags, 0) + bit(flags, 1);
-    const horizontal = bit(flags, 2) + bit(flags, 3);
-    const diagonal = bit(flags, 4) + bit(flags, 5) + bit(flags, 6) + bit(flags, 7);
+  Int8Array.from({ length: 512 }, (_, flags) => {
+    if (bit(flags, 4)) return -1;
+    const vertical = bit(flags, 1) + bit(flags, 7);
+    const horizontal = bit(flags, 3) + bit(flags, 5);
+    const diagonal = bit(flags, 0) + bit(flags, 2) + bit(flags, 6) + bit(flags, 8);
     if (band === 3) {
       if (diagonal >= 3) return 8;
       return 3 * diagonal + Math.min(diagonal === 2 ? 1 : 2, horizontal + vertical);
@@ -23,9 +23,11 @@ export const SIGNIFICANCE_CONTEXTS = [0, 1, 2, 3].map((band) =>
   }),
 );
 
-/** Twice the context, plus 1 if the decoded bit is to be flipped. */
-export const SIGN_CONTEXTS = Uint8Array.from({ length: 256 }, (_, flags) => {
-  const sign = (side: number) => bit(flags, side) * (1 - 2 * bit(flags, side + 4));
-  const lean = 3 * Math.sign(sign(2) + sign(3)) + Math.sign(sign(0) + sign(1));
+/**
+ * Twice the context, plus 1 if the decoded bit is to be flipped. The index is 12, plus five times
+ * the sum of the signs to either side, plus the sum of those above and below.
+ */
+export const SIGN_CONTEXTS = Uint8Array.from({ length: 25 }, (_, index) => {
+  const lean = 3 * Math.sign(Math.floor(index / 5) - 2) + Math.sign((index % 5) - 2);
   return (9 + Math.abs(lean)) * 2 + (lean < 0 ? 1 : 0);
 });

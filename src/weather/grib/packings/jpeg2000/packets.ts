@@ -105,7 +105,8 @@ function includedBlock(
   const y = Math.floor(at / columns);
   if (state.firstLayers.read(cursor, x, y, layer + 1) > layer) return undefined;
   const planes = band.planes - state.emptyPlanes.read(cursor, x, y, band.planes);
-  const block = { ...state.areaOf(x, y), band, planes, passes: 0, lengthBits: 3, segments: [] };
+  const { x0, y0, x1, y1 } = state.areaOf(x, y);
+  const block = { x0, y0, x1, y1, band, planes, passes: 0, lengthBits: 3, segments: [] };
   state.blocks.set(at, block);
   return block;
 }

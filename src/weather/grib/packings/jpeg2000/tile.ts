@@ -2,7 +2,7 @@ import type { Job } from "@/jobs/job";
 import type { Area, Tile } from "@/weather/grib/packings/jpeg2000/codestream";
 import { type CodeBlock, resolutionsOf } from "@/weather/grib/packings/jpeg2000/layout";
 import { readPackets } from "@/weather/grib/packings/jpeg2000/packets";
-import { decodeBlock } from "@/weather/grib/packings/jpeg2000/passes";
+import { decodeBlock, magnitudes, signs } from "@/weather/grib/packings/jpeg2000/passes";
 import { type Samples, synthesise } from "@/weather/grib/packings/jpeg2000/wavelet";
 import { VALUES_PER_SLICE } from "@/weather/grib/packings/packing";
 
@@ -21,7 +21,8 @@ export function* decodeTile(tile: Tile, depth: number): Job<Samples> {
     const coarser = samples;
     samples = new Plane((area.x1 - area.x0) * (area.y1 - area.y0));
     for (const block of area.blocks) {
-      place(decodeBlock(block, style), block, samples, area, index === 0 ? 1 : 2, reversible);
+      decodeBlock(block, style);
+      place(block, samples, area, index === 0 ? 1 : 2, reversible);
       yield;
     }
     if (index === 0) continue;
@@ -34,9 +35,8 @@ export function* decodeTile(tile: Tile, depth: number): Job<Samples> {
   return samples;
 }
 
-/** Puts a block's coefficients where the wavelet expects its sub-band. */
+/** Puts the decoded block's coefficients where the wavelet expects its sub-band. */
 function place(
-  values: Float64Array,
   block: CodeBlock,
   out: Samples,
   area: Area,
@@ -50,7 +50,7 @@ function place(
   for (let y = block.y0, at = width + 3; y < block.y1; y++, at += 2) {
     let to = ((y * spacing + highY - area.y0) * (area.x1 - area.x0) + left) | 0;
     for (const end = at + width; at < end; at++, to += spacing) {
-      out[to] = reversible ? trunc(values[at]) : values[at] * step;
+      out[to] = signs[at] * (reversible ? trunc(magnitudes[at]) : magnitudes[at] * step);
     }
   }
 }

@@ -21,6 +21,7 @@ export function* readEdition2(scanner: Scanner, grids: GridReader, start: number
   const end = start + unsigned(head, 8, 8);
   if (end > scanner.source.size) throw new CutOffError();
 
+  const message = { offset: start, length: end - start };
   const fields: GribField[] = [];
   const sections: (Uint8Array | undefined)[] = [head];
   let lastBitmap: ByteRange | undefined;
@@ -37,7 +38,8 @@ export function* readEdition2(scanner: Scanner, grids: GridReader, start: number
       sections[6] = lead;
       if (lead[5] === BITMAP_FOLLOWS) lastBitmap = { offset: at + 6, length: length - 6 };
     } else {
-      fields.push(readField(sections, grids, lastBitmap, { offset: at + 5, length: length - 5 }));
+      const data = { offset: at + 5, length: length - 5 };
+      fields.push(readField(sections, grids, message, lastBitmap, data));
       checkFieldCount(fields.length);
     }
     at += length;
@@ -50,6 +52,7 @@ export function* readEdition2(scanner: Scanner, grids: GridReader, start: number
 function readField(
   sections: (Uint8Array | undefined)[],
   grids: GridReader,
+  message: ByteRange,
   lastBitmap: ByteRange | undefined,
   data: ByteRange,
 ): GribField {
@@ -79,6 +82,7 @@ function readField(
     product,
     grid,
     packing,
+    message,
     bitmap,
     data,
     problem: problem ?? bitmapProblem ?? packingProblem(packing) ?? productProblem(product),

@@ -43,6 +43,8 @@ export interface GribField {
   /** Fields on the same grid share one object. Absent when the grid cannot be mapped. */
   grid?: Grid;
   packing: PackingHeader;
+  /** In GRIB 2, where the fields of one message share this object. */
+  message?: ByteRange;
   bitmap?: ByteRange;
   data: ByteRange;
   /** Why the field cannot be used, in words for the user. */

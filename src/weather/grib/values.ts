@@ -2,8 +2,10 @@ import { boundedCache } from "@/bytes/cache";
 import { InputError } from "@/bytes/errors";
 import { plainBytes } from "@/bytes/source";
 import { awaited, type Job } from "@/jobs/job";
+import { countPresent, spread } from "@/weather/grib/bitmap";
 import { type GribField, type GribIndex, isUsable, type UsableField } from "@/weather/grib/field";
 import type { GridPart } from "@/weather/grib/grids/grid";
+import { ccsds, ccsdsRun } from "@/weather/grib/packings/ccsds";
 import { complex, complexHead } from "@/weather/grib/packings/complex";
 import { damagedValues, SPARE_BYTES } from "@/weather/grib/packings/packing";
 import { straightenRows } from "@/weather/grib/packings/secondOrderRows";
@@ -43,6 +45,8 @@ export function* fieldValues(index: GribIndex, field: GribField): Job<Float32Arr
 /** Below this many points a field is worth unpacking whole, and so caching, for a smaller part. */
 const LARGE_FIELD = 200_000;
 
+type Band = NonNullable<GridPart["band"]>;
+
 /** Whether the packed values are the grid's points, one for one. */
 const isFull = ({ grid, packing, bitmap }: UsableField) =>
   !bitmap && (packing.count ?? grid.pointCount) === grid.pointCount;
@@ -69,7 +73,12 @@ export function* partValues(
   const { columns, rows, outline } = part.grid;
   const [{ lat, lon }] = outline();
   const key = `${keyOf(index, field)} ${columns} ${rows} ${lat} ${lon}`;
-  const values = parts.get(key) ?? part.cut(yield* valuesUpTo(index, field, band?.[1]));
+  const canSkip = band && packingOf(packing) === ccsds && !cache.get(keyOf(index, field));
+  const values =
+    parts.get(key) ??
+    (canSkip
+      ? part.cut(yield* ccsdsBand(index, field, band), band[0])
+      : part.cut(yield* valuesUpTo(index, field, band?.[1])));
   parts.set(key, values);
   return values;
 }
@@ -92,12 +101,20 @@ function* valuesUpTo(index: GribIndex, field: UsableField, end?: number): Job<Fl
   return head;
 }
 
+/** In CCSDS packing, the rows before a part's are passed over, and those after it left alone. */
+function* ccsdsBand(index: GribIndex, field: UsableField, [from, to]: Band): Job<Float32Array> {
+  const { bitmap, count, bytes } = yield* readPacked(index, field);
+  if (!bitmap) return yield* ccsdsRun(field.packing, bytes, count, from, to);
+  const [first, end] = [countPresent(bitmap, from), countPresent(bitmap, to)];
+  return spread(yield* ccsdsRun(field.packing, bytes, count, first, end), bitmap, from, to);
+}
+
 /** In simple packing, only the part's rows are read. */
 function* soughtPart(
   index: GribIndex,
   { packing, data }: UsableField,
   { cut }: GridPart,
-  band: NonNullable<GridPart["band"]>,
+  band: Band,
 ): Job<Float32Array> {
   // Every eighth value starts on a byte.
   const first = band[0] - (band[0] % 8);
@@ -113,17 +130,23 @@ function* soughtPart(
 export function* unpackField(index: GribIndex, field: GribField) {
   const unpack = packingOf(field.packing);
   if (!isUsable(field) || !unpack) throw new InputError(field.problem);
+  const { grid, packing } = field;
+  const { bitmap, count, bytes } = yield* readPacked(index, field);
+  const packed = count > 0 ? yield* unpack(packing, bytes, count, bitmap) : new Float32Array(0);
+  const values = bitmap ? spread(packed, bitmap, 0, grid.pointCount) : packed;
+  straightenRows(packing, values);
+  return { grid, values };
+}
+
+/** A field's packed values, how many they are, and which points they belong to. */
+export function* readPacked(index: GribIndex, field: UsableField) {
   const { grid, packing, data } = field;
   const bitmap =
     field.bitmap && (yield* readRange(index, field.bitmap.offset, field.bitmap.length));
   const count = bitmap ? countPresent(bitmap, grid.pointCount) : grid.pointCount;
   if ((packing.count ?? count) !== count) throw damagedValues();
   const bytes = yield* readRange(index, data.offset, data.length + SPARE_BYTES);
-  const packed = count > 0 ? yield* unpack(packing, bytes, count, bitmap) : new Float32Array(0);
-  const values =
-    bitmap && count < grid.pointCount ? spread(packed, bitmap, grid.pointCount) : packed;
-  straightenRows(packing, values);
-  return { grid, values };
+  return { bitmap, count, bytes };
 }
 
 function* readRange(index: GribIndex, offset: number, length: number): Job<Uint8Array> {
@@ -142,24 +165,4 @@ function* readExactly(index: GribIndex, offset: number, length: number): Job<Uin
   const bytes = yield* awaited(index.source.read(offset, length));
   if (bytes.length < length) throw new CutOffError();
   return plainBytes(bytes);
-}
-
-const BITS_SET = new Uint8Array(256);
-for (let byte = 1; byte < 256; byte++) BITS_SET[byte] = BITS_SET[byte >> 1] + (byte & 1);
-
-function countPresent(bitmap: Uint8Array, points: number): number {
-  if (bitmap.length * 8 < points)
-    throw new InputError("A field's bitmap is shorter than its grid.");
-  const whole = points >> 3;
-  let count = points & 7 ? BITS_SET[bitmap[whole] >> (8 - (points & 7))] : 0;
-  for (let at = 0; at < whole; at++) count += BITS_SET[bitmap[at]];
-  return count;
-}
-
-function spread(packed: Float32Array, bitmap: Uint8Array, points: number): Float32Array {
-  const values = new Float32Array(points);
-  for (let at = 0, from = 0; at < points; at++) {
-    values[at] = bitmap[at >> 3] & (0x80 >> (at & 7)) ? packed[from++] : NaN;
-  }
-  return values;
 }

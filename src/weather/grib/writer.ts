@@ -3,12 +3,10 @@ import { wrap360 } from "@/geo/position";
 import { HOUR_MS, MINUTE_MS } from "@/units/measures";
 import type { Corners } from "@/weather/grib/grids/regular";
 import { type Mark, MARKS } from "@/weather/grib/marks";
-import { encodeRice, INTERVAL_BLOCKS } from "@/weather/grib/packings/riceWriter";
+import { encodeRice, SHORTEST } from "@/weather/grib/packings/riceWriter";
 
 const MAX_BITS = 24;
 const MISSING = 255;
-/** Predicted samples, as ecCodes flags its own. */
-const CCSDS_FLAGS = 14;
 
 /** A field on a regular grid. */
 export interface FieldToWrite {
@@ -129,14 +127,14 @@ function packedSections({ values, precision, packing }: FieldToWrite): Uint8Arra
   const base = isRounded ? Math.fround(Math.round(least / step) * step) : least;
   const bits = 32 - Math.clz32((least + range - base) / step + 0.5);
   const integers = integersOf(values, count, base, step);
-  const rice = packing === "ccsds" && bits > 0 ? encodeRice(integers, bits) : undefined;
+  const rice = packing === "ccsds" && bits > 0 ? encodeRice(integers, bits, SHORTEST) : undefined;
   const reference = new Uint8Array(4);
   viewOf(reference).setFloat32(0, base);
   return [
     section(5, [
       ...[...octets(count, 4), 0, rice ? 42 : 0],
       ...[...reference, ...octets(binaryScale, 2), 0, 0, bits, 0],
-      ...(rice ? [CCSDS_FLAGS, rice.blockSize, ...octets(INTERVAL_BLOCKS, 2)] : []),
+      ...(rice?.options ?? []),
     ]),
     count === values.length ? section(6, [MISSING]) : section(6, [0], bitmapOf(values)),
     section(7, [], rice?.data ?? packIntegers(integers, bits)),

@@ -16,14 +16,16 @@ const AREAS = [
   [36, -32, 51, -1],
 ];
 
-describeCorpus("parts of a global field", () => {
+describeCorpus("parts of a large field", () => {
   test.each([
     ["gfs-global-0p25-uv-spatial-diff.grib2", AREAS],
     ["gfs-global-0p25-uv-spatial-diff.grib2", [[-90, -10, -80, 10]]],
-    ["ecmwf-ifs-global-0p25-ccsds.grib2", AREAS],
+    ["ecmwf-ifs-global-0p25-ccsds.grib2", [...AREAS, [-90, -10, -80, 10]]],
+    // With a bitmap, from its first row, across coasts, and to its last.
+    ["mfwam-swell-ccsds-bitmap.grib2", [52, 49.01, 43.3, 38].map((lat) => [lat, -5, lat + 1, 8])],
   ])("of %s are those of the whole", async (name, areas) => {
     const index = await runJob(indexGrib(memorySource(corpusBytes(`grib/${name}`))));
-    const [field] = index.fields;
+    const field = index.fields.at(-1);
     const { values: whole } = await runJob(unpackField(index, field));
     const isSame = (a, b) => Buffer.from(a.buffer).equals(Buffer.from(b.buffer));
     for (const area of areas) {

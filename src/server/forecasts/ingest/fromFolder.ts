@@ -1,7 +1,7 @@
 import { InputError } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
 import type { IncomingRun } from "@/server/forecasts/ingest/incoming";
-import { indexWhole, naming, timeWords, unpackAll } from "@/server/forecasts/ingest/verify";
+import { indexWhole, naming, timeWords } from "@/server/forecasts/ingest/verify";
 import { HOUR_MS } from "@/units/measures";
 import type { GribIndex } from "@/weather/grib/field";
 import { looksLikeGrib } from "@/weather/grib/gribIndex";
@@ -43,10 +43,7 @@ export async function runInFiles(
     runTimeMs,
     endMs: Math.max(...run.flatMap(({ validTimesMs }) => validTimesMs)),
     async deliver(take) {
-      for (const { name, index } of run) {
-        await naming(name, () => unpackAll(index));
-        await take(index.source);
-      }
+      for (const { name, index } of run) await naming(name, () => take(index));
     },
   };
 }

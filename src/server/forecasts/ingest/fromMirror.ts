@@ -1,11 +1,12 @@
 import { InputError } from "@/bytes/errors";
-import { type ByteSource, memorySource } from "@/bytes/source";
+import { memorySource } from "@/bytes/source";
 import type { IncomingRun } from "@/server/forecasts/ingest/incoming";
 import { joinSpans, type Span } from "@/server/forecasts/ingest/inventory";
 import type { Layout, StepFile } from "@/server/forecasts/ingest/layouts";
 import { AbsentError, type Mirror } from "@/server/forecasts/ingest/mirror";
-import { indexWhole, naming, timeWords, unpackAll } from "@/server/forecasts/ingest/verify";
+import { indexWhole, naming, timeWords } from "@/server/forecasts/ingest/verify";
 import { HOUR_MS } from "@/units/measures";
+import type { GribIndex } from "@/weather/grib/field";
 import { seriesOf } from "@/weather/grib/series";
 import type { NamedQuantity } from "@/weather/quantities";
 
@@ -54,8 +55,8 @@ export async function runOnMirror(
       const deliver: IncomingRun["deliver"] = async (take) => {
         const wanted = orders ?? (await read());
         reportGaps(wanted, search.say);
-        await inParallel(wanted, async (order) =>
-          take(await naming(order.path, () => fetchOrder(mirror, order, runTimeMs))),
+        await inParallel(wanted, (order) =>
+          naming(order.path, async () => take(await fetchOrder(mirror, order, runTimeMs))),
         );
       };
       return { title: layout.title, runTimeMs, endMs, deliver };
@@ -102,7 +103,7 @@ function reportGaps(orders: readonly Order[], say: RunSearch["say"]): void {
   for (const [layer, count] of gaps) say(`The mirror lists no ${layer} at ${count} of the steps.`);
 }
 
-async function fetchOrder(mirror: Mirror, order: Order, runTimeMs: number): Promise<ByteSource> {
+async function fetchOrder(mirror: Mirror, order: Order, runTimeMs: number): Promise<GribIndex> {
   const index = await indexWhole(
     memorySource(await mirror.spans(order.path, joinSpans(order.spans))),
   );
@@ -118,8 +119,7 @@ async function fetchOrder(mirror: Mirror, order: Order, runTimeMs: number): Prom
   const expected = order.layers.filter((layer) => order.hour > 0 || ESSENTIAL.includes(layer));
   const lost = expected.filter((layer) => seriesOf(index, layer).length === 0);
   if (lost.length > 0) throw new InputError(`It has no ${lost.join(", ")} where its index says.`);
-  await unpackAll(index);
-  return index.source;
+  return index;
 }
 
 /** On a failure, starts no more and waits for the rest, so that nothing is written after it. */

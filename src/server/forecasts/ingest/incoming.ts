@@ -1,4 +1,4 @@
-import type { ByteSource } from "@/bytes/source";
+import type { GribIndex } from "@/weather/grib/field";
 
 /** A run that can be had. Nothing large is read until its files are asked for. */
 export interface IncomingRun {
@@ -6,6 +6,6 @@ export interface IncomingRun {
   runTimeMs: number;
   /** The valid time of its last step. */
   endMs: number;
-  /** Hands each file over once our reader has read all of it, and fails if one is not sound. */
-  deliver(take: (file: ByteSource) => Promise<void>): Promise<void>;
+  /** Hands each file over once our reader has indexed it, and fails if one is not sound. */
+  deliver(take: (file: GribIndex) => Promise<void>): Promise<void>;
 }

@@ -1,15 +1,14 @@
-import { open } from "node:fs/promises";
 import { join } from "node:path";
 
 import { modelIdSchema } from "@/api/forecasts";
 import { InputError } from "@/bytes/errors";
-import type { ByteSource } from "@/bytes/source";
 import {
   greatCircleStore,
   isGreatCircleOnly,
   setGreatCircleOnly,
 } from "@/server/forecasts/ingest/greatCircle";
 import type { IncomingRun } from "@/server/forecasts/ingest/incoming";
+import { saveRunFile } from "@/server/forecasts/ingest/save";
 import { timeWords } from "@/server/forecasts/ingest/verify";
 import {
   abandonRun,
@@ -20,8 +19,6 @@ import {
   type StoredRun,
 } from "@/server/forecasts/store";
 import { DAY_MS } from "@/units/measures";
-
-const COPY_BYTES = 8 * 2 ** 20;
 
 export interface IngestRequest {
   store: string;
@@ -64,7 +61,7 @@ export async function ingestRun(request: IngestRequest): Promise<Ingested> {
   try {
     let count = 0;
     await incoming.deliver((file) =>
-      save(file, join(draft.folder, `${String(count++).padStart(4, "0")}.grib`)),
+      saveRunFile(file, join(draft.folder, `${String(count++).padStart(4, "0")}.grib`)),
     );
     if (isGreatCircleOnly(request.store, modelId) !== greatCircleOnly) {
       throw new InputError("The model's great-circle mark changed meanwhile. Run this again.");
@@ -85,18 +82,5 @@ function checkTimes({ runTimeMs, endMs }: IncomingRun, held?: StoredRun): void {
       `${run} is shorter than the stored one, so it may still be arriving. ` +
         "Give --hours to say how far a complete run reaches.",
     );
-  }
-}
-
-/** Flushed, so that a power cut cannot leave a published run with empty files. */
-async function save(source: ByteSource, path: string): Promise<void> {
-  const file = await open(path, "wx");
-  try {
-    for (let at = 0; at < source.size; at += COPY_BYTES) {
-      await file.appendFile(await source.read(at, COPY_BYTES));
-    }
-    await file.sync();
-  } finally {
-    await file.close();
   }
 }

@@ -1,20 +1,14 @@
 import { InputError, messageOf } from "@/bytes/errors";
 import type { ByteSource } from "@/bytes/source";
 import { runJob } from "@/jobs/runner";
-import { type GribIndex, isUsable } from "@/weather/grib/field";
+import type { GribIndex } from "@/weather/grib/field";
 import { indexGrib } from "@/weather/grib/gribIndex";
-import { unpackField } from "@/weather/grib/values";
 
 /** Indexes a file of a run. The app reads round damage, but the store takes none. */
 export async function indexWhole(source: ByteSource): Promise<GribIndex> {
   const index = await runJob(indexGrib(source));
   if (index.warnings.length > 0) throw new InputError(index.warnings.join(" "));
   return index;
-}
-
-/** Damage inside packed values shows only when they are unpacked. */
-export async function unpackAll(index: GribIndex): Promise<void> {
-  for (const field of index.fields.filter(isUsable)) await runJob(unpackField(index, field));
 }
 
 /** Puts a file's name in front of whatever goes wrong with it. */

@@ -3,6 +3,7 @@ import type { Job } from "@/jobs/job";
 import { requireLength, unsigned } from "@/weather/grib/octets";
 import {
   damagedValues,
+  type Packing,
   type PackingHeader,
   requireBits,
   scaling,
@@ -17,9 +18,18 @@ const IS_RESTRICTED = 16;
 const PADS_INTERVALS = 32;
 
 /** GRIB 2 template 5.42: the adaptive Rice coding of CCSDS 121.0-B. */
-export function* ccsds(header: PackingHeader, data: Uint8Array, count: number): Job<Float32Array> {
+export const ccsds: Packing = (header, data, count) => ccsdsRun(header, data, count, 0, count);
+
+/** The values numbered `from` up to `to`. Each interval stands alone, so earlier ones are skipped. */
+export function* ccsdsRun(
+  header: PackingHeader,
+  data: Uint8Array,
+  count: number,
+  from: number,
+  to: number,
+): Job<Float32Array> {
   const { section, bits } = header;
-  if (bits === 0) return yield* simple(header, data, count);
+  if (bits === 0 || from === to) return yield* simple(header, data, to - from);
   requireLength(section, 25, "packing definition");
   const flags = section[21];
   const blockSize = section[22];
@@ -34,19 +44,21 @@ export function* ccsds(header: PackingHeader, data: Uint8Array, count: number): 
   const isRestricted = (flags & IS_RESTRICTED) !== 0;
   const reader = new RiceReader(data, bits, blockSize, isRestricted);
   const samples = new Int32Array(Math.min(count, intervalSize) + blockSize);
-  const values = new Float32Array(count);
-  for (let done = 0, pauseAt = VALUES_PER_SLICE; done < count; done += intervalSize) {
+  const first = from - (from % intervalSize);
+  const values = new Float32Array(to - first);
+  for (let done = 0, pauseAt = VALUES_PER_SLICE; done < to; done += intervalSize) {
     if (done >= pauseAt) {
       pauseAt = done + VALUES_PER_SLICE;
       yield;
     }
-    const out = values.subarray(done, done + intervalSize);
-    reader.readInterval(samples, out.length, isPredicted);
+    reader.readInterval(samples, Math.min(intervalSize, to - done), isPredicted, done < first);
     if (flags & PADS_INTERVALS) reader.skipToByte();
+    if (done < first) continue;
+    const out = values.subarray(done - first, done - first + intervalSize);
     if (isPredicted) addDifferences(samples, bits, base, step, out);
     else for (let i = 0; i < out.length; i++) out[i] = base + (samples[i] >>> 0) * step;
   }
-  return values;
+  return values.subarray(from - first);
 }
 
 /**

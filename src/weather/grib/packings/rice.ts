@@ -6,7 +6,14 @@ import { damagedValues, requireBits } from "@/weather/grib/packings/packing";
 const SEGMENT_BLOCKS = 64;
 const REST_OF_SEGMENT = 4;
 
-const { clz32 } = Math;
+const { clz32, imul } = Math;
+
+/** Sums the bits in pairs, then in fours, then in bytes. */
+function onesIn(word: number): number {
+  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
 
 /** Reads the blocks of a CCSDS 121.0-B stream, each in the coding that its first bits name. */
 export class RiceReader {
@@ -25,8 +32,13 @@ export class RiceReader {
     else this.optionBits = bits <= 8 ? 3 : bits <= 16 ? 4 : 5;
   }
 
-  /** Fills `samples` with whole blocks until it holds `count`. */
-  readInterval(samples: Int32Array, count: number, hasReference: boolean): void {
+  /** Fills `samples` with whole blocks until it holds `count`. If skipped, they are of no use. */
+  readInterval(
+    samples: Int32Array,
+    count: number,
+    hasReference: boolean,
+    isSkipped: boolean,
+  ): void {
     const { bits, blockSize, optionBits } = this;
     const uncoded = (1 << optionBits) - 1;
     for (let at = 0, end = 0; at < count; at = end) {
@@ -39,6 +51,9 @@ export class RiceReader {
       if (option === uncoded) {
         samples.fill(0, at, end);
         this.appendBits(samples, at, end, bits);
+      } else if (option > 0 && isSkipped) {
+        this.skipUnary(end - at);
+        this.position += (end - at) * (option - 1);
       } else if (option > 0) {
         this.readUnary(samples, at, end);
         if (option > 1) this.appendBits(samples, at, end, option - 1);
@@ -89,6 +104,20 @@ export class RiceReader {
       position = (position + zeros + 1) | 0;
     }
     this.position = position;
+  }
+
+  /** Passes `count` one bits, counting them a word at a time. */
+  private skipUnary(count: number): void {
+    const { data, view } = this;
+    for (let position = this.position | 0; ; position = (position & ~7) + 32) {
+      if (position >>> 3 > data.length - 4) throw damagedValues();
+      let word = view.getInt32(position >>> 3) << (position & 7);
+      count -= onesIn(word);
+      if (count > 0) continue;
+      for (; count < 0; count++) word &= (word - 1) | 0;
+      this.position = position + clz32(word & (-word | 0)) + 1;
+      return;
+    }
   }
 
   /** Shifts the next `bits` into the low end of each sample. */

@@ -1,7 +1,15 @@
-/** Blocks between reference samples: the most that the standard allows. */
-export const INTERVAL_BLOCKS = 4096;
+export interface RiceLayout {
+  /** The one that gives the shortest stream is kept. */
+  blockSizes: number[];
+  /** Blocks between reference samples, in whole segments. */
+  intervalBlocks: number;
+}
 
-const BLOCK_SIZES = [8, 16, 32, 64];
+/** Every block size and the longest interval that the standard allows. */
+export const SHORTEST: RiceLayout = { blockSizes: [8, 16, 32, 64], intervalBlocks: 4096 };
+
+/** Predicted samples, as ecCodes flags its own. */
+const FLAGS = 14;
 const SEGMENT_BLOCKS = 64;
 const REST_OF_SEGMENT = 4;
 /** libaec's table of pairs ends at this sum. */
@@ -14,6 +22,7 @@ const UNCODED = 127;
 /** For each block, one of the codings above or the number of low bits to split off. */
 interface Plan {
   blockSize: number;
+  intervalBlocks: number;
   codes: Int32Array;
   codings: Int8Array;
   length: number;
@@ -21,20 +30,27 @@ interface Plan {
 
 /**
  * Codes unsigned samples of 1 to 24 bits as a predicted CCSDS 121.0-B stream. Each block gets its
- * shortest coding, and the block size that gives the shortest stream is kept.
+ * shortest coding. `options` are the octets that end template 5.42.
  */
-export function encodeRice(samples: Int32Array, bits: number) {
-  const plan = BLOCK_SIZES.map((size) => planBlocks(samples, bits, size)).reduce((best, each) =>
-    each.length < best.length ? each : best,
-  );
-  return { blockSize: plan.blockSize, data: writeBlocks(plan, bits) };
+export function encodeRice(samples: Int32Array, bits: number, layout: RiceLayout) {
+  const { blockSizes, intervalBlocks } = layout;
+  const plan = blockSizes
+    .map((size) => planBlocks(samples, bits, size, intervalBlocks))
+    .reduce((best, each) => (each.length < best.length ? each : best));
+  const options = [FLAGS, plan.blockSize, intervalBlocks >> 8, intervalBlocks & 0xff];
+  return { options, data: writeBlocks(plan, bits) };
 }
 
 const optionBitsFor = (bits: number) => (bits <= 8 ? 3 : bits <= 16 ? 4 : 5);
 const pairCode = (a: number, b: number) => ((a + b) * (a + b + 1)) / 2 + b;
 
 /** Differences count 0, -1, +1, -2… until one side runs out of range. The last block ends in zeros. */
-function predict(samples: Int32Array, bits: number, blockSize: number): Int32Array {
+function predict(
+  samples: Int32Array,
+  bits: number,
+  blockSize: number,
+  intervalBlocks: number,
+): Int32Array {
   const codes = new Int32Array(Math.ceil(samples.length / blockSize) * blockSize);
   const most = (1 << bits) - 1;
   for (let at = 1; at < samples.length; at++) {
@@ -44,12 +60,17 @@ function predict(samples: Int32Array, bits: number, blockSize: number): Int32Arr
     const room = last < most - last ? last : most - last;
     codes[at] = size > room ? room + size : 2 * size - (change < 0 ? 1 : 0);
   }
-  for (let at = 0; at < samples.length; at += INTERVAL_BLOCKS * blockSize) codes[at] = samples[at];
+  for (let at = 0; at < samples.length; at += intervalBlocks * blockSize) codes[at] = samples[at];
   return codes;
 }
 
-function planBlocks(samples: Int32Array, bits: number, blockSize: number): Plan {
-  const codes = predict(samples, bits, blockSize);
+function planBlocks(
+  samples: Int32Array,
+  bits: number,
+  blockSize: number,
+  intervalBlocks: number,
+): Plan {
+  const codes = predict(samples, bits, blockSize, intervalBlocks);
   const codings = new Int8Array(codes.length / blockSize);
   const optionBits = optionBitsFor(bits);
   const mostSplit = Math.min(bits - 1, (1 << optionBits) - 3);
@@ -57,7 +78,7 @@ function planBlocks(samples: Int32Array, bits: number, blockSize: number): Plan 
   for (let block = 0; block < codings.length; block++) {
     const start = block * blockSize;
     const end = start + blockSize;
-    const from = block % INTERVAL_BLOCKS === 0 ? start + 1 : start;
+    const from = block % intervalBlocks === 0 ? start + 1 : start;
     const count = end - from;
     let sum = 0;
     for (let at = from; at < end; at++) sum += codes[at];
@@ -89,7 +110,7 @@ function planBlocks(samples: Int32Array, bits: number, blockSize: number): Plan 
     length += optionBits + 2 + code;
     block += blocks - 1;
   }
-  return { blockSize, codes, codings, length };
+  return { blockSize, intervalBlocks, codes, codings, length };
 }
 
 function pairedLength(codes: Int32Array, start: number, from: number, end: number): number {
@@ -110,7 +131,8 @@ function zeroRun(codings: Int8Array, first: number): { blocks: number; code: num
   return { blocks, code: blocks === left ? REST_OF_SEGMENT : blocks };
 }
 
-function writeBlocks({ blockSize, codes, codings, length }: Plan, bits: number): Uint8Array {
+function writeBlocks(plan: Plan, bits: number): Uint8Array {
+  const { blockSize, intervalBlocks, codes, codings, length } = plan;
   const data = new Uint8Array(Math.ceil(length / 8));
   const optionBits = optionBitsFor(bits);
   let position = 0;
@@ -131,7 +153,7 @@ function writeBlocks({ blockSize, codes, codings, length }: Plan, bits: number):
     let from = start;
     if (coding < 0) put(coding === PAIRED ? 1 : 0, optionBits + 1);
     else put(coding === UNCODED ? -1 : coding + 1, optionBits);
-    if (block % INTERVAL_BLOCKS === 0) put(codes[from++], bits);
+    if (block % intervalBlocks === 0) put(codes[from++], bits);
 
     if (coding === ZEROS) {
       const { blocks, code } = zeroRun(codings, block);

@@ -46,7 +46,7 @@ async function take({ layout = LAYOUTS.gfs, address = site.address, patience, ..
     ...search,
   });
   const files = [];
-  await run.deliver(async (file) => void files.push(await file.read(0, file.size)));
+  await run.deliver(async ({ source }) => void files.push(await source.read(0, source.size)));
   return { ...run, files: digest(files) };
 }
 

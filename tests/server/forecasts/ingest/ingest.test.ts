@@ -1,15 +1,27 @@
 import { execFile } from "node:child_process";
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, utimesSync, writeFileSync } from "node:fs";
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  utimesSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
 import { openInputs } from "@/cli/inputs";
+import { runJob } from "@/jobs/runner";
 import { runInFiles } from "@/server/forecasts/ingest/fromFolder";
 import { greatCircleStore } from "@/server/forecasts/ingest/greatCircle";
 import { ingestRun } from "@/server/forecasts/ingest/ingest";
+import { saveRunFile } from "@/server/forecasts/ingest/save";
 import { findRun, latestRun, storedModelIds } from "@/server/forecasts/store";
-import { corpusPath, describeCorpus } from "@tests/support/corpus";
+import { fieldValues } from "@/weather/grib/values";
+import { corpusBytes, corpusPath, describeCorpus } from "@tests/support/corpus";
+import { indexOf } from "@tests/support/grib";
 import { putGfsFile, sampleStep, startMirror } from "@tests/support/mirror";
 
 const RUN = Date.parse("2020-05-01T00:00Z");
@@ -168,5 +180,33 @@ describeCorpus("real forecasts", () => {
   ])("%s is taken as complete", async (name) => {
     const { run } = await ingest({ from: corpusPath(`grib/${name}`) });
     expect(run.model.params).toContain("wind");
+  });
+
+  test("JPEG 2000 is stored as CCSDS with the very same values, and other packings as they are", async () => {
+    const [other, waves] = ["gefs-ensemble-member", "gfswave-atlantic-jpeg2000"].map((name) =>
+      Buffer.from(corpusBytes(`grib/${name}.grib2`)),
+    );
+    const [a, b, c] = (await indexOf(waves)).fields.map(({ message: { offset, length } }) =>
+      waves.subarray(offset, offset + length),
+    );
+    // Two fields in one message, the second from its section 4.
+    const pair = Buffer.concat([b.subarray(0, -4), c.subarray(109)]);
+    pair.writeUInt32BE(pair.length, 12);
+    const before = await indexOf(Buffer.concat([other, a, pair, other]));
+    await saveRunFile(before, join(folder, "saved"));
+    const saved = readFileSync(join(folder, "saved"));
+    const after = await indexOf(saved);
+    expect(after.warnings).toEqual([]);
+    expect(after.fields.filter(({ packing }) => packing.kind === "2.42")).toHaveLength(3);
+    expect([saved.indexOf(other), saved.length - saved.lastIndexOf(other)]).toEqual([
+      0,
+      other.length,
+    ]);
+    for (const [at, field] of before.fields.entries()) {
+      const was = await runJob(fieldValues(before, field));
+      const is = await runJob(fieldValues(after, after.fields[at]));
+      expect(after.fields[at].product).toEqual(field.product);
+      expect(Buffer.from(is.buffer).equals(Buffer.from(was.buffer))).toBe(true);
+    }
   });
 });

@@ -2,8 +2,9 @@ import fc from "fast-check";
 
 import { InputError } from "@/bytes/errors";
 import { runJob } from "@/jobs/runner";
+import { ccsdsRun } from "@/weather/grib/packings/ccsds";
 import { SPARE_BYTES } from "@/weather/grib/packings/packing";
-import { unpackField } from "@/weather/grib/values";
+import { readPacked, unpackField } from "@/weather/grib/values";
 import { corpusBytes, corpusJson, describeCorpus } from "@tests/support/corpus";
 import { describeEccodes, packWithEccodes } from "@tests/support/eccodes";
 import { indexOf } from "@tests/support/grib";
@@ -96,6 +97,24 @@ describeEccodes("fields packed by ecCodes", () => {
     const values = await unpack(made[i].bytes);
     expect(values.length).toBe(made[i].values.length);
     expect(firstDifference(values, made[i].values)).toBeUndefined();
+  });
+
+  test("any run of a CCSDS field's values can be read alone", async () => {
+    const fields = made.filter(({ packing }) => packing === "grid_ccsds");
+    expect(fields.length).toBeGreaterThan(20);
+    for (const { bytes: message, values } of fields) {
+      const index = await indexOf(message);
+      const [field] = index.fields;
+      const { bytes, count } = await runJob(readPacked(index, field));
+      const present = values.filter((value) => !Number.isNaN(value));
+      const ends = fc.sample(fc.tuple(fc.nat(count), fc.nat(count)), { seed: 1, numRuns: 8 });
+      for (const pair of [...ends, [count, count], [count - 1, count]]) {
+        const [from, to] = [Math.min(...pair), Math.max(...pair)];
+        const run = await runJob(ccsdsRun(field.packing, bytes, count, from, to));
+        expect(run.length).toBe(to - from);
+        expect(firstDifference(run, present.subarray(from, to))).toBeUndefined();
+      }
+    }
   });
 
   test("every packing asked for was written", () => {

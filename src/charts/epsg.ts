@@ -2,7 +2,7 @@ import tables from "@/charts/epsg.json";
 import type { Bbox } from "@/geo/bbox";
 
 /** A Helmert transformation to WGS 84, and where it holds. */
-interface DatumShift {
+export interface DatumShift {
   area: Bbox;
   accuracyM: number;
   toWgs84: number[];

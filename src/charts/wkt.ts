@@ -1,13 +1,17 @@
 import { InputError } from "@/bytes/errors";
 import { crsFromProj } from "@/charts/crs";
-import { onDatum, type Placed } from "@/charts/datum";
+import { onDatum, type Placed, unshiftedWarning } from "@/charts/datum";
 import { datumNamed, epsgSystem } from "@/charts/epsg";
 
 const DATUM_NAME = /\bDATUM\s*\[\s*"([^"]*)"/i;
 /** Datums on these ellipsoids are within a few metres of WGS 84, unless EPSG says otherwise. */
 const MODERN = /(DATUM|SPHEROID)\s*\[\s*"[^"]*(WGS.?(19)?84|GRS.?(19)?80)/i;
 const GRADS = /UNIT\s*\[\s*"(grad|gon)/i;
-const SOUTH_UP = /South.Orient|"Scale_Factor"\s*,\s*-/i;
+/** Esri's dialect has no axes, so two Austrian cadastral grids are known by name. */
+const SOUTH_UP =
+  /South.Orient|"Scale_Factor"\s*,\s*-|AXIS\s*\[[^\]]*,\s*WEST|Gusterberg|St\W?.Stephen/i;
+/** Some programs write this where they know no shift. */
+const NO_SHIFT = /,\s*TOWGS84\s*\[[\s0.,-]*\]/i;
 /** Programs disagree by kilometres on the sphere that these are drawn on. */
 const WORLD_MAPS = /PROJECTION\s*\[\s*"(Miller|Van.?der.?Grinten|Orthographic)/i;
 const VERSION_2 = /^\s*[A-Z]+CRS\s*\[/i;
@@ -31,6 +35,7 @@ export function placeByWkt(written: string, middle: { x: number; y: number }): P
   if (WORLD_MAPS.test(written)) throw refusal(`in the ${WORLD_MAPS.exec(written)?.[1]} projection`);
   const text = written
     .trim()
+    .replace(NO_SHIFT, "")
     .replace(/"Mercator_2SP"/i, '"Mercator"')
     // proj4 has the right formulas under this name only, and tells the pole by the parallel.
     .replace(/"Stereographic_North_Pole"/i, '"Stereographic_South_Pole"')
@@ -47,6 +52,6 @@ export function placeByWkt(written: string, middle: { x: number; y: number }): P
       .replace(/,\s*AUTHORITY\s*\[[^\]]*\]/gi, "");
     return onDatum(crsFromProj(bare), datum, middle);
   }
-  const warning = `Its datum, ${name.slice(0, 40)}, is unknown, so it may lie hundreds of metres from where GPS puts you.`;
+  const warning = unshiftedWarning(`Its datum, ${name.slice(0, 40)}, is unknown`);
   return { crs: stated, warning: datum || MODERN.test(text) ? null : warning };
 }

@@ -40,8 +40,15 @@ test.each([
   [27200, -36.8, 174.8, 2671030, 6487494],
   [28992, 52.9, 4.8, 115488, 546037],
   [2100, 37.9, 23.6, 464684, 4194507],
+  [27572, 48.3, -4.5, 93311, 2388832],
+  // EPSG gives these no plain Helmert shift, or none of known accuracy.
+  [4162, 35.1, 129, 129.002255, 35.09691],
+  [4600, 18.2, -63.1, -63.101222, 18.205],
+  [4646, -11.7, 43.25, 43.240541, -11.696504],
+  [6990, 32.8, 34.9, 34.899293, 32.799634],
 ])("EPSG:%d is right to 5 m", (code, lat, lon, x, y) => {
   const { crs } = placed(code, x, y);
+  expect(distanceM(crs.inverse(x, y), { lat, lon })).toBeLessThan(5);
   const point = crs.forward(lat, lon);
   expect(Math.hypot(point.x - x, point.y - y)).toBeLessThan(5);
   expect(crs.inverse(point.x, point.y)).toEqual({
@@ -57,6 +64,8 @@ test.each([
   ["an old datum on a modern ellipsoid", 37.9, 23.6, 464684, 4194507, 'PROJCS["Greek_Grid",GEOGCS["GCS_GGRS_1987",DATUM["D_GGRS_1987",SPHEROID["GRS_1980",6378137.0,298.257222101]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",500000.0],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",24.0],PARAMETER["Scale_Factor",0.9996],PARAMETER["Latitude_Of_Origin",0.0],UNIT["Meter",1.0]]'],
   ["Esri's New Zealand grid", -36.8, 174.8, 2671030, 6487494, 'PROJCS["GD_1949_New_Zealand_Map_Grid",GEOGCS["GCS_New_Zealand_1949",DATUM["D_New_Zealand_1949",SPHEROID["International_1924",6378388.0,297.0]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["New_Zealand_Map_Grid"],PARAMETER["False_Easting",2510000.0],PARAMETER["False_Northing",6023150.0],PARAMETER["Longitude_Of_Origin",173.0],PARAMETER["Latitude_Of_Origin",-41.0],UNIT["Meter",1.0]]'],
   ["Esri's equidistant cylinder", 45, 10, 1113195, 5009377, 'PROJCS["WGS_1984_World_Equidistant_Cylindrical",GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Equidistant_Cylindrical"],PARAMETER["False_Easting",0.0],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",0.0],PARAMETER["Standard_Parallel_1",0.0],UNIT["Meter",1.0]]'],
+  ["a grid in grads from Paris", 49.639923, 1.679238, 552532, 215776, 'PROJCS["Lambert Nord",GEOGCS["NTF (Paris)",DATUM["Nouvelle_Triangulation_Francaise_Paris",SPHEROID["Clarke 1880 (IGN)",6378249.2,293.466021293627]],PRIMEM["Paris",2.33722917],UNIT["grad",0.0157079632679489]],PROJECTION["Lambert_Conformal_Conic_1SP"],PARAMETER["latitude_of_origin",55],PARAMETER["central_meridian",0],PARAMETER["scale_factor",0.999877341],PARAMETER["false_easting",600000],PARAMETER["false_northing",200000],UNIT["metre",1]]'],
+  ["an old datum with a shift of nothing", 49.639923, 1.679238, 1.679984, 49.639996, 'GEOGCS["NTF",DATUM["Nouvelle_Triangulation_Francaise",SPHEROID["Clarke 1880 (IGN)",6378249.2,293.466021293627],TOWGS84[0,0,0,0,0,0,0]],PRIMEM["Greenwich",0],UNIT["degree",0.0174532925199433]]'],
   ["WKT 2", 52.9, 4.8, 115488, 546037, 'PROJCRS["RD New",ID["EPSG",28992]]'],
 ])("%s is right to 5 m", (_, lat, lon, x, y, wkt) => {
   const { crs, warning } = placeByWkt(wkt, { x, y });
@@ -68,6 +77,7 @@ test.each([
   ["nonsense", /nonsense/],
   ['PROJCRS["Own"]', /WKT 2/],
   ['PROJCS["Lo15",PROJECTION["Transverse_Mercator_South_Orientated"]]', /south-up/],
+  ['PROJCS["Krovak",PROJECTION["Krovak"],AXIS["Southing",SOUTH],AXIS["Westing",WEST]]', /south-up/],
   ['PROJCS["World",PROJECTION["Miller_Cylindrical"]]', /Miller/],
 ])("%s is refused with its cause", (wkt, cause) => {
   expect(() => placeByWkt(wkt, { x: 0, y: 0 })).toThrow(cause);
@@ -76,6 +86,15 @@ test.each([
 test("an old datum is shifted only where it is used, and says how well", () => {
   expect(placed(26710, 552900, 4183600).warning).toMatch(/NAD27.*30 m/);
   expect(() => placed(4267, 10, 55)).toThrow(/NAD27, has no known shift/);
+});
+
+test("a bound takes in the published shifts that contradict the chosen one", () => {
+  const boundM = (...where) => Number(/up to (\d+) m/.exec(placed(...where).warning)[1]);
+  // Two shifts for Thailand each claim a few metres, and are 187 m apart.
+  expect(boundM(4240, 100.8, 13)).toBeGreaterThan(187);
+  // At sea among the Marquesas, whose islands' shifts are 149 m apart.
+  expect(boundM(4630, -139.2, -9.1)).toBeGreaterThan(149);
+  expect(placed(4230, -1, 50).warning).toBeNull();
 });
 
 test.each([

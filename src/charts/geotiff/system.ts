@@ -1,6 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import { crsFromProj } from "@/charts/crs";
-import { onDatum, type Placed } from "@/charts/datum";
+import { onDatum, type Placed, unshiftedWarning } from "@/charts/datum";
 import { epsgDatum, epsgSystem } from "@/charts/epsg";
 import type { GeoKeys } from "@/charts/geotiff/geoKeys";
 import { placeByWkt } from "@/charts/wkt";
@@ -27,8 +27,7 @@ const METHODS: Record<number, string> = {
 };
 const [LAMBERT_ONE_PARALLEL, POLAR_STEREOGRAPHIC] = [9, 15];
 
-const UNKNOWN_DATUM =
-  "Its datum is unknown, so it may lie hundreds of metres from where GPS puts you.";
+const UNKNOWN_DATUM = unshiftedWarning("Its datum is unknown");
 
 const unknown = (what: string) =>
   new InputError(`Its ${what} is not one that Fairlead knows. Convert it to WGS 84.`);
@@ -58,9 +57,10 @@ export function systemOf(
   if (!isListed && keys.angularUnit && !DEGREE_UNITS.includes(keys.angularUnit)) {
     throw unknown("unit of angle");
   }
-  if (keys.primeMeridianLon || (keys.primeMeridian ?? GREENWICH) !== GREENWICH) {
-    throw unknown("prime meridian");
-  }
+  const isOnGreenwich = !keys.primeMeridianLon && (keys.primeMeridian ?? GREENWICH) === GREENWICH;
+  // Only a listed projection, taken whole, brings its own meridian.
+  const hasOwnMeridian = listed?.projection.includes("+pm=");
+  if (hasOwnMeridian ? !isListed : !isOnGreenwich) throw unknown("prime meridian");
 
   const datumCode = keys.geographic ?? (keys.datum && keys.datum + DATUM_TO_SYSTEM);
   const isBareWgs84 = ELLIPSOIDS[keys.ellipsoid ?? 0] === "WGS84";

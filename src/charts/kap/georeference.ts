@@ -1,5 +1,5 @@
 import { InputError } from "@/bytes/errors";
-import { shiftAt, shiftWarning } from "@/charts/datum";
+import { shiftAt, shiftWarning, unshiftedWarning } from "@/charts/datum";
 import { datumNamed } from "@/charts/epsg";
 import type { KapHeader } from "@/charts/kap/header";
 import {
@@ -82,7 +82,7 @@ function shiftOf(header: KapHeader, at: GeoPoint, warnings: string[]) {
     const cause = name
       ? `Its datum, ${name}, comes with no shift to WGS 84`
       : "Its datum is unknown";
-    warnings.push(`${cause}, so it may be hundreds of metres out of place.`);
+    warnings.push(unshiftedWarning(cause));
   }
   return { north, east };
 }

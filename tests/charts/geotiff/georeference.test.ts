@@ -43,6 +43,7 @@ test.each([
   [own("aea +lat_0=50 +lon_0=-154 +lat_1=55 +lat_2=65"), NEAR],
   [own("eqc +lat_ts=30 +lon_0=10"), "-a_ullr 410000 5000000 430000 4990000"],
   ["EPSG:2249", "-a_ullr 770000 2960000 780000 2955000"],
+  ["EPSG:27572", "-a_ullr 330000 2130000 332000 2129000"],
   [own("laea +lat_0=52 +lon_0=11"), NEAR],
   [own("stere +lat_0=-90 +lat_ts=-65 +lon_0=20"), NEAR],
   [own("stere +lat_0=90 +k=0.994 +lon_0=20"), NEAR],

@@ -1,11 +1,27 @@
 import { isSlack, type Turn } from "@/tides/engine/turns";
-import { SECOND_MS } from "@/units/measures";
+import { HOUR_MS, SECOND_MS } from "@/units/measures";
 
 /** A reference's turn, with a subordinate station's corrections. */
 export interface MovedTurn extends Turn {
   source: Turn;
   /** Its place among the reference's turns, or NaN for a turn that the reference lacks. */
   order: number;
+}
+
+/** A high and a low that are this near in both height and time are a stand, and not a tide. */
+const RIPPLE_M = 0.03;
+const RIPPLE_MS = 4 * HOUR_MS;
+
+/** Unequal corrections would make a false tide of decimetres from a ripple of a millimetre. */
+export function withoutRipples(turns: Turn[]): Turn[] {
+  const rangeAfter = (i: number) =>
+    turns[i] && turns[i + 1] ? Math.abs(turns[i + 1].value - turns[i].value) : Infinity;
+  // Of two pairs that share a turn, the smaller goes, so that the higher of two highs stays.
+  const startsRipple = (i: number) =>
+    rangeAfter(i) < Math.min(RIPPLE_M, rangeAfter(i - 1)) &&
+    rangeAfter(i) <= rangeAfter(i + 1) &&
+    turns[i + 1].timeMs - turns[i].timeMs < RIPPLE_MS;
+  return turns.filter((_, i) => !startsRipple(i) && !startsRipple(i - 1));
 }
 
 /**

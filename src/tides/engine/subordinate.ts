@@ -1,7 +1,7 @@
 import { InputError } from "@/bytes/errors";
 import { clamp } from "@/geo/clamp";
 import { checkCovered, type Curve, harmonicCurve } from "@/tides/engine/harmonic";
-import { inNaturalOrder, type MovedTurn } from "@/tides/engine/order";
+import { inNaturalOrder, type MovedTurn, withoutRipples } from "@/tides/engine/order";
 import type { HarmonicModel, OffsetModel } from "@/tides/engine/station";
 import { findTurns, isSlack, type Turn } from "@/tides/engine/turns";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/units/measures";
@@ -54,7 +54,8 @@ export function subordinate(model: OffsetModel, isCurrent: boolean) {
     const [earlyMs, lateMs] = [fromMs - Math.max(...shiftsMs), toMs - Math.min(...shiftsMs)];
     checkCovered(model.reference.table, earlyMs);
     checkCovered(model.reference.table, lateMs - 1);
-    const moved = turnsAround(earlyMs - NEIGHBOURS_MS, lateMs + NEIGHBOURS_MS).map(move);
+    const found = turnsAround(earlyMs - NEIGHBOURS_MS, lateMs + NEIGHBOURS_MS);
+    const moved = (isCurrent ? found : withoutRipples(found)).map(move);
     return inNaturalOrder(moved, isCurrent).filter(
       ({ timeMs }) => timeMs >= fromMs && timeMs < toMs,
     );

@@ -1,6 +1,6 @@
 import { bundledStations } from "@/server/tides/bundled";
 import { predictorOf } from "@/tides/engine/predictor";
-import { MINUTE_MS } from "@/units/measures";
+import { DAY_MS, MINUTE_MS } from "@/units/measures";
 import { tokenFor } from "@tests/support/account";
 import { testBackend } from "@tests/support/backend";
 import { corpusJson, describeCorpus } from "@tests/support/corpus";
@@ -30,6 +30,27 @@ test("a server with no settings finds a station and predicts it", async () => {
 test("ids are unique, and the non-commercial gauges are left out", () => {
   expect(new Set(stations.map(({ id }) => id)).size).toBe(stations.length);
   expect(stations.filter(({ id }) => id.endsWith("-cmems"))).toEqual([]);
+});
+
+const dayAt = (station, day) =>
+  predictorOf(station).events(Date.parse(day), Date.parse(day) + DAY_MS);
+
+test("a ripple of 1 mm at Unalaska makes no tide of 39 cm at Eagle Bay", () => {
+  const eagleBay = stations.find(({ id }) => id === "noaa-TWC2193");
+  expect(dayAt(eagleBay, "2027-01-11T12:00Z")).toMatchObject([
+    { kind: "high", value: expect.closeTo(1.67, 2) },
+    { kind: "low", value: expect.closeTo(0.3, 2) },
+  ]);
+});
+
+test("no station gives the same event twice running, also from one day to the next", () => {
+  const twice = stations
+    .filter((_, i) => i % 20 === 0)
+    .filter((station) => {
+      const events = ["2027-01-15", "2027-01-16"].flatMap((day) => dayAt(station, day));
+      return events.some(({ kind }, i) => kind === events[i - 1]?.kind);
+    });
+  expect(twice.map(({ id }) => id)).toEqual([]);
 });
 
 describeCorpus("the server's own stations", () => {

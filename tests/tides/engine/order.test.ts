@@ -1,4 +1,4 @@
-import { inNaturalOrder } from "@/tides/engine/order";
+import { inNaturalOrder, withoutRipples } from "@/tides/engine/order";
 
 const HOUR = 3_600_000;
 const ordered = (turns, isCurrent) =>
@@ -21,6 +21,16 @@ test("a low above the high before it is dropped", () => {
     [12, "peak", 3],
   ];
   expect(ordered([low, [5, "peak", 1], [7, "trough", 1.1], high], false)).toEqual([low, high]);
+});
+
+test("a ripple on a stand goes, leaving the higher high, and a small slow tide stays", () => {
+  const kept = (...turns) =>
+    withoutRipples(turns.map(([hour, value]) => ({ timeMs: hour * HOUR, value }))).map(
+      ({ value }) => value,
+    );
+  expect(kept([0, 0], [5, 1.01], [6, 1], [7, 1.02], [12, 0])).toEqual([0, 1.02, 0]);
+  expect(kept([0, 0], [5, 1.2], [6, 1], [7, 1.1], [12, 0])).toHaveLength(5);
+  expect(kept([0, 0], [6, 0.02], [12, 0.01], [18, 0.03])).toHaveLength(4);
 });
 
 test("a slack carried past a weak flood comes back before it", () => {

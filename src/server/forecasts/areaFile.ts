@@ -8,7 +8,14 @@ import { offerFor, type Shelf } from "@/server/forecasts/catalogue";
 import type { CutFile, FileCutter } from "@/server/forecasts/cutFiles";
 import { checkSatelliteCap } from "@/server/forecasts/satelliteCap";
 import { cutFields } from "@/weather/cut/cut";
-import { type CutPlan, planCut, RequestError, tooManyBytes } from "@/weather/cut/plan";
+import { SizeGauge, spreadOrder } from "@/weather/cut/gauge";
+import {
+  type CutPlan,
+  planCut,
+  plannedBytes,
+  RequestError,
+  tooManyBytes,
+} from "@/weather/cut/plan";
 import type { CutSource } from "@/weather/cut/source";
 import { writeGrib2 } from "@/weather/grib/writer";
 
@@ -32,21 +39,34 @@ export async function areaFile(
 }
 
 function* cutArea(source: CutSource, plan: CutPlan, bySatellite: boolean): Job<CutFile> {
-  const parts: Uint8Array[] = [];
-  const hash = createHash("sha256");
+  const { quantities, steps } = plan;
+  // Wild weather packs into more bits than the estimate allowed for, though not twice as many.
+  const mayOutgrow = 2 * plannedBytes(plan) > MAX_FORECAST_BYTES;
+  const gauge = mayOutgrow ? new SizeGauge(source, plan) : undefined;
+  const messages = steps.map((): Uint8Array[] => []);
   let length = 0;
-  yield* cutFields(source, plan, function* (field) {
-    yield;
-    const message = writeGrib2(field);
-    length += message.length;
-    checkSatelliteCap(length, bySatellite);
-    // Wild weather packs into more bits than the estimate allowed for.
-    if (length > MAX_FORECAST_BYTES) throw tooManyBytes();
-    parts.push(message);
-    hash.update(message);
-  });
+  for (const at of gauge ? spreadOrder(steps.length) : steps.keys()) {
+    for (const quantity of quantities) {
+      const before = length;
+      yield* cutFields(source, { quantities: [quantity], steps: [steps[at]] }, function* (field) {
+        yield;
+        const message = writeGrib2(field);
+        messages[at].push(message);
+        length += message.length;
+      });
+      gauge?.measure(quantity, at, length - before);
+      checkSatelliteCap(length, bySatellite);
+    }
+    if ((gauge?.leastBytes() ?? length) > MAX_FORECAST_BYTES) throw tooManyBytes();
+  }
   if (length === 0) {
     throw new RequestError("bbox", "The model has no values for these parameters in this area.");
+  }
+  const parts = messages.flat();
+  const hash = createHash("sha256");
+  for (const part of parts) {
+    hash.update(part);
+    yield;
   }
   return { parts, length, sha256: hash.digest("hex") };
 }

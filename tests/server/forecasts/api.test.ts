@@ -4,16 +4,20 @@ import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
+import { MAX_FORECAST_BYTES } from "@/api/forecasts";
 import { memorySource } from "@/bytes/source";
 import { runJob } from "@/jobs/runner";
 import { forecastsModule } from "@/server/forecasts/module";
+import { beginRun, commitRun } from "@/server/forecasts/store";
 import { HOUR_MS } from "@/units/measures";
 import { planCut, plannedBytes } from "@/weather/cut/plan";
+import { Forecast } from "@/weather/forecast";
 import { indexGrib } from "@/weather/grib/gribIndex";
 import { summariseGrib } from "@/weather/grib/summary";
 import { testBackend } from "@tests/support/backend";
 import { describeEccodes } from "@tests/support/eccodes";
 import { eastMps, isLand, northMps, RUN_MS, storeWorld, worldStep } from "@tests/support/forecasts";
+import { gridOf, message } from "@tests/support/grib";
 
 const folder = mkdtempSync(path.join(os.tmpdir(), "fairlead-forecasts-"));
 const store = path.join(folder, ".store");
@@ -65,6 +69,29 @@ test("only local mode adds the folder's files and the sample to the store's mode
   });
   expect(await modelsOf(production)).toEqual(models.slice(0, 2));
   expect((await ask({ model: "sample" }, {}, production)).status).toBe(404);
+});
+
+test("a forecast that outgrows its estimate is refused within a few of its 649 steps", async () => {
+  const draft = await beginRun(store, "wild");
+  const wind = { grid: gridOf(-90, 0, 90, 359, 1), levelType: 103, level: 10, precision: 64 };
+  const [u, v] = [2, 3].map((number) => ({ ...wind, code: [0, 2, number] }));
+  for (const hour of [0, 3, ...Array.from({ length: 27 }, (_, at) => 72 * (at + 1))]) {
+    const pair = [u, v].map((field) => message((lat) => (lat > 0 ? 40 : -24), { ...field, hour }));
+    writeFileSync(path.join(draft.folder, `${hour}.grb2`), Buffer.concat(pair));
+  }
+  const { model, folder: stored } = await commitRun(draft);
+  const request = { ...REQUEST, model: "wild", bbox: model.bbox, step: 3, params: ["wind"] };
+  expect(plannedBytes(planCut(request as any, model))).toBeLessThan(MAX_FORECAST_BYTES);
+  const sampled = jest.spyOn(Forecast.prototype, "sampler");
+  const reply = await ask(request);
+  const steps = sampled.mock.calls.length;
+  sampled.mockRestore();
+  rmSync(path.dirname(stored), { recursive: true });
+  expect([reply.status, (await reply.json()).error]).toEqual([
+    413,
+    expect.stringMatching("over 100 MB"),
+  ]);
+  expect(steps).toBeLessThan(5);
 });
 
 test("a download reads back under its model's name, across 180°", async () => {

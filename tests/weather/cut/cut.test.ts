@@ -5,6 +5,7 @@ import { bboxContains, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
 import { directionOf } from "@/geo/position";
 import { runJob } from "@/jobs/runner";
 import { cutFields } from "@/weather/cut/cut";
+import { SizeGauge, spreadOrder } from "@/weather/cut/gauge";
 import { bboxOfLattice, degreesAt, latticeOver } from "@/weather/cut/lattice";
 import { planCut } from "@/weather/cut/plan";
 import { PRODUCTS } from "@/weather/cut/products";
@@ -44,8 +45,43 @@ test("a lattice stops at the model's edge, and goes round the world once", () =>
   expect(latticeOver(WORLD, WORLD, 0.25)).toMatchObject({ columns: 1440, rows: 721 });
 });
 
+test("steps are gauged from both ends and the middles, and each is cut once", () => {
+  expect([1, 2, 6].map(spreadOrder)).toEqual([[0], [0, 1], [0, 5, 2, 1, 3, 4]]);
+  expect(spreadOrder(200).sort((a, b) => a - b)).toEqual([...Array(200).keys()]);
+});
+
 describeCorpus("real forecasts", () => {
   const open = async (bytes) => cutSourceOf(await runJob(indexGrib(memorySource(bytes))), "a");
+
+  test.each([
+    ["route-saildocs-gfs-north-atlantic-4d-waves.grb", 0.95],
+    ["route-gfs-transatlantic-9d.grb", 0.9],
+    ["route-zygrib-gfs-west-med-8d.grb", 0.75],
+    ["route-ecmwf-brittany-10d.grb2", 0.75],
+  ])("the gauge never overstates %s, and five steps give %d of it", async (name, share) => {
+    const source = await open(corpusBytes(`grib/${name}`));
+    const { bbox, params, resolutions, steps } = source.model;
+    const choice = { model: "a", bbox, params, resolution: resolutions[0], step: steps[0] };
+    const plan = planCut(choice, source.model);
+    const gauge = new SizeGauge(source, plan);
+    const guesses = [];
+    let total = 0;
+    for (const at of spreadOrder(plan.steps.length)) {
+      for (const quantity of plan.quantities) {
+        const [before, part] = [total, { quantities: [quantity], steps: [plan.steps[at]] }];
+        await runJob(
+          cutFields(source, part, function* (field) {
+            total += writeGrib2(field).length;
+            yield;
+          }),
+        );
+        gauge.measure(quantity, at, total - before);
+      }
+      guesses.push(gauge.leastBytes());
+    }
+    expect([Math.max(...guesses), guesses.at(-1)]).toEqual([total, total]);
+    expect(guesses[4] / total).toBeGreaterThan(share);
+  });
 
   test("a file of wind speed with no direction offers nothing", async () => {
     const bytes = corpusBytes("grib/gfswave-arctic-polar-stereo-jpeg2000.grib2");

@@ -4,6 +4,7 @@ import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 
 import { OAUTH } from "@/api/account";
+import { quickened } from "@/map/canvasKit";
 
 function explain(message: string): HTMLElement {
   const note = document.createElement("p");
@@ -47,6 +48,7 @@ if (location.pathname === OAUTH.browserRedirectPath) {
 } else if (hasWebGl()) {
   // Skia reads its engine from a global as it is imported, so the app loads only after it.
   Promise.all([whenOnlyTab(), LoadSkiaWeb({ locateFile: (file) => `/${file}` })])
+    .then(() => void (globalThis.CanvasKit = quickened(globalThis.CanvasKit)))
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     .then(() => require("expo-router/entry"))
     .catch((error: Error) => explain(`Fairlead could not start: ${error.message}. Try reloading.`));

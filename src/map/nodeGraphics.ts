@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Skia's index would load React Native */
+import { quickened } from "@/map/canvasKit";
 import { dataOf, Graphics, type SkiaApi } from "@/map/graphics";
 import type { AssetName } from "@/platform/assetName";
 import { openAsset } from "@/platform/assets";
@@ -13,7 +14,7 @@ export function nodeGraphics(): Promise<Graphics> {
 async function load(): Promise<Graphics> {
   const canvasKit = await require("canvaskit-wasm/bin/full/canvaskit")();
   const { JsiSkApi } = require("@shopify/react-native-skia/lib/commonjs/skia/web");
-  const skia: SkiaApi = JsiSkApi(canvasKit);
+  const skia: SkiaApi = JsiSkApi(quickened(canvasKit));
   const typeface = async (name: AssetName) => {
     const source = await openAsset(name);
     const data = dataOf(skia, await source.read(0, source.size));

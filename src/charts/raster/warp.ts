@@ -7,6 +7,8 @@ import type { Tile } from "@/map/tiles";
 
 const TOLERANCE_PIXELS = 0.2;
 const SMALLEST_PIXELS = 8;
+/** A facet is drawn in one step, and in a browser one this large takes Skia 25 ms. */
+const LARGEST_PIXELS = 512;
 /** Samples keep off a facet's edge, which may be where the longitude wraps. */
 const REACH = 0.49;
 
@@ -46,7 +48,7 @@ export function facetsOf(image: RasterImage, sheet: Bbox, tile: Tile): Facet[] {
       const missY = centre.y + right.y * dx + down.y * dy - real.y;
       return Math.hypot(missX, missY) <= TOLERANCE_PIXELS * Math.sqrt(area);
     });
-    if (fits || Math.max(width, height) <= SMALLEST_PIXELS) {
+    if (Math.max(width, height) <= (fits ? LARGEST_PIXELS : SMALLEST_PIXELS)) {
       if (area > 0 && Number.isFinite(area + centre.x))
         facets.push({ ...box, centre, right, down });
     } else if (width >= height) {

@@ -67,7 +67,10 @@ export function* survey(passage: Passage, fineness: number): Job<Survey> {
     yield* passage.loadWind(timeMs, timeMs);
     const dueMs = request.departureMs + (isochrones.length + 1) * isochroneMs;
     const leftMs = Math.min(dueMs, endMs) - timeMs;
-    const longestMs = longestStepMs(passage, shore, nearest, timeMs, explorers);
+    const longestMs = Math.max(
+      MIN_STEP_MS / fineness,
+      longestStepMs(passage, shore, nearest, timeMs, explorers),
+    );
     const stepMs = Math.ceil(leftMs / Math.ceil(leftMs / longestMs));
     const front = leaders.concat(explorers).slice(0, MAX_FRONT_POINTS);
     stepper.mayHeaveTo = leaders.length;
@@ -173,5 +176,5 @@ function longestStepMs(
   for (const { x, y, speedKn } of explorers) {
     hours = Math.min(hours, shore.grainAt(x, y) / (STEPS_TO_AN_END * speedKn * scaleAt(y)));
   }
-  return Math.max(MIN_STEP_MS, hours * HOUR_MS);
+  return hours * HOUR_MS;
 }

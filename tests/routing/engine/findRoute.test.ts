@@ -115,6 +115,17 @@ describe("round land", () => {
     expect(etaMs / HOUR).toBeLessThan(15.9);
   });
 
+  test("it leaves a dock that is too small for a leg of half a minute", async () => {
+    // 66 m wide, with a pier 33 m off its mouth.
+    const walls = [box(-4, 3, 4, 4), box(-4, -4, 4, -3), box(-4, -4, -3, 4), box(7, -6, 8, 6)].map(
+      (wall) => wall.map((corner) => corner.map((each) => each / 10_000)),
+    );
+    const land = landOf(...walls.map((wall) => [wall]));
+    const { outcome, points } = await route({ land, to: { lat: 0, lon: 0.005 } });
+    expect(outcome).toBe("arrived");
+    expect(crossesLand(points, walls)).toBe(false);
+  });
+
   test("the seam where a tile was cut from the coast is no wall", async () => {
     // Two headlands clipped at 0.5° E, in one ring that runs to and fro across the strait.
     const ring = [

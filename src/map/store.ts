@@ -2,12 +2,20 @@ import { proxy, ref, subscribe } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 
 import type { Bbox } from "@/geo/bbox";
-import type { GeoPoint } from "@/geo/position";
-import { type Camera, cameraAt, cameraFitting, Projection, type Size } from "@/map/camera";
+import { type GeoPoint, wrap180 } from "@/geo/position";
+import {
+  type Camera,
+  cameraAt,
+  cameraFitting,
+  Projection,
+  type ScreenPoint,
+  type Size,
+} from "@/map/camera";
 import { dragged, zoomedAbout } from "@/map/motion";
+import { HALF_SHARE } from "@/ui/detents";
 import { sheetCover } from "@/ui/sheetCover";
 
-/** Room left for the data bar, the buttons and the slider when an area is fitted. */
+/** The least room left round an area that is fitted. */
 const FIT_MARGIN = { top: 130, bottom: 80, side: 40 };
 const PIN_ROOM = 16;
 
@@ -40,41 +48,76 @@ function aimedCamera(): Camera {
   return mapView.move?.camera ?? { ...lastView.camera };
 }
 
+/** The middle of the part of the chart that no sheet covers. */
+export function middleInSight(
+  { width, height }: Size = mapView.size,
+  cover = sheetCover,
+): ScreenPoint {
+  return { x: (width + cover.left) / 2, y: (height - cover.bottom) / 2 };
+}
+
+/** The place that "here" means. Raising a sheet to read it all does not change the answer. */
+export function placeInSight(view = currentProjection(), { left, bottom } = sheetCover): GeoPoint {
+  const cover = { left, bottom: Math.min(bottom, Math.round(view.size.height * HALF_SHARE)) };
+  const { x, y } = middleInSight(view.size, cover);
+  const { lat, lon } = view.toLatLon(x, y);
+  return { lat, lon: wrap180(lon) };
+}
+
 export function zoomBy(levels: number): void {
-  const { width, height } = mapView.size;
-  const [x, y] = [(width + sheetCover.left) / 2, (height - sheetCover.bottom) / 2];
+  const { x, y } = middleInSight();
   moveCamera(zoomedAbout(aimedCamera(), mapView.size, levels, x, y));
 }
+
+/** What the bars and notices over the chart hide, in points from its top and from any sheet. */
+export const barCover = proxy({ top: 0, bottom: 0 });
+/** What the round buttons hide in each corner above the lower bars. A row of them has no end. */
+export const buttonCover = proxy({ width: 0, height: 0 });
+
+let aiming: { cameraNow: () => Camera; move: typeof mapView.move; drags: number } | undefined;
+
+function aim(cameraNow: () => Camera): void {
+  moveCamera(cameraNow());
+  aiming = { cameraNow, move: mapView.move, drags: mapView.drags };
+}
+
+/** A sheet asks for its view before it and the controls are laid out, so a move under way is aimed again. */
+function aimAgain(): void {
+  if (aiming?.move !== mapView.move || aiming.drags !== mapView.drags) return;
+  const { cameraNow, move } = aiming;
+  if (JSON.stringify(cameraNow()) !== JSON.stringify(move?.camera)) aim(cameraNow);
+}
+for (const cover of [sheetCover, barCover, buttonCover]) subscribe(cover, aimAgain);
+subscribeKey(mapView, "size", aimAgain);
 
 /** Puts a place in the middle of the part of the chart that no sheet covers. */
 export function centreOn(at: GeoPoint, view: Partial<Pick<Camera, "zoom" | "upDeg">> = {}): void {
   const { zoom, upDeg } = { ...aimedCamera(), ...view };
-  moveCamera(clearOfSheet(cameraAt(at, zoom, upDeg)));
+  aim(() => clearOfSheet(cameraAt(at, zoom, upDeg)));
 }
 
-/** What the bars and notices over the chart hide, in points from its top and from any sheet. */
-export const barCover = { top: 0, bottom: 0 };
-
-let fitting: { box: Bbox; move: typeof mapView.move } | undefined;
-
-/** A sheet asks for its area before it has said how much it covers, so a fit under way is aimed again. */
-function fitAgain(): void {
-  if (fitting && fitting.move === mapView.move) showArea(fitting.box);
-}
-subscribe(sheetCover, fitAgain);
-subscribeKey(mapView, "size", fitAgain);
-
+/** Fits an area clear of the sheet and every control: between the buttons or above them, whichever shows it larger. */
 export function showArea(box: Bbox): void {
-  const top = Math.max(FIT_MARGIN.top, barCover.top + PIN_ROOM);
-  const bottom = Math.max(FIT_MARGIN.bottom, barCover.bottom + PIN_ROOM);
+  let top = FIT_MARGIN.top;
+  aim(() => {
+    // It only grows, since notices come and go with the zoom, and the fit would chase them for ever.
+    top = Math.max(top, barCover.top + PIN_ROOM);
+    const [side, bottom] = [buttonCover.width + PIN_ROOM, barCover.bottom + PIN_ROOM];
+    const between = fitWithin(box, { top, bottom, side });
+    const above = fitWithin(box, { top, bottom: bottom + buttonCover.height, side: 0 });
+    return between.zoom >= above.zoom && side < Infinity ? between : above;
+  });
+}
+
+function fitWithin(box: Bbox, { top, ...least }: typeof FIT_MARGIN): Camera {
+  const bottom = Math.max(FIT_MARGIN.bottom, least.bottom);
+  const side = Math.max(FIT_MARGIN.side, least.side);
   const { width, height } = mapView.size;
   const room = {
-    width: Math.max(120, width - sheetCover.left - 2 * FIT_MARGIN.side),
+    width: Math.max(120, width - sheetCover.left - 2 * side),
     height: Math.max(120, height - sheetCover.bottom - top - bottom),
   };
-  const lower = (top - bottom) / 2;
-  moveCamera(dragged(clearOfSheet(cameraFitting(box, room)), 0, lower));
-  fitting = { box, move: mapView.move };
+  return dragged(clearOfSheet(cameraFitting(box, room)), 0, (top - bottom) / 2);
 }
 
 /** Moves the chart only if a sheet or an edge hides the place. */

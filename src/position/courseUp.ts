@@ -1,11 +1,10 @@
 import { proxy } from "valtio/vanilla";
 
 import { wrap180, wrap360 } from "@/geo/position";
-import { centreOn, currentProjection, lastView, mapView } from "@/map/store";
+import { centreOn, currentProjection, lastView, mapView, middleInSight } from "@/map/store";
 import { following, toggleFollowing } from "@/position/follow";
 import type { Readings } from "@/position/feed";
 import { boatData, onFix, onSimulated } from "@/position/store";
-import { sheetCover } from "@/ui/sheetCover";
 
 /** Slower than this, a receiver's course is mostly noise. */
 const LEAST_SOG_KN = 1;
@@ -45,8 +44,7 @@ export function turnCourseUp(): void {
 
 export function turnNorthUp(): void {
   courseUp.on = false;
-  const { width, height } = mapView.size;
-  const [x, y] = [(width + sheetCover.left) / 2, (height - sheetCover.bottom) / 2];
+  const { x, y } = middleInSight();
   const boat = following.on ? boatData.lastFix : null;
   centreOn(boat ?? currentProjection().toLatLon(x, y), { upDeg: 0 });
 }

@@ -3,9 +3,8 @@ import { subscribeKey } from "valtio/vanilla/utils";
 
 import type { GeoPoint } from "@/geo/position";
 import { type Camera, Projection } from "@/map/camera";
-import { centreOn, lastView, mapView } from "@/map/store";
+import { centreOn, lastView, mapView, middleInSight } from "@/map/store";
 import { boatData, onFix } from "@/position/store";
-import { sheetCover } from "@/ui/sheetCover";
 
 /** Each move draws every layer again, so the boat may stray this far from the middle first. */
 const SLACK_POINTS = 12;
@@ -60,7 +59,7 @@ export function startFollowing(): () => void {
 
 /** From the middle of the part of the chart that no sheet covers. */
 function pointsOffCentre(at: GeoPoint, camera: Camera): number {
-  const { width, height } = mapView.size;
-  const { x, y } = new Projection(camera, { width, height }).toScreen(at);
-  return Math.hypot(x - (width + sheetCover.left) / 2, y - (height - sheetCover.bottom) / 2);
+  const { x, y } = new Projection(camera, { ...mapView.size }).toScreen(at);
+  const middle = middleInSight();
+  return Math.hypot(x - middle.x, y - middle.y);
 }

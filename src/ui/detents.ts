@@ -5,6 +5,8 @@ export type DetentHeights = Record<Detent, number>;
 /** From this window width on, sheets are a side panel. */
 export const PANEL_FROM_WIDTH = 700;
 export const PANEL_WIDTH = 380;
+/** How much of the window a sheet covers at half height. */
+export const HALF_SHARE = 0.52;
 
 /** How far ahead a flick is projected. */
 const FLICK_S = 0.15;
@@ -15,7 +17,7 @@ export function detentHeights(
 ): DetentHeights {
   const full = windowHeight - insets.top - 12;
   const small = Math.min(full, 236 + insets.bottom);
-  return { small, half: Math.max(small, Math.round(windowHeight * 0.52)), full };
+  return { small, half: Math.max(small, Math.round(windowHeight * HALF_SHARE)), full };
 }
 
 /** Where a sheet let go at this height comes to rest. The speed is positive upward. */

@@ -1,7 +1,7 @@
 import { proxy, ref, subscribe } from "valtio/vanilla";
 
 import { bboxContains, bboxWidthDeg } from "@/geo/bbox";
-import { currentProjection, showArea } from "@/map/store";
+import { currentProjection, placeInSight, showArea } from "@/map/store";
 import { chartTime, showPresent, showTime } from "@/map/time";
 import { formatters, settings } from "@/settings/store";
 import { Forecast } from "@/weather/forecast";
@@ -61,7 +61,7 @@ export function reveal(forecast: Forecast): void {
   choosePeriod();
   fitSlider();
   const view = currentProjection();
-  const centre = view.toLatLon(view.size.width / 2, view.size.height / 2);
+  const centre = placeInSight(view);
   if (!bboxContains(bbox, centre) || bboxWidthDeg(view.bbox) > 1.5 * bboxWidthDeg(bbox)) {
     showArea(bbox);
   }

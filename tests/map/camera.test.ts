@@ -1,7 +1,7 @@
 import { cameraAt, cameraFitting, Projection } from "@/map/camera";
 import { between, dragged, offsetInView, zoomedAbout } from "@/map/motion";
 import { trackOnScreen } from "@/map/polyline";
-import { mapView, showArea } from "@/map/store";
+import { barCover, buttonCover, centreOn, mapView, placeInSight, showArea } from "@/map/store";
 import { sheetCover } from "@/ui/sheetCover";
 
 const size = { width: 400, height: 800 };
@@ -55,4 +55,63 @@ test("an area stays clear of a sheet that rises during the move, but not after i
   mapView.move = null;
   await (sheetCover.bottom = 0);
   expect(mapView.move).toBeNull();
+});
+
+describe("under the controls", () => {
+  const aimed = () => new Projection(mapView.move.camera, mapView.size);
+  async function layOut(window, sheet, bars, buttons) {
+    mapView.size = window;
+    Object.assign(sheetCover, { left: 0, bottom: 0 }, sheet);
+    Object.assign(barCover, bars);
+    await Object.assign(buttonCover, buttons);
+  }
+  const TABLET = { width: 1180, height: 820 };
+  const COLUMNS = { width: 64, height: 222 };
+
+  test.each([
+    ["a tablet", TABLET, { left: 392 }, COLUMNS],
+    ["an upright tablet", { width: 820, height: 1180 }, { left: 392 }, COLUMNS],
+    ["a phone", { width: 390, height: 844 }, {}, COLUMNS],
+    ["a small phone", { width: 320, height: 568 }, {}, { width: Infinity, height: 84 }],
+  ])(
+    "no corner of an area is hidden on %s, even by what appears during the move",
+    async (_, window, sheet, buttons) => {
+      for (const east of [0.1, 1, 1.5, 2, 3, 10]) {
+        await layOut(window, {}, { top: 0, bottom: 0 }, { width: 0, height: 0 });
+        showArea([50, 0, 51, east]);
+        await layOut(window, sheet, { top: 150, bottom: 146 }, buttons);
+        const { x: left, y: top } = aimed().toScreen({ lat: 51, lon: 0 });
+        const { x: right, y: bottom } = aimed().toScreen({ lat: 50, lon: east });
+        const [side, foot] = [
+          Math.min(left - sheetCover.left, window.width - right),
+          window.height - 146 - bottom,
+        ];
+        expect(Math.min(side, foot, top - 150)).toBeGreaterThan(15);
+        expect(Math.max(side - buttons.width, foot - buttons.height)).toBeGreaterThan(15);
+      }
+    },
+  );
+
+  test("a notice that goes again, or a drag, does not start the fit afresh", async () => {
+    await layOut(TABLET, {}, { top: 200, bottom: 0 }, COLUMNS);
+    showArea([50, 0, 51, 1]);
+    const { move } = mapView;
+    await (barCover.top = 150);
+    mapView.drags++;
+    await (barCover.top = 300);
+    expect(mapView.move).toBe(move);
+  });
+
+  test.each([{}, { left: 392 }, { bottom: 426 }])(
+    "the place that was centred is the one in sight beside %j",
+    async (sheet) => {
+      await layOut(TABLET, {}, {}, {});
+      centreOn(berth, { zoom: 12 });
+      await layOut(TABLET, sheet, {}, {});
+      expect(placeInSight(aimed())).toEqual({
+        lat: expect.closeTo(berth.lat, 6),
+        lon: expect.closeTo(berth.lon, 6),
+      });
+    },
+  );
 });

@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
@@ -9,7 +10,8 @@ import { chartsAt, chartsCovering } from "@/charts/quilt/order";
 import { overlaysAt } from "@/charts/quilt/overlays";
 import { chartChoice } from "@/charts/style";
 import { dotted, scaleWords } from "@/charts/summary";
-import { useProjection } from "@/map/hooks/useProjection";
+import { usePlaceInSight, useProjection } from "@/map/hooks/useProjection";
+import { centreOn } from "@/map/store";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Section } from "@/ui/Section";
@@ -21,7 +23,10 @@ export function ChartsHereSheet() {
   const charts = useChartsOf();
   const choice = useSnapshot(chartChoice);
   const projection = useProjection();
-  const centre = projection.toLatLon(projection.size.width / 2, projection.size.height / 2);
+  const centre = usePlaceInSight();
+  // The place whose notice was tapped stays the one meant, as the sheet takes part of the chart.
+  const [opening] = useState(projection.size.width > 0 && centre);
+  useEffect(() => void (opening && centreOn(opening)), [opening]);
   const scale = projection.scaleDenominator;
   const [top] = chartsAt(charts, centre, scale, choice);
   const here = chartsCovering(charts, centre, choice.margins).sort(

@@ -8,7 +8,7 @@ import { chartsInView, lineupOf } from "@/charts/quilt/lineup";
 import { chartsAt } from "@/charts/quilt/order";
 import { chartChoice } from "@/charts/style";
 import { dotted } from "@/charts/summary";
-import { useProjection } from "@/map/hooks/useProjection";
+import { usePlaceInSight, useProjection } from "@/map/hooks/useProjection";
 import { tileZoomOf } from "@/map/tiles";
 import { Notice } from "@/ui/Notice";
 
@@ -21,7 +21,7 @@ export function QuiltNotices({ onOpen }: { onOpen: () => void }) {
   const { problems } = useSnapshot(quiltState);
   const { revision } = useSnapshot(chartLibrary);
   const projection = useProjection();
-  const centre = projection.toLatLon(projection.size.width / 2, projection.size.height / 2);
+  const centre = usePlaceInSight();
   const { pinnedId, margins, prefer } = useSnapshot(chartChoice);
   const charts = visibleCharts();
   const scale = projection.scaleDenominator;

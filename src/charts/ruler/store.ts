@@ -1,7 +1,7 @@
 import { proxy } from "valtio/vanilla";
 
 import type { GeoPoint } from "@/geo/position";
-import { currentProjection } from "@/map/store";
+import { currentProjection, middleInSight } from "@/map/store";
 
 export interface RulerEnds {
   /** "boat" moves with the boat. */
@@ -18,7 +18,7 @@ export const ruler = proxy({ ends: null as RulerEnds | null });
 export function measureFrom(from: GeoPoint): void {
   const projection = currentProjection();
   const { x, y } = projection.toScreen(from);
-  const side = x > projection.size.width / 2 ? -1 : 1;
+  const side = x > middleInSight().x ? -1 : 1;
   ruler.ends = { from, to: projection.toLatLon(x + side * FIRST_LENGTH_POINTS, y) };
 }
 

@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AnchorButton } from "@/anchor/components/AnchorButton";
 import { openSheet } from "@/home/components/openSheet";
 import { ScaleBar } from "@/map/components/ScaleBar";
-import { zoomBy } from "@/map/store";
+import { buttonCover, zoomBy } from "@/map/store";
 import { CompassButton } from "@/position/components/CompassButton";
 import { FollowButton } from "@/position/components/FollowButton";
 import { Guarded } from "@/ui/Guarded";
@@ -30,6 +31,13 @@ export function ChartButtons({ withScale = true }: { withScale?: boolean }) {
     setHasZoom(layout.height >= NEEDED.column || layout.width >= NEEDED.row);
     setHasScale(layout.height >= NEEDED.scale);
   };
+  const insets = useSafeAreaInsets();
+  const columnWidth = Math.max(insets.left, insets.right) + spacing.lg + BUTTON_SIZE;
+  useEffect(() => {
+    buttonCover.width = inRow ? Infinity : columnWidth;
+    buttonCover.height = inRow ? NEEDED.scale : NEEDED.column;
+    return () => void Object.assign(buttonCover, { width: 0, height: 0 });
+  }, [inRow, columnWidth]);
   const group = [styles.stack, inRow && styles.row];
   return (
     <View style={styles.room} onLayout={fit}>

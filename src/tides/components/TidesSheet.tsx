@@ -1,14 +1,12 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useSnapshot } from "valtio";
 
 import { callApi } from "@/api/client";
 import { findTideStations, type StationFacts } from "@/api/tides";
 import { messageOf } from "@/bytes/errors";
 import { pickAndImport } from "@/files/imports";
-import { type GeoPoint, wrap180 } from "@/geo/position";
 import { distanceM } from "@/geo/sphere";
-import { currentProjection, lastView } from "@/map/store";
+import { usePlaceInSight } from "@/map/hooks/useProjection";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { stationLink } from "@/tides/components/links";
 import { SourceRow } from "@/tides/components/SourceRow";
@@ -20,20 +18,11 @@ import { Button } from "@/ui/Button";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
-import { sheetCover } from "@/ui/sheetCover";
-
-/** Beside a side panel, the middle of what it leaves. */
-function chartCentre(): GeoPoint {
-  const view = currentProjection();
-  const { lat, lon } = view.toLatLon((view.size.width + sheetCover.left) / 2, view.size.height / 2);
-  return { lat, lon: wrap180(lon) };
-}
 
 export function TidesSheet() {
   const format = useFormat();
   const { sources, loaded } = useTideSources();
-  useSnapshot(lastView.camera);
-  const centre = chartCentre();
+  const centre = usePlaceInSight();
   const [found, setFound] = useState<StationFacts[]>();
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();

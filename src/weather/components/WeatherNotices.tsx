@@ -25,7 +25,7 @@ export function WeatherNotices() {
   const absent = shown.filter((quantity) => forecast.gridsAt(quantity, timeMs).length === 0);
   const absence =
     absent.length === shown.length
-      ? "No data at this time"
+      ? "No weather at this time"
       : `${absent.map(quantityTitle).join(", ")}: no data at this time`;
   return (
     <>

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
-import { useProjection } from "@/map/hooks/useProjection";
+import { usePlaceInSight } from "@/map/hooks/useProjection";
 import { chartTime } from "@/map/time";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Text } from "@/ui/Text";
@@ -18,8 +18,7 @@ export function WeatherSource({ forecast, quantity }: { forecast: Forecast; quan
   const format = useFormat();
   const nowMs = useNow(MINUTE_MS);
   const { timeMs } = useSnapshot(chartTime);
-  const view = useProjection();
-  const { lat, lon } = view.toLatLon(view.size.width / 2, view.size.height / 2);
+  const { lat, lon } = usePlaceInSight();
   const { value: origin } = useJob(
     useCallback(
       () => originAt(forecast, quantity, lat, lon, timeMs),

@@ -112,8 +112,13 @@ export function forgetTiles(keyStart: string): void {
   }
 }
 
-/** Draws the tiles that are ready, and for the others a part of a parent, or their children. */
-export function drawTiles(canvas: SkCanvas, content: Pick<TileContent, "key">, scene: Scene): void {
+/** Draws the tiles that are ready, and for the others a part of a parent, or their children, or else `undrawn`. */
+export function drawTiles(
+  canvas: SkCanvas,
+  content: Pick<TileContent, "key">,
+  scene: Scene,
+  undrawn?: string,
+): void {
   const { projection, graphics } = scene;
   const tiles = tilesInView(projection);
   if (tiles.length === 0) return;
@@ -121,16 +126,19 @@ export function drawTiles(canvas: SkCanvas, content: Pick<TileContent, "key">, s
   const [origin] = tiles;
   const side = 2 ** origin.zoom;
   const corner = projection.worldToScreen(origin.x / side, origin.y / side);
+  const blank =
+    undrawn && graphics.paint(`undrawn ${undrawn}`, undrawn, (made) => made.setAntiAlias(false));
   canvas.save();
   canvas.translate(corner.x, corner.y);
   canvas.rotate(-projection.camera.upDeg, 0, 0);
   canvas.scale(projection.worldPoints / side, projection.worldPoints / side);
   for (const tile of tiles) {
     for (const { painted, from, to } of piecesOf(content, wrapTile(tile))) {
-      if (!painted.image) continue;
+      const target = square(tile.x - origin.x + to.x, tile.y - origin.y + to.y, to.width);
+      if (!painted && blank) canvas.drawRect(target, blank);
+      if (!painted?.image) continue;
       const { pixels } = painted;
       const source = square(from.x * pixels, from.y * pixels, from.width * pixels);
-      const target = square(tile.x - origin.x + to.x, tile.y - origin.y + to.y, to.width);
       graphics.blit(canvas, painted.image, source, target);
     }
   }
@@ -139,7 +147,8 @@ export function drawTiles(canvas: SkCanvas, content: Pick<TileContent, "key">, s
 
 /** A part of a painted tile and where it goes, each as a fraction of a tile. */
 interface Piece {
-  painted: Painted;
+  /** Absent where nothing is painted yet. */
+  painted?: Painted;
   from: Box;
   to: Box;
 }
@@ -150,8 +159,9 @@ function piecesOf(content: Pick<TileContent, "key">, tile: TileAddress): Piece[]
   const own = cache.get(keyOf(content, tile));
   if (own) return [{ painted: own, from: WHOLE, to: WHOLE }];
   // Quarter by quarter, so that translucent stand-ins never lie on each other.
-  return [0, 1, 2, 3].flatMap((quarter) => {
+  return [0, 1, 2, 3].map((quarter) => {
     const [dx, dy] = [quarter & 1, quarter >> 1];
+    const to = square(dx / 2, dy / 2, 0.5);
     const [x, y] = [tile.x * 2 + dx, tile.y * 2 + dy];
     for (let up = 0; up <= Math.min(STAND_IN_LEVELS, tile.zoom) + 1; up++) {
       const painted = cache.get(
@@ -160,9 +170,9 @@ function piecesOf(content: Pick<TileContent, "key">, tile: TileAddress): Piece[]
       if (!painted) continue;
       const span = 2 ** up;
       const from = square((x % span) / span, (y % span) / span, 1 / span);
-      return [{ painted, from, to: square(dx / 2, dy / 2, 0.5) }];
+      return { painted, from, to };
     }
-    return [];
+    return { from: WHOLE, to };
   });
 }
 

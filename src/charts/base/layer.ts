@@ -81,7 +81,7 @@ export function baseChartLayer(openSource: OpenSource, { isBare = false } = {}):
       const palette = BASE_PALETTES[scene.theme];
       canvas.drawPaint(scene.graphics.fill(palette.sea));
       drawSouthPole(canvas, scene, palette.land);
-      drawTiles(canvas, landOf(scene), scene);
+      drawTiles(canvas, landOf(scene), scene, palette.undrawn);
       if (isBare) return;
       drawGraticule(canvas, scene, palette.graticule);
       drawNames(canvas, scene, places, palette);

@@ -31,6 +31,12 @@ test("the Cargados Carajos islets show from far out", async () => {
   expect(near.some((colour) => parseInt(colour.slice(1, 3), 16) < 190)).toBe(true);
 });
 
+test("land that is not drawn yet does not pass for open sea", async () => {
+  const scene = await sceneOf(cameraAt({ lat: -25.41234, lon: 133.91234 }, 10));
+  const { at } = await pictureOf([{ ...layer, prepare: undefined }], scene);
+  expect(at(200, 200)).toBe(BASE_PALETTES.day.undrawn);
+});
+
 test("night has no white or blue, names included", async () => {
   const { rgba } = await view(50.75, -1.3, 10, "night");
   expect(rgba.some((value, i) => i % 4 === 0 && value > 180)).toBe(true);

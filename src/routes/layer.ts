@@ -61,10 +61,14 @@ function drawWaypoints(canvas: SkCanvas, { graphics, projection, theme }: Scene)
   }
   const style = { ...LABEL, color: text, halo: card };
   const clear = { ...style, clearOf: chartText.gridsOf(projection) };
+  const tides = chartText.gridOf(projection, "tides");
+  // A name may cover the chart's text if it must, but a tide reading only as the last resort.
+  const overChart = { ...style, clearOf: tides && [tides] };
+  const choices = [clear, overChart, { ...overChart, gap: 30 }, style];
   for (const mark of marks) {
     // A bare number is not worth covering the chart for, and the editor's pins show it already.
     const isNumbered = !mark.isListed && /^Point \d+$/.test(mark.name);
     if (isNumbered && routeFocus.editing) continue;
-    if (!labels.place(mark.name, mark, clear) && !isNumbered) labels.place(mark.name, mark, style);
+    (isNumbered ? [clear] : choices).some((choice) => labels.place(mark.name, mark, choice));
   }
 }

@@ -70,7 +70,10 @@ export const tidesLayer: MapLayer = {
     const { accent, card, success, text } = PALETTES[theme];
     const format = formatters();
     const labels = new Labels(canvas, graphics);
-    const style = { ...LABEL, color: text, halo: card, clearOf: chartText.gridsOf(projection) };
+    const before = chartText.gridOf(projection, "tides");
+    const clearOf = chartText.gridsOf(projection).filter((grid) => grid !== before);
+    const style = { ...LABEL, color: text, halo: card, clearOf };
+    if (before || marks.length > 0) chartText.keep(projection, "tides", labels.grid);
     for (const { station } of marks)
       labels.grid.reserve(boxAround(projection.toScreen(station), 24));
     for (const { station, value } of marks) {

@@ -1,7 +1,12 @@
 import fc from "fast-check";
 
+import { account } from "@/account/store";
 import { cameraAt } from "@/map/camera";
 import { boxAround, CollisionGrid, Labels } from "@/map/labels";
+import { routesLayer } from "@/routes/layer";
+import { routeLibrary } from "@/routes/library";
+import { tidesLayer } from "@/tides/layer";
+import { tideLibrary } from "@/tides/store";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
 
 test("which boxes fit does not depend on the pan", () => {
@@ -35,4 +40,24 @@ test("a label moves aside for a chart's symbol, and is left out when no side is 
   expect(placed).toEqual([true, false]);
   expect(at(180, 200)).not.toBe("clear");
   expect(at(220, 200)).toBe("clear");
+});
+
+test("a waypoint's name misses a tide reading, which stays put when it is drawn again", async () => {
+  const place = { lat: 50.7, lon: -1.3 };
+  const station = { ...place, kind: "height", name: "Quay", predictor: () => ({ at: () => 2 }) };
+  account.fullUnlocked = true;
+  tideLibrary.sources = [{ stations: [station] }];
+  routeLibrary.waypoints = [{ ...place, id: "mark", name: "Fairway" }];
+  const scene = await sceneOf(cameraAt(place, 12));
+  const written = [];
+  const spy = (layer) => ({
+    ...layer,
+    draw(canvas) {
+      const drawText = (text, x) =>
+        written.push(`${text.split(" ")[0]} ${x > 200 ? "right" : "left"}`);
+      layer.draw(Object.assign(Object.create(canvas), { drawText }), scene);
+    },
+  });
+  await pictureOf([tidesLayer, routesLayer, tidesLayer, routesLayer].map(spy), scene);
+  expect([...new Set(written)]).toEqual(["Tide right", "Fairway left"]);
 });

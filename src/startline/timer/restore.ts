@@ -4,7 +4,7 @@ import { fixAgeMs, onFix, onSimulated } from "@/position/store";
 import { persisted } from "@/settings/persisted";
 import { loadSavedLine, savedLine } from "@/startline/record";
 import { checkGpsTime } from "@/startline/timer/gpsTime";
-import { lendTimer, startTimer, tick } from "@/startline/timer/store";
+import { lendTimer, realGun, setGun, startTimer } from "@/startline/timer/store";
 
 /** The gun is stored with the line, and the rest follows from the clock. */
 const NOT_SAVED = {
@@ -23,11 +23,10 @@ export async function restoreTimer(): Promise<void> {
   if (startTimer.gunMs === null && Number.isFinite(savedLine.gunTime)) {
     Object.assign(startTimer, { gunMs: savedLine.gunTime, allowedLeadMs: savedLine.allowedLeadMs });
   }
-  const saveGun = () =>
-    Object.assign(savedLine, {
-      gunTime: startTimer.gunMs,
-      allowedLeadMs: startTimer.allowedLeadMs,
-    });
+  const saveGun = () => {
+    const { gunMs, allowedLeadMs } = realGun();
+    Object.assign(savedLine, { gunTime: gunMs, allowedLeadMs });
+  };
   saveGun();
   subscribe(startTimer, saveGun, true);
   onFix(({ origin, timeOfDayMs }) => {
@@ -39,5 +38,6 @@ export async function restoreTimer(): Promise<void> {
     if (on) returnTimer = lendTimer();
     else returnTimer?.();
   });
-  tick();
+  // Also withdraws the notifications of a practice countdown that the last run left.
+  setGun(startTimer.gunMs, startTimer.hold);
 }

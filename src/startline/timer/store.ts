@@ -33,6 +33,8 @@ const readClock = steadyClock();
 let timeout: ReturnType<typeof setTimeout> | undefined;
 /** Counts the countdowns begun. One that is synced, shifted or rolls on is still the same one. */
 let begun = 0;
+/** The timer as it stood when it was lent, the earliest loan first. */
+const loans = new Set<{ gunMs: number | null; allowedLeadMs: number | null; begun: number }>();
 
 /** Hears each new second, and null when the timer stops. */
 export function onTimerSecond(listener: (second: number | null) => void): () => void {
@@ -169,14 +171,25 @@ export function stopTimer(): void {
  */
 export function lendTimer(): () => void {
   const { gunMs, allowedLeadMs, hold } = startTimer;
-  const lent = begun;
+  const loan = { gunMs, allowedLeadMs, begun };
+  loans.add(loan);
   return () => {
-    if (begun === lent && startTimer.gunMs !== null) return;
+    loans.delete(loan);
+    if (!hasReplaced(loan)) return;
     stopTimer();
     if (gunMs !== null && gunMs > timerNowMs()) beginCountdown(gunMs, allowedLeadMs);
     else startTimer.hold = hold;
-    begun = lent;
+    begun = loan.begun;
   };
+}
+
+const hasReplaced = (loan: { begun: number }) => begun !== loan.begun || startTimer.gunMs === null;
+
+/** The gun that a restart should find: never one set in practice or a simulation. */
+export function realGun(): Pick<typeof startTimer, "gunMs" | "allowedLeadMs"> {
+  const loan = [...loans].find(hasReplaced);
+  if (!loan) return startTimer;
+  return (loan.gunMs ?? 0) > Date.now() ? loan : { gunMs: null, allowedLeadMs: null };
 }
 
 export function setTimerOptions(

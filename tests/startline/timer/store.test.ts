@@ -111,6 +111,24 @@ test("carries on after a restart", async () => {
   expect(state.second).toBe(89);
 });
 
+test.each([
+  ["no gun", null],
+  ["the real gun", NOON + 1_200_000],
+])("a restart during practice finds %s, never the practice one", async (_, realGunMs) => {
+  const { savedLine } = require("@/startline/record");
+  await timer.restoreTimer();
+  timer.setGun(realGunMs);
+  const giveBack = timer.lendTimer();
+  timer.startCountdown();
+  timer.shiftGun(1);
+  expect(savedLine.gunTime).toBe(realGunMs);
+  timer.stopTimer();
+  expect(savedLine.gunTime).toBe(realGunMs);
+  giveBack();
+  timer.startCountdown();
+  expect(savedLine.gunTime).toBe(NOON + 300_000);
+});
+
 test("reads what is typed", () => {
   expect(parseSequence("1, 6 3")).toEqual([6, 3, 1, 0]);
   expect(() => parseSequence("0")).toThrow("whole minutes");

@@ -19,8 +19,9 @@ import { noteShift } from "@/startline/wind/shifts";
 import { startCurrent, startWind } from "@/startline/wind/store";
 import { MINUTE_MS } from "@/units/measures";
 import { isKnown } from "@/units/missing";
-import { activeWeather } from "@/weather/active";
+import { weatherChoice } from "@/weather/active";
 import { readPoint } from "@/weather/point";
+import { filesInUse, forecastOf, isInService, weatherLibrary } from "@/weather/store";
 
 /** Below this a course over the ground is mostly noise. */
 const LEAST_WAY_KN = 1;
@@ -112,13 +113,21 @@ export function takeTack(tack: Tack): void {
 
 /** The forecast for the boat's place, now. The sample is made up, so it is refused. */
 export async function takeForecastWind(): Promise<void> {
-  const { forecast } = activeWeather;
-  if (forecast.isSample) {
+  if (!weatherLibrary.loaded)
+    throw new InputError("The weather files are not open yet. Try again.");
+  // Not the chart's own forecast, which is empty or partial while the files are indexed.
+  const pinned = weatherLibrary.files.filter(
+    (file) => file.id === weatherChoice.pinnedFileId && isInService(file),
+  );
+  const files = pinned.length > 0 ? pinned : filesInUse();
+  if (files.length === 0) throw new InputError("Import or download a weather file.");
+  if (files[0].isSample) {
     throw new InputError("The sample forecast is made-up weather. Download a real forecast.");
   }
-  if (forecast.files.length === 0) throw new InputError("Import or download a weather file.");
-  if (!boatData.fix) throw new InputError("The forecast wind needs the boat's position.");
-  const { wind, origins } = await runJob(readPoint(forecast, boatData.fix, Date.now()));
+  const { fix } = boatData;
+  if (!fix) throw new InputError("The forecast wind needs the boat's position.");
+  const forecast = await runJob(forecastOf(files));
+  const { wind, origins } = await runJob(readPoint(forecast, fix, Date.now()));
   if (!wind) throw new InputError("The forecast has no wind for here and now.");
   changeWindChoice({
     twdDeg: wind.directionDeg,

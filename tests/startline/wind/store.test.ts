@@ -2,14 +2,17 @@ import { ref } from "valtio/vanilla";
 
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { polarChoice, polarLibrary } from "@/boat/polar/store";
+import { joinBytes, memorySource } from "@/bytes/source";
 import { wrap180 } from "@/geo/position";
+import { fileStore } from "@/platform/files";
 import { clearBoatData, refreshBoatData, sinkFor } from "@/position/store";
 import * as wind from "@/startline/wind/actions";
 import { repairWindChoice, windChoice } from "@/startline/wind/choice";
 import { shiftsAboutMean, windShifts } from "@/startline/wind/shifts";
 import { restoreWind, startCurrent, startPerformance, startWind } from "@/startline/wind/store";
 import { biasGlance, biasWords, windSourceText } from "@/startline/wind/words";
-import { activeWeather } from "@/weather/active";
+import { weatherLibrary } from "@/weather/store";
+import { HOUR, message } from "@tests/support/grib";
 
 const DEFAULTS = { ...windChoice };
 const sink = sinkFor("network");
@@ -88,21 +91,26 @@ test("two tacks give the wind between them, and wrong pairs are refused", async 
   await expect(take("starboard", 50)).rejects.toThrow("swapped");
 });
 
-test("the forecast gives where the wind is from, and the sample is refused", async () => {
+test("the forecast gives where the wind is from before the chart has opened it, and the sample is refused", async () => {
   await sail({});
+  await expect(wind.takeForecastWind()).rejects.toThrow("not open yet");
+  weatherLibrary.loaded = true;
   await expect(wind.takeForecastWind()).rejects.toThrow("Import or download");
-  activeWeather.forecast = ref({ isSample: true, files: [{}] });
+  weatherLibrary.files = [{ id: "sample", status: "ready", isSample: true }];
   await expect(wind.takeForecastWind()).rejects.toThrow("made-up");
-  const trace = (lat, lon, timeMs, out) => (out.set([10, 0]), { name: "GFS" });
-  activeWeather.forecast = ref({
-    files: [{}],
-    *sampler() {
-      yield;
-      return { trace };
-    },
+
+  const runTimeMs = Date.now() - (Date.now() % HOUR);
+  const messages = [0, 6].flatMap((hours) => {
+    const at = { runTimeMs, validTimeMs: runTimeMs + hours * HOUR, levelType: 103, level: 10 };
+    return [
+      message(1852 / 360, { ...at, code: [0, 2, 2] }),
+      message(0, { ...at, code: [0, 2, 3] }),
+    ];
   });
+  jest.spyOn(fileStore, "open").mockResolvedValue(memorySource(joinBytes(messages)));
+  weatherLibrary.files.push({ id: "real", name: "GFS", status: "ready" });
   await Promise.all([wind.takeForecastWind(), wait(1)]);
-  expect(startWind).toMatchObject({ twdDeg: 270, twsKn: 10, source: "forecast" });
+  expect(startWind).toMatchObject({ twdDeg: 270, twsKn: expect.closeTo(10), source: "forecast" });
 });
 
 test("the current comes from the instruments until they lapse, or is typed", async () => {

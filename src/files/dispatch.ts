@@ -18,6 +18,8 @@ export interface Problem {
   message: string;
   /** The reader that lists it as an entry in status error, under the same id, if one does. */
   kind?: string;
+  /** For a word of caution about an import that went well. */
+  tone?: "warning";
 }
 
 /** Hands the files of one import to their readers, and collects what is to be saved. */

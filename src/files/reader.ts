@@ -58,5 +58,5 @@ export interface Outcome {
   /** What its entries need of the tier, where that differs from file to file. */
   features?: readonly Feature[];
   /** What the sailor should be told, although the set was read. */
-  problems?: readonly (Pick<Refusal, "name" | "message"> & { kind?: string })[];
+  problems?: readonly (Pick<Refusal, "name" | "message"> & { kind?: string; tone?: "warning" })[];
 }

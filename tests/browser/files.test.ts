@@ -56,6 +56,13 @@ describeBrowser("files in a browser", () => {
       window.dispatchEvent(new DragEvent("drop", { dataTransfer, cancelable: true }));
     }`);
     await app.page.getByText("This is a PDF document").first().waitFor();
+    // It is told once: on the chart while that has room, and otherwise in the sheet.
+    await app.page.goto("/waypoints");
+    await app.importFile(picked("marks.gpx", "%PDF-1.7"));
+    await app.button("Dismiss").waitFor();
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    await app.page.getByTestId("sheet").getByText("Dismiss").waitFor();
+    await app.button("Dismiss").click();
 
     const second = await app.context.newPage();
     await second.goto("/weather");

@@ -5,7 +5,7 @@ import { AnchorNotices } from "@/anchor/components/AnchorNotices";
 import { QuiltNotices } from "@/charts/components/QuiltNotices";
 import { SafetyDepthNotice } from "@/charts/components/SafetyDepthNotice";
 import { ProtectionNotices } from "@/charts/s63/components/ProtectionNotices";
-import { ImportBanner } from "@/files/components/ImportBanner";
+import { ChartImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
 import { NoPositionNotice } from "@/position/components/NoPositionNotice";
@@ -36,7 +36,7 @@ export function ChartNotices() {
       <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />
       <SatelliteNotice onPress={() => openSheet("/satellite")} />
       <WeatherNotices />
-      <ImportBanner />
+      <ChartImportBanner />
     </Guarded>
   );
 }

@@ -70,7 +70,9 @@ export const gpxReader: FileReader = {
       publish: () => showAdded(added),
       entryIds,
       features: added.routes.length > 0 ? ["routes"] : [],
-      problems: notes.flatMap((message) => (message ? [{ name: file.name, message }] : [])),
+      problems: notes.flatMap((message) =>
+        message ? [{ name: file.name, message, tone: "warning" }] : [],
+      ),
     };
   },
 };

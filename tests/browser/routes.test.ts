@@ -72,6 +72,12 @@ describeBrowser("waypoints and routes", () => {
       await figure("eta", /\d\d:\d\d/);
       await chartSettled(app);
       await app.screenshot("routes-following");
+      // On its side, a small phone shows the figures in one row, clear of the boat in the middle.
+      await app.page.setViewportSize({ width: 568, height: 320 });
+      await figure("distance", /^To Point/);
+      const card = await app.page.getByTestId("active-leg").boundingBox();
+      expect([card.y > 200, card.height < 60]).toEqual([true, true]);
+      await app.page.setViewportSize({ width: 390, height: 844 });
       lat = 50.51;
       await shows(app, "Leg 2 of 2");
       lat = 50.4;

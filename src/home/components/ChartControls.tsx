@@ -60,7 +60,7 @@ export function ChartControls() {
   const shape = isShort ? "short" : width >= PANEL_FROM_WIDTH ? "wide" : "tall";
   const leg = hasButtons && (
     <Guarded name="A bar">
-      <LegCard onOpen={(id) => openSheet(routeLink(id))} />
+      <LegCard compact={isOnSide} onOpen={(id) => openSheet(routeLink(id))} />
     </Guarded>
   );
 
@@ -86,7 +86,6 @@ export function ChartControls() {
         <NoticeStack room={NOTICES[shape]}>
           <ChartNotices />
         </NoticeStack>
-        {isOnSide && leg}
       </View>
       <View
         style={[styles.rest, hasButtons && !isOnSide && styles.forButtons]}
@@ -101,6 +100,7 @@ export function ChartControls() {
       )}
       {room >= ROOM_FOR_SLIDER && (
         <View style={styles.column} onLayout={measureBars}>
+          {isOnSide && leg}
           <Guarded name="A bar">
             <RulerBar />
             <WeatherBar compact={isLow} />

@@ -66,7 +66,7 @@ export function nmeaDecoder(sink: FeedSink): FeedDecoder {
 
   const read = sentenceReader(({ text, fields }) => {
     sink.line(text, fields !== null);
-    if (!fields) return;
+    if (!fields || fields.length === 1) return;
     const type = typeOf(fields);
     const rank = POSITION_TYPES.indexOf(type);
     if (rank >= 0) takePosition(type, rank, fields);

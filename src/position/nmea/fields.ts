@@ -8,9 +8,8 @@ const DEGREES_MINUTES = /^\d{3,5}(?:\.\d*)?$/;
 const CLOCK = /^(?:[01]\d|2[0-3])[0-5]\d(?:[0-5]\d|60)(?:\.\d*)?$/;
 
 /** `Number` is slower, and would read "" as 0 and "0x10" as 16. */
-export function decimal(field: Field, scale = 1): number | null {
-  if (!field || field.length > LONGEST_NUMBER) return null;
-  const text = field.trim();
+export function decimal(text: Field, scale = 1): number | null {
+  if (!text || text.length > LONGEST_NUMBER) return null;
   const negative = text[0] === "-";
   let whole = 0;
   let digits = 0;
@@ -22,7 +21,7 @@ export function decimal(field: Field, scale = 1): number | null {
       digits++;
       divisor *= 10;
     } else if (text[at] === "." && divisor === 0) divisor = 1;
-    else return null;
+    else return text === text.trim() ? null : decimal(text.trim(), scale);
   }
   return digits > 0 ? ((negative ? 0 - whole : whole) / (divisor || 1)) * scale : null;
 }

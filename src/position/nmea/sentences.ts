@@ -7,11 +7,11 @@ export interface Sentence {
   /** Without its timestamp and tag block. */
   text: string;
   verdict: Verdict;
-  /** The address (such as "$GPRMC") and then the data. Null if it is not to be believed. */
+  /** The address (such as "$GPRMC") and then, for a type that we read, the data. Null if it is not to be believed. */
   fields: string[] | null;
 }
 
-/** The fewest fields, with the address, that a whole sentence of each type has. */
+/** The types that we read, and the fewest fields, with the address, that a whole sentence of each has. */
 const WHOLE_LENGTH: Record<string, number | undefined> = {
   RMC: 12, GGA: 15, GLL: 7, VTG: 9, ZDA: 7, HDG: 6, HDM: 3, HDT: 3, VHW: 9, MWV: 6,
   VWR: 9, MWD: 9, DPT: 3, DBT: 7, MDA: 21, MTW: 3, XDR: 5, VDM: 7, VDO: 7,
@@ -92,18 +92,22 @@ function runsTogether(text: string, star: number): boolean {
   return second > 0 && second < star;
 }
 
-/** Fills `fields` and gives the checksum, in one pass: much quicker than `split` on V8. */
+/**
+ * Fills `fields` and gives the checksum, in one pass: much quicker than `split` on V8. A third of a
+ * boat's sentences are of types that nothing reads, and their data is left out.
+ */
 function splitFields(text: string, end: number, fields: string[]): number {
+  const isRead = KNOWN_TYPES.has(codeAt(text, 3));
   let start = 0;
   let sum = 0;
   for (let at = 1; at < end; at++) {
     const code = text.charCodeAt(at);
     sum ^= code;
-    if (code !== COMMA) continue;
-    fields.push(at === start ? "" : text.slice(start, at));
+    if (code !== COMMA || (start > 0 && !isRead)) continue;
+    fields.push(at === start ? "" : at === start + 1 ? text[start] : text.slice(start, at));
     start = at + 1;
   }
-  fields.push(text.slice(start, end));
+  if (start === 0 || isRead) fields.push(text.slice(start, end));
   return sum;
 }
 

@@ -80,6 +80,7 @@ const corridorQuoteSchema = z.object({
     days: z.number(),
     models: z.array(z.string()).describe("Those that were used, finest first."),
     summary: z.string().describe("The same in words."),
+    shortfall: z.string().optional().describe("What the models cannot give. It ends the summary."),
   }),
   run: z.string().describe("Send it back as `run` to get the very file that was quoted."),
   sha256: z.string(),

@@ -27,15 +27,16 @@ export function choiceOf(passage: Passage, parts: Part[], coarseness: number): C
     return `${role === "later" ? "Then" : `${model.name} at`} ${detail}, out to ${until}.`;
   });
   if (request.params.includes("wind")) sentences.push(`Wind within ${windErrorMps} m/s.`);
-  for (const { name } of passage.models.filter((model) => !used.includes(model))) {
-    sentences.push(`${name} has nothing for this corridor.`);
-  }
+  const gaps = passage.models
+    .filter((model) => !used.includes(model))
+    .map(({ name }) => `${name} has nothing for this corridor.`);
   const edge = corridorOutline(request.corridor);
   const cut = request.params.filter((param) => {
     const holders = used.filter(({ params }) => params.includes(param));
     return !edge.every((point) => holders.some(({ bbox }) => bboxContains(bbox, point)));
   });
-  if (cut.length > 0) sentences.push(`No model has ${cut.join(" or ")} for all of the corridor.`);
+  if (cut.length > 0)
+    gaps.push(`Part of the corridor will have no ${cut.join(", ").replace(/, (\w+)$/, " or $1")}.`);
 
   return {
     resolution: parts[0].resolution,
@@ -48,6 +49,7 @@ export function choiceOf(passage: Passage, parts: Part[], coarseness: number): C
     windErrorMps,
     days: (toMs - fromMs) / DAY_MS,
     models: used.map(({ id }) => id),
-    summary: sentences.join(" "),
+    summary: [...sentences, ...gaps].join(" "),
+    shortfall: gaps.join(" ") || undefined,
   };
 }

@@ -33,6 +33,8 @@ export interface CorridorChoice {
   models: string[];
   /** All of this in words for the sailor. */
   summary: string;
+  /** The end of the summary, where the file holds less than was asked for. */
+  shortfall?: string;
 }
 
 /** A request that its models cannot answer, or that no file can fit. */

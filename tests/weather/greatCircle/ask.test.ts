@@ -12,6 +12,7 @@ import { destinationOf, placeFor, trackAhead, viaText } from "@/weather/greatCir
 
 const at = (lat, lon) => ({ lat, lon });
 const DOG_LEG = [at(0, 170), at(0, -175), at(10, -175)];
+const TO_HORTA = [at(48, -5), at(38.5, -28)];
 
 describe("the track", () => {
   test("a long route thins to its turns", () => {
@@ -76,11 +77,23 @@ describe("the order", () => {
   test("by default it follows the boat, keeps its start and chains to a real global model", () => {
     expect(ordered({}).order).toMatchObject({
       corridor: { departureMs: 1000, speedRangeKn: [3, 9], keepsStart: true },
-      models: ["fine", "world"],
+      models: ["world"],
       days: 10,
     });
-    expect(ordered({ beyond: "" }).order).toMatchObject({ models: ["fine"], days: 2 });
+    expect(ordered({ via: TO_HORTA }).order.models).toEqual(["fine", "world"]);
+    expect(ordered({ model: "fine" }).order.models).toEqual(["fine", "world"]);
+    expect(ordered({ via: TO_HORTA, beyond: "" }).order).toMatchObject({
+      models: ["fine"],
+      days: 2,
+    });
     expect(ordered({ followsBoat: false }).order.corridor.speedRangeKn).toBeUndefined();
+  });
+
+  test("with no global model, it chains to one that holds the rest of the track", () => {
+    const ocean = { ...world, id: "ocean", bbox: [30, -40, 60, 10] };
+    const chained = (via) => chainOf({ ...corridorDraft, via }, [fine, ocean]).map(({ id }) => id);
+    expect(chained(TO_HORTA)).toEqual(["fine", "ocean"]);
+    expect(chained([at(48, -5), at(44, -8)])).toEqual(["fine"]);
   });
 
   test.each([

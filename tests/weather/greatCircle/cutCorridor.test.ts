@@ -151,9 +151,10 @@ test("says what the models cannot give", async () => {
   await expect(estimate({ models: ["coast"], corridor: pacific })).rejects.toThrow(
     "outside the area",
   );
-  expect((await estimate({ models: ["coast"] })).chosen.summary).toMatch(
-    "No model has wind for all",
+  expect((await estimate({ models: ["coast"] })).chosen.shortfall).toBe(
+    "Part of the corridor will have no wind.",
   );
+  expect((await estimate({})).chosen.shortfall).toBeUndefined();
   expect(await estimate({ maxBytes: 1e9 })).toEqual(await estimate({}));
   expect((await estimate({ maxBytes: 3000 })).bytes).toBeLessThanOrEqual(3000);
   const { chosen } = await cut({ models: ["coast", "world"], corridor: pacific });

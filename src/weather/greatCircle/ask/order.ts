@@ -1,6 +1,6 @@
 import { type CorridorOrder, corridorOrderSchema } from "@/api/corridors";
 import { FORECAST_PARAMS, type ForecastModel } from "@/api/forecasts";
-import { bboxWidthDeg } from "@/geo/bbox";
+import { bboxContains, bboxWidthDeg } from "@/geo/bbox";
 import { chosenModel, nearest } from "@/weather/download/choice";
 import type { CorridorDraft } from "@/weather/greatCircle/ask/draft";
 import { corridorProblem } from "@/weather/greatCircle/corridor";
@@ -17,14 +17,21 @@ export function modelsBeyond(models: readonly ForecastModel[], first: ForecastMo
   );
 }
 
-/** Unless the sailor says otherwise, a global model carries on from a regional one. */
+/**
+ * Unless the sailor says otherwise, the first model is one that has the start. Beyond a regional one
+ * comes a global one, or else one that holds a track which the first does not.
+ */
 export function chainOf(draft: CorridorDraft, models: readonly ForecastModel[]): ForecastModel[] {
-  const first = chosenModel(models, draft.model);
+  const holds = ({ bbox }: ForecastModel, points = draft.via) =>
+    points.every((at) => bboxContains(bbox, at));
+  const atStart = models.filter((model) => !model.isSample && holds(model, draft.via.slice(0, 1)));
+  const first = chosenModel([...atStart, ...models], draft.model);
   if (!first) return [];
   const others = draft.beyond === "" ? [] : modelsBeyond(models, first);
   const second =
     others.find(({ id }) => id === draft.beyond) ??
-    (isGlobal(first) ? undefined : others.find(isGlobal));
+    (isGlobal(first) ? undefined : others.find(isGlobal)) ??
+    (holds(first) ? undefined : others.find((model) => holds(model)));
   return second ? [first, second] : [first];
 }
 

@@ -66,7 +66,12 @@ export function CorridorSheet() {
           Tap the chart at your {draft.via.length === 0 ? "start" : "destination"}.
         </Text>
       ) : (
-        <QuoteLines lengthM={corridorLengthM(draft)} size={size} objection={objection ?? failure} />
+        <QuoteLines
+          lengthM={corridorLengthM(draft)}
+          size={size}
+          shortfall={quote?.shortfall}
+          objection={objection ?? failure}
+        />
       )}
       {overCap ? (
         <Button

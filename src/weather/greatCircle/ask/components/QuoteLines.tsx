@@ -8,10 +8,11 @@ import type { Quote } from "@/weather/greatCircle/ask/hooks/useQuote";
 interface Props {
   lengthM: number;
   size: Quote["size"];
+  shortfall?: string;
   objection?: string;
 }
 
-export function QuoteLines({ lengthM, size, objection }: Props) {
+export function QuoteLines({ lengthM, size, shortfall, objection }: Props) {
   const format = useFormat();
   const figures = [format.distance(lengthM)];
   let detail = "Working out the size…";
@@ -28,8 +29,12 @@ export function QuoteLines({ lengthM, size, objection }: Props) {
       <Text bold tabular>
         {figures.join(" · ")}
       </Text>
-      <Text variant="caption" tone={objection ? "danger" : "secondary"} tabular>
-        {objection ?? detail}
+      <Text
+        variant="caption"
+        tone={objection ? "danger" : shortfall ? "warning" : "secondary"}
+        tabular
+      >
+        {objection ?? shortfall ?? detail}
       </Text>
     </View>
   );

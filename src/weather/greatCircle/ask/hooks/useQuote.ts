@@ -15,6 +15,7 @@ export interface Quote {
   size?: { bytes: number; boxBytes: number; isExact: boolean };
   /** What the file will hold, in words. */
   summary?: string;
+  shortfall?: string;
   objection?: string;
 }
 
@@ -25,7 +26,11 @@ async function estimated(
 ): Promise<Quote> {
   try {
     const { bytes, boxBytes, chosen } = await runJob(estimateCorridor(order, models), { signal });
-    return { size: { bytes, boxBytes, isExact: false }, summary: `Likely: ${chosen.summary}` };
+    return {
+      size: { bytes, boxBytes, isExact: false },
+      summary: `Likely: ${chosen.summary}`,
+      shortfall: chosen.shortfall,
+    };
   } catch (error) {
     return { objection: messageOf(error) };
   }
@@ -34,7 +39,11 @@ async function estimated(
 async function quoted(order: CorridorOrder, signal: AbortSignal): Promise<Quote | undefined> {
   try {
     const { bytes, boxBytes, chosen } = await callApi(quoteCorridor, { body: order }, { signal });
-    return { size: { bytes, boxBytes, isExact: true }, summary: chosen.summary };
+    return {
+      size: { bytes, boxBytes, isExact: true },
+      summary: chosen.summary,
+      shortfall: chosen.shortfall,
+    };
   } catch (error) {
     const isRefused = error instanceof ApiError && error.kind === "refused" && error.status !== 429;
     return isRefused ? { objection: error.message } : undefined;

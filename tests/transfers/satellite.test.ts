@@ -86,7 +86,7 @@ afterAll(() => server.close().closeAllConnections());
 test("airtime includes dialling and TLS, and the cap is 50,000 bytes", () => {
   expect([0, 20_000, 50_000].map((bytes) => airtimeOf(bytes).minutes)).toEqual([2, 3, 5]);
   expect(sizeObjection(50_000)).toBeUndefined();
-  expect(sizeObjection(50_001)).toMatch("51 kB");
+  expect(sizeObjection(50_001)).toMatch("over the satellite link's 50 kB");
 });
 
 test("a call that is cut, then goes quiet, is redialled and resumes on the same run", async () => {

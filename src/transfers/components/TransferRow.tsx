@@ -42,6 +42,9 @@ export function TransferRow({ transfer }: { transfer: Transfer }) {
             <Text role="alert" variant="caption" tone="danger">
               Error: {message}
             </Text>
+            {receivedBytes > 0 && promised && (
+              <ProgressBar value={receivedBytes / promised.sizeBytes} label={`Kept${amount}`} />
+            )}
             <Button
               title="Retry"
               icon="retry"

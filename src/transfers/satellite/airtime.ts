@@ -19,8 +19,7 @@ export function airtimeOf(bytes: number): { seconds: number; minutes: number } {
 /** Why the link in force cannot take a file of this size, if it cannot. */
 export function sizeObjection(bytes: number): string | undefined {
   if (!satelliteLink.on || bytes <= MAX_SATELLITE_BYTES) return undefined;
-  const [size, most] = [Math.ceil(bytes / 1000), MAX_SATELLITE_BYTES / 1000];
-  return `This is ${size} kB, and the satellite link takes ${most} kB at most. Ask for less.`;
+  return `This is over the satellite link's ${MAX_SATELLITE_BYTES / 1000} kB. Ask for less.`;
 }
 
 interface Question {

@@ -20,7 +20,7 @@ const HOTSPOTS = [
 const LIMITS =
   `One file at a time, of ${MAX_SATELLITE_BYTES / 1000} kB at most: about ` +
   `${airtimeOf(MAX_SATELLITE_BYTES).minutes} min. Fairlead makes no other internet call, ` +
-  "but other apps on this phone may. The boat's instruments carry on.";
+  "but other apps on this device may. The boat's instruments carry on.";
 
 /** `children` say whether the weather side is ready to leave the internet. */
 export function SatelliteSheet({ children }: { children?: ReactNode }) {

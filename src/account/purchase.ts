@@ -60,7 +60,11 @@ export function startPurchases(): void {
   billing.onPaid(() => purchase.busy === "buy" || void retryPurchases());
   let userId = account.user?.id;
   subscribeKey(account, "user", (user) => {
-    if (user?.id !== userId && !purchase.busy) void retryPurchases();
+    if (user?.id !== userId && !purchase.busy) {
+      // What was said of one account is not true of the next.
+      purchase.message = null;
+      void retryPurchases();
+    }
     userId = user?.id;
   });
   void retryPurchases();
@@ -93,7 +97,7 @@ async function attempt(action: Action, work: () => Promise<void>): Promise<void>
 }
 
 const noPurchase = () =>
-  `No earlier purchase was found for ${account.user?.email}. If you used another address, sign in with it under Account.`;
+  `No earlier purchase was found for ${account.user?.email}. If you used another address, sign out under Account and sign in with that one.`;
 
 function notSoldHere(): string {
   return billing.store === "local"

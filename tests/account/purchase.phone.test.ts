@@ -162,6 +162,15 @@ test.each(["restorePurchase", "buyFullTier"])("%s finds what is already owned", 
   expect(app.account.fullUnlocked).toBe(true);
 });
 
+test("what was said of one account is gone once it has signed out", async () => {
+  const app = launch();
+  await app.restorePurchase();
+  expect(app.purchase.message.text).toMatch("No earlier purchase");
+  app.account.user = null;
+  await settle();
+  expect(app.purchase.message).toBeNull();
+});
+
 test("a restored purchase is retried too, and the store's password is not asked for", async () => {
   mockStore.purchases = [{ ...BOUGHT, isAcknowledgedAndroid: true }];
   mockStore.finished = true;

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
 import { DeviceList } from "@/account/components/DeviceList";
+import { restorePurchase } from "@/account/purchase";
 import {
   account,
   deleteAccount,
@@ -40,6 +41,10 @@ export function AccountSheet() {
       <Banner tone="danger" title={`Could not ${task}`} message={failure.message} />
     );
   const openPurchase = () => router.navigate("/purchase");
+  const restore = () => {
+    openPurchase();
+    void restorePurchase();
+  };
   const signInButton = (
     <Button title="Sign in" busy={busy === "sign in"} onPress={run("sign in", signIn)} />
   );
@@ -66,7 +71,7 @@ export function AccountSheet() {
       <Section footer="One purchase covers all your devices, and holds with no signal.">
         <Row title="Tier" value={fullUnlocked ? "Full" : "Free"} />
         {!fullUnlocked && <Row title="Buy the full tier" chevron onPress={openPurchase} />}
-        {!fullUnlocked && <Row title="Restore a purchase" chevron onPress={openPurchase} />}
+        {!fullUnlocked && <Row title="Restore a purchase" chevron onPress={restore} />}
       </Section>
       {user && <DeviceList key={user.id} />}
       {failed("sign out")}

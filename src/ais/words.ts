@@ -43,3 +43,13 @@ export const nearestMiss = (targets: readonly Target[]) =>
 
 export const approachWords = (target: Target, format: Formatters) =>
   `CPA ${format.range(target.cpaM)} · TCPA ${tcpaWords(target, format)}`;
+
+/** A banner's two lines. A beacon is steered for, so it has a range and a bearing in place of a CPA. */
+export function dangerWords(target: Target, others: number, format: Formatters): string {
+  const { beacon, rangeM, bearingDeg } = target;
+  const who = titleOf(target) + (others > 0 ? ` and ${others} more` : "");
+  if (beacon !== "distress") return `Collision risk: ${who}\n${approachWords(target, format)}`;
+  const where =
+    rangeM === null ? "" : `\n${format.range(rangeM)}, bearing ${format.bearing(bearingDeg)}`;
+  return `Distress beacon: ${who}${where}`;
+}

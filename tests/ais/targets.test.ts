@@ -5,7 +5,7 @@ import { account } from "@/account/store";
 import { approachOf, velocityOf } from "@/ais/approach";
 import { currentTargets, ownStation, refreshTargets, startAis } from "@/ais/store";
 import { reviewTargets } from "@/ais/targets";
-import { approachWords, nearestMiss } from "@/ais/words";
+import { approachWords, dangerWords, nearestMiss } from "@/ais/words";
 import { travel } from "@/geo/sphere";
 import { sinkFor } from "@/position/store";
 import { formatters } from "@/settings/store";
@@ -24,6 +24,22 @@ const station = (mmsi, more = {}) => ({
 });
 const review = (list, ours = own, nowMs = 0) =>
   reviewTargets(new Map(list.map((one) => [one.mmsi, one])), ours, here, nowMs);
+
+test("a banner counts the others beside the name, and says where a beacon is", () => {
+  const [beacon, ship] = review([
+    station("970000001", { sogKn: 0 }),
+    station("1", { name: "TERN" }),
+  ]);
+  expect(dangerWords(ship, 6, formatters())).toBe(
+    "Collision risk: TERN and 6 more\nCPA 0.00 nm · TCPA 10 min",
+  );
+  expect(dangerWords(beacon, 0, formatters())).toBe(
+    "Distress beacon: SART 970000001\n2.00 nm, bearing 000°",
+  );
+  expect(dangerWords({ ...beacon, rangeM: null }, 0, formatters())).toBe(
+    "Distress beacon: SART 970000001",
+  );
+});
 
 test("the warning names a collision before a nearer moored boat, with its CPA in miles", () => {
   const moored = station("2", { at: travel(here, 60, 800), sogKn: 0 });

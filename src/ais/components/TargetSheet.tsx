@@ -8,6 +8,7 @@ import { flagOf, isUrgent, natureOf, tcpaWords, titleOf } from "@/ais/words";
 import { bboxOfTrack } from "@/geo/bbox";
 import type { GeoPoint } from "@/geo/position";
 import { travel } from "@/geo/sphere";
+import { useMarkedPlace } from "@/map/hooks/useChartFocus";
 import { centreOn, showArea } from "@/map/store";
 import { monotonicMs } from "@/position/clock";
 import { boatData } from "@/position/store";
@@ -89,6 +90,7 @@ export function TargetSheet() {
   const { mmsi } = useLocalSearchParams();
   const target = useTargets().find((one) => one.mmsi === mmsi);
   const at = target?.at;
+  useMarkedPlace(at ?? null, { chartStays: true });
   return (
     <Sheet
       title={target ? titleOf(target) : "AIS target"}

@@ -13,8 +13,8 @@ export function useChartTaps(handler: (at: GeoPoint) => void): void {
   useFocusEffect(useCallback(() => claimTaps(handler), [handler]));
 }
 
-/** Marks a place, and keeps it clear of the sheet, while this sheet is on top. */
-export function useMarkedPlace(at: GeoPoint | null): void {
+/** Marks a place while this sheet is on top, and keeps it clear of the sheet unless the chart must stay. */
+export function useMarkedPlace(at: GeoPoint | null, { chartStays = false } = {}): void {
   const [lat, lon] = [at?.lat, at?.lon];
   useFocusEffect(
     useCallback(() => {
@@ -22,13 +22,13 @@ export function useMarkedPlace(at: GeoPoint | null): void {
       markedPlace.at = { lat, lon };
       const { drags } = mapView;
       // A sailor who has dragged the chart elsewhere is left there.
-      const reveal = () => mapView.drags === drags && keepInSight({ lat, lon });
+      const reveal = () => !chartStays && mapView.drags === drags && keepInSight({ lat, lon });
       const stops = [subscribe(sheetCover, reveal), subscribeKey(mapView, "size", reveal)];
       reveal();
       return () => {
         stops.forEach((stop) => stop());
         markedPlace.at = null;
       };
-    }, [lat, lon]),
+    }, [lat, lon, chartStays]),
   );
 }

@@ -35,7 +35,7 @@ describeBrowser("acceptance", () => {
     await app.screenshot("ais-list");
 
     await app.page.goto("/?at=50.01,-4&zoom=12");
-    await app.button(/^Distress beacon: SART 970000001$/).waitFor();
+    await app.button(/^Distress beacon: SART 970000001 [\d.]+\snm, bearing \d{3}°$/).waitFor();
     await app.screenshot("ais-chart");
     await tapChart(app, ship);
     await app.page.getByText("Dangerous", { exact: true }).waitFor();

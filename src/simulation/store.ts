@@ -8,9 +8,10 @@ import * as api from "@/api/simulation";
 import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { messageOf } from "@/bytes/errors";
 import { type GeoPoint, wrap180, wrap360 } from "@/geo/position";
+import { setChartPresent, showPresent } from "@/map/time";
 import { followBoat } from "@/position/follow";
 import { setSimulated, takeSimulated } from "@/position/store";
-import { SECOND_MS } from "@/units/measures";
+import { MINUTE_MS, SECOND_MS } from "@/units/measures";
 
 export const NEEDS_CONNECTION = "Simulation needs a connection";
 export const WATCH_IS_ARMED =
@@ -21,6 +22,8 @@ export const USUAL_START = { name: "off Brittany", at: { lat: 48, lon: -5.6 } };
 
 /** Close enough to see the boat move, and wide enough to steer by the coast. */
 const VOYAGE_ZOOM = 7;
+/** The chart's weather keeps up with the voyage in steps, since each one draws it again. */
+const CHART_STEP_MS = 10 * MINUTE_MS;
 const PROMPTLY = { timeoutMs: 8 * SECOND_MS };
 
 export const simulationChoice = proxy({
@@ -72,6 +75,7 @@ export async function startSimulation(): Promise<void> {
     run = { params: { id }, calls: Promise.resolve() };
     setSimulated(true);
     show(report);
+    showPresent();
     followBoat(VOYAGE_ZOOM);
     pollSoon(run);
   } catch (error) {
@@ -111,6 +115,7 @@ export function endSimulation(): void {
   clearTimeout(timer);
   Object.assign(simulation, { report: null, problem: null });
   setSimulated(false);
+  setChartPresent(null);
   // If this fails, the server drops the voyage in a day.
   callApi(api.endVoyage, { params }, PROMPTLY).catch(() => {});
 }
@@ -146,7 +151,8 @@ async function send(call: (run: Run) => Promise<api.VoyageReport>): Promise<void
 
 function show(report: api.VoyageReport): void {
   Object.assign(simulation, { report: ref(report), offline: false, problem: null });
-  const { lat, lon, sog, cog, wind } = report;
+  const { lat, lon, sog, cog, wind, time } = report;
+  setChartPresent(Math.floor(Date.parse(time) / CHART_STEP_MS) * CHART_STEP_MS);
   takeSimulated(
     // With no time, since the start timer and chart permits check the real clock against a fix's.
     { lat, lon, sogKn: sog, cogDeg: cog, timeMs: null, timeOfDayMs: null, accuracyM: null },

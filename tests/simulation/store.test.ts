@@ -1,4 +1,5 @@
 import { anchorWatch, armWatch, disarmWatch, placeAnchor, restoreWatch } from "@/anchor/store";
+import { advanceChartClock, chartTime, showTime } from "@/map/time";
 import { backendLink } from "@/platform/backend";
 import { keyValue } from "@/platform/keyValue";
 import { following } from "@/position/follow";
@@ -61,6 +62,19 @@ test("with no start point it sails from the usual one, and the chart follows", a
   expect(JSON.parse(sent.mock.calls[0][1].body)).toMatchObject({ lat: 48, lon: -5.6 });
   expect(following.on).toBe(true);
   sent.mockRestore();
+});
+
+test("the chart shows the voyage's weather, unless the slider is moved, and the present after it", async () => {
+  showTime(0);
+  await startSimulation();
+  advanceChartClock(Date.now());
+  expect(chartTime.timeMs).toBe(Date.parse("2026-05-01T06:00:00Z"));
+  endSimulation();
+  expect(chartTime.timeMs).toBe(Date.now());
+  await startSimulation();
+  showTime(5);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(chartTime.timeMs).toBe(5);
 });
 
 test("a dropped link leaves it paused", async () => {

@@ -12,6 +12,8 @@ import {
   simulation,
   startSimulation,
 } from "@/simulation/store";
+import { ONLY_WEATHER } from "@/transfers/satellite/link";
+import { satelliteLink } from "@/transfers/satellite/store";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
@@ -22,6 +24,7 @@ const RETRY = { title: "Try again", onPress: checkConnection };
 export function SimulationSheet() {
   const { report, starting, offline, problem } = useSnapshot(simulation);
   const { state } = useSnapshot(anchorWatch);
+  const { on: bySatellite } = useSnapshot(satelliteLink);
   const paused = offline || report?.state === "paused";
   const footer = report ? (
     <View style={styles.pair}>
@@ -45,7 +48,12 @@ export function SimulationSheet() {
   return (
     <Sheet title="Simulation" footer={footer}>
       {offline && (
-        <Banner tone="warning" title={NEEDS_CONNECTION} action={report ? undefined : RETRY} />
+        <Banner
+          tone="warning"
+          title={NEEDS_CONNECTION}
+          message={bySatellite ? ONLY_WEATHER : undefined}
+          action={report || bySatellite ? undefined : RETRY}
+        />
       )}
       {!!problem && <Banner tone="danger" message={problem} />}
       {report ? <VoyageHelm report={report} offline={offline} /> : <VoyageSetup />}

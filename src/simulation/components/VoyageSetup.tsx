@@ -39,7 +39,7 @@ export function VoyageSetup() {
   return (
     <>
       {state !== "off" && <Banner tone="warning" message={WATCH_IS_ARMED} />}
-      <Section footer="The boat sails through the server's forecast. Your real position is ignored until you end the simulation.">
+      <Section footer="The server sails one of its own boats through its own forecast. Your real position is ignored until you end the simulation.">
         <Row
           title="Start point"
           subtitle={from ? format.position(from) : `Tap the sea, or start ${USUAL_START.name}`}

@@ -15,7 +15,7 @@ import { satelliteCall, satelliteLink, unitSecret } from "@/transfers/satellite/
 import { INTERNET, type TransferLink } from "@/transfers/types";
 
 const PASSWORD_KEY = "iridiumGo";
-const ONLY_WEATHER = "The satellite link is on, and carries weather files only.";
+export const ONLY_WEATHER = "The satellite link is on, and carries weather files only.";
 
 let isAllowed = () => true;
 

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "@/ui/Text";
 import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
@@ -13,9 +14,11 @@ interface TableProps {
 /** A generous width for one letter of caption text. */
 const LETTER_WIDTH = 9;
 
-/** The first column names the row, and the others hold figures. A wide table scrolls sideways. */
+/** The first column names the row, and the others hold figures. A wide table scrolls sideways, and says so. */
 export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
   const { colors } = useAppearance();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
   const widths = header.map(
     (title, column) =>
       LETTER_WIDTH *
@@ -36,39 +39,48 @@ export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
       </Text>
     ));
   return (
-    <ScrollView
-      horizontal
-      style={[styles.card, { backgroundColor: colors.card }]}
-      contentContainerStyle={styles.grow}
-    >
-      <View role="table" style={styles.grow}>
-        <View role="row" style={styles.row}>
-          {cells(header, true)}
+    <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <ScrollView
+        horizontal
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+        onContentSizeChange={setNeeded}
+        contentContainerStyle={styles.grow}
+      >
+        <View role="table" style={styles.grow}>
+          <View role="row" style={styles.row}>
+            {cells(header, true)}
+          </View>
+          {rows.map((row, index) => (
+            <Pressable
+              key={index}
+              role="row"
+              focusable={!!onPressRow}
+              onPress={onPressRow && (() => onPressRow(index))}
+              style={({ pressed }) => [
+                styles.row,
+                { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator },
+                (index === selectedRow || (pressed && onPressRow)) && {
+                  backgroundColor: colors.accentFill,
+                },
+              ]}
+            >
+              {cells(row)}
+            </Pressable>
+          ))}
         </View>
-        {rows.map((row, index) => (
-          <Pressable
-            key={index}
-            role="row"
-            focusable={!!onPressRow}
-            onPress={onPressRow && (() => onPressRow(index))}
-            style={({ pressed }) => [
-              styles.row,
-              { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator },
-              (index === selectedRow || (pressed && onPressRow)) && {
-                backgroundColor: colors.accentFill,
-              },
-            ]}
-          >
-            {cells(row)}
-          </Pressable>
-        ))}
-      </View>
-    </ScrollView>
+      </ScrollView>
+      {needed > room + spacing.lg && (
+        <Text variant="caption" tone="secondary" style={styles.hint}>
+          Scroll sideways for more
+        </Text>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 0, borderRadius: radii.lg },
+  card: { borderRadius: radii.lg, overflow: "hidden" },
+  hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, textAlign: "right" },
   grow: { flexGrow: 1 },
   row: {
     minHeight: TOUCH_SIZE,

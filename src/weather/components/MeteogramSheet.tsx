@@ -20,7 +20,7 @@ import { useActiveForecast } from "@/weather/hooks/useActiveForecast";
 import { useFileForecast } from "@/weather/hooks/useFileForecast";
 import { usePointSeries } from "@/weather/hooks/usePointSeries";
 import { useWeatherFiles } from "@/weather/hooks/useWeatherFiles";
-import { describeOrigin } from "@/weather/meteogram/words";
+import { describeOrigins } from "@/weather/meteogram/words";
 import { isInService } from "@/weather/store";
 
 const VIEWS = [
@@ -100,7 +100,7 @@ function Meteogram({ at, fileId, view }: { at: GeoPoint; fileId?: string; view: 
       {!!second.error && <Banner tone="danger" message={second.error} />}
       {hasData && (
         <Text variant="caption" tone="secondary">
-          From {value.series.origins.map((origin) => describeOrigin(origin, format)).join("; ")}
+          From {describeOrigins(value.series.origins, format)}
         </Text>
       )}
     </>

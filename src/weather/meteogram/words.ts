@@ -9,8 +9,16 @@ import type { PointSeries } from "@/weather/meteogram/series";
 import type { PointReading } from "@/weather/point";
 import type { NamedQuantity, Quantity } from "@/weather/quantities";
 
-export function describeOrigin({ name, runTimeMs }: Origin, format: Formatters): string {
-  return `${name}, run ${format.age(runTimeMs)}`;
+export const describeOrigin = (origin: Origin, format: Formatters) =>
+  describeOrigins([origin], format);
+
+/** A file that holds several runs is named once. */
+export function describeOrigins(origins: readonly Origin[], format: Formatters): string {
+  const words = origins.map((origin) => {
+    const runs = origins.filter(({ id }) => id === origin.id);
+    return `${origin.name}, run ${runs.map(({ runTimeMs }) => format.age(runTimeMs)).join(" and ")}`;
+  });
+  return Array.from(new Set(words)).join("; ");
 }
 
 /** Current is named by where it goes, and wind and waves by where they come from. */

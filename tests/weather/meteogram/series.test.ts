@@ -3,7 +3,7 @@ import { createFormatters } from "@/units/format";
 import { PLOTTED } from "@/weather/meteogram/panels";
 import { readSeries } from "@/weather/meteogram/series";
 import { describeTendency, pressureBars } from "@/weather/meteogram/tendency";
-import { describeSample, tableOf } from "@/weather/meteogram/words";
+import { describeOrigins, describeSample, tableOf } from "@/weather/meteogram/words";
 import { forecastOf, gridOf, HOUR, message, RUN } from "@tests/support/grib";
 
 const seriesOf = async (messages, at = { lat: 45, lon: -5 }, times?) =>
@@ -68,4 +68,11 @@ test("the tendency is over 3 hours, whatever the file's step", async () => {
     "Falling",
     "Rising very rapidly",
   ]);
+});
+
+test("a file with two runs is named once", () => {
+  const run = (name, hours) => ({ id: name, name, runTimeMs: Date.now() - hours * HOUR });
+  expect(describeOrigins([run("A", 12), run("B", 3), run("A", 6)], createFormatters())).toBe(
+    "A, run 12 h ago and 6 h ago; B, run 3 h ago",
+  );
 });

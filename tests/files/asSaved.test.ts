@@ -48,6 +48,21 @@ test.each(Object.entries(SAVED))("files saved as %s", async (_, save) => {
   expect(readPermitFile(head)).toMatchObject({ permits: [{ text: PERMIT }], errors: [] });
 });
 
+test("station names keep their accents, as OpenCPN, XTide and Notepad save them", async () => {
+  const text = HARMONIC_TEXT.replace("Test Harbour", "Brunsbüttel");
+  const index = `TX:X:X: 9.1 53.9 1:0 Brunsbüttel\ntX:X:X: 9 54 1:0 Rivière\n&60 1 0 30 1 0 1 1 Brunsbüttel`;
+  const namesFrom = async (...files) => {
+    await importFiles(files.map(([name, bytes]) => outside(name, bytes)));
+    return tideLibrary.sources.at(-1).stations.map(({ name }) => name);
+  };
+  for (const form of ["plain", "UTF-8 with a mark", "UTF-16LE"]) {
+    const pair = [["HARMONIC", SAVED[form](text)], ["HARMONIC.IDX", SAVED[form](index)]]; // prettier-ignore
+    expect(await namesFrom(...pair)).toEqual(["Brunsbüttel", "Rivière"]);
+  }
+  for (const form of ["Windows-1252", "UTF-8 with a mark", "UTF-16LE"])
+    expect(await namesFrom(["harmonics.txt", SAVED[form](text)])).toContain("Brunsbüttel");
+});
+
 test("permits out of a spreadsheet are recognised", () => {
   const head = Buffer.from(`":ENC";;;\r\n"${PERMIT}";0;1;"GB"`);
   expect(isPermitFile({ name: "order.csv", head })).toBe(true);

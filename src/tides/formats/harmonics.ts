@@ -37,7 +37,7 @@ export function startsLikeHarmonics(head: Uint8Array): boolean {
   )
     return false;
   if (harmonicFormat(head)) return true;
-  const text = fileText(head, "latin1");
+  const text = fileText(head);
   return /^(#.*[\r\n]+)*#.*(xtide|harmonics? (file|data)|number of constituents)/i.test(text);
 }
 
@@ -67,7 +67,9 @@ export function* readHarmonics(
   if (tcd) stations = yield* readTcd(tcd, skip);
   else if (!text) throw new InputError("HARMONIC.IDX is only an index. Import it with HARMONIC.");
   else {
-    const references = yield* stage(0, index ? 0.8 : 1, readHarmonicText(text));
+    // OpenCPN keeps HARMONIC and its index in UTF-8, and XTide keeps harmonics.txt in Latin-1.
+    const encoding = index ? "utf-8" : "latin1";
+    const references = yield* stage(0, index ? 0.8 : 1, readHarmonicText(text, encoding));
     stations = index
       ? yield* stage(0.8, 1, readStationIndex(index, references, skip))
       : placed(references, skip);

@@ -1,5 +1,5 @@
 import { InputError } from "@/bytes/errors";
-import { fileText } from "@/bytes/text";
+import { fileText, type TextEncoding } from "@/bytes/text";
 
 const DOS_END_MARK = /\cZ$/;
 
@@ -9,8 +9,8 @@ export class HarmonicLines {
   private readonly pattern = /([^\r\n]*)(?:\r\n?|\n|$)/y;
   private lineNumber = 0;
 
-  constructor(bytes: Uint8Array) {
-    this.text = fileText(bytes, "latin1").replace(DOS_END_MARK, "");
+  constructor(bytes: Uint8Array, encoding?: TextEncoding) {
+    this.text = fileText(bytes, encoding).replace(DOS_END_MARK, "");
   }
 
   get progress(): number {

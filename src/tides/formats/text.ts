@@ -1,3 +1,4 @@
+import type { TextEncoding } from "@/bytes/text";
 import type { Job } from "@/jobs/job";
 import type { ConstituentTable, HarmonicModel, TideStation } from "@/tides/engine/station";
 import { directionOf, knownName, levelUnit } from "@/tides/formats/fields";
@@ -11,8 +12,8 @@ export interface TextStation extends TideStation {
 }
 
 /** Reads harmonics.txt and HARMONIC, which share a layout. */
-export function* readHarmonicText(bytes: Uint8Array): Job<TextStation[]> {
-  const lines = new HarmonicLines(bytes);
+export function* readHarmonicText(bytes: Uint8Array, encoding: TextEncoding): Job<TextStation[]> {
+  const lines = new HarmonicLines(bytes, encoding);
   const count = wholeNumber(lines, "the number of constituents", 1, 1000);
   const speedsDegPerHour = new Float64Array(count).map(() =>
     lines.number(lines.words("a constituent")[1], "a constituent's speed"),

@@ -17,8 +17,13 @@ import { solveStart } from "@/startline/engine/solve";
 import type { Bias, CloseHauledInput, StartSolution } from "@/startline/engine/types";
 import { waterSpeedKn } from "@/startline/engine/waterSpeed";
 import { restoreLine, setLinePractice, startLine } from "@/startline/line";
-import { toOwnGunS } from "@/startline/timer/rules";
-import { onTimerSecond, secondsToGun, startTimer } from "@/startline/timer/store";
+import {
+  onTimerSecond,
+  ownGunMs,
+  secondsToGun,
+  startTimer,
+  timerNowMs,
+} from "@/startline/timer/store";
 import { startCurrent, startPerformance, startWind } from "@/startline/wind/store";
 import { SECOND_MS } from "@/units/measures";
 
@@ -32,6 +37,8 @@ export const liveStart = proxy({
   solution: null as StartSolution | null,
   /** The moment that the solution holds for. */
   timeToGunS: null as number | null,
+  /** The gun that the boat is judged by. */
+  ownGunMs: null as number | null,
   /** Across the line before the gun, and not yet back. */
   over: false,
   /** These need no fix. */
@@ -72,14 +79,17 @@ export function refreshLive(): void {
   const { twdDeg, twsKn } = startWind;
   const { setDeg, driftKn } = startCurrent;
   const timeToGunS = secondsToGun();
-  const figures = lineFigures(boat, twdDeg, timeToGunS);
+  const gunMs = ownGunMs();
+  const toOwnGunS = gunMs === null ? null : (gunMs - timerNowMs()) / SECOND_MS;
+  const figures = lineFigures(boat, twdDeg, { timeToGunS, toOwnGunS });
   Object.assign(liveStart, {
     boat: boat && ref(boat),
     wind: twdDeg === null ? null : ref({ twdDeg, twsKn }),
     current: setDeg === null || driftKn === null ? null : ref({ setDeg, driftKn }),
     timeToGunS,
+    ownGunMs: gunMs,
     ...figures,
-    over: isOver(liveStart.over, figures.solution, toOwnGunS(timeToGunS, startTimer)),
+    over: isOver(liveStart.over, figures.solution, toOwnGunS),
   });
 
   // A feed that stops says nothing, so the figures must be taken down by the clock.
@@ -89,7 +99,11 @@ export function refreshLive(): void {
   (lapse as { unref?: () => void }).unref?.();
 }
 
-function lineFigures(boat: StartBoat | null, twdDeg: number | null, timeToGunS: number | null) {
+function lineFigures(
+  boat: StartBoat | null,
+  twdDeg: number | null,
+  { timeToGunS, toOwnGunS }: Record<"timeToGunS" | "toOwnGunS", number | null>,
+) {
   const { pin, committeeBoat } = startLine;
   const ends = pin && committeeBoat && { pin, committeeBoat };
   const frame = ends && lineFrame(ends);
@@ -116,11 +130,7 @@ function lineFigures(boat: StartBoat | null, twdDeg: number | null, timeToGunS: 
     line: ref({ lengthM, squareWindDeg, warning }),
     bias: twdDeg === null ? null : ref(biasOf(frame, twdDeg, boatProfile.lengthM)),
     endsCoincide: false,
-    reversed: looksReversed(ends, {
-      bow: solution?.bow,
-      twdDeg: courseDeg,
-      timeToGunS: toOwnGunS(timeToGunS, startTimer),
-    }),
+    reversed: looksReversed(ends, { bow: solution?.bow, twdDeg: courseDeg, timeToGunS: toOwnGunS }),
   };
 }
 

@@ -186,3 +186,24 @@ test.each([
   sail(behind(-50));
   expect(app.liveStart.over).toBe(true);
 });
+
+test("in rolling starts, a boat is over in the first sequence too, which no gun began", () => {
+  lay();
+  app.setTimerOptions({ rolling: true });
+  sail(behind(5));
+  app.startCountdown();
+  jest.advanceTimersByTime(30_000);
+  sail(behind(-50));
+  expect(app.liveStart).toMatchObject({ over: true, reversed: true });
+});
+
+test("in rolling starts, the gun that has gone stays the boat's own, so her result shows", () => {
+  lay();
+  app.setTimerOptions({ rolling: true });
+  app.setGunIn(1);
+  const { gunMs } = app.startTimer;
+  sail(behind(5), { sogKn: 0 });
+  jest.advanceTimersByTime(10_000);
+  sail(behind(-20));
+  expect(app.liveStart.ownGunMs).toBe(gunMs);
+});

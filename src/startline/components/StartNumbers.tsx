@@ -6,7 +6,6 @@ import { BURN_RULES, chooseDisplay, displayChoice } from "@/startline/display/ch
 import { formatGap, formatSeconds, timesBy, verdictOf } from "@/startline/display/readout";
 import { liveStart } from "@/startline/live";
 import { startLibrary } from "@/startline/starts/library";
-import { startTimer } from "@/startline/timer/store";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
@@ -26,13 +25,12 @@ const VERDICTS = {
 export function StartNumbers({ size }: { size: number }) {
   const { colors } = useAppearance();
   const { rule, inLengths } = useSnapshot(displayChoice);
-  const { solution, over } = useSnapshot(liveStart);
+  const { solution, over, ownGunMs } = useSnapshot(liveStart);
   const { timeToLineS, timeToBurnS } = timesBy(rule, solution);
   const verdict = verdictOf(rule, solution, over);
   const { word, ground, tone } = VERDICTS[verdict ?? "unknown"];
   // Once the boat has started there is nothing to burn, and the card tells how it went.
-  const { gunMs } = useSnapshot(startTimer);
-  const saved = useSnapshot(startLibrary).starts.find((start) => start.gunMs === gunMs);
+  const saved = useSnapshot(startLibrary).starts.find((start) => start.gunMs === ownGunMs);
   const done = verdict === "started" && saved?.result.lateS != null ? saved : null;
   const burn = verdict === "over" ? "OVER" : formatSeconds(timeToBurnS);
   const half = [styles.card, styles.half, { backgroundColor: colors.card }];

@@ -20,17 +20,6 @@ export const untilNextSecondMs = (toGunMs: number) =>
 
 export const nearestMinuteMs = (toGunMs: number) => Math.round(toGunMs / MINUTE_MS) * MINUTE_MS;
 
-/** Rolling starts count to the next gun at once, but a boat is judged by the last for a while. */
-export function toOwnGunS(
-  timeToGunS: number | null,
-  { rolling, sequence }: { rolling: boolean; sequence: readonly number[] },
-): number | null {
-  if (!rolling || timeToGunS === null) return timeToGunS;
-  const sequenceS = Math.max(...sequence) * 60;
-  const sinceLastS = sequenceS - timeToGunS;
-  return sinceLastS > 0 && sinceLastS < Math.min(120, sequenceS / 2) ? -sinceLastS : timeToGunS;
-}
-
 export function cueAt(second: number, sequence: readonly number[]) {
   if (second === 0) return "gun";
   if (sequence.includes(second / 60)) return "signal";

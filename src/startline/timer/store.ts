@@ -33,6 +33,8 @@ const readClock = steadyClock();
 let timeout: ReturnType<typeof setTimeout> | undefined;
 /** Counts the countdowns begun. One that is synced, shifted or rolls on is still the same one. */
 let begun = 0;
+/** Until a countdown has rolled on, no gun lies behind it. One from before a restart may have. */
+let isFirstGun = false;
 /** The timer as it stood when it was lent, the earliest loan first. */
 const loans = new Set<{ gunMs: number | null; allowedLeadMs: number | null; begun: number }>();
 
@@ -46,6 +48,16 @@ export function onTimerSecond(listener: (second: number | null) => void): () => 
 export function secondsToGun(): number | null {
   const nowMs = timerNowMs();
   return startTimer.gunMs === null ? null : (startTimer.gunMs - nowMs) / SECOND_MS;
+}
+
+/** Rolling starts count to the next gun at once, but a boat is judged by the last for a while. */
+export function ownGunMs(): number | null {
+  const nowMs = timerNowMs();
+  const { gunMs, rolling } = startTimer;
+  if (gunMs === null || !rolling || isFirstGun) return gunMs;
+  const lastMs = gunMs - sequenceMs();
+  const startingMs = Math.min(STARTING_FOR_S * SECOND_MS, sequenceMs() / 2);
+  return nowMs >= lastMs && nowMs < lastMs + startingMs ? lastMs : gunMs;
 }
 
 /** Whether the racer is busy with a start: counting down, or just away. */
@@ -110,8 +122,10 @@ export function tick(): void {
     startCues.give(cue, startTimer.sound).then(() => (startTimer.soundFault = null), reportSound);
   show(second);
   if (-toGunMs > FORGOTTEN_AFTER_MS) stopTimer();
-  else if (second < 0 && rolling) setGun(gunMs + Math.ceil(-toGunMs / sequenceMs()) * sequenceMs());
-  else if ((before ?? 0) > -rules.LAST_SECONDS) planCues(nowMs);
+  else if (second < 0 && rolling) {
+    isFirstGun = false;
+    setGun(gunMs + Math.ceil(-toGunMs / sequenceMs()) * sequenceMs());
+  } else if ((before ?? 0) > -rules.LAST_SECONDS) planCues(nowMs);
 }
 
 export function setGun(gunMs: number | null, hold: typeof startTimer.hold = null): void {
@@ -136,6 +150,7 @@ export const openingSeconds = ({
 
 export function beginCountdown(gunMs: number, allowedLeadMs: number | null = null): void {
   begun++;
+  isFirstGun = true;
   Object.assign(startTimer, { allowedLeadMs, message: null });
   setGun(gunMs);
 }

@@ -1,10 +1,11 @@
-import { proxy } from "valtio/vanilla";
+import { proxy, subscribe } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 
 import type { GeoPoint } from "@/geo/position";
 import { type Camera, Projection } from "@/map/camera";
 import { centreOn, lastView, mapView, middleInSight } from "@/map/store";
 import { boatData, onFix } from "@/position/store";
+import { sheetCover } from "@/ui/sheetCover";
 
 /** Each move draws every layer again, so the boat may stray this far from the middle first. */
 const SLACK_POINTS = 12;
@@ -37,12 +38,15 @@ function centreOnBoat(at: GeoPoint): void {
 /** Returns the way to stop. */
 export function startFollowing(): () => void {
   const letGo = () => void (following.on = false);
+  const keepUp = (at: GeoPoint | null) => {
+    const camera = mapView.move?.camera ?? lastView.camera;
+    if (!following.on || !at) return;
+    if (owedZoom || pointsOffCentre(at, camera) > SLACK_POINTS) centreOnBoat(at);
+  };
   const stops = [
-    onFix((fix) => {
-      const camera = mapView.move?.camera ?? lastView.camera;
-      if (!following.on) return;
-      if (owedZoom || pointsOffCentre(fix, camera) > SLACK_POINTS) centreOnBoat(fix);
-    }),
+    onFix(keepUp),
+    // A sheet moves the middle, and a zoom before the next fix would pass for a look elsewhere.
+    subscribe(sheetCover, () => keepUp(boatData.lastFix)),
     subscribeKey(mapView, "drags", letGo, true),
     subscribeKey(
       mapView,

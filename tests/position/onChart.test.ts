@@ -1,10 +1,11 @@
 import { boatProfile } from "@/boat/store";
 import { cameraAt, Projection } from "@/map/camera";
-import { centreOn, mapView, zoomBy } from "@/map/store";
+import { centreOn, lastView, mapView, zoomBy } from "@/map/store";
 import { following, startFollowing, toggleFollowing } from "@/position/follow";
 import { BOAT_INKS, boatLayer } from "@/position/layer";
 import { sinkFor } from "@/position/store";
 import { Trail, TRAIL_POINTS } from "@/position/trail";
+import { sheetCover } from "@/ui/sheetCover";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
 
 const at = { lat: 50, lon: -4 };
@@ -75,6 +76,24 @@ test("following survives a zoom, and lets go on a drag or a look elsewhere", () 
   expect(following.on).toBe(true);
   centreOn({ lat: 45, lon: -4 });
   expect(following.on).toBe(false);
+  stop();
+});
+
+test("following survives a zoom just after a side panel opens or closes", async () => {
+  mapView.size = { width: 1180, height: 820 };
+  const stop = startFollowing();
+  sinkFor("network").fix({ ...at, sogKn: null, cogDeg: null });
+  toggleFollowing();
+  for (const left of [392, 0]) {
+    // The move has ended, so nothing aims it again.
+    lastView.camera = mapView.move.camera;
+    mapView.move = null;
+    sheetCover.left = left;
+    await Promise.resolve();
+    zoomBy(1);
+    expect(following.on).toBe(true);
+  }
+  toggleFollowing();
   stop();
 });
 

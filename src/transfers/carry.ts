@@ -9,11 +9,13 @@ const LONGEST_WAIT_MS = 30_000;
 /** Takes a transfer from wherever it stands to its kind's completion, or throws. */
 export async function carry(transfer: Transfer, kind: TransferKind, signal: AbortSignal) {
   transfer.receivedBytes = (await openPieces(transfer.id)).size;
+  checkStop(signal);
   await kind.link.admit?.(transfer, signal);
   // A link that is paid by the minute is not opened for a file that is all here.
   if (transfer.receivedBytes !== transfer.promised?.sizeBytes) {
     await receiveAll(transfer, kind, signal);
   }
+  checkStop(signal);
   transfer.state = "checking";
   const file = await openPieces(transfer.id);
   const checksum = await checksumOf(file, `${TRANSFERS_FOLDER}/${transfer.id}/whole`, signal);
@@ -30,6 +32,7 @@ async function receiveAll(transfer: Transfer, kind: TransferKind, signal: AbortS
   let fruitless = 0;
   for (;;) {
     try {
+      checkStop(signal);
       transfer.state = "running";
       const attempt = () => receive(transfer, kind, signal);
       return await (kind.link.around?.(attempt, signal) ?? attempt());
@@ -40,9 +43,13 @@ async function receiveAll(transfer: Transfer, kind: TransferKind, signal: AbortS
       if (fruitless >= (kind.offlineTries ?? Infinity)) throw error;
       transfer.state = "waiting";
       await rest(Math.min(LONGEST_WAIT_MS, kind.link.retryMs * 2 ** fruitless), signal);
-      if (signal.aborted) throw error;
     }
   }
+}
+
+/** It comes before each change of state too, which would otherwise undo a pause. */
+export function checkStop(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error("Stopped.");
 }
 
 /** Waits, but not past a stop. */

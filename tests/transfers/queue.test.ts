@@ -211,3 +211,9 @@ test("one slot takes turns, a double tap queues once, and Cancel leaves nothing"
   expect(weatherLibrary.files).toMatchObject([{ name: "Other" }]);
   expect((await openPieces(id)).size).toBe(0);
 });
+
+test("a pause holds even if it comes before the first request", async () => {
+  await queue.pauseTransfer(await downloadForecast(order));
+  await new Promise((resolve) => setTimeout(resolve, 100));
+  expect([first()?.state, asked]).toEqual(["paused", []]);
+});

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 
 import { InputError, messageOf } from "@/bytes/errors";
-import { rest } from "@/transfers/carry";
+import { checkStop, rest } from "@/transfers/carry";
 import { LinkLost } from "@/transfers/receive";
 import {
   addressProblem,
@@ -24,7 +24,7 @@ export const unitAsSet = (): Dialler => iridiumGo({ ...satelliteLink, ...unitSec
 /** Does the work during a call, and hangs up however it ends. */
 export function duringCall(work: () => Promise<void>, stop: AbortSignal): Promise<void> {
   return inTurn(async () => {
-    if (stop.aborted) throw new Error("Stopped.");
+    checkStop(stop);
     const dialler = diallerInForce();
     try {
       if (dialler) await connect(dialler, stop);
@@ -59,7 +59,7 @@ function diallerInForce(): Dialler | undefined {
 async function connect(dialler: Dialler, stop: AbortSignal): Promise<void> {
   satelliteCall.phase = "dialling";
   const before = await dialler.status();
-  if (stop.aborted) throw new Error("Stopped.");
+  checkStop(stop);
   satelliteLink.owesHangUp = true;
   if (before === "connected") return;
   // Never abandoned half way, or the hang-up could overtake it.
@@ -67,7 +67,7 @@ async function connect(dialler: Dialler, stop: AbortSignal): Promise<void> {
   const endMs = Date.now() + callTiming.dialMs;
   for (let idle = 0; idle < IDLE_POLLS && Date.now() < endMs;) {
     const status = await dialler.status();
-    if (stop.aborted) throw new Error("Stopped.");
+    checkStop(stop);
     if (status === "connected") return;
     if (status === "idle") idle++;
     await rest(callTiming.pollMs, stop);

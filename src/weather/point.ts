@@ -70,3 +70,19 @@ export function* readPoint(forecast: Forecast, at: GeoPoint, timeMs: number): Jo
     origins,
   };
 }
+
+/** The file that answers at the first of these places that has a value. */
+export function* firstOrigin(
+  forecast: Forecast,
+  quantity: Quantity,
+  places: readonly GeoPoint[],
+  timeMs: number,
+): Job<Origin | null> {
+  for (const at of places) {
+    const sampler = yield* forecast.sampler(quantity, timeMs, timeMs, areaAround(at));
+    const origin = sampler.trace(at.lat, at.lon, timeMs, new Float64Array(2));
+    if (origin) return origin;
+  }
+  // With one file there is no doubt, even when they are on land or outside it.
+  return forecast.onlyOrigin(quantity) ?? null;
+}

@@ -2,8 +2,11 @@ import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSnapshot } from "valtio";
 
+import type { GeoPoint } from "@/geo/position";
 import { usePlaceInSight } from "@/map/hooks/useProjection";
+import { currentProjection } from "@/map/store";
 import { chartTime } from "@/map/time";
+import { boatData } from "@/position/store";
 import { useFormat } from "@/settings/hooks/useFormat";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
@@ -11,9 +14,17 @@ import { useJob } from "@/ui/useJob";
 import { useNow } from "@/ui/useNow";
 import { DAY_MS, MINUTE_MS } from "@/units/measures";
 import type { Forecast } from "@/weather/forecast";
+import { firstOrigin } from "@/weather/point";
 import type { Quantity } from "@/weather/quantities";
 
-/** One line: the file that answers at the middle of the chart, and the age of its run. */
+/** A file that follows the boat seldom reaches the middle of a view of the whole passage. */
+function boatInView(): GeoPoint[] {
+  const { lastFix } = boatData;
+  const view = currentProjection();
+  return lastFix && view.holds(view.toScreen(lastFix), 0) ? [lastFix] : [];
+}
+
+/** One line: the file that answers at the middle of the chart or else at the boat, and the age of its run. */
 export function WeatherSource({ forecast, quantity }: { forecast: Forecast; quantity: Quantity }) {
   const format = useFormat();
   const nowMs = useNow(MINUTE_MS);
@@ -21,7 +32,7 @@ export function WeatherSource({ forecast, quantity }: { forecast: Forecast; quan
   const { lat, lon } = usePlaceInSight();
   const { value: origin } = useJob(
     useCallback(
-      () => originAt(forecast, quantity, lat, lon, timeMs),
+      () => firstOrigin(forecast, quantity, [{ lat, lon }, ...boatInView()], timeMs),
       [forecast, quantity, lat, lon, timeMs],
     ),
   );
@@ -37,19 +48,6 @@ export function WeatherSource({ forecast, quantity }: { forecast: Forecast; quan
       )}
     </View>
   );
-}
-
-function* originAt(
-  forecast: Forecast,
-  quantity: Quantity,
-  lat: number,
-  lon: number,
-  timeMs: number,
-) {
-  const sampler = yield* forecast.sampler(quantity, timeMs, timeMs);
-  const origin = sampler.trace(lat, lon, timeMs, new Float64Array(2));
-  // With one file there is no doubt, even when the centre is on land or outside it.
-  return origin ?? forecast.onlyOrigin(quantity) ?? null;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { PLOTTED } from "@/weather/meteogram/panels";
 import { readSeries } from "@/weather/meteogram/series";
 import { describeTendency, pressureBars } from "@/weather/meteogram/tendency";
 import { describeOrigins, describeSample, tableOf } from "@/weather/meteogram/words";
+import { firstOrigin } from "@/weather/point";
 import { forecastOf, gridOf, HOUR, message, RUN } from "@tests/support/grib";
 
 const seriesOf = async (messages, at = { lat: 45, lon: -5 }, times?) =>
@@ -75,4 +76,24 @@ test("a file with two runs is named once", () => {
   expect(describeOrigins([run("A", 12), run("B", 3), run("A", 6)], createFormatters())).toBe(
     "A, run 12 h ago and 6 h ago; B, run 3 h ago",
   );
+});
+
+test("the source is that of the first place with a value", async () => {
+  const forecast = await forecastOf(waves(0), [message(1, { grid: gridOf(20, -10, 30, 0, 1) })]);
+  const nameAt = async (...lats) =>
+    (
+      await runJob(
+        firstOrigin(
+          forecast,
+          "waves",
+          lats.map((lat) => ({ lat, lon: -5 })),
+          RUN,
+        ),
+      )
+    )?.name;
+  expect([await nameAt(45, 25), await nameAt(35, 25), await nameAt(35)]).toEqual([
+    "0",
+    "1",
+    undefined,
+  ]);
 });

@@ -1,4 +1,5 @@
 import { type ChartInfo, FACT_LABELS } from "@/charts/chart";
+import { hasOwnNotice } from "@/charts/s63/notices";
 import { dotted } from "@/charts/summary";
 import { countOf } from "@/units/count";
 
@@ -23,8 +24,7 @@ export function factLines(chart: ChartInfo): string[] {
 
 /** What to keep in sight while a chart is on top. Empty for a cell with nothing amiss. */
 export function chartLegend(chart: ChartInfo): string {
-  // A protected cell's warnings have notices of their own.
-  const count = chart.sse?.length ? 0 : chart.warnings.length;
+  const count = chart.warnings.filter((warning) => !hasOwnNotice(warning)).length;
   const warnings = count > 0 && countOf(count, "warning");
   const soundings = soundingWords(chart);
   if (!soundings && !warnings) return "";

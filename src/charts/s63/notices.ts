@@ -2,13 +2,16 @@ import { proxy } from "valtio/vanilla";
 
 import type { ChartInfo } from "@/charts/chart";
 import { datedCodes } from "@/charts/s63/expiry";
-import { type SseCode, sseMessage } from "@/charts/s63/scheme/sse";
+import { type SseCode, sseLabel, sseMessage } from "@/charts/s63/scheme/sse";
 import { DAY_MS } from "@/units/measures";
 
 /** Old receivers give a date that is out by whole turns of the GPS week counter. */
 const ROLLOVER_MS = 1024 * 7 * DAY_MS;
 /** What is said on the chart itself, the gravest first. */
 const ON_CHART: SseCode[] = [25, 27, 23, 20, 14];
+
+export const hasOwnNotice = (warning: string) =>
+  ON_CHART.some((code) => warning.startsWith(sseLabel(code)));
 
 export const clockCheck = proxy({ disagrees: false });
 

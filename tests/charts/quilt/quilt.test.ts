@@ -9,6 +9,7 @@ import { chartsLayer } from "@/charts/quilt/layer";
 import { landOutside, openingAt } from "@/charts/quilt/openings";
 import { chartsAt, shownScale } from "@/charts/quilt/order";
 import { overlaysAt, raiseOverlay, setOpacity } from "@/charts/quilt/overlays";
+import { sseMessage } from "@/charts/s63/scheme/sse";
 import { chartChoice, chartStyle } from "@/charts/style";
 import { loadCharts } from "@/cli/charts";
 import { worldX, worldY } from "@/geo/mercator";
@@ -333,5 +334,12 @@ describe("the sailor's choices", () => {
       "Depth units: Feet · NAD83 · 2012-03-01 · 1 warning",
     );
     expect(chartLegend({ ...harbour, warnings: [] })).toBe("");
+  });
+
+  test("a protected cell's warning is on the chart, unless it has a notice of its own", () => {
+    const legendOf = (sse, ...warnings) => chartLegend({ ...harbour, sse, warnings });
+    expect(legendOf([9], sseMessage(9, "US5BOSCD.002"))).toMatch(/1 warning$/);
+    expect(legendOf([26], "Update 2 was not applied.")).toMatch(/1 warning$/);
+    expect(legendOf([23], sseMessage(23, "update 2"))).toBe("");
   });
 });

@@ -17,9 +17,10 @@ export type ChartKind = keyof typeof CHART_KINDS;
 export const kindOf = (format: ChartFormatName): ChartKind =>
   format === "kap" || format === "geotiff" ? "raster" : format;
 
-/** The formats whose depths are coloured by the safety depth. */
-export function followsSafetyDepth(kindOrFormat: string): boolean {
-  return kindOrFormat === "s57" || kindOrFormat === "s63";
+/** Whether its depths are coloured by the safety depth. */
+export function followsSafetyDepth({ format, tiles, isOverlay, shapefile }: ChartInfo): boolean {
+  if (tiles) return tiles.format === "pbf" && !isOverlay;
+  return format === "s57" || format === "s63" || !!shapefile?.look.depths;
 }
 
 /** "1:12,000", or the range of a set's scales. Empty if none has one. */

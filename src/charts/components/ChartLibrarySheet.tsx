@@ -8,6 +8,7 @@ import { useAllowed } from "@/account/hooks/useAllowed";
 import { boatProfile } from "@/boat/store";
 import { ChartSetCard } from "@/charts/components/ChartSetCard";
 import { SafetyDepthSection } from "@/charts/components/SafetyDepthSection";
+import { useChartsOf } from "@/charts/hooks/useChartsOf";
 import { chartLibrary, chartReader } from "@/charts/library/store";
 import { LostIdentityBanner } from "@/charts/s63/components/LostIdentityBanner";
 import { followsSafetyDepth } from "@/charts/summary";
@@ -28,7 +29,7 @@ export function ChartLibrarySheet() {
   const allowed = useAllowed("s57Charts");
   // As it was on opening, so that the question does not vanish at the first digit typed.
   const [lackedDraught] = useState(boatProfile.draughtM === null);
-  const hasDepths = sets.some(({ kind, status }) => status === "ready" && followsSafetyDepth(kind));
+  const hasDepths = useChartsOf().some(followsSafetyDepth);
   return (
     <Sheet
       title="Chart library"
@@ -47,9 +48,7 @@ export function ChartLibrarySheet() {
     >
       <ImportBanner listedKind={chartReader.kind} />
       <LostIdentityBanner />
-      {allowed && hasDepths && lackedDraught && (
-        <SafetyDepthSection title="What does your boat draw?" />
-      )}
+      {hasDepths && lackedDraught && <SafetyDepthSection title="What does your boat draw?" />}
       <Section>
         <FeatureRow
           feature="harbourCharts"

@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import { useSnapshot } from "valtio";
 
-import { useAllowed } from "@/account/hooks/useAllowed";
 import { boatProfile } from "@/boat/store";
 import { useChartsOf } from "@/charts/hooks/useChartsOf";
 import { chartChoice, safetyDepthOf } from "@/charts/style";
@@ -20,12 +19,9 @@ export function SafetyDepthNotice({ onAsk }: { onAsk: () => void }) {
   const { marginM } = useSnapshot(chartChoice);
   const view = useProjection().bbox;
   const isInView = useChartsOf().some(
-    (chart) =>
-      (followsSafetyDepth(chart.format) || chart.shapefile?.look.depths) &&
-      chart.bbox &&
-      bboxesMeet(chart.bbox, view),
+    (chart) => followsSafetyDepth(chart) && chart.bbox && bboxesMeet(chart.bbox, view),
   );
-  if (!useAllowed("s57Charts") || !isInView) return null;
+  if (!isInView) return null;
   const text = `Safety depth ${format.depth(safetyDepthOf(draughtM, marginM))}`;
   if (draughtM !== null) return <BriefNotice key={text} text={text} />;
   return <Notice tone="warning" text={`${text}: set your draught`} onPress={onAsk} />;

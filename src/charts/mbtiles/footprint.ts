@@ -10,14 +10,23 @@ export interface Footprint {
 /** In cells. Across 180°, columns run on past the last. */
 type Block = [left: number, top: number, right: number, bottom: number];
 
+const cellsAt = (coarser: number, { zoom, cells }: Footprint) =>
+  cells.map(({ x, y }) => ({ x: x >> (zoom - coarser), y: y >> (zoom - coarser) }));
+
+/** All the ground of some footprints, in the squares of the coarsest. */
+export function unionOf(footprints: readonly Footprint[]): Footprint {
+  const zoom = Math.min(...footprints.map((each) => each.zoom));
+  const cells = footprints.flatMap((each) => cellsAt(zoom, each));
+  return { zoom, cells: [...new Map(cells.map((at) => [at.y * 2 ** zoom + at.x, at])).values()] };
+}
+
 /** Whether a shallower zoom charts more ground than the rim that tile cutters leave. */
 export function reachesBeyond(shallow: Footprint, deep: Footprint): boolean {
-  const side = 2 ** Math.min(shallow.zoom, deep.zoom);
-  const coarsened = ({ zoom, cells }: Footprint) =>
-    cells.map(({ x, y }) => [x, y].map((at) => Math.floor((at * side) / 2 ** zoom)));
-  const taken = new Set(coarsened(deep).map(([x, y]) => y * side + x));
+  const zoom = Math.min(shallow.zoom, deep.zoom);
+  const side = 2 ** zoom;
+  const taken = new Set(cellsAt(zoom, deep).map(({ x, y }) => y * side + x));
   const steps = [0, -1, 1];
-  return coarsened(shallow).some(([x, y]) =>
+  return cellsAt(zoom, shallow).some(({ x, y }) =>
     steps.every((dy) =>
       steps.every((dx) => !taken.has((y + dy) * side + ((x + dx + side) % side))),
     ),

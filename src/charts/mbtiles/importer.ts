@@ -2,7 +2,7 @@ import { InputError } from "@/bytes/errors";
 import { baseName } from "@/bytes/names";
 import { type ChartFile, type ChartInfo, FACT_LABELS } from "@/charts/chart";
 import { type Arrival, type ChartImporter, failedChart } from "@/charts/library/importer";
-import { outlineOf } from "@/charts/mbtiles/footprint";
+import { outlineOf, unionOf } from "@/charts/mbtiles/footprint";
 import { statedBounds, wordsOf } from "@/charts/mbtiles/metadata";
 import { type Survey, surveyTiles } from "@/charts/mbtiles/survey";
 import { causeOf } from "@/files/dispatch";
@@ -44,13 +44,17 @@ export const mbtilesImporter: ChartImporter = {
   },
 };
 
+const joined = (bands: Survey["bands"]) => ({
+  deepest: bands[0].deepest,
+  shallowest: bands[bands.length - 1].shallowest,
+  footprint: unionOf(bands.map(({ footprint }) => footprint)),
+});
+
 /** One for each band, so that a file's coarse ground never outranks a better chart. */
 function chartsOf(name: string, file: ChartFile, survey: Survey): ChartInfo[] {
   const { metadata, layout, isOverlay, warnings } = survey;
   // Overlays are all drawn, so bands would paint the same ground twice.
-  const bands = isOverlay
-    ? [{ ...survey.bands[survey.bands.length - 1], deepest: survey.bands[0].deepest }]
-    : survey.bands;
+  const bands = isOverlay ? [joined(survey.bands)] : survey.bands;
   const title = wordsOf(metadata.get("name"));
   const facts = [
     { label: "Tiles", value: `${layout.tileCount}, ${FORMAT_NAMES[layout.format]}` },

@@ -5,7 +5,9 @@ import fc from "fast-check";
 import { mbtilesFormat } from "@/charts/mbtiles/format";
 import { readTile } from "@/charts/mbtiles/tileFile";
 import { chartsAt, rankCharts } from "@/charts/quilt/order";
+import { overlaysAt } from "@/charts/quilt/overlays";
 import { chartStyle } from "@/charts/style";
+import { followsSafetyDepth } from "@/charts/summary";
 import { chartInfo } from "@/cli/chartInfo";
 import { loadCharts } from "@/cli/charts";
 import { nodeGraphics } from "@/map/nodeGraphics";
@@ -68,7 +70,9 @@ describeCorpus("the MBTiles corpus", () => {
     const answer = await printed(() => pick(file, { at: { lat, lon }, radius: 25, json: true }));
     // An overlay answers only where it has a feature.
     expect(answer.chart).toBe(OVERLAYS.includes(name) ? null : charts[0].name);
-    expect((await chartOf(file)).isOverlay).toBe(OVERLAYS.includes(name));
+    const chart = await chartOf(file);
+    expect(chart.isOverlay).toBe(OVERLAYS.includes(name));
+    expect(followsSafetyDepth(chart)).toBe(name === "enc_tacoma_vector.mbtiles");
   });
 });
 
@@ -130,6 +134,17 @@ test("fills gaps from parents, zooms past both ends, and dims at night", async (
   ).toBeLessThan(100);
   const corner = writeMbtiles({ tiles: [[4, 1, 14, await png("#FF0000")]] });
   expect(await painted(corner, { zoom: 3, x: 0, y: 0 })).toEqual([255, 0, 0, 255]);
+});
+
+test("an overlay reaches wherever any of its zooms has tiles", async () => {
+  const faint = await png("#FF000080");
+  const tiles = [
+    [14, 8192, 8192, faint],
+    [12, 2200, 2048, faint],
+  ];
+  const { charts } = await loadCharts([writeMbtiles({ tiles })]);
+  const countAt = (lon) => overlaysAt(charts, { lat: 0.01, lon }, 20_000).length;
+  expect([0.01, 13.4, 20].map(countAt)).toEqual([1, 1, 0]);
 });
 
 test("covers only its tiles, each at the scale that it has there", async () => {

@@ -3,6 +3,8 @@ import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { greatCircleTrack } from "@/geo/sphere";
 import { boatData } from "@/position/store";
 import { addTransfer, startTransfers, transferQueue } from "@/transfers/queue";
+import { airtimeQuestions } from "@/transfers/satellite/airtime";
+import { satelliteLink } from "@/transfers/satellite/store";
 import { askAgain, isArriving } from "@/weather/greatCircle/ask/again";
 import { corridorNews, corridorTransfers } from "@/weather/greatCircle/ask/corridorTransfers";
 import { corridorDraft, draftFromLink } from "@/weather/greatCircle/ask/draft";
@@ -143,6 +145,28 @@ test("a boat that has left her corridor gets a new one even from the same run", 
   const { request } = transferQueue.transfers.find(({ name }) => name === "Astray");
   expect([request.corridor.via[0], request.newerThan]).toEqual([at(5, 175), undefined]);
 });
+
+test.each([
+  [20_000, undefined, undefined],
+  [44_000, undefined, 50_000],
+  [44_000, 45_000, 45_000],
+  [35_000, 80_000, 50_000],
+])(
+  "by satellite, a file of %d bytes on a budget of %s is asked for within %s",
+  async (sizeBytes, maxBytes, asked) => {
+    const name = `${sizeBytes} ${maxBytes}`;
+    satelliteLink.on = true;
+    const asking = askAgain({
+      name,
+      request: { corridor: { via: DOG_LEG, halfWidthNm: sizeBytes / 100 }, maxBytes },
+      sizeBytes,
+    });
+    airtimeQuestions.open[0].answer(true);
+    await asking;
+    satelliteLink.on = false;
+    expect(transferQueue.transfers.find((each) => each.name === name).request.maxBytes).toBe(asked);
+  },
+);
 
 test("asking again is held back from the moment a file is listed until its download has ended", async () => {
   const arriving = (name) => isArriving({ name }, transferQueue.transfers);

@@ -54,7 +54,8 @@ export async function askAgain(past: PastCorridor, nowMs = Date.now()): Promise<
   // The run on board is of no use to a boat that has left the water it covers.
   const isAstray = fix && !corridorContains(request.corridor, fix, nowMs);
   const order: CorridorOrder = { ...request, corridor, newerThan: isAstray ? undefined : runs };
-  const mostBytes = Math.min(sizeBytes * GROWTH, request.maxBytes ?? Infinity);
+  // On a shorter track a budget buys a finer forecast, so the last size says nothing of the next.
+  const mostBytes = request.maxBytes ?? sizeBytes * GROWTH;
   const isFitted = satelliteLink.on && mostBytes > MAX_SATELLITE_BYTES;
   if (isFitted) order.maxBytes = MAX_SATELLITE_BYTES;
   if (!(await downloadCorridor(name, order, Math.min(sizeBytes, order.maxBytes ?? Infinity))))

@@ -1,6 +1,6 @@
 import { useSnapshot } from "valtio";
 
-import { isTooRough } from "@/anchor/rules";
+import { isTooRough, SILENCE_MS } from "@/anchor/rules";
 import { anchorWatch } from "@/anchor/store";
 import { bearingDeg, distanceM } from "@/geo/sphere";
 import { positionSource } from "@/position/sources/store";
@@ -17,7 +17,8 @@ export function useBoatAtAnchor() {
   const { anchor, radiusM, silencedUntilMs } = useSnapshot(anchorWatch);
   const { fix } = useSnapshot(boatData);
   const { kind } = useSnapshot(positionSource);
-  const quietS = silencedUntilMs && Math.min(120, Math.ceil((silencedUntilMs - nowMs) / SECOND_MS));
+  const quietS =
+    silencedUntilMs && Math.ceil(Math.min(SILENCE_MS, silencedUntilMs - nowMs) / SECOND_MS);
   return {
     fix,
     awayM: fix && anchor && distanceM(fix, anchor),

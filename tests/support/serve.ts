@@ -29,8 +29,8 @@ export async function serve(
     });
     void closed.then((code) => reject(new Error(`Exit ${code}: ${errors}`)));
   });
-  const stop = () => {
-    child.kill();
+  const stop = (signal?: NodeJS.Signals) => {
+    child.kill(signal);
     return closed;
   };
   return { api: `${url}/api`, dataDir, stop };

@@ -44,13 +44,20 @@ export class HarbourCache {
   private readonly flights = new Map<string, Flight>();
   private readonly limit = pLimit(FETCHES_AT_ONCE);
   private readonly closing = new AbortController();
+  private readonly trims = pLimit(1);
+  private readonly swept: Promise<void>;
 
   constructor(
     private readonly source: HarbourCharts,
     private readonly shelf: CopyShelf,
     private readonly times: CacheTimes,
     private readonly log: SourceContext["log"],
-  ) {}
+  ) {
+    const { signal } = this.closing;
+    this.swept = shelf.sweep(signal).catch((error) => {
+      if (!signal.aborted) log.warn({ err: error }, "leftovers not removed");
+    });
+  }
 
   async copyOf(listing: Listing): Promise<Copy> {
     const held = await this.shelf.find(listing.id);
@@ -77,6 +84,15 @@ export class HarbourCache {
   async close(): Promise<void> {
     this.closing.abort();
     await Promise.allSettled([...this.flights.values()].map(({ result }) => result));
+    await Promise.all([this.swept, this.trims(() => {})]);
+  }
+
+  /** It looks at every copy, so no caller waits for it. */
+  private trimSoon(): void {
+    if (this.trims.pendingCount > 0) return;
+    this.trims(() => this.shelf.trim()).catch((error) =>
+      this.log.warn({ err: error }, "cache not trimmed"),
+    );
   }
 
   private isFresh({ asked, validator }: Copy, listing: Listing): boolean {
@@ -121,7 +137,7 @@ export class HarbourCache {
         if (!file) throw new Error("The source sent no file, and there is no copy.");
         const copy = { ...file, listing, asked: asked(false) };
         await this.shelf.keep(copy, isNew ? to : undefined);
-        if (isNew) await this.shelf.trim();
+        if (isNew) this.trimSoon();
         return copy;
       } catch (error) {
         // An earlier edition stands in while the source is down, but does not hide a bad new one.

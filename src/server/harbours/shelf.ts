@@ -9,11 +9,12 @@ import { writeWhole } from "@/server/harbours/disk";
 import type { Listing } from "@/server/harbours/harbourCharts";
 
 /** A lock that is not renewed for this long belongs to a process that has died. */
-const STALE_LOCK_MS = 30_000;
+const STALE_LOCK_MS = 10_000;
 const LOCK_POLL_MS = 100;
 /** A copy used this lately may be about to be opened. */
 const IN_USE_MS = 60_000;
 const RECORD = "copy.json";
+const INCOMING = "incoming-";
 
 /** A checked file, and the entry as it stood when the file came. */
 export interface Copy {
@@ -48,11 +49,15 @@ export class CopyShelf {
   }
 
   /** Nothing if the copy is missing or damaged, so that it is fetched again. */
-  async find(id: string): Promise<Copy | undefined> {
+  find(id: string): Promise<Copy | undefined> {
+    return this.copyIn(this.folderOf(id));
+  }
+
+  private async copyIn(folder: string): Promise<Copy | undefined> {
     try {
-      const copy: Copy = JSON.parse(await readFile(join(this.folderOf(id), RECORD), "utf8"));
+      const copy: Copy = JSON.parse(await readFile(join(folder, RECORD), "utf8"));
       if ((await stat(this.pathOf(copy, "chart"))).size !== copy.length) return undefined;
-      await utimes(this.folderOf(id), new Date(), new Date());
+      await utimes(folder, new Date(), new Date());
       return copy;
     } catch {
       return undefined;
@@ -67,8 +72,31 @@ export class CopyShelf {
   }
 
   /** Runs `work` while no other process changes the chart, with an empty folder to fetch into. */
-  async alone<T>(id: string, signal: AbortSignal, work: (scratch: string) => Promise<T>) {
+  alone<T>(id: string, signal: AbortSignal, work: (scratch: string) => Promise<T>) {
     const folder = this.folderOf(id);
+    return this.locked(folder, signal, async () => {
+      const scratch = join(folder, INCOMING + randomUUID());
+      await mkdir(scratch, { recursive: true });
+      return work(scratch);
+    });
+  }
+
+  /** Removes what killed processes were fetching, each part once its lock has lapsed. */
+  async sweep(signal: AbortSignal): Promise<void> {
+    for (const folder of await this.folders()) {
+      signal.throwIfAborted();
+      const names = (await readdir(folder).catch(unlessMissing)) ?? [];
+      if (names.some((name) => name.startsWith(INCOMING)))
+        await this.locked(folder, signal, async () => {});
+    }
+  }
+
+  private async folders(): Promise<string[]> {
+    const names = (await readdir(this.root).catch(unlessMissing)) ?? [];
+    return names.filter((name) => /^[0-9a-f]{32}$/.test(name)).map((name) => join(this.root, name));
+  }
+
+  private async locked<T>(folder: string, signal: AbortSignal, work: () => Promise<T>) {
     await mkdir(this.root, { recursive: true });
     let release = await tryLock(folder);
     while (!release) {
@@ -76,17 +104,15 @@ export class CopyShelf {
       release = await tryLock(folder);
     }
     try {
-      const scratch = join(folder, `incoming-${randomUUID()}`);
-      await mkdir(scratch, { recursive: true });
-      return await work(scratch);
+      return await work();
     } finally {
-      await this.tidy(id).finally(release);
+      await this.tidy(folder).finally(release);
     }
   }
 
   /** Removes earlier editions and whatever a failure or a dead process left. */
-  private async tidy(id: string): Promise<void> {
-    const [folder, copy] = [this.folderOf(id), await this.find(id)];
+  private async tidy(folder: string): Promise<void> {
+    const copy = await this.copyIn(folder);
     if (!copy) return rm(folder, { recursive: true, force: true });
     for (const name of await readdir(folder)) {
       if (name === RECORD || name.startsWith(copy.sha256)) continue;
@@ -97,9 +123,8 @@ export class CopyShelf {
   /** Drops the copies that were used longest ago until the rest fit. */
   async trim(): Promise<void> {
     const folders: { path: string; usedMs: number; bytes: number }[] = [];
-    for (const name of await readdir(this.root)) {
-      const path = join(this.root, name);
-      const found = /^[0-9a-f]{32}$/.test(name) && (await stat(path).catch(unlessMissing));
+    for (const path of await this.folders()) {
+      const found = await stat(path).catch(unlessMissing);
       if (!found) continue;
       let bytes = 0;
       for (const file of (await readdir(path).catch(unlessMissing)) ?? []) {

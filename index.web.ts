@@ -4,7 +4,7 @@ import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 
 import { OAUTH } from "@/api/account";
-import { quickened } from "@/map/canvasKit";
+import { quickened } from "@/platform/canvasKit";
 
 function explain(message: string): HTMLElement {
   const note = document.createElement("p");

@@ -2,10 +2,12 @@ import { LRUCache } from "lru-cache";
 
 import { type ByteSource, plainBytes, viewOf } from "@/bytes/source";
 import type { Decoder } from "@/charts/geotiff/codecs/decoder";
+import { jpegSamples } from "@/charts/geotiff/codecs/jpeg";
 import { COMPRESSIONS, JPEG, UNCOMPRESSED } from "@/charts/geotiff/codecs/table";
 import { damagedTiff } from "@/charts/geotiff/directory";
 import type { Layout } from "@/charts/geotiff/layout";
 import { awaited, type Job } from "@/jobs/job";
+import type { SkiaApi } from "@/map/graphics";
 
 /** Strips are often one row each, and a read for each would cost more than decoding it. */
 const READ_AHEAD_BYTES = 128 * 1024;
@@ -31,6 +33,7 @@ export class BandReader {
   constructor(
     private readonly source: ByteSource,
     cacheBytes: number,
+    private readonly loadSkia: () => Promise<SkiaApi>,
   ) {
     this.bands = new LRUCache({
       maxSize: cacheBytes,
@@ -80,7 +83,9 @@ export class BandReader {
       isPlain ? bandRows * rowBytes : Infinity,
     );
     let input = yield* this.bytesAt(layout.offsets[block] + skipped, length);
-    if (tags.fillOrder?.[0] === 2 && compression !== JPEG) input = input.map(reverseBits);
+    if (compression === JPEG)
+      input = yield* jpegSamples(input, layout, yield* awaited(this.loadSkia()));
+    else if (tags.fillOrder?.[0] === 2) input = input.map(reverseBits);
     return { decode: COMPRESSIONS[compression].start(input, layout), band: isPlain ? band : 0 };
   }
 

@@ -11,6 +11,7 @@ import type { RasterImage, RasterLevel } from "@/charts/raster/image";
 import { clamp } from "@/geo/clamp";
 import { distanceM } from "@/geo/sphere";
 import type { Job } from "@/jobs/job";
+import type { SkiaApi } from "@/map/graphics";
 
 const [REDUCED, MASK] = [1, 4];
 /** Neighbouring windows share their strips, so this many whole rows are worth keeping. */
@@ -26,8 +27,8 @@ export interface GeoTiff extends RasterImage {
 
 const isKind = (tags: Tags, kind: number) => ((tags.subfileType?.[0] ?? 0) & kind) !== 0;
 
-/** Reads the directories only. Pixels are decoded as windows ask for them. */
-export function* openGeoTiff(source: ByteSource): Job<GeoTiff> {
+/** Reads the directories only. Pixels are decoded as windows ask for them, JPEG by Skia. */
+export function* openGeoTiff(source: ByteSource, loadSkia: () => Promise<SkiaApi>): Job<GeoTiff> {
   const { directories, isLittleEndian } = yield* readTiff(source);
   const [first, ...rest] = directories;
   const [width, height] = [first.width?.[0] ?? 0, first.height?.[0] ?? 0];
@@ -52,7 +53,7 @@ export function* openGeoTiff(source: ByteSource): Job<GeoTiff> {
 
   const rowBytes = width * main.samples * Math.ceil(main.bits / 8);
   const bytes = clamp(rowBytes * KEPT_ROWS, 4 * MB, 24 * MB);
-  const reader = new BandReader(source, bytes);
+  const reader = new BandReader(source, bytes, loadSkia);
   const maskOf = (layout: Layout) =>
     extras.find(
       (mask) =>

@@ -6,13 +6,14 @@ import path from "node:path";
 import { memorySource } from "@/bytes/source";
 import { openGeoTiff } from "@/charts/geotiff/image";
 import { runJob } from "@/jobs/runner";
+import { loadSkia } from "@/platform/skia";
 
 export const folder = mkdtempSync(path.join(os.tmpdir(), "fairlead-tiff-"));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 export const bytesOf = (name) => new Uint8Array(readFileSync(path.join(folder, name)));
 export const write = (name, content) => writeFileSync(path.join(folder, name), content);
-export const open = (bytes) => runJob(openGeoTiff(memorySource(bytes)));
+export const open = (bytes) => runJob(openGeoTiff(memorySource(bytes), loadSkia));
 export const whole = (level) => runJob(level.readWindow(0, 0, level.width, level.height, "day"));
 
 /** Words are split at spaces, and `more` is passed as it is. */

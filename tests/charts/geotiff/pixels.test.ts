@@ -43,10 +43,16 @@ test.each([
   [`${GREY} COMPRESS=JPEG`, "-b 1 -b 1 -b 1 -b mask"],
   [`${RGB} COMPRESS=JPEG ${TILED} INTERLEAVE=PIXEL`, "-b 1 -b 2 -b 3 -b mask"],
   [`${RGB} COMPRESS=JPEG JPEGTABLESMODE=0 INTERLEAVE=BAND`, "-b 1 -b 2 -b 3 -b mask"],
+  ["-b 1 -b 2 -b 3 PHOTOMETRIC=YCBCR COMPRESS=JPEG", "-b 1 -b 2 -b 3 -b mask"],
 ])("decodes JPEG as GDAL does with %s", async (options, bands) => {
   const image = await open(made(options));
   gdal(`gdal_translate -of ENVI -co INTERLEAVE=BIP ${bands} out.tif back.raw`);
   expect(worst(bytesOf("back.raw"), await whole(image))).toBeLessThanOrEqual(3);
+});
+
+test("a JPEG block that stops short is refused, and not filled in", async () => {
+  const bytes = made(`${RGB} COMPRESS=JPEG BLOCKYSIZE=208`);
+  await expect(whole(await open(bytes.fill(0, -500)))).rejects.toThrow("cannot be decoded");
 });
 
 describe("a chart in one strip", () => {

@@ -1,6 +1,5 @@
 import { type Decoder, piecewise } from "@/charts/geotiff/codecs/decoder";
 import { deflateDecoder } from "@/charts/geotiff/codecs/deflate";
-import { jpegDecoder } from "@/charts/geotiff/codecs/jpeg";
 import { lzwDecoder } from "@/charts/geotiff/codecs/lzw";
 import { packBitsDecoder } from "@/charts/geotiff/codecs/packBits";
 import type { Layout } from "@/charts/geotiff/layout";
@@ -23,7 +22,8 @@ const deflate: Codec = { takesPredictor: true, start: deflateDecoder };
 export const COMPRESSIONS: Record<number, Codec> = {
   [UNCOMPRESSED]: { start: copier },
   5: { takesPredictor: true, start: lzwDecoder },
-  [JPEG]: { start: jpegDecoder },
+  // A block is decoded whole beforehand, by `jpegSamples`.
+  [JPEG]: { start: copier },
   8: deflate,
   32773: { start: packBitsDecoder },
   32946: deflate,

@@ -28,13 +28,13 @@ export const harboursModule = serverModule({
     sweepScratch(stateDir).catch((error) => log.warn({ err: error }, "leftovers not removed"));
     const source = openSource(settings, context.mode, { stateDir, log });
     const shelf = new CopyShelf(join(root, "charts"), settings.FAIRLEAD_HARBOUR_CACHE_MB * MB);
-    serveHarbours(context, source, shelf, {
+    const prepare = serveHarbours(context, source, shelf, {
       recheckMs: settings.FAIRLEAD_HARBOUR_RECHECK_MINUTES * MINUTE_MS,
       patienceMs: PATIENCE_MS,
       deadlineMs: DEADLINE_MS,
     });
     // The source reads its list now, so that the first sailor to ask does not wait for it.
-    source.list().catch((error) => log.warn({ err: error }, "the chart source is not ready"));
+    prepare().catch((error) => log.warn({ err: error }, "the chart source is not ready"));
   },
 });
 

@@ -1,7 +1,4 @@
-import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 
 import {
   downloadHarbour,
@@ -9,8 +6,6 @@ import {
   getHarbourCatalogue,
   getHarbourPreview,
   HARBOUR_HEADERS,
-  harbourEntrySchema,
-  packCatalogue,
   searchHarbours,
 } from "@/api/harbours";
 import { searchCatalogue } from "@/charts/harbour/search";
@@ -21,6 +16,7 @@ import { Refusal } from "@/server/core/refusal";
 import { type CacheTimes, HarbourCache } from "@/server/harbours/cache";
 import { LATE, refusalFor, tooSlow, within } from "@/server/harbours/faults";
 import type { HarbourCharts, Listing } from "@/server/harbours/harbourCharts";
+import { catalogueOffers } from "@/server/harbours/offers";
 import { previewer } from "@/server/harbours/preview";
 import type { Copy, CopyShelf } from "@/server/harbours/shelf";
 
@@ -29,13 +25,13 @@ const MOST_PREVIEW_BYTES = 200 * 1024 * 1024;
 
 type Host = Pick<ModuleContext, "handle" | "log" | "onClose">;
 
-/** Answers the harbour endpoints from a source. */
+/** Answers the harbour endpoints from a source. Gives a function that readies the first search. */
 export function serveHarbours(
   { handle, log, onClose }: Host,
   source: HarbourCharts,
   shelf: CopyShelf,
   times: CacheTimes,
-): void {
+): () => Promise<unknown> {
   const cache = new HarbourCache(source, shelf, times, log);
   const previewOf = previewer(shelf);
   onClose(() => source.close?.());
@@ -55,20 +51,8 @@ export function serveHarbours(
     }
   }
 
-  /** One entry that the app would reject must not cost it the catalogue. */
-  function isSound(listing: Listing): boolean {
-    const fault = harbourEntrySchema.safeParse(listing).error?.issues[0];
-    if (fault)
-      log.warn({ id: listing.id, field: fault.path[0], why: fault.message }, "not offered");
-    return !fault;
-  }
-
-  let last: { listed: readonly Listing[]; entries: Listing[]; packed?: Packed } | undefined;
-  async function catalogue() {
-    const listed = await ask(source.list(), async () => last?.listed);
-    if (listed !== last?.listed) last = { listed, entries: listed.filter(isSound) };
-    return last;
-  }
+  const offers = catalogueOffers(log);
+  const listed = () => ask(source.list(), async () => offers.lastListed());
 
   async function listingOf(id: string): Promise<Listing> {
     const listing = await ask(source.describe(id), async () => (await shelf.find(id))?.listing);
@@ -77,17 +61,16 @@ export function serveHarbours(
   }
 
   handle(searchHarbours, async ({ body }) =>
-    runJob(searchCatalogue((await catalogue()).entries, body)),
+    runJob(searchCatalogue(await offers.toSearch(await listed()), body)),
   );
   handle(getHarbour, ({ params }) => listingOf(params.id));
 
   handle(getHarbourCatalogue, async ({ query, c }) => {
-    const current = await catalogue();
-    const { revision, json, zipped } = (current.packed ??= pack(current.entries));
+    const { revision, json, zipped } = await offers.packed(await listed());
     if (query.known === revision) return { revision, texts: [], rows: null };
     const headers = { "Content-Type": "application/json", Vary: "Accept-Encoding" };
     return /\bgzip\s*(,|$)/.test(c.req.header("Accept-Encoding") ?? "")
-      ? new Response(await zipped, { headers: { ...headers, "Content-Encoding": "gzip" } })
+      ? new Response(zipped, { headers: { ...headers, "Content-Encoding": "gzip" } })
       : new Response(json, { headers });
   });
 
@@ -104,15 +87,7 @@ export function serveHarbours(
     const copy = await cache.copyOf(await listingOf(params.id));
     return chartReply(copy, shelf.pathOf(copy, "chart"), c.req.raw.headers);
   });
-}
-
-type Packed = ReturnType<typeof pack>;
-
-function pack(entries: Listing[]) {
-  const packed = packCatalogue(entries, "");
-  const revision = createHash("sha256").update(JSON.stringify(packed)).digest("hex").slice(0, 32);
-  const json = JSON.stringify({ ...packed, revision });
-  return { revision, json, zipped: promisify(gzip)(json) };
+  return async () => offers.toSearch(await source.list());
 }
 
 function chartReply(copy: Copy, path: string, asked: Headers): Response {

@@ -10,6 +10,7 @@ import { unpackCatalogue } from "@/api/harbours";
 import { InputError } from "@/bytes/errors";
 import { readSettings } from "@/server/core/settings";
 import { harboursModule } from "@/server/harbours/module";
+import { QUICK_LISTINGS } from "@/server/harbours/offers";
 import { sampleCell } from "@/server/harbours/sources/sampleChart";
 import { tokenFor } from "@tests/support/account";
 import { testBackend } from "@tests/support/backend";
@@ -62,6 +63,17 @@ test("many callers of two servers on one cache cause one fetch", async () => {
   for (const reply of replies) expect((await bytesOf(reply)).equals(CELL)).toBe(true);
   await bytesOf(await file(open()));
   expect(source.deliver).toHaveBeenCalledTimes(1);
+});
+
+test("a long list that has changed is searched as it was, until the new one is ready", async () => {
+  const service = open();
+  const total = async () => (await (await service.request("/search", { body: {} })).json()).total;
+  source.listings = Array.from({ length: QUICK_LISTINGS + 1 }, (_, at) => listing(`${at}`));
+  expect(await total()).toBe(QUICK_LISTINGS + 1);
+  source.listings = [...source.listings, listing("new")];
+  expect(await total()).toBe(QUICK_LISTINGS + 1);
+  const { rows } = await (await service.request("/catalogue")).json();
+  expect([rows.length, await total()]).toEqual([QUICK_LISTINGS + 2, QUICK_LISTINGS + 2]);
 });
 
 test("an old copy is revalidated, and replaced if the source has another", async () => {
@@ -139,12 +151,14 @@ test("a full cache drops the chart used longest ago, and a damaged copy is fetch
   await file(service);
   utimesSync(path.dirname(filesKept()[0]), 0, 0);
   await file(service, "b");
+  // The cache is trimmed behind the reply.
+  await service.close();
   expect(filesKept()).toHaveLength(2);
   writeFileSync(
     filesKept().find((name) => name.endsWith(".chart")),
     "short",
   );
-  expect((await bytesOf(await file(service, "b"))).equals(CELL)).toBe(true);
+  expect((await bytesOf(await file(open(), "b"))).equals(CELL)).toBe(true);
 });
 
 test("the catalogue leaves out a broken entry, and is not sent twice", async () => {

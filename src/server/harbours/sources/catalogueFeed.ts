@@ -4,6 +4,8 @@ import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { messageOf } from "@/bytes/errors";
+import { visitAll } from "@/jobs/lists";
+import { runJob } from "@/jobs/runner";
 import { writeWhole } from "@/server/harbours/disk";
 import type { SourceContext } from "@/server/harbours/harbourCharts";
 import type { CatalogueItem } from "@/server/harbours/sources/catalogueItem";
@@ -52,11 +54,14 @@ export function catalogueFeed(
     if (faults.length > 0) {
       log.warn({ count: faults.length, faults: faults.slice(0, 50) }, "Broken catalogue entries");
     }
-    const resolved = items.map((item) => ({
-      ...item,
-      url: URL.canParse(item.url, answer.url) ? new URL(item.url, answer.url).href : item.url,
-      revision: digest(`${item.url} ${item.updated}`),
-    }));
+    const resolved: FeedItem[] = [];
+    const resolve = (item: CatalogueItem) =>
+      resolved.push({
+        ...item,
+        url: URL.canParse(item.url, answer.url) ? new URL(item.url, answer.url).href : item.url,
+        revision: digest(`${item.url} ${item.updated}`),
+      });
+    await runJob(visitAll(items, resolve));
     held = { items: resolved, hash, conditions: conditionsOf(answer.headers) };
     await writeWhole(file, JSON.stringify(held), 0o600);
   }

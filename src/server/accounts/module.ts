@@ -65,7 +65,7 @@ export const accountsModule = serverModule<z.output<ReturnType<typeof settings>>
       return DONE;
     });
 
-    handle(getMe, async ({ user }) => publicUser(await userWithId(user.id)));
+    handle(getMe, ({ user }) => publicUser(user));
     handle(deleteMe, async ({ user }) => {
       await db.delete(signInCodes).where(eq(signInCodes.email, user.email));
       await db.delete(users).where(eq(users.id, user.id));

@@ -11,6 +11,7 @@ export interface Caller {
   id: string;
   email: string;
   fullUnlocked: boolean;
+  unlockedAt: Date | null;
 }
 
 /** Finds whose a bearer token is. */

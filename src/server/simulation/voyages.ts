@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { eq, lt } from "drizzle-orm";
+import { and, eq, lt, sql } from "drizzle-orm";
 import { jsonb, pgTable, text, timestamp } from "drizzle-orm/pg-core";
 
 import { digestOf } from "@/server/accounts/sessions";
@@ -36,20 +36,33 @@ export async function addVoyage(db: Database, session: Voyage): Promise<string> 
   return secret;
 }
 
-/** Under a lock, so that two calls at once never sail the same seconds twice. */
-export function changeVoyage<T extends { voyage: Voyage }>(
+/** PostgreSQL gives a row a new one at every change. */
+const version = sql<string>`xmin::text`;
+
+/**
+ * Starts again if another call changed the voyage meanwhile, so that no second is sailed twice. A
+ * lock would hold the embedded database's one connection while the wind is unpacked.
+ */
+export async function changeVoyage<T extends { voyage: Voyage }>(
   db: Database,
   secret: string,
   change: (voyage: Voyage, unseenMs: number) => Promise<T>,
 ): Promise<T> {
-  return db.transaction(async (tx) => {
-    const [row] = await tx.select().from(voyages).where(having(secret)).for("update");
+  for (;;) {
+    const [row] = await db
+      .select({ session: voyages.session, seenAt: voyages.seenAt, version })
+      .from(voyages)
+      .where(having(secret));
     if (!row) throw new Refusal(404, "This voyage has ended. Start another.");
     const seenAt = new Date();
     const changed = await change(row.session, Math.max(0, +seenAt - +row.seenAt));
-    await tx.update(voyages).set({ session: changed.voyage, seenAt }).where(having(secret));
-    return changed;
-  });
+    const saved = await db
+      .update(voyages)
+      .set({ session: changed.voyage, seenAt })
+      .where(and(having(secret), eq(version, row.version)))
+      .returning({ version });
+    if (saved.length > 0) return changed;
+  }
 }
 
 export async function removeVoyage(db: Database, secret: string): Promise<void> {

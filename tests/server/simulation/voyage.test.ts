@@ -43,6 +43,22 @@ describe("the API", () => {
   const call = async (path, body?) => (await backend.request(`/sim/${path}`, { body })).json();
   const leave = (ms) => backend.db.update(voyages).set({ seenAt: new Date(Date.now() - ms) });
 
+  test("calls at once sail no second twice, and lose no order", async () => {
+    const { id, time } = await call("start", start);
+    const beganMs = Date.now() - 5000;
+    await leave(5000);
+    const helm = { by: "heading", deg: 200 };
+    await Promise.all([call(id), call(`${id}/steer`, { helm }), call(id), call(id), call(id)]);
+    const last = await call(id);
+    const sailedMs = (Date.parse(last.time) - Date.parse(time)) / start.speedFactor;
+    expect([last.helm, sailedMs >= 5000, sailedMs <= Date.now() - beganMs]).toEqual([
+      helm,
+      true,
+      true,
+    ]);
+    await backend.db.delete(voyages);
+  });
+
   test("a voyage sails behind its secret, pauses when left, and ends", async () => {
     const { id, ...first } = await call("start", start);
     expect(JSON.stringify([await backend.db.select().from(voyages), backend.logs])).not.toContain(

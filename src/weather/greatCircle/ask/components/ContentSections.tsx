@@ -29,7 +29,9 @@ export function ContentSections({ models, chain, summary }: Props) {
   const { offered, mostDays, resolution, step, days, params } = optionsOf(draft, chain);
   const [first, second] = chain;
   const others = modelsBeyond(models, first);
-  const runs = chain.map(({ run }) => format.dateTime(Date.parse(run))).join(" and ");
+  const runs = Array.from(new Set(chain.map(({ run }) => format.dateTime(Date.parse(run))))).join(
+    " and ",
+  );
   return (
     <>
       <Section footer={`Last known run: ${runs}. Days count from the run.`}>

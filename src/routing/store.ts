@@ -10,6 +10,7 @@ import { messageOf } from "@/bytes/errors";
 import { reportProblem } from "@/files/imports";
 import type { GeoPoint } from "@/geo/position";
 import { runJob } from "@/jobs/runner";
+import { chartTime } from "@/map/time";
 import { newId } from "@/platform/ids";
 import { answerTo, type RoutingAnswer } from "@/routing/answer";
 import type { RoutingConstraints } from "@/routing/engine/types";
@@ -26,6 +27,7 @@ import {
   storedAnswer,
 } from "@/routing/runs";
 import type { CorridorWarning } from "@/weather/greatCircle/passage/routeWarning";
+import { weatherLibrary } from "@/weather/store";
 
 export type RouteEnd = "from" | "to";
 
@@ -65,8 +67,14 @@ export function routingPolar(formId: string | null, boatId: string | null): Pola
 
 export function changeRoutingChoice(change: Partial<typeof routingChoice>): void {
   Object.assign(routingChoice, change);
-  routingRun.failure = null;
+  forgetFailure();
 }
+
+const forgetFailure = () => void (routingRun.failure = null);
+// The departure, the files and the boat's polar are part of the form too. The passing minute is not.
+for (const store of [weatherLibrary, polarChoice]) subscribe(store, forgetFailure, true);
+subscribeKey(chartTime, "followsClock", forgetFailure, true);
+subscribeKey(chartTime, "timeMs", () => chartTime.followsClock || forgetFailure(), true);
 
 export function setLimit(name: LimitName, value: number | undefined): void {
   const limits = { ...routingChoice.limits, [name]: value };

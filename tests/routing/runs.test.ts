@@ -3,6 +3,7 @@ import { GENERIC_POLARS } from "@/boat/polar/generic";
 import { joinBytes } from "@/bytes/source";
 import { importFiles, startImports } from "@/files/imports";
 import { travel } from "@/geo/sphere";
+import { advanceChartClock, showTime } from "@/map/time";
 import { boatOnRoute } from "@/routing/boatLayer";
 import { cornersOf } from "@/routing/corners";
 import { pastRuns, recordStart } from "@/routing/runs";
@@ -61,6 +62,15 @@ test("a limit on a field that no file has refuses the run", async () => {
   routing.setLimit("maxWaveM", 3);
   expect(await routing.startRouting([], NOW)).toBeNull();
   expect(routingRun.failure).toMatch(/No chosen weather file has waves/);
+
+  // It stays as the clock runs on, and goes once the sailor changes what it was about.
+  advanceChartClock(Date.now() + 60_000);
+  expect(routingRun.failure).not.toBeNull();
+  showTime(NOW + 3_600_000);
+  expect(routingRun.failure).toBeNull();
+  await routing.startRouting([], NOW);
+  weatherLibrary.files = [...weatherLibrary.files];
+  expect(routingRun.failure).toBeNull();
 });
 
 test("runs killed half way read as failed, and only ten are kept", async () => {

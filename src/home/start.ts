@@ -32,6 +32,7 @@ import { locateDuringStarts } from "@/startline/timer/locked";
 import { restoreTimer } from "@/startline/timer/restore";
 import { loadDisplayChoice } from "@/startline/display/choice";
 import { startLive } from "@/startline/live";
+import { followWake } from "@/startline/picture/wake";
 import { startRecording } from "@/startline/starts/recorder";
 import { restoreWind } from "@/startline/wind/store";
 import { loadTides, tideReader } from "@/tides/store";
@@ -68,6 +69,7 @@ async function start(): Promise<void> {
   startAis();
   startBoatOnChart();
   locateDuringStarts();
+  followWake();
   const restoring = [
     loadSettings(),
     loadAccount(),

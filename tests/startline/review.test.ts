@@ -152,6 +152,18 @@ test("practice sails a labelled start, unseen by the position store and the anch
   await app.disarmWatch();
 });
 
+test("the picture's wake grows with no screen open, and does not join the practice boat's", async () => {
+  const { bowWake, followWake } = require("@/startline/picture/wake");
+  followWake();
+  await app.startLive();
+  await sail(300, 100);
+  expect(bowWake.places).toHaveLength(90);
+  app.startPractice();
+  await pass(3);
+  expect(new Set(bowWake.places.map(({ lat }) => Math.round(lat)))).toEqual(new Set([40]));
+  app.stopPractice();
+});
+
 test("practice does not begin late for a gun that has gone", async () => {
   app.setGunIn(5);
   await pass(20);

@@ -25,12 +25,12 @@ const metres = (value: Reading) => (isKnown(value) ? `${formatGap(value)} m` : D
 
 function detailOf(rule: BurnRule, solution: StartSolution | null): string | undefined {
   if (!solution) return undefined;
-  const time = `${formatSeconds(timesBy(rule, solution).timeToLineS)} to the line`;
-  if (rule === "direct") return `${time}\nDistance ÷ SOG, whatever the course`;
+  const { timeToLineS } = timesBy(rule, solution);
+  const time = isKnown(timeToLineS) ? `${formatSeconds(timeToLineS)} to the line\n` : "";
+  if (rule === "direct") return `${time}Distance ÷ SOG, whatever the course`;
   const way = rule === "course" ? solution.onCourse : solution.closeHauled?.[rule];
   if (way === undefined) return "Needs a wind and a close-hauled speed";
-  const crossing = crossingWords(way ?? { alongLineM: null }, solution.lineLengthM);
-  return isKnown(way?.timeToLineS) ? `${time}\n${crossing}` : crossing;
+  return time + crossingWords(way ?? { alongLineM: null }, solution.lineLengthM);
 }
 
 /** Every way of reaching the line side by side, and the choice of the large one. */

@@ -1,31 +1,20 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { subscribe, useSnapshot } from "valtio";
-import { monotonicMs } from "@/position/clock";
-import { onSimulated } from "@/position/store";
+import { useSnapshot } from "valtio";
 import { LineUp } from "@/startline/components/LineUp";
 import { facingDeg } from "@/startline/engine/bow";
 import { lineFrame } from "@/startline/engine/frame";
 import { startLine } from "@/startline/line";
 import { liveStart } from "@/startline/live";
 import type { LineUpScene } from "@/startline/picture/scene";
-import { extendWake, type Wake } from "@/startline/picture/wake";
+import { bowWake } from "@/startline/picture/wake";
 import { Text } from "@/ui/Text";
 import { spacing } from "@/ui/theme";
 
 export function LiveLineUp() {
   const { pin, committeeBoat } = useSnapshot(startLine);
   const { boat, wind, solution, over } = useSnapshot(liveStart);
-  const [wake, setWake] = useState<Wake>([]);
-  useEffect(() => onSimulated(() => setWake([])), []);
-  useEffect(
-    () =>
-      subscribe(liveStart, () => {
-        const bow = liveStart.solution?.bow;
-        if (bow) setWake((past) => extendWake(past, bow, monotonicMs()));
-      }),
-    [],
-  );
+  const wake = useSnapshot(bowWake).places;
 
   const scene = useMemo((): LineUpScene | null => {
     if (!pin || !committeeBoat || !lineFrame({ pin, committeeBoat })) return null;

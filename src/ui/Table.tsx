@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { wholeColumns } from "@/ui/tableColumns";
 import { Text } from "@/ui/Text";
 import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
@@ -18,12 +19,12 @@ const LETTER_WIDTH = 9;
 export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
   const { colors } = useAppearance();
   const [room, setRoom] = useState(Infinity);
-  const [needed, setNeeded] = useState(0);
-  const widths = header.map(
+  const least = header.map(
     (title, column) =>
       LETTER_WIDTH *
       rows.reduce((most, row) => Math.max(most, row[column]?.length ?? 0), title.length + 1),
   );
+  const { widths, scrolls } = wholeColumns(least, room);
   const cells = (row: readonly string[], heading = false) =>
     widths.map((width, column) => (
       <Text
@@ -40,10 +41,14 @@ export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
     ));
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
+      {scrolls && (
+        <Text variant="caption" tone="secondary" style={styles.hint}>
+          Scroll sideways for more
+        </Text>
+      )}
       <ScrollView
         horizontal
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
-        onContentSizeChange={setNeeded}
         contentContainerStyle={styles.grow}
       >
         <View role="table" style={styles.grow}>
@@ -69,18 +74,13 @@ export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
           ))}
         </View>
       </ScrollView>
-      {needed > room + spacing.lg && (
-        <Text variant="caption" tone="secondary" style={styles.hint}>
-          Scroll sideways for more
-        </Text>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.lg, overflow: "hidden" },
-  hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, textAlign: "right" },
+  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, textAlign: "right" },
   grow: { flexGrow: 1 },
   row: {
     minHeight: TOUCH_SIZE,

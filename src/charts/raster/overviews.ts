@@ -40,7 +40,7 @@ export class Overviews {
     private readonly image: RasterLevel,
     private readonly theme: ThemeName,
     chartId: string,
-    private readonly store: BlockStore | null,
+    private readonly store: BlockStore,
   ) {
     this.key = `${chartId} ${theme}`;
     const blocks = Math.max(image.width / BLOCK_WIDTH, image.height / BLOCK_HEIGHT);
@@ -49,9 +49,9 @@ export class Overviews {
 
   /** Gives a sketch while the overviews are being built, and then calls `whenBetter`. */
   *read(level: number, box: Box, whenBetter: () => void): Job<Picture> {
-    if (this.store && !this.isListed) yield* this.list(this.store);
-    if (this.store && !this.isBuilt) {
-      this.building ??= this.build(this.store).then(whenBetter);
+    if (!this.isListed) yield* this.list();
+    if (!this.isBuilt) {
+      this.building ??= this.build().then(whenBetter);
       return yield* sketched(this.image, level, box, this.theme);
     }
     const whole = blank(box.width, box.height);
@@ -65,17 +65,18 @@ export class Overviews {
     return whole;
   }
 
-  private *list(store: BlockStore): Job<void> {
-    this.stored = new Set(yield* awaited(store.names().catch(() => [])));
+  private *list(): Job<void> {
+    this.stored = new Set(yield* awaited(this.store.names().catch(() => [])));
     this.isListed = true;
     // A block is stored after those it is made of, so the top one vouches for all.
     this.isBuilt ||= this.stored.has(this.nameOf([this.top, 0, 0]));
   }
 
-  private async build({ signal }: BlockStore): Promise<void> {
+  private async build(): Promise<void> {
+    const { signal } = this.store;
     const build =
       builds.get(this.key) ??
-      runJob(this.block([this.top, 0, 0]), { priority: "background", signal }).then(
+      runJob(this.buildRow(this.top, 0), { priority: "background", signal }).then(
         () => {},
         (error) => {
           if (!(error instanceof JobCancelled)) log.warn("Could not build overviews", error);
@@ -86,6 +87,19 @@ export class Overviews {
     builds.delete(this.key);
     // After a failure too: the next tile then meets the fault itself, and the sailor is told.
     [this.isBuilt, this.isListed] = [true, false];
+  }
+
+  /** Row by row, since a file's rows or strips are decoded across its whole width. */
+  private *buildRow(level: number, row: number): Job<void> {
+    if (row * BLOCK_HEIGHT * 2 ** level >= this.image.height) return;
+    if (level > FIRST_LEVEL) {
+      yield* this.buildRow(level - 1, 2 * row);
+      yield* this.buildRow(level - 1, 2 * row + 1);
+    }
+    for (let column = 0; column * BLOCK_WIDTH * 2 ** level < this.image.width; column++) {
+      const block: Block = [level, column, row];
+      if (!this.stored.has(this.nameOf(block))) yield* this.block(block);
+    }
   }
 
   private nameOf(block: Block): string {
@@ -101,7 +115,7 @@ export class Overviews {
     let picture = recent.get(`${this.key} ${name}`);
     if (picture) return picture;
 
-    const isStored = this.store && this.stored.has(name);
+    const isStored = this.stored.has(name);
     const bytes = isStored ? yield* awaited(this.store.read(name).catch(() => null)) : null;
     if (bytes?.length === width * height * 4) picture = pictureOf(bytes, width, height);
     else {
@@ -130,7 +144,7 @@ export class Overviews {
   /** With a full disk the chart still draws, only more slowly. */
   private async save(name: string, picture: Picture): Promise<void> {
     try {
-      await this.store?.write(name, bytesOf(picture));
+      await this.store.write(name, bytesOf(picture));
       this.stored.add(name);
     } catch (error) {
       log.warn("Could not keep an overview", error);

@@ -3,23 +3,25 @@ import type { Job } from "@/jobs/job";
 import type { Box } from "@/map/graphics";
 import type { ThemeName } from "@/ui/themeName";
 
-/** Straight RGBA, a word to a pixel. */
+/** Straight RGBA, a word to a pixel. Signed, since V8 allocates an unsigned word over 31 bits. */
 export interface Picture {
-  words: Uint32Array;
+  words: Int32Array;
   width: number;
   height: number;
 }
 
 const STRIP_PIXELS = 1 << 18;
+/** Each halving doubles the rows that a strip needs, so more than this are done in stages. */
+const STRIP_HALVINGS = 4;
 const EVEN = 0x00ff00ff;
 
 export function blank(width: number, height: number): Picture {
-  return { words: new Uint32Array(width * height), width, height };
+  return { words: new Int32Array(width * height), width, height };
 }
 
 export function pictureOf(rgba: Uint8Array, width: number, height: number): Picture {
   const { buffer, byteOffset } = rgba.byteOffset % 4 ? rgba.slice() : rgba;
-  return { words: new Uint32Array(buffer, byteOffset, width * height), width, height };
+  return { words: new Int32Array(buffer, byteOffset, width * height), width, height };
 }
 
 export const bytesOf = ({ words }: Picture) =>
@@ -79,6 +81,9 @@ export function* averaged(
   box: Box,
   theme: ThemeName,
 ): Job<Picture> {
+  if (halvings > STRIP_HALVINGS) {
+    return yield* averaged(reduced(source), halvings - STRIP_HALVINGS, box, theme);
+  }
   const step = 2 ** halvings;
   const left = box.x * step;
   const width = Math.min(box.width * step, source.width - left);
@@ -95,7 +100,17 @@ export function* averaged(
   return whole;
 }
 
-/** The same at a small part of the cost: one row of the source stands for two of the result. */
+function reduced(source: RasterLevel): RasterLevel {
+  return {
+    width: Math.ceil(source.width / 2 ** STRIP_HALVINGS),
+    height: Math.ceil(source.height / 2 ** STRIP_HALVINGS),
+    *readWindow(x, y, width, height, theme) {
+      return bytesOf(yield* averaged(source, STRIP_HALVINGS, { x, y, width, height }, theme));
+    },
+  };
+}
+
+/** As `averaged`, at a small part of the cost: one row of the source stands for two of the result. */
 export const sketched: typeof averaged = function* (source, halvings, box, theme) {
   const step = 2 ** halvings;
   const whole = blank(box.width, box.height);

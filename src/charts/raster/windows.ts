@@ -22,10 +22,9 @@ export interface RasterWindow {
 export function windowReader(image: RasterImage, chartId: string, whenBetter: () => void) {
   const built = new Map<ThemeName, Overviews>();
   const overviewsOf = (theme: ThemeName) => {
-    const overviews =
-      built.get(theme) ?? new Overviews(image, theme, chartId, blockStoreOf(chartId));
-    built.set(theme, overviews);
-    return overviews;
+    const store = blockStoreOf(chartId);
+    if (store && !built.has(theme)) built.set(theme, new Overviews(image, theme, chartId, store));
+    return built.get(theme);
   };
 
   return function* (facets: readonly Facet[], theme: ThemeName): Job<RasterWindow | null> {
@@ -49,11 +48,13 @@ export function windowReader(image: RasterImage, chartId: string, whenBetter: ()
 
     const fineEnough = (image.overviews ?? []).filter(({ width }) => image.width / width <= shrink);
     const own = plan(fineEnough.reduce<RasterLevel>((a, b) => (b.width < a.width ? b : a), image));
-    const { source, halvings, stepX, stepY, box, isQuick } = own.isQuick ? own : plan(image);
+    const overviews = own.isQuick ? undefined : overviewsOf(theme);
+    const { source, halvings, stepX, stepY, box, isQuick } = overviews ? plan(image) : own;
     if (!(box.width > 0 && box.height > 0)) return null;
-    const picture = isQuick
-      ? yield* averaged(source, halvings, box, theme)
-      : yield* overviewsOf(theme).read(halvings, box, whenBetter);
+    const picture =
+      overviews && !isQuick
+        ? yield* overviews.read(halvings, box, whenBetter)
+        : yield* averaged(source, halvings, box, theme);
     return { picture, x: box.x * stepX, y: box.y * stepY, stepX, stepY };
   };
 }

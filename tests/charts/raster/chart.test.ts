@@ -3,6 +3,7 @@ import { chartsLayer } from "@/charts/quilt/layer";
 import { keepOverviewsOf } from "@/charts/raster/blockStore";
 import { rasterChart } from "@/charts/raster/chart";
 import { rasterOutline } from "@/charts/raster/outline";
+import { averaged, halve } from "@/charts/raster/reduce";
 import { repaints } from "@/charts/repaint";
 import { chartStyle } from "@/charts/style";
 import { latAtY, lonAtX, worldX, worldY } from "@/geo/mercator";
@@ -171,3 +172,12 @@ test("overviews keep thin lines, resume, mend and go with the chart", async () =
   await keepOverviewsOf(() => false);
   expect(await fileStore.list("overviews")).toEqual([]);
 }, 60_000);
+
+test("many halvings in stages give what they give one by one", async () => {
+  const [size, halvings] = [333, 6];
+  const image = imageAt(HERE, { size, colour: (x, y) => ((x * y) % 7 < 2 ? BLACK : WHITE) });
+  let expected = await runJob(averaged(image, 0, { x: 0, y: 0, width: size, height: size }, "day"));
+  for (let i = 0; i < halvings; i++) expected = halve(expected);
+  const box = { x: 0, y: 0, width: 6, height: 6 };
+  expect(await runJob(averaged(image, halvings, box, "day"))).toEqual(expected);
+});

@@ -1,11 +1,25 @@
-import { Unzlib } from "fflate";
+import { Unzlib, unzlibSync } from "fflate";
 
 import { type Decoder, piecewise } from "@/charts/geotiff/codecs/decoder";
+import type { Layout } from "@/charts/geotiff/layout";
 
 /** Fed in small pieces, a damaged stream cannot swell by more than 4 MB at a time. */
 const PIECE_BYTES = 4096;
 
-export function deflateDecoder(input: Uint8Array): Decoder {
+/** A block of one band is inflated in place, since a stream's buffers cost more than its work. */
+export function deflateDecoder(input: Uint8Array, { bandRows, blockHeight }: Layout): Decoder {
+  if (bandRows < blockHeight) return streamed(input);
+  return (out) => {
+    try {
+      return unzlibSync(input, { out }).length;
+    } catch {
+      // Only a stream tells how much came before the fault.
+      return streamed(input)(out);
+    }
+  };
+}
+
+function streamed(input: Uint8Array): Decoder {
   const pieces: Uint8Array[] = [];
   const inflater = new Unzlib((piece) => pieces.push(piece));
   let at = 0;

@@ -1,4 +1,6 @@
 import { writeFile } from "node:fs/promises";
+import type { SkImage } from "@shopify/react-native-skia";
+import { PNG } from "pngjs";
 
 import { InputError } from "@/bytes/errors";
 import { baseChartLayer } from "@/charts/base/layer";
@@ -10,6 +12,7 @@ import { openInputs } from "@/cli/inputs";
 import { aboutFile, runWithProgress } from "@/cli/output";
 import type { GeoPoint } from "@/geo/position";
 import { cameraAt, Projection, type Size } from "@/map/camera";
+import { RGBA_8888, UNPREMULTIPLIED } from "@/map/skiaEnums";
 import { snapshot } from "@/map/snapshot";
 import { openAsset } from "@/platform/assets";
 import type { ThemeName } from "@/ui/themeName";
@@ -44,7 +47,20 @@ export async function render(paths: string[], options: RenderOptions): Promise<v
     timeMs: weather?.timeMs ?? 0,
   };
   const image = await runWithProgress("Drawing", snapshot(layers, scene));
-  await writeFile(options.out, image.encodeToBytes());
+  await writeFile(options.out, pngOf(image));
+}
+
+/** Skia's encoder takes five times as long here, and a chart's flat colours pack better unfiltered. */
+function pngOf(image: SkImage): Buffer {
+  const size = { width: image.width(), height: image.height() };
+  const rgba = image.readPixels(0, 0, {
+    ...size,
+    colorType: RGBA_8888,
+    alphaType: UNPREMULTIPLIED,
+  });
+  if (!rgba) throw new Error("No memory to save the picture");
+  const picture = Object.assign(new PNG(), size, { data: rgba });
+  return PNG.sync.write(picture, { filterType: 0, deflateLevel: 6, deflateStrategy: 0 });
 }
 
 async function quiltOf(paths: string[], options: ProtectionOptions) {

@@ -10,7 +10,6 @@ import { openPolar } from "@/cli/polar";
 import type { LandSource } from "@/geo/land";
 import type { GeoPoint } from "@/geo/position";
 import { openAsset } from "@/platform/assets";
-import { writeGpx } from "@/routes/gpx/write";
 import { findRoute } from "@/routing/engine/findRoute";
 import { forecastSources } from "@/routing/engine/forecastWind";
 import { geoJsonLand } from "@/routing/engine/land/geoJson";
@@ -78,6 +77,7 @@ export async function printRoute(options: RouteOptions): Promise<void> {
 
 async function saveGpx(path: string, { points, state }: RoutingResult): Promise<void> {
   if (points.length === 0) return;
+  const { writeGpx } = await import("@/routes/gpx/write");
   const name = state === "done" ? "Weather route" : "Weather route (stops short)";
   await aboutFile(path, () => writeFile(path, writeGpx({ routes: [{ name, points }] })));
 }

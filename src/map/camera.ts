@@ -35,6 +35,11 @@ export function cameraAt({ lat, lon }: GeoPoint, zoom: number, upDeg = 0): Camer
   return { x: worldX(lon), y: worldY(lat), zoom, upDeg };
 }
 
+/** The N of "1:N" at a latitude and a zoom. */
+export function scaleAtZoom(lat: number, zoom: number): number {
+  return new Projection(cameraAt({ lat, lon: 0 }, zoom), { width: 1, height: 1 }).scaleDenominator;
+}
+
 /** The north-up camera that shows the whole box in an area of the given size. */
 export function cameraFitting(box: Bbox, { width, height }: Size): Camera {
   const spanX = bboxWidthDeg(box) / 360;

@@ -74,7 +74,7 @@ export function feedPractice(state: PracticeState | null): void {
   refreshLive();
 }
 
-export function refreshLive(): void {
+function refreshLive(): void {
   const boat = boatNow();
   const { twdDeg, twsKn } = startWind;
   const { setDeg, driftKn } = startCurrent;

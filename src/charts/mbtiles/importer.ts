@@ -7,7 +7,7 @@ import { statedBounds, wordsOf } from "@/charts/mbtiles/metadata";
 import { type Survey, surveyTiles } from "@/charts/mbtiles/survey";
 import { causeOf } from "@/files/dispatch";
 import type { FoundFile } from "@/files/unwrap";
-import { cameraAt, Projection } from "@/map/camera";
+import { scaleAtZoom } from "@/map/camera";
 import { awaited, stage } from "@/jobs/job";
 import { filtered } from "@/jobs/lists";
 
@@ -64,12 +64,7 @@ function chartsOf(name: string, file: ChartFile, survey: Survey): ChartInfo[] {
 
   return bands.map(({ deepest, shallowest, footprint }, i) => {
     const { bbox, coverage } = outlineOf(footprint, statedBounds(metadata));
-    const middle = { lat: (bbox[0] + bbox[2]) / 2, lon: 0 };
-    const scaleAt = (zoom: number) =>
-      Math.round(
-        new Projection(cameraAt(middle, 1), { width: 1, height: 1 }).scaleDenominator /
-          2 ** (zoom - 1),
-      );
+    const scaleAt = (zoom: number) => Math.round(scaleAtZoom((bbox[0] + bbox[2]) / 2, zoom));
     return {
       ...failedChart("mbtiles", i ? `${name} (zoom ${deepest})` : name, ""),
       status: "ready",

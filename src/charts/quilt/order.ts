@@ -5,7 +5,7 @@ import { type ChartChoice, chartChoice } from "@/charts/style";
 import { clamp } from "@/geo/clamp";
 import { worldX, worldY } from "@/geo/mercator";
 import type { GeoPoint } from "@/geo/position";
-import { cameraAt, MAX_ZOOM, Projection } from "@/map/camera";
+import { MAX_ZOOM, scaleAtZoom } from "@/map/camera";
 import type { TileAddress } from "@/map/tiles";
 
 /** A chart is at its best when shown this many times smaller than it was made for. */
@@ -18,10 +18,6 @@ const PREFERRED_LEAD = 3.5;
 const MAX_REDUCTION = 24;
 /** A raster is cheap from its overviews, and a whole large sheet on a phone is this much smaller. */
 const MAX_RASTER_REDUCTION = 64;
-
-function scaleAtZoom(lat: number, zoom: number): number {
-  return new Projection(cameraAt({ lat, lon: 0 }, zoom), { width: 1, height: 1 }).scaleDenominator;
-}
 
 /** Taken at the chart's own middle, so that all tiles of a zoom agree and panning changes nothing. */
 export function shownScale({ bbox }: ChartInfo, zoom: number): number {

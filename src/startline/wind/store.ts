@@ -21,7 +21,7 @@ import { HOUR_MS, SECOND_MS } from "@/units/measures";
 import { isKnown } from "@/units/missing";
 
 /** A wind or current that was set longer ago belongs to another day's racing, and is not used. */
-export const EXPIRES_MS = 8 * HOUR_MS;
+const EXPIRES_MS = 8 * HOUR_MS;
 /** Each tack upsets a worked-out current for a while, and a tide changes slowly. */
 const CURRENT_DAMPING_S = 30;
 const SHIFT_EVERY_MS = 5 * SECOND_MS;

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { readFile, rm, stat } from "node:fs/promises";
 
 import { InputError, messageOf } from "@/bytes/errors";
-import { cameraAt, Projection } from "@/map/camera";
+import { scaleAtZoom } from "@/map/camera";
 import type { HarbourCharts, Listing, SourceContext } from "@/server/harbours/harbourCharts";
 import { type TileLocator, wmsLocator, xyzLocator } from "@/server/harbours/sources/tilesAddress";
 import { fetchPicture, pacer } from "@/server/harbours/sources/tilesFetch";
@@ -95,15 +95,13 @@ export function tileCharts(settings: TileSettings, { log }: SourceContext): Harb
 function listingOf(harbour: ListedHarbour, list: HarbourList, url: string): Listing {
   const { id, name, country = null, bounds, maxZoom, editionDate = list.editionDate } = harbour;
   const { service, attribution, licence } = list;
-  const middle = cameraAt({ lat: (bounds[0] + bounds[2]) / 2, lon: 0 }, 1);
-  const { scaleDenominator } = new Projection(middle, { width: 1, height: 1 });
   const recipe = JSON.stringify([url, service, harbour, attribution, licence, editionDate]);
   return {
     id,
     name,
     country,
     bbox: bounds,
-    scale: Math.round(scaleDenominator / 2 ** (maxZoom - 1)),
+    scale: Math.round(scaleAtZoom((bounds[0] + bounds[2]) / 2, maxZoom)),
     editionDate,
     sizeBytes: null,
     format: "mbtiles",

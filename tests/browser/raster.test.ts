@@ -4,7 +4,8 @@ import { corpusPath, describeCorpus } from "@tests/support/corpus";
 
 const CHARTS = [
   ["13283_2.KAP", /13283_2|PORTSMOUTH/i, { lat: 43.078, lon: -70.735 }, 16],
-  ["derived_utm_deflate.tif", /derived_utm/, { lat: 20.7417, lon: -156.883 }, 16],
+  // In JPEG, since each platform has its own way to the decoder.
+  ["derived_rgb_jpeg.tif", /derived_rgb/, { lat: 20.7417, lon: -156.883 }, 16],
 ];
 
 describeBrowser("raster charts", () => {

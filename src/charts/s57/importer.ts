@@ -26,7 +26,8 @@ interface Offer {
   title: string | null;
   from: FoundFile;
   parts: CellPart[];
-  faults: string[];
+  /** Files that could not be read. `update` is the number that ends the name. */
+  faults: { message: string; update: number }[];
 }
 
 export const s57Importer: ChartImporter = {
@@ -70,7 +71,10 @@ function* gather(exchange: ExchangeSet, cellFiles: FoundFile[]): Job<Offer[]> {
       offer.title ??= exchange.titleOf(found);
     } catch (error) {
       const name = baseName(found.name);
-      const fault = `${name} was not read. ${causeOf(error)}`;
+      const fault = {
+        message: `${name} was not read. ${causeOf(error)}`,
+        update: Number(name.slice(-3)),
+      };
       offerFor(name.replace(/\.[^.]*$/, "").toUpperCase(), found).faults.push(fault);
     }
     yield to;
@@ -85,7 +89,7 @@ function* merge(
   exchange: ExchangeSet,
   shelf: Shelf,
 ): Job<ChartInfo | undefined> {
-  const faults = [...offer.faults];
+  const faults = offer.faults.map(({ message }) => message);
   const held = yield* partsOf(old?.files ?? [], shelf.openFile);
   // Where two are equal the offered one goes first, so importing again mends a damaged copy.
   const parts = [...offer.parts, ...held];
@@ -112,6 +116,12 @@ function* merge(
   }
 
   if (standing) {
+    // The chart is now known to be behind, which must outlast the import's message.
+    const lost = offer.faults.filter(({ update }) => update > (standing.updateNumber ?? 0));
+    if (lost.length > 0) {
+      const warnings = new Set([...standing.warnings, ...lost.map(({ message }) => message)]);
+      return { ...standing, warnings: [...warnings] };
+    }
     const kept = `Edition ${standing.edition}, update ${standing.updateNumber}, stays installed.`;
     shelf.tell(offer.name, `${faults.join(" ") || "Nothing newer was in these files."} ${kept}`);
     return undefined;

@@ -102,6 +102,18 @@ describeCorpus("the chart library", () => {
     expect(only()).toMatchObject({ status: "ready", updateNumber: 5, warnings: [] });
   });
 
+  test("an unreadable update leaves a warning until a good copy comes, unless it is held", async () => {
+    await importFiles(boston(0, 1));
+    const page = (number) => [outside(`US5BOSCD.00${number}`, text("<html>Sign in</html>"))];
+    expect(await messages(page(1))).toMatch(/update 1, stays/);
+    expect(only().warnings).toEqual([]);
+    await importFiles(page(2));
+    expect(await messages(page(2))).toMatch(/US5BOSCD.002 was not read/);
+    expect(only().warnings).toEqual([expect.stringMatching(/^US5BOSCD.002 was not read/)]);
+    await importFiles(boston(2));
+    expect(only()).toMatchObject({ updateNumber: 2, warnings: [] });
+  });
+
   test("two imports at once build on each other", async () => {
     await Promise.all([importFiles(boston(0, 1)), importFiles(boston(2, 3))]);
     expect(only().updateNumber).toBe(3);

@@ -12,6 +12,8 @@ export interface JobOptions {
   /** "task" by default. */
   priority?: (typeof PRIORITIES)[number];
   signal?: AbortSignal;
+  /** Starts before the next frame, unless other jobs are waiting. For the answer to an input. */
+  atOnce?: boolean;
   /** Called at most once a slice. */
   onProgress?: (fraction: number) => void;
 }
@@ -32,6 +34,7 @@ let pausedMs = 0;
 let slices = 0;
 
 export function runJob<T>(job: Job<T>, options: JobOptions = {}): Promise<T> {
+  if (options.atOnce && !scheduled) sliceEnd = performance.now() + SLICE_MS;
   return new Promise<T>((resolve, reject) => enqueue({ ...options, job, resolve, reject }));
 }
 

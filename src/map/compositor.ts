@@ -64,7 +64,8 @@ export class Compositor {
     const sameView = before?.projection === scene.projection && before.theme === scene.theme;
     for (const slot of this.slots) {
       if (!sameView || (slot.layer.followsTime && before.timeMs !== scene.timeMs)) {
-        this.refresh(slot);
+        // What is quick to prepare is then in the next frame, and is not recorded twice.
+        this.refresh(slot, true);
       }
     }
   }
@@ -77,13 +78,13 @@ export class Compositor {
     }
   }
 
-  private refresh(slot: Slot): void {
+  private refresh(slot: Slot, atOnce = false): void {
     slot.needsPreparing = true;
     this.redraw(slot);
-    if (!slot.preparing) void this.prepare(slot);
+    if (!slot.preparing) void this.prepare(slot, atOnce);
   }
 
-  private async prepare(slot: Slot): Promise<void> {
+  private async prepare(slot: Slot, atOnce: boolean): Promise<void> {
     const { layer } = slot;
     const preparation = {
       show: () => this.redraw(slot),
@@ -95,12 +96,13 @@ export class Compositor {
     while (layer.prepare && this.scene && slot.needsPreparing) {
       slot.needsPreparing = false;
       try {
-        await runJob(layer.prepare(this.scene, preparation), { priority: "screen" });
+        await runJob(layer.prepare(this.scene, preparation), { priority: "screen", atOnce });
         this.note(slot, "prepare", undefined);
       } catch (error) {
         this.note(slot, "prepare", messageOf(error));
       }
       this.redraw(slot);
+      atOnce = false;
     }
     slot.preparing = false;
   }

@@ -17,8 +17,8 @@ const graphics = {
 const projection = new Projection(cameraAt({ lat: 50, lon: 0 }, 8), { width: 10, height: 10 });
 const scene = { graphics, projection, pixelRatio: 1, theme: "day", timeMs: 0 };
 
-function compose(layers) {
-  const host = { present: jest.fn(), report: jest.fn(), nextFrame: setImmediate };
+function compose(layers, nextFrame = setImmediate) {
+  const host = { present: jest.fn(), report: jest.fn(), nextFrame };
   const compositor = new Compositor(layers, host);
   const rest = async () => {
     do await new Promise((resolve) => setTimeout(resolve, 2));
@@ -52,6 +52,18 @@ test("a layer that keeps clear of the chart's text is drawn again when that arri
   arrive();
   await rest();
   expect(seen).toEqual([grid]);
+});
+
+test("what is quick to prepare for a new view is recorded once, even when the frame comes first", async () => {
+  const layer = { title: "Chart", *prepare() {}, draw: jest.fn() };
+  const { compositor, rest } = compose(
+    [layer],
+    (then) => void Promise.resolve().then(() => process.nextTick(then)),
+  );
+  await new Promise((resolve) => setTimeout(resolve, 30));
+  compositor.show(scene);
+  await rest();
+  expect(layer.draw).toHaveBeenCalledTimes(1);
 });
 
 test("a burst of scenes ends with the newest prepared", async () => {

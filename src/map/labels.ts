@@ -1,5 +1,4 @@
 import type { SkCanvas, SkFont } from "@shopify/react-native-skia";
-import { LRUCache } from "lru-cache";
 
 import type { ScreenPoint } from "@/map/camera";
 import type { Box, Graphics, Typefaces } from "@/map/graphics";
@@ -63,8 +62,6 @@ const DIRECTIONS: Record<LabelSide, readonly [number, number]> = {
   below: [0, 1],
 };
 
-const widths = new LRUCache<string, number>({ max: 4000 });
-
 /**
  * Upright text with a halo, for one drawing of a layer. First come, first placed: to keep labels
  * still while panning, offer them in an order that does not depend on the view, and include those
@@ -82,9 +79,7 @@ export class Labels {
     const { canvas, graphics } = this;
     const { size, weight = "regular", sides = ["centre"], gap = 0, haloWidth = HALO_WIDTH } = style;
     const font = graphics.font(size, weight);
-    const key = `${weight} ${size} ${text}`;
-    let width = widths.get(key);
-    if (width === undefined) widths.set(key, (width = widthOf(text, font)));
+    const width = widthOf(text, font);
     for (const side of sides) {
       const [dx, dy] = DIRECTIONS[side];
       const x = at.x + dx * (gap + width / 2);
@@ -104,9 +99,20 @@ export function boxAround({ x, y }: ScreenPoint, width: number, height = width):
   return { x: x - width / 2, y: y - height / 2, width, height };
 }
 
+const letterWidths = new WeakMap<SkFont, Map<string, number>>();
+
 /** Not `getTextWidth`, which on the phone rounds down at every letter. */
 export function widthOf(text: string, font: SkFont): number {
-  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+  let known = letterWidths.get(font);
+  if (!known) letterWidths.set(font, (known = new Map()));
+  let sum = 0;
+  for (const letter of text) {
+    let width = known.get(letter);
+    if (width === undefined)
+      known.set(letter, (width = font.getGlyphWidths(font.getGlyphIDs(letter))[0] ?? 0));
+    sum += width;
+  }
+  return sum;
 }
 
 function cellsOf({ x, y, width, height }: Box): number[] {

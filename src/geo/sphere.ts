@@ -35,9 +35,9 @@ export function travel(from: GeoPoint, courseDeg: number, lengthM: number): GeoP
   return { lat: Math.asin(sinEnd) * DEGREES, lon: wrap180(from.lon + dLon * DEGREES) };
 }
 
-const ARC_STEPS = 64;
+export const ARC_STEPS = 64;
 
-export function greatCircleTrack(from: GeoPoint, to: GeoPoint): GeoPoint[] {
-  const [courseDeg, stepM] = [bearingDeg(from, to), distanceM(from, to) / ARC_STEPS];
-  return Array.from({ length: ARC_STEPS + 1 }, (_, i) => travel(from, courseDeg, i * stepM));
+export function greatCircleTrack(from: GeoPoint, to: GeoPoint, steps = ARC_STEPS): GeoPoint[] {
+  const [courseDeg, stepM] = [bearingDeg(from, to), distanceM(from, to) / steps];
+  return Array.from({ length: steps + 1 }, (_, i) => travel(from, courseDeg, i * stepM));
 }

@@ -1,12 +1,13 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { subscribe } from "valtio/vanilla";
 
+import type { GeoPoint } from "@/geo/position";
 import { chartText } from "@/map/chartText";
 import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
-import { drawTracks } from "@/map/polyline";
+import { arcsOnScreen, drawScreenLines } from "@/map/polyline";
 import { routeLibrary } from "@/routes/library";
-import { routeDisplay, routeFocus, shownRoutes, shownWaypoints, trackOf } from "@/routes/onChart";
+import { routeDisplay, routeFocus, shownRoutes, shownWaypoints } from "@/routes/onChart";
 import { pointsOf } from "@/routes/store";
 import { PALETTES } from "@/ui/palettes";
 
@@ -25,9 +26,10 @@ export const routesLayer: MapLayer = {
   draw(canvas, scene) {
     const { graphics } = scene;
     const { accent, card, danger } = PALETTES[scene.theme];
-    const stroke = (points: Parameters<typeof trackOf>[0], color: string, width: number) => {
+    const stroke = (points: readonly GeoPoint[], color: string, width: number) => {
       const paints = [graphics.stroke(card, width + 3), graphics.stroke(color, width)];
-      if (points.length > 1) drawTracks(canvas, scene, [trackOf(points)], ...paints);
+      if (points.length > 1)
+        drawScreenLines(canvas, scene, [arcsOnScreen(scene.projection, points)], ...paints);
     };
     for (const route of shownRoutes()) {
       const { id, activeLeg } = route;

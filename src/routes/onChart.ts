@@ -4,7 +4,7 @@ import type { GeoPoint } from "@/geo/position";
 import { squaredGapToSegment } from "@/geo/segment";
 import { distanceM, greatCircleTrack } from "@/geo/sphere";
 import type { Projection, ScreenPoint } from "@/map/camera";
-import { trackOnScreen } from "@/map/polyline";
+import { arcsOnScreen } from "@/map/polyline";
 import { routeLibrary } from "@/routes/library";
 import type { Route, Waypoint } from "@/routes/tables";
 import { pointsOf } from "@/routes/store";
@@ -57,7 +57,7 @@ export function waypointNear(at: GeoPoint, projection: Projection): Waypoint | u
 export function routeNear(at: GeoPoint, projection: Projection): Route | undefined {
   const tap = projection.toScreen(at);
   return nearest(shownRoutes(), REACH_POINTS.line, (route) => {
-    const line = trackOnScreen(projection, trackOf(pointsOf(route)));
+    const line = arcsOnScreen(projection, pointsOf(route));
     return line.slice(1).reduce((gap, to, i) => Math.min(gap, gapTo(tap, line[i], to)), Infinity);
   });
 }

@@ -1,6 +1,10 @@
+import fc from "fast-check";
+
+import { squaredGapToSegment } from "@/geo/segment";
+import { greatCircleTrack, travel } from "@/geo/sphere";
 import { cameraAt, cameraFitting, Projection } from "@/map/camera";
 import { between, dragged, offsetInView, zoomedAbout } from "@/map/motion";
-import { trackOnScreen } from "@/map/polyline";
+import { arcsOnScreen, trackOnScreen } from "@/map/polyline";
 import { barCover, buttonCover, centreOn, mapView, placeInSight, showArea } from "@/map/store";
 import { sheetCover } from "@/ui/sheetCover";
 
@@ -114,4 +118,30 @@ describe("under the controls", () => {
       });
     },
   );
+});
+
+test("a leg in view keeps to its great circle, in few pieces where it is small", () => {
+  const whole = (min, max) => fc.integer({ min, max });
+  const view = fc.tuple(
+    whole(-75, 75),
+    whole(-180, 180),
+    whole(0, 359),
+    whole(1, 900),
+    whole(2, 12),
+    whole(0, 64),
+  );
+  fc.assert(
+    fc.property(view, ([lat, lon, courseDeg, km, zoom, along]) => {
+      const ends = [{ lat, lon }, travel({ lat, lon }, courseDeg, 1000 * km)];
+      const projection = new Projection(cameraAt(greatCircleTrack(...ends)[along], zoom), size);
+      const line = arcsOnScreen(projection, ends);
+      const gaps = line
+        .slice(1)
+        .map(({ x, y }, i) => squaredGapToSegment(200 - x, 400 - y, line[i].x - x, line[i].y - y));
+      expect(Math.sqrt(Math.min(...gaps))).toBeLessThan(0.25);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+  const leg = [berth, travel(berth, 90, 20_000)];
+  expect(arcsOnScreen(new Projection(cameraAt(berth, 7), size), leg)).toHaveLength(2);
 });

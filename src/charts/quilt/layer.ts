@@ -43,6 +43,8 @@ interface ShownMarks {
 
 /** Tiles come first, but water that looks finished must not go longer than this without its dangers. */
 const MARKS_WAIT_MS = 600;
+/** From this much farther out, the last view's marks would be one heap, and slow to lay out. */
+const HEAP_LEVELS = 3;
 
 let layerCount = 0;
 
@@ -53,7 +55,7 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
   const failures = new Map<ChartInfo, string>();
   let failuresRevision = feed.revision();
   let failureCount = 0;
-  let shown: { key: string; charts: ShownMarks[] } | undefined;
+  let shown: { key: string; zoom: number; charts: ShownMarks[] } | undefined;
   /** When the view first changed from the one that the marks are for. */
   let behindSinceMs: number | undefined;
   const marksAreDue = () => performance.now() - (behindSinceMs ?? Infinity) > MARKS_WAIT_MS;
@@ -131,7 +133,7 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
         if (place < inView.length - 1) bytes += chart.bytes;
       });
     }
-    shown = { key, charts };
+    shown = { key, zoom: scene.projection.camera.zoom, charts };
     behindSinceMs = undefined;
     preparation.show();
     return bytes <= OPEN_CHART_BYTES;
@@ -177,7 +179,7 @@ export function chartsLayer(feed: ChartsFeed): MapLayer {
     draw(canvas, scene) {
       const key = keyOf(scene);
       drawTiles(canvas, { key }, scene);
-      if (shown?.key !== key) return;
+      if (shown?.key !== key || shown.zoom - scene.projection.camera.zoom > HEAP_LEVELS) return;
       const labels = new Labels(canvas, scene.graphics);
       chartText.keep(scene.projection, name, labels.grid);
       for (const { marks, isShown } of shown.charts)

@@ -2,7 +2,7 @@ import type { ChartMarks, ChartStyle, ChartDisplay } from "@/charts/chart";
 import { SECTOR_REACH_POINTS } from "@/charts/s52/aids/sectors";
 import { safetyContourM } from "@/charts/s52/depth";
 import { edgesOf, type Spot, spotsAlong, spotsInWindow } from "@/charts/s52/marksAnchors";
-import { type DrawList, type ListedMark, marksOf } from "@/charts/s52/marksDraw";
+import { type DrawList, type ListedMark, readyMarks } from "@/charts/s52/marksDraw";
 import { type FeatureMark, planMark } from "@/charts/s52/marksPlan";
 import { cellSoundings, type Sounding, thinSoundings } from "@/charts/s52/soundings";
 import { graceOf, isShownAt, SCAMIN_GRACE, SOUNDING_GRACE } from "@/charts/s52/visibility";
@@ -135,5 +135,5 @@ export function* drawListOf(
 }
 
 export function* cellMarks(cell: Cell, scene: Scene, view: ChartDisplay): Job<ChartMarks> {
-  return marksOf(yield* drawListOf(cell, scene, view));
+  return yield* readyMarks(yield* drawListOf(cell, scene, view), scene);
 }

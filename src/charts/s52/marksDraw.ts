@@ -12,9 +12,11 @@ import {
 import { s52Colour } from "@/charts/s52/palette";
 import type { Sounding } from "@/charts/s52/soundings";
 import { type PlacedSymbol, symbolAtlas } from "@/charts/s52/symbolAtlas";
+import type { Job } from "@/jobs/job";
 import type { Projection, ScreenPoint } from "@/map/camera";
 import type { Box } from "@/map/graphics";
 import { boxAround, type CollisionGrid } from "@/map/labels";
+import type { Scene } from "@/map/layer";
 
 export interface ListedMark {
   mark: FeatureMark;
@@ -60,6 +62,16 @@ function placeSoundings(
     if (take(boxAround(at, symbol.sizePoints - 2, 10))) placed.push({ symbol, x: at.x, y: at.y });
   }
   return placed;
+}
+
+/** The marks, with the symbols that the scene shows already rasterised. */
+export function* readyMarks(list: DrawList, scene: Scene): Job<ChartMarks> {
+  const locate = locator(scene.projection, () => true, 0);
+  yield* symbolAtlas(scene.graphics).prepare(scene, [
+    ...list.marks.flatMap(({ mark, spots }) => (spots.some(locate) ? mark.symbols : [])),
+    ...list.soundings.filter(locate).map(({ symbol }) => symbol),
+  ]);
+  return marksOf(list);
 }
 
 export function marksOf(list: DrawList): ChartMarks {
@@ -128,7 +140,9 @@ export function marksOf(list: DrawList): ChartMarks {
         const styles =
           caption.rank >= VITAL_RANK ? [style, { ...style, gap: style.gap + 11 }] : [style];
         const at = places.find((place) => styles.some((each) => labels.place(text, place, each)));
-        if (at) written.set(text, [...others, at]);
+        if (!at) return;
+        others.push(at);
+        written.set(text, others);
       };
       queue.filter(({ caption }) => caption.rank >= VITAL_RANK).forEach(write);
       const locate = locator(scene.projection, isShown, SECTOR_REACH_POINTS);

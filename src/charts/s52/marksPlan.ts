@@ -31,6 +31,8 @@ export interface FeatureMark {
   role: "aid" | "light" | "danger" | "other";
   /** Higher is drawn on top. */
   priority: number;
+  /** Of a danger. Where they crowd, the one with the least is drawn. */
+  depthM?: number;
   symbols: ChartSymbol[];
   sectors: LightSectors | null;
   captions: Caption[];
@@ -57,8 +59,15 @@ type Look = Pick<FeatureMark, "role" | "priority" | "symbols" | "captions"> & Pa
 function lookOf(feature: Feature, cell: Cell, style: ChartStyle): Look | null {
   if (isDanger(feature)) {
     // Above other points and below the aids that mark it, with the shoalest on top.
-    const priority = 7.5 - Math.atan(worstDepthM(feature)) / 4;
-    return { role: "danger", priority, symbols: dangerSymbols(feature, style), captions: [] };
+    const depthM = worstDepthM(feature);
+    const priority = 7.5 - Math.atan(depthM) / 4;
+    return {
+      role: "danger",
+      priority,
+      depthM,
+      symbols: dangerSymbols(feature, style),
+      captions: [],
+    };
   }
   const symbols = aidSymbols(feature, cell);
   if (symbols && feature.class === "LIGHTS") {

@@ -1,4 +1,3 @@
-import { worstDepthM } from "@/charts/s52/dangers";
 import type { FeatureMark } from "@/charts/s52/marksPlan";
 import type { ScreenPoint } from "@/map/camera";
 import type { Box } from "@/map/graphics";
@@ -40,7 +39,7 @@ const isIslet = ({ feature, extent }: FeatureMark) => feature.class === "LNDARE"
 
 /** All dangers in safe water have one priority, above the rest. */
 function worstFirst({ mark: a }: Standing, { mark: b }: Standing): number {
-  return b.priority - a.priority || worstDepthM(a.feature) - worstDepthM(b.feature) || 0;
+  return b.priority - a.priority || (a.depthM ?? 0) - (b.depthM ?? 0) || 0;
 }
 
 /** Leaves out each danger that would overprint a worse one, and each islet that would another. */

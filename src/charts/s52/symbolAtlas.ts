@@ -4,6 +4,7 @@ import { SHARE_BYTES } from "@/bytes/cache";
 import { s52Colour } from "@/charts/s52/palette";
 import type { ChartSymbol, ColourOf } from "@/charts/s52/symbol";
 import { RADIANS } from "@/geo/position";
+import type { Job } from "@/jobs/job";
 import type { ScreenPoint } from "@/map/camera";
 import type { Graphics } from "@/map/graphics";
 import type { Scene } from "@/map/layer";
@@ -45,6 +46,17 @@ export class SymbolAtlas {
 
   constructor(private readonly graphics: Graphics) {}
 
+  /** Rasterises the new ones between pauses, which a first view has hundreds of. */
+  *prepare(scene: Scene, symbols: readonly ChartSymbol[]): Job<void> {
+    this.adopt(scene);
+    for (const symbol of symbols) {
+      if (symbol.sizePoints > MAX_SPRITE_POINTS || this.sprites.has(symbol.key)) continue;
+      if (this.pages.length >= MAX_PAGES) return;
+      this.spriteOf(symbol);
+      yield;
+    }
+  }
+
   /** Draws in the order given. Symbols that never overlap may go in any, which takes fewer calls. */
   draw(canvas: SkCanvas, scene: Scene, placed: readonly PlacedSymbol[], anyOrder = false): void {
     this.adopt(scene);
@@ -52,6 +64,8 @@ export class SymbolAtlas {
     const batches: { page: Page | null; members: PlacedSymbol[] }[] = [];
     for (const member of placed) {
       const { symbol } = member;
+      if (!scene.projection.holds(member, Math.max(symbol.sizePoints, symbol.heightPoints ?? 0)))
+        continue;
       const page = symbol.sizePoints > MAX_SPRITE_POINTS ? null : this.spriteOf(symbol).page;
       const batch = anyOrder ? batches.find((each) => each.page === page) : batches.at(-1);
       if (batch?.page === page) batch.members.push(member);

@@ -9,17 +9,11 @@ import { pictureOf, sceneOf } from "@tests/support/drawing";
 const symbol = sketch("block", 12, solid(square(2)));
 
 test("of crowded dangers the worst stays", () => {
-  const danger = (x, VALSOU, priority = 7) => ({
-    mark: { role: "danger", priority, symbols: [symbol], feature: { attributes: { VALSOU } } },
+  const danger = (x, depthM, priority = 7) => ({
+    mark: { role: "danger", priority, symbols: [symbol], depthM, feature: {} },
     places: [{ x, y: 0 }],
   });
-  const all = [
-    danger(0, "3"),
-    danger(4, "1"),
-    danger(50, "0"),
-    danger(54, "4", 8),
-    danger(99, "9"),
-  ];
+  const all = [danger(0, 3), danger(4, 1), danger(50, 0), danger(54, 4, 8), danger(99, 9)];
   expect(thinDangers(all)).toEqual([all[1], all[3], all[4]]);
 });
 

@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { InBatches } from "@/ui/InBatches";
 import { Text } from "@/ui/Text";
 import { radii, spacing } from "@/ui/theme";
 import { useAppearance } from "@/ui/useAppearance";
@@ -23,14 +24,16 @@ export function Section({ title, footer, padded, children }: SectionProps) {
         </Text>
       )}
       <View style={[styles.card, padded && styles.padded, { backgroundColor: colors.card }]}>
-        {Children.toArray(children).map((child, index) => (
-          <Fragment key={isValidElement(child) ? child.key : index}>
-            {index > 0 && !padded && (
-              <View style={[styles.line, { backgroundColor: colors.separator }]} />
-            )}
-            {child}
-          </Fragment>
-        ))}
+        <InBatches>
+          {Children.toArray(children).map((child, index) => (
+            <Fragment key={isValidElement(child) ? child.key : index}>
+              {index > 0 && !padded && (
+                <View style={[styles.line, { backgroundColor: colors.separator }]} />
+              )}
+              {child}
+            </Fragment>
+          ))}
+        </InBatches>
       </View>
       {!!footer && (
         <Text variant="caption" tone="secondary" style={styles.note}>

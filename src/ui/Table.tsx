@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { InBatches } from "@/ui/InBatches";
 import { wholeColumns } from "@/ui/tableColumns";
 import { Text } from "@/ui/Text";
 import { radii, spacing, TOUCH_SIZE } from "@/ui/theme";
@@ -55,23 +56,25 @@ export function Table({ header, rows, selectedRow, onPressRow }: TableProps) {
           <View role="row" style={styles.row}>
             {cells(header, true)}
           </View>
-          {rows.map((row, index) => (
-            <Pressable
-              key={index}
-              role="row"
-              focusable={!!onPressRow}
-              onPress={onPressRow && (() => onPressRow(index))}
-              style={({ pressed }) => [
-                styles.row,
-                { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator },
-                (index === selectedRow || (pressed && onPressRow)) && {
-                  backgroundColor: colors.accentFill,
-                },
-              ]}
-            >
-              {cells(row)}
-            </Pressable>
-          ))}
+          <InBatches>
+            {rows.map((row, index) => (
+              <Pressable
+                key={index}
+                role="row"
+                focusable={!!onPressRow}
+                onPress={onPressRow && (() => onPressRow(index))}
+                style={({ pressed }) => [
+                  styles.row,
+                  { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator },
+                  (index === selectedRow || (pressed && onPressRow)) && {
+                    backgroundColor: colors.accentFill,
+                  },
+                ]}
+              >
+                {cells(row)}
+              </Pressable>
+            ))}
+          </InBatches>
         </View>
       </ScrollView>
     </View>

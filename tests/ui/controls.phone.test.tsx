@@ -11,6 +11,7 @@ import { Icon } from "@/ui/Icon";
 import { Notice } from "@/ui/Notice";
 import { NoticeStack } from "@/ui/NoticeStack";
 import { NumberField } from "@/ui/NumberField";
+import { Section } from "@/ui/Section";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
 
@@ -127,4 +128,12 @@ test("a crowd of notices folds into a count, but never a danger or one that stay
   await show(1, "");
   await fireEvent.press(screen.getByText("3 more"));
   expect(shown()).toEqual(["No position", "Fewer", "Draught", "Credits", "Legend"]);
+});
+
+test("a long section shows its first rows at once, and then all of them", async () => {
+  const rows = Array.from({ length: 40 }, (_, i) => <Text key={i}>{`Row ${i}`}</Text>);
+  await render(<Section>{rows}</Section>);
+  expect(screen.getByText("Row 0")).toBeTruthy();
+  await screen.findByText("Row 39");
+  expect(screen.getAllByText(/^Row/)).toHaveLength(40);
 });

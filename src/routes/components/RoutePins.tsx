@@ -12,6 +12,7 @@ import { routeFocus } from "@/routes/onChart";
 import { changeWaypoint, insertPoint, pointsOf } from "@/routes/store";
 import { Floating } from "@/ui/Floating";
 import { Icon } from "@/ui/Icon";
+import { InBatches } from "@/ui/InBatches";
 import { LetterPin } from "@/ui/LetterPin";
 
 /** Pins closer than this would cover each other, so the later ones wait for a closer zoom. */
@@ -72,9 +73,9 @@ function Pins({ id }: { id: string }) {
     );
   });
   return (
-    <>
+    <InBatches>
       {middles}
       {pins}
-    </>
+    </InBatches>
   );
 }

@@ -1,13 +1,14 @@
 import { useSnapshot } from "valtio";
 
 import { MapPin } from "@/map/components/MapPin";
+import { InBatches } from "@/ui/InBatches";
 import { LetterPin } from "@/ui/LetterPin";
 import { corridorDraft, corridorEditing, spliceVia } from "@/weather/greatCircle/ask/draft";
 
 export function CorridorPins() {
   const { via } = useSnapshot(corridorDraft);
   if (!useSnapshot(corridorEditing).isOpen) return null;
-  return via.map((at, index) => (
+  const pins = via.map((at, index) => (
     <MapPin
       key={index}
       at={at}
@@ -18,4 +19,5 @@ export function CorridorPins() {
       <LetterPin letter={String(index + 1)} />
     </MapPin>
   ));
+  return <InBatches>{pins}</InBatches>;
 }

@@ -5,14 +5,14 @@ import { connectTcp } from "@tests/support/source";
 
 import { travel } from "@/geo/sphere";
 
-const HERE = { lat: 50, lon: -4 };
+export const HERE = { lat: 50, lon: -4 };
 const TARGETS = 2000;
 /** Each target reports every 10 s, as a ship under way does. */
 const ROUND_S = 10;
 
-function reportOf(i: number, second: number): string {
+export function reportOf(i: number, second: number, count = TARGETS): string {
   const ship = { mmsi: 235_000_000 + i, sogKn: 2 + (i % 17), cogDeg: (i * 71) % 360 };
-  const start = travel(HERE, i * 137.5, 18_000 * Math.sqrt((i + 1) / TARGETS));
+  const start = travel(HERE, i * 137.5, 18_000 * Math.sqrt((i + 1) / count));
   const at = travel(start, ship.cogDeg, (ship.sogKn * 1852 * second) / 3600);
   const name = second < 3 * ROUND_S ? vdm(namePayload(ship.mmsi, `VESSEL ${i}`)) : "";
   return vdm(positionPayload({ ...ship, ...at })) + name;

@@ -3,6 +3,7 @@ import { openApp } from "@tests/support/browser";
 import { chartSettled, viewChart } from "@tests/support/chart";
 import { amongTargets } from "@tests/measure/ais";
 import { importEveryKind } from "@tests/measure/imports";
+import { dragChart } from "@tests/measure/pan";
 import { routingTasksMs } from "@tests/measure/routing";
 import { fixToScreenMs } from "@tests/measure/startLine";
 import { longestTaskMs } from "@tests/measure/trace";
@@ -45,15 +46,7 @@ async function measure() {
     return (await read()) - before;
   };
   const longestTaskOf = (work) => longestTaskMs(app, work);
-  const pan = async () => {
-    await page.mouse.move(195, 300);
-    await page.mouse.down();
-    for (let frame = 1; frame <= PAN_FRAMES; frame++) {
-      await page.mouse.move(195 + 150 * Math.sin(frame / 30), 300 + 100 * Math.sin(frame / 45));
-      await page.evaluate(() => new Promise(requestAnimationFrame));
-    }
-    await page.mouse.up();
-  };
+  const pan = () => dragChart(app, PAN_FRAMES);
 
   const importTasksMs = await importEveryKind(app, longestTaskOf);
 

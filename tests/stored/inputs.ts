@@ -1,7 +1,6 @@
 // The files that the fixture's sailor imports, and the forecast and charts that its server offers.
 import { readFileSync, rmSync } from "node:fs";
 import path from "node:path";
-import { crc32, deflateSync } from "node:zlib";
 
 import { zipSync } from "fflate";
 
@@ -13,6 +12,7 @@ import { gridOf, message } from "@tests/support/grib";
 import { harmonicsText } from "@tests/support/harmonics";
 import { writeKap } from "@tests/support/kapWriter";
 import { writeMbtiles, TILES_TABLE } from "@tests/support/mbtiles";
+import { palettePng, writeGeoTiff } from "@tests/support/pictureFiles";
 import { permitFile, permitLine, protectedSet } from "@tests/support/s63";
 
 /** Four days of 3 m/s eastward and 4 m/s northward, times `strength`. */
@@ -43,25 +43,9 @@ export function cell(name, west, depthM) {
   return writeCell(features, { name, edition: 1 });
 }
 
-function png(colour) {
-  const chunk = (type, data) => {
-    const whole = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
-    whole.writeUInt32BE(data.length);
-    whole.writeUInt32BE(crc32(whole.subarray(4, -4)), whole.length - 4);
-    return whole;
-  };
-  return Buffer.concat([
-    Buffer.from("89504e470d0a1a0a", "hex"),
-    chunk("IHDR", Buffer.from("00000100000001000803000000", "hex")),
-    chunk("PLTE", Buffer.from(colour, "hex")),
-    chunk("IDAT", deflateSync(Buffer.alloc(257 * 256))),
-    chunk("IEND", Buffer.alloc(0)),
-  ]);
-}
-
 function mbtiles() {
   const file = writeMbtiles({
-    tiles: [[14, 8100, 10827, png("2060a0")]],
+    tiles: [[14, 8100, 10827, palettePng(Buffer.from("2060a0", "hex"), Buffer.alloc(257 * 256))]],
     metadata: { name: "Tiled bay", format: "png" },
     schema: `PRAGMA page_size = 512; ${TILES_TABLE}`,
   });
@@ -71,33 +55,13 @@ function mbtiles() {
 }
 
 /** 16 by 16 pixels of grey 128, on WGS 84. */
-function geotiff() {
-  const [shorts, doubles] = [(...all) => Uint16Array.from(all), (...all) => Float64Array.from(all)];
-  // prettier-ignore
-  const tags = Object.entries({
-    256: shorts(16), 257: shorts(16), 258: shorts(8), 259: shorts(1), 262: shorts(1),
-    273: shorts(8), 277: shorts(1), 278: shorts(16), 279: shorts(256),
-    33550: doubles(0.001, 0.001, 0), 33922: doubles(0, 0, 0, -3, 50.016, 0),
-    34735: shorts(1, 1, 0, 2, 1024, 0, 1, 2, 2048, 0, 1, 4326),
+const geotiff = () =>
+  writeGeoTiff({
+    side: 16,
+    corner: { lat: 50.016, lon: -3 },
+    pixelDeg: 0.001,
+    strips: [Buffer.alloc(256, 128)],
   });
-  const file = Buffer.alloc(600).fill(128, 8, 264);
-  file.write("49492a0008010000", "hex");
-  let at = file.writeUInt16LE(tags.length, 264);
-  let far = at + 12 * tags.length + 4;
-  for (const [tag, values] of tags) {
-    const bytes = Buffer.from(values.buffer);
-    file.writeUInt16LE(Number(tag), at);
-    file.writeUInt16LE(values instanceof Float64Array ? 12 : 3, at + 2);
-    file.writeUInt32LE(values.length, at + 4);
-    if (bytes.length <= 4) bytes.copy(file, at + 8);
-    else {
-      file.writeUInt32LE(far, at + 8);
-      far += bytes.copy(file, far);
-    }
-    at += 12;
-  }
-  return file;
-}
 
 /** Three soundings in a row. The middle one is 8.5 m. */
 function shapefile() {

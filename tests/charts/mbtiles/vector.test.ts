@@ -5,7 +5,6 @@ import path from "node:path";
 import fc from "fast-check";
 import { gzipSync } from "fflate";
 import { Database } from "node-sqlite3-wasm";
-import Pbf from "pbf";
 
 import { InputError } from "@/bytes/errors";
 import { vectorChart } from "@/charts/mbtiles/vector/chart";
@@ -19,43 +18,16 @@ import { runJob } from "@/jobs/runner";
 import { createFormatters } from "@/units/format";
 import { corpusJson, corpusPath, describeCorpus } from "@tests/support/corpus";
 import { pictureOf, sceneOf } from "@tests/support/drawing";
+import { vectorTile, zigzag } from "@tests/support/vectorTile";
 
 const TILE = { zoom: 12, x: 2040, y: 1370 };
-const zigzag = (n) => (n << 1) ^ (n >> 31);
 const point = (x, y) => [1, [9, zigzag(x), zigzag(y)]];
 const box = (x, y, w, h) => [
   3,
   [9, zigzag(x), zigzag(y), 26, 2 * w, 0, 0, 2 * h, 2 * w - 1, 0, 15],
 ];
 
-/** A layer for each feature, 256 units across. Numbers are 32-bit floats. */
-function tileOf(...features) {
-  const pbf = new Pbf();
-  const message = (tag, write) => pbf.writeMessage(tag, write, null);
-  for (const [layer, [type, geometry], properties = {}] of features) {
-    message(3, () => {
-      pbf.writeStringField(1, layer);
-      message(2, () => {
-        pbf.writePackedVarint(
-          2,
-          Object.keys(properties).flatMap((_, i) => [i, i]),
-        );
-        pbf.writeVarintField(3, type);
-        pbf.writePackedVarint(4, geometry);
-      });
-      for (const [key, value] of Object.entries(properties)) {
-        pbf.writeStringField(3, key);
-        message(4, () =>
-          typeof value === "string"
-            ? pbf.writeStringField(1, value)
-            : pbf.writeFloatField(2, value),
-        );
-      }
-      pbf.writeVarintField(5, 256);
-    });
-  }
-  return pbf.finish();
-}
+const tileOf = (...features) => vectorTile(features, 256);
 
 const HARBOUR = tileOf(
   ["DEPARE", box(0, 0, 128, 256), { DRVAL1: 3, DRVAL2: 6 }],

@@ -1,0 +1,58 @@
+// Prints, as JSON, each command's time and peak memory on its usual input and on ten times that.
+// An argument picks commands by the start of their names.
+import { spawn } from "node:child_process";
+import { createSocket } from "node:dgram";
+import { once } from "node:events";
+import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { text } from "node:stream/consumers";
+
+import { casesAt } from "@tests/measure/commands/cases";
+import { inputMaker } from "@tests/measure/commands/inputs";
+import { corpusRoot, root } from "../../../bench/harness/nodeHost";
+import { bin } from "../../../package.json";
+
+const TELL_PEAK = `process.on("exit", () => require("node:fs").writeSync(3, String(process.resourceUsage().maxRSS)));`;
+
+const folder = mkdtempSync(path.join(tmpdir(), "fairlead-commands-"));
+const preload = path.join(folder, "peak.cjs");
+/** Takes what `nmea replay` sends. */
+const listener = createSocket("udp4").unref();
+
+async function run(args: string[], cwd: string) {
+  const startMs = performance.now();
+  const child = spawn(process.execPath, ["-r", preload, path.join(root, bin.fairlead), ...args], {
+    cwd,
+    stdio: ["ignore", "ignore", "pipe", "pipe"],
+  });
+  const [[status], errors, peakKb] = await Promise.all([
+    once(child, "exit"),
+    text(child.stderr),
+    text(child.stdio[3]),
+  ]);
+  if (status !== 0) throw new Error(`fairlead ${args.join(" ")}: ${errors}`);
+  return { ms: performance.now() - startMs, peakMb: Number(peakKb) / 1024 };
+}
+
+async function measure(times: number, prefix: string) {
+  const cwd = path.join(folder, `${times}`);
+  const make = inputMaker(cwd, times);
+  symlinkSync(corpusRoot, path.join(cwd, "corpus"), "junction");
+  const figures = {};
+  for (const [name, command] of casesAt(times, listener.address().port)) {
+    if (!name.startsWith(prefix)) continue;
+    const args = command.split(" ");
+    if (args.every((word) => make(word.split("=").pop()))) figures[name] = await run(args, cwd);
+  }
+  return figures;
+}
+
+async function main(prefix = "") {
+  writeFileSync(preload, TELL_PEAK);
+  await once(listener.bind(0, "127.0.0.1"), "listening");
+  const [usual, tenfold] = [await measure(1, prefix), await measure(10, prefix)];
+  console.log(JSON.stringify({ usual, tenfold }));
+}
+
+void main(process.argv[2]).finally(() => rmSync(folder, { recursive: true }));

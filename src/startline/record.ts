@@ -23,6 +23,8 @@ export interface StartLine {
   boatOrigin: EndOrigin | null;
   /** Milliseconds since 1970, on the device's clock. */
   gunTime: number | null;
+  /** In rolling starts, the gun before it. */
+  lastGunTime: number | null;
   /** Kept with the gun, so that a restart never allows for the same GPS lead twice. */
   allowedLeadMs: number | null;
 }
@@ -36,6 +38,7 @@ export const savedLine = proxy<StartLine>({
   boatLon: null,
   boatOrigin: null,
   gunTime: null,
+  lastGunTime: null,
   allowedLeadMs: null,
 });
 

@@ -9,6 +9,7 @@ import { lendTimer, realGun, setGun, startTimer } from "@/startline/timer/store"
 /** The gun is stored with the line, and the rest follows from the clock. */
 const NOT_SAVED = {
   gunMs: undefined,
+  lastGunMs: undefined,
   allowedLeadMs: undefined,
   second: undefined,
   soundFault: undefined,
@@ -21,11 +22,12 @@ export async function restoreTimer(): Promise<void> {
     persisted("startTimer", startTimer, undefined, () => NOT_SAVED),
   ]);
   if (startTimer.gunMs === null && Number.isFinite(savedLine.gunTime)) {
-    Object.assign(startTimer, { gunMs: savedLine.gunTime, allowedLeadMs: savedLine.allowedLeadMs });
+    const { gunTime, lastGunTime, allowedLeadMs } = savedLine;
+    Object.assign(startTimer, { gunMs: gunTime, lastGunMs: lastGunTime, allowedLeadMs });
   }
   const saveGun = () => {
-    const { gunMs, allowedLeadMs } = realGun();
-    Object.assign(savedLine, { gunTime: gunMs, allowedLeadMs });
+    const { gunMs, lastGunMs, allowedLeadMs } = realGun();
+    Object.assign(savedLine, { gunTime: gunMs, lastGunTime: lastGunMs, allowedLeadMs });
   };
   saveGun();
   subscribe(startTimer, saveGun, true);

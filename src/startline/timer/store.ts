@@ -14,6 +14,8 @@ const STARTING_FOR_S = 120;
 export const startTimer = proxy({
   /** On the device's clock. Null while the timer is stopped or held. */
   gunMs: null as number | null,
+  /** The gun that rolling starts have counted on from. Null in their first sequence. */
+  lastGunMs: null as number | null,
   /** The whole second on show, negative after the gun. */
   second: null as number | null,
   hold: null as "postponed" | "recalled" | null,
@@ -28,15 +30,15 @@ export const startTimer = proxy({
   soundFault: null as string | null,
 });
 
+type Gun = Pick<typeof startTimer, "gunMs" | "lastGunMs" | "allowedLeadMs">;
+
 const secondListeners = new Set<(second: number | null) => void>();
 const readClock = steadyClock();
 let timeout: ReturnType<typeof setTimeout> | undefined;
 /** Counts the countdowns begun. One that is synced, shifted or rolls on is still the same one. */
 let begun = 0;
-/** Until a countdown has rolled on, no gun lies behind it. One from before a restart may have. */
-let isFirstGun = false;
 /** The timer as it stood when it was lent, the earliest loan first. */
-const loans = new Set<{ gunMs: number | null; allowedLeadMs: number | null; begun: number }>();
+const loans = new Set<Gun & { begun: number }>();
 
 /** Hears each new second, and null when the timer stops. */
 export function onTimerSecond(listener: (second: number | null) => void): () => void {
@@ -53,11 +55,10 @@ export function secondsToGun(): number | null {
 /** Rolling starts count to the next gun at once, but a boat is judged by the last for a while. */
 export function ownGunMs(): number | null {
   const nowMs = timerNowMs();
-  const { gunMs, rolling } = startTimer;
-  if (gunMs === null || !rolling || isFirstGun) return gunMs;
-  const lastMs = gunMs - sequenceMs();
+  const { gunMs, lastGunMs } = startTimer;
+  if (gunMs === null || lastGunMs === null) return gunMs;
   const startingMs = Math.min(STARTING_FOR_S * SECOND_MS, sequenceMs() / 2);
-  return nowMs >= lastMs && nowMs < lastMs + startingMs ? lastMs : gunMs;
+  return nowMs < Math.min(gunMs, lastGunMs + startingMs) ? lastGunMs : gunMs;
 }
 
 /** Whether the racer is busy with a start: counting down, or just away. */
@@ -73,6 +74,7 @@ export function timerNowMs(): number {
   });
   if (jumpMs !== 0 && startTimer.gunMs !== null) {
     startTimer.gunMs += jumpMs;
+    if (startTimer.lastGunMs !== null) startTimer.lastGunMs += jumpMs;
     if (startTimer.allowedLeadMs !== null) startTimer.allowedLeadMs -= jumpMs;
     if (Math.abs(jumpMs) >= SECOND_MS) startTimer.message = clockJumpWords(jumpMs);
     planCues(nowMs);
@@ -123,8 +125,9 @@ export function tick(): void {
   show(second);
   if (-toGunMs > FORGOTTEN_AFTER_MS) stopTimer();
   else if (second < 0 && rolling) {
-    isFirstGun = false;
-    setGun(gunMs + Math.ceil(-toGunMs / sequenceMs()) * sequenceMs());
+    const nextMs = gunMs + Math.ceil(-toGunMs / sequenceMs()) * sequenceMs();
+    startTimer.lastGunMs = nextMs - sequenceMs();
+    setGun(nextMs);
   } else if ((before ?? 0) > -rules.LAST_SECONDS) planCues(nowMs);
 }
 
@@ -150,8 +153,7 @@ export const openingSeconds = ({
 
 export function beginCountdown(gunMs: number, allowedLeadMs: number | null = null): void {
   begun++;
-  isFirstGun = true;
-  Object.assign(startTimer, { allowedLeadMs, message: null });
+  Object.assign(startTimer, { lastGunMs: null, allowedLeadMs, message: null });
   setGun(gunMs);
 }
 
@@ -185,8 +187,8 @@ export function stopTimer(): void {
  * otherwise make a real start, and brings back the one from before.
  */
 export function lendTimer(): () => void {
-  const { gunMs, allowedLeadMs, hold } = startTimer;
-  const loan = { gunMs, allowedLeadMs, begun };
+  const { gunMs, lastGunMs, allowedLeadMs, hold } = startTimer;
+  const loan = { gunMs, lastGunMs, allowedLeadMs, begun };
   loans.add(loan);
   return () => {
     loans.delete(loan);
@@ -194,6 +196,7 @@ export function lendTimer(): () => void {
     stopTimer();
     if (gunMs !== null && gunMs > timerNowMs()) beginCountdown(gunMs, allowedLeadMs);
     else startTimer.hold = hold;
+    startTimer.lastGunMs = lastGunMs;
     begun = loan.begun;
   };
 }
@@ -201,10 +204,12 @@ export function lendTimer(): () => void {
 const hasReplaced = (loan: { begun: number }) => begun !== loan.begun || startTimer.gunMs === null;
 
 /** The gun that a restart should find: never one set in practice or a simulation. */
-export function realGun(): Pick<typeof startTimer, "gunMs" | "allowedLeadMs"> {
+export function realGun(): Gun {
   const loan = [...loans].find(hasReplaced);
   if (!loan) return startTimer;
-  return (loan.gunMs ?? 0) > Date.now() ? loan : { gunMs: null, allowedLeadMs: null };
+  return (loan.gunMs ?? 0) > Date.now()
+    ? loan
+    : { gunMs: null, lastGunMs: null, allowedLeadMs: null };
 }
 
 export function setTimerOptions(

@@ -112,6 +112,32 @@ test("carries on after a restart", async () => {
 });
 
 test.each([
+  ["none has gone", 30, NOON + 300_000],
+  ["the one just gone", 330, NOON + 300_000],
+  ["the next, once the fleet is away", 430, NOON + 600_000],
+])("a restart in rolling starts knows the boat's own gun: %s", async (_, seconds, gunMs) => {
+  const { keyValue } = require("@/platform/keyValue");
+  await timer.restoreTimer();
+  timer.setTimerOptions({ rolling: true });
+  timer.startCountdown();
+  await jest.advanceTimersByTimeAsync(seconds * 1000);
+  jest.useFakeTimers({ now: Date.now() });
+  jest.resetModules();
+  require("@/platform/keyValue").keyValue.getItem = keyValue.getItem;
+  timer = loadTimer();
+  await timer.restoreTimer();
+  expect(timer.ownGunMs()).toBe(gunMs);
+});
+
+test("moving the next rolling gun leaves the one that has gone", () => {
+  timer.setTimerOptions({ rolling: true });
+  timer.setGunIn(1);
+  pass(10);
+  timer.shiftGun(1);
+  expect(timer.ownGunMs()).toBe(NOON + 1000);
+});
+
+test.each([
   ["no gun", null],
   ["the real gun", NOON + 1_200_000],
 ])("a restart during practice finds %s, never the practice one", async (_, realGunMs) => {

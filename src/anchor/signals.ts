@@ -3,6 +3,7 @@ import { type AlarmCause, nextAlarm, type Watch } from "@/anchor/rules";
 import { ALARM_WORDS } from "@/anchor/words";
 import { siren } from "@/platform/siren";
 import { vigil } from "@/platform/vigil";
+import { boatData } from "@/position/store";
 import { SECOND_MS } from "@/units/measures";
 
 const RETRY_MS = 5 * SECOND_MS;
@@ -34,7 +35,8 @@ async function sound(cause: AlarmCause | null, nowMs: number): Promise<void> {
 }
 
 async function scheduleBackup(watch: Watch, nowMs: number): Promise<void> {
-  if (watch.state === "off") return forgetBackup();
+  // A practice watch dies with the app, so it must leave nothing behind to ring.
+  if (watch.state === "off" || boatData.simulated) return forgetBackup();
   const { atMs, cause } = nextAlarm(watch);
   // A fast receiver gives ten fixes a second, and the system need not hear of each.
   if (atMs <= nowMs || Math.abs(atMs - backupAtMs) < SECOND_MS) return;

@@ -14,6 +14,8 @@ import { loadSwing, loadWatch, saveSwing, saveWatch, whenSaved } from "@/anchor/
 import { extendSwing, replaceSwing } from "@/anchor/swing";
 import type { GeoPoint } from "@/geo/position";
 import { newId } from "@/platform/ids";
+import { log } from "@/platform/log";
+import { siren } from "@/platform/siren";
 import { vigil } from "@/platform/vigil";
 import { monotonicMs } from "@/position/clock";
 import { wantInternalGps } from "@/position/sources/store";
@@ -114,11 +116,16 @@ function endPractice(): void {
   else dispatch({ kind: "tick" });
 }
 
+/** The system keeps the task and the notifications of an app that died in practice or while disarming. */
+async function clearLeftovers(): Promise<void> {
+  await Promise.all([vigil.end().catch(log.warn), siren.hush().catch(log.warn)]);
+}
+
 async function restore(): Promise<void> {
   onSimulated((on) => on || endPractice());
   await attempt("reading", async () => (saved = watch = await loadWatch(Date.now())));
   dispatch({ kind: "tick" });
-  if (watch.state === "off") return;
+  if (watch.state === "off") return watchFaults.reading ? undefined : clearLeftovers();
   listen();
   void keepAlive(() => vigil.resume());
   await attempt("track", loadSwing);

@@ -1,11 +1,9 @@
 // The system can relaunch the app with no screen, just to hand over locations. Nothing renders
 // then, and Expo drops a task that it cannot find, so this loads before the router.
-import { watchFaults } from "@/anchor/faults";
-import { anchorWatch, checkWatch, restoreWatch } from "@/anchor/store";
+import { checkWatch, restoreWatch } from "@/anchor/store";
 import { defineLocationTask } from "@/platform/locationTask";
 import { log } from "@/platform/log";
 import { sustainSiren } from "@/platform/phoneSiren";
-import { vigil } from "@/platform/vigil";
 import { acceptDeviceLocation, checkSource, restoreSource } from "@/position/sources/store";
 import { loadSettings } from "@/settings/store";
 
@@ -16,8 +14,6 @@ async function restore(): Promise<void> {
   await loadSettings().catch(log.error);
   await restoreSource().catch(log.error);
   await restoreWatch();
-  // The system keeps the task and the deadline of an app that died while it was disarming.
-  if (anchorWatch.state === "off" && !watchFaults.reading) await vigil.end().catch(log.warn);
 }
 
 /** Timers stop in the background, so locations are the clock. */

@@ -6,7 +6,7 @@ const anchor = { lat: 50, lon: -5 };
 let disk: Map<string, string>;
 
 /** A new process, which shares nothing with the last but the disk. */
-async function launch() {
+async function launch(prepare = (_app) => {}) {
   jest.clearAllTimers();
   jest.resetModules();
   const { keyValue } = require("@/platform/keyValue");
@@ -31,6 +31,7 @@ async function launch() {
       app.send(report(metres));
     }
   };
+  prepare(app);
   await app.restoreWatch();
   return app;
 }
@@ -63,6 +64,18 @@ test("one wild fix does not ring, however many sentences repeat it", async () =>
   expect(app.anchorWatch.outside).toBe(1);
   app.lie(0, 0);
   expect(app.sirenRecord.ringing).toBe(false);
+});
+
+test.each([
+  ["no watch withdraws", undefined, false],
+  ["an unreadable watch leaves", "{", true],
+])("a start with %s the notifications of the last run", async (_, saved, left) => {
+  if (saved) disk.set("anchor", saved);
+  const app = await launch(({ vigilRecord, sirenRecord }) => {
+    vigilRecord.raiseAtMs = Date.now();
+    sirenRecord.ringing = true;
+  });
+  expect([app.vigilRecord.raiseAtMs !== null, app.sirenRecord.ringing]).toEqual([left, left]);
 });
 
 test("a frozen feed rings 60 s after it froze", async () => {

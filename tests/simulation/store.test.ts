@@ -2,6 +2,7 @@ import { anchorWatch, armWatch, disarmWatch, placeAnchor, restoreWatch } from "@
 import { advanceChartClock, chartTime, showTime } from "@/map/time";
 import { backendLink } from "@/platform/backend";
 import { keyValue } from "@/platform/keyValue";
+import { vigilRecord } from "@/platform/vigil";
 import { following } from "@/position/follow";
 import { liveBoatFeed, startBoatOnChart } from "@/position/onChart";
 import { boatData, sinkFor } from "@/position/store";
@@ -109,9 +110,11 @@ test("a practice watch rings, is never saved, and ends with it", async () => {
   placeAnchor(real);
   await startSimulation();
   placeAnchor(boatData.fix);
+  vigilRecord.raiseAtMs = null;
   await armWatch();
   await jest.advanceTimersByTimeAsync(3000);
   expect(anchorWatch.cause).toBe("dragging");
+  expect(vigilRecord.raiseAtMs).toBeNull();
   const before = { state: "off", cause: null };
   expect(JSON.parse(await keyValue.getItem("anchor"))).toMatchObject({ ...before, lat: 50 });
   endSimulation();

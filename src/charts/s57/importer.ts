@@ -92,9 +92,9 @@ function* merge(
   const faults = offer.faults.map(({ message }) => message);
   const held = yield* partsOf(old?.files ?? [], shelf.openFile);
   // Where two are equal the offered one goes first, so importing again mends a damaged copy.
-  const parts = [...offer.parts, ...held];
+  const parts = sinceCancellation([...offer.parts, ...held]);
   const bases = parts.filter(({ isBase }) => isBase).sort(newestFirst);
-  const standing = old?.bbox && held.some(({ isBase }) => isBase) ? old : undefined;
+  const standing = old?.bbox && bases.some((base) => held.includes(base)) ? old : undefined;
 
   for (const base of bases) {
     const used = [base, ...updatesFor(base, parts, held, standing)];
@@ -129,6 +129,13 @@ function* merge(
   // Updates wait for a base that reads.
   const files = onePerNumber(parts.filter(({ isBase }) => !isBase)).map(({ file }) => file);
   return { ...failedChart("s57", offer.name, faults.join(" ") || NO_BASE), files };
+}
+
+/** A cancelled cell's name may be given to a new one, which counts its editions afresh. */
+export function sinceCancellation<Part extends CellPart>(parts: readonly Part[]): Part[] {
+  const isSucceeded = ({ date }: Part) => parts.some((part) => part.isBase && part.date > date);
+  const ends = parts.filter((part) => part.edition === 0 && part.date && isSucceeded(part));
+  return parts.filter(({ date }) => ends.every((end) => date > end.date));
 }
 
 export const newestFirst = (a: CellPart, b: CellPart) =>

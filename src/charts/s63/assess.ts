@@ -7,6 +7,7 @@ import {
   newestFirst,
   NO_BASE,
   notesOf,
+  sinceCancellation,
   updatesFor,
 } from "@/charts/s57/importer";
 import { readCell } from "@/charts/s57/read/readCell";
@@ -154,9 +155,10 @@ function* bestOf(opened: Unsealed[], refused: Refused[], old: ChartInfo | undefi
   const inUse = new Set(old?.protection?.inUse.map(({ path }) => path));
   const held = opened.filter(({ file }) => inUse.has(file.path));
   let best: { cell: Cell; used: Unsealed[] } | undefined;
-  for (const base of opened.filter(({ isBase }) => isBase).sort(newestFirst)) {
+  const parts = sinceCancellation(opened);
+  for (const base of parts.filter(({ isBase }) => isBase).sort(newestFirst)) {
     if (best && base.edition < best.cell.edition) break;
-    const updates = updatesFor(base, opened, held, standing) as Unsealed[];
+    const updates = updatesFor(base, parts, held, standing) as Unsealed[];
     try {
       const cell = yield* readCell(
         base.plain,

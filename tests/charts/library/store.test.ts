@@ -17,6 +17,7 @@ import {
 } from "@/charts/library/store";
 import { cellLand } from "@/charts/s57/land";
 import { openCell } from "@/charts/s57/parts";
+import { s57File, writeCell } from "@/charts/s57/write";
 import { abandonImport, importFiles, importQueue, startImports } from "@/files/imports";
 import { runJob } from "@/jobs/runner";
 import { storagePath } from "@/platform/nodeStorage";
@@ -52,6 +53,33 @@ afterEach(async () => {
   for (const { id } of [...chartLibrary.sets]) await deleteChartSet(id);
   expect(storedFiles()).toEqual([]);
 });
+
+test.each([1, 5])(
+  "a cancelled cell's name is taken by a later cell at edition %i",
+  async (edition) => {
+    const base = (header) => writeCell([{ class: "LIGHTS", point: [-4, 50] }], header);
+    const file = (header) =>
+      outside(
+        `XX5TEST1.00${header.update ?? 0}`,
+        header.update ? s57File([], header) : base(header),
+      );
+    const former = () => [
+      file({ edition: 5, date: "20200101" }),
+      file({ edition: 5, update: 1, date: "20210101" }),
+      file({ edition: 0, update: 2, date: "20220101" }),
+    ];
+    expect(await messages(former())).toMatch(/cancelled/);
+    for (const files of [[file({ edition, date: "20260101" })], former()]) {
+      await importFiles(files);
+      expect(only()).toMatchObject({
+        status: "ready",
+        edition,
+        updateNumber: 0,
+        date: "2026-01-01",
+      });
+    }
+  },
+);
 
 test.each([
   [["a.oesenc", "b.oesenc"], /^a.oesenc: .*oeSENC[^\n]*$/],

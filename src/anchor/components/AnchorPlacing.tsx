@@ -1,10 +1,10 @@
 import { useCallback, useState } from "react";
 import { useSnapshot } from "valtio";
 
-import { LengthField } from "@/anchor/components/LengthField";
 import { useBoatAtAnchor } from "@/anchor/hooks/useBoatAtAnchor";
 import { RADIUS_M } from "@/anchor/rules";
 import { anchorWatch, placeAnchor } from "@/anchor/store";
+import { LengthField } from "@/boat/components/LengthField";
 import type { GeoPoint } from "@/geo/position";
 import { travel } from "@/geo/sphere";
 import { useChartTaps } from "@/map/hooks/useChartFocus";
@@ -19,12 +19,12 @@ export function AnchorPlacing() {
   const { fix } = useBoatAtAnchor();
   const [measuring, setMeasuring] = useState(false);
   const [bearing, setBearing] = useState<number>();
-  const [awayM, setAwayM] = useState<number>();
+  const [awayM, setAwayM] = useState<number | null>(null);
   const off = state === "off";
   // Once armed, a stray tap must not move the circle.
   useChartTaps(useCallback((at: GeoPoint) => void (off && placeAnchor(at)), [off]));
 
-  const measured = fix && bearing !== undefined && awayM !== undefined;
+  const measured = fix && bearing !== undefined && awayM !== null;
   const hint = off
     ? "Or tap the chart. Drag the anchor to adjust it."
     : "Drag the anchor to adjust it.";
@@ -63,8 +63,7 @@ export function AnchorPlacing() {
           />
           <LengthField
             label="Distance"
-            min={0}
-            max={RADIUS_M.max}
+            limitsM={[0, RADIUS_M.max]}
             metres={awayM}
             onChange={setAwayM}
           />

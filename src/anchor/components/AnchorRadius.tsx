@@ -1,26 +1,26 @@
 import { useState } from "react";
 import { useSnapshot } from "valtio";
 
-import { LengthField } from "@/anchor/components/LengthField";
 import { RadiusSuggestion } from "@/anchor/components/RadiusSuggestion";
 import { RADIUS_M } from "@/anchor/rules";
 import { anchorWatch, setWatchRadius } from "@/anchor/store";
+import { LengthField } from "@/boat/components/LengthField";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
 interface AnchorRadiusProps {
-  /** Undefined while the field is empty or wrong. */
-  typedM: number | undefined;
-  onType: (metres: number | undefined) => void;
+  /** Null while the field is empty or wrong. */
+  typedM: number | null;
+  onType: (metres: number | null) => void;
 }
 
 /** An armed watch takes a new radius only on request, since "150" is "15" on the way. */
 export function AnchorRadius({ typedM, onType }: AnchorRadiusProps) {
   const { radiusM, state } = useSnapshot(anchorWatch);
   const [suggesting, setSuggesting] = useState(false);
-  const type = (metres: number | undefined) => {
+  const type = (metres: number | null) => {
     onType(metres);
-    if (metres !== undefined && state === "off") setWatchRadius(metres);
+    if (metres !== null && state === "off") setWatchRadius(metres);
   };
   const takeSuggestion = (metres: number) => {
     onType(metres);
@@ -30,8 +30,13 @@ export function AnchorRadius({ typedM, onType }: AnchorRadiusProps) {
   return (
     <>
       <Section>
-        <LengthField label="Radius" {...RADIUS_M} metres={typedM} onChange={type} />
-        {typedM !== undefined && typedM !== radiusM && (
+        <LengthField
+          label="Radius"
+          limitsM={[RADIUS_M.min, RADIUS_M.max]}
+          metres={typedM}
+          onChange={type}
+        />
+        {typedM !== null && typedM !== radiusM && (
           <Row tone="accent" title="Change the radius" onPress={() => setWatchRadius(typedM)} />
         )}
         <Row

@@ -23,7 +23,7 @@ const FRAME_AFTER_MS = 400;
 
 export function AnchorSheet() {
   const { anchor, radiusM, state } = useSnapshot(anchorWatch);
-  const [typedM, setTypedM] = useState<number | undefined>(radiusM);
+  const [typedM, setTypedM] = useState<number | null>(radiusM);
   const { simulated } = useSnapshot(boatData);
   const off = state === "off";
 
@@ -40,7 +40,7 @@ export function AnchorSheet() {
   useEffect(() => () => void (anchorWatch.state !== "off" && showWholeAnchorage()), []);
 
   const footer = off ? (
-    <Button title="Arm the alarm" disabled={!anchor || typedM === undefined} onPress={armWatch} />
+    <Button title="Arm the alarm" disabled={!anchor || typedM === null} onPress={armWatch} />
   ) : (
     <ConfirmButton title="Disarm" confirmTitle="Stop the watch" onConfirm={disarmWatch} />
   );

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useSnapshot } from "valtio";
 
-import { LengthField } from "@/anchor/components/LengthField";
 import { RADIUS_M, suggestedRadiusM } from "@/anchor/rules";
+import { LengthField } from "@/boat/components/LengthField";
 import { depthReading } from "@/boat/depth";
 import { boatProfile } from "@/boat/store";
 import { boatData } from "@/position/store";
@@ -11,30 +11,29 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 
 /** Any reading is no deeper than the water, which errs towards a wider circle. */
-function soundedM(): number | undefined {
+function soundedM(): number | null {
   const depth = depthReading(boatData.readings, boatProfile);
-  return depth ? Math.max(0, Math.round(depth.metres)) : undefined;
+  return depth ? Math.max(0, Math.round(depth.metres)) : null;
 }
 
 export function RadiusSuggestion({ onUse }: { onUse: (radiusM: number) => void }) {
   const format = useFormat();
   const { lengthM } = useSnapshot(boatProfile);
-  const [rodeM, setRodeM] = useState<number>();
+  const [rodeM, setRodeM] = useState<number | null>(null);
   const [depthM, setDepthM] = useState(soundedM);
-  const [boatM, setBoatM] = useState<number | undefined>(lengthM ?? undefined);
-  const filled = rodeM !== undefined && depthM !== undefined && boatM !== undefined;
+  const [boatM, setBoatM] = useState<number | null>(lengthM);
+  const filled = rodeM !== null && depthM !== null && boatM !== null;
   const radiusM = filled ? suggestedRadiusM(rodeM, depthM, boatM) : null;
   return (
     <Section footer="The reach of a taut rode, the boat's length and a margin for GPS.">
       <LengthField
         label="Rode let out"
-        min={1}
-        max={RADIUS_M.max}
+        limitsM={[1, RADIUS_M.max]}
         metres={rodeM}
         onChange={setRodeM}
       />
-      <LengthField label="Depth" min={0} max={200} metres={depthM} onChange={setDepthM} />
-      <LengthField label="Boat length" min={1} max={200} metres={boatM} onChange={setBoatM} />
+      <LengthField label="Depth" limitsM={[0, 200]} metres={depthM} onChange={setDepthM} />
+      <LengthField label="Boat length" limitsM={[1, 200]} metres={boatM} onChange={setBoatM} />
       {filled && !radiusM && <Row tone="danger" title="The rode must be longer than the depth." />}
       <Row
         tone="accent"

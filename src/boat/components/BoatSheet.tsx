@@ -5,12 +5,10 @@ import { PolarSection } from "@/boat/components/PolarSection";
 import { SounderSection } from "@/boat/components/SounderSection";
 import { boatProfile, PROFILE_LIMITS_M } from "@/boat/store";
 import { StorageBanner } from "@/settings/components/StorageBanner";
-import { useFormat } from "@/settings/hooks/useFormat";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 
 export function BoatSheet() {
-  const unit = useFormat().units.height;
   const profile = useSnapshot(boatProfile, { sync: true });
   return (
     <Sheet title="Boat" detent="full">
@@ -18,7 +16,6 @@ export function BoatSheet() {
       <Section title="Hull">
         <LengthField
           label="Length"
-          unit={unit}
           metres={profile.lengthM}
           limitsM={PROFILE_LIMITS_M.lengthM}
           onChange={(metres) => (boatProfile.lengthM = metres ?? boatProfile.lengthM)}
@@ -26,7 +23,6 @@ export function BoatSheet() {
         <LengthField
           label="Draught"
           placeholder="Not set"
-          unit={unit}
           metres={profile.draughtM}
           limitsM={PROFILE_LIMITS_M.draughtM}
           onChange={(metres) => (boatProfile.draughtM = metres)}
@@ -40,7 +36,6 @@ export function BoatSheet() {
         <LengthField
           label="From the bow"
           placeholder="Midships"
-          unit={unit}
           metres={profile.antennaFromBowM}
           limitsM={[0, profile.lengthM]}
           onChange={(metres) => (boatProfile.antennaFromBowM = metres)}
@@ -48,7 +43,6 @@ export function BoatSheet() {
         <LengthField
           label="From the centreline"
           placeholder="0"
-          unit={unit}
           metres={profile.antennaToStarboardM}
           limitsM={PROFILE_LIMITS_M.antennaToStarboardM}
           onChange={(metres) =>
@@ -56,7 +50,7 @@ export function BoatSheet() {
           }
         />
       </Section>
-      <SounderSection unit={unit} />
+      <SounderSection />
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
+import { useFormat } from "@/settings/hooks/useFormat";
 import { NumberField } from "@/ui/NumberField";
-import { fromUnit, toUnit, type Unit } from "@/units/preferences";
+import { fromUnit, toUnit } from "@/units/preferences";
 
 interface LengthFieldProps {
   label: string;
-  unit: Unit;
   metres: number | null;
   limitsM: readonly [least: number, most: number];
   placeholder?: string;
@@ -12,7 +12,8 @@ interface LengthFieldProps {
 }
 
 /** A length kept in metres and typed in the sailor's unit. */
-export function LengthField({ unit, metres, limitsM, onChange, ...field }: LengthFieldProps) {
+export function LengthField({ metres, limitsM, onChange, ...field }: LengthFieldProps) {
+  const unit = useFormat().units.height;
   return (
     <NumberField
       {...field}

@@ -5,7 +5,6 @@ import { LengthField } from "@/boat/components/LengthField";
 import { boatProfile, PROFILE_LIMITS_M } from "@/boat/store";
 import { ChoiceRow } from "@/ui/ChoiceRow";
 import { Section } from "@/ui/Section";
-import type { Unit } from "@/units/preferences";
 
 /** The value is the offset's sign. */
 const DATUMS = [
@@ -16,7 +15,7 @@ const DATUMS = [
 ];
 
 /** Asks for a datum and a plain distance, since a signed offset is easily given backwards. */
-export function SounderSection({ unit }: { unit: Unit }) {
+export function SounderSection() {
   const { sounderOffsetM } = useSnapshot(boatProfile, { sync: true });
   const [sign, setSign] = useState(sounderOffsetM === null ? null : Math.sign(sounderOffsetM));
   const [gapM, setGapM] = useState(sounderOffsetM ? Math.abs(sounderOffsetM) : null);
@@ -42,7 +41,6 @@ export function SounderSection({ unit }: { unit: Unit }) {
         <LengthField
           key={sign}
           label={sign < 0 ? "Transducer to keel" : "Transducer to surface"}
-          unit={unit}
           metres={gapM}
           limitsM={[0, PROFILE_LIMITS_M.sounderOffsetM[1]]}
           onChange={(metres) => change(sign, metres)}

@@ -19,14 +19,12 @@ export function SafetyDepthSection({ title }: { title?: string }) {
       <LengthField
         label="Draught"
         placeholder="Not set"
-        unit={format.units.height}
         metres={draughtM}
         limitsM={PROFILE_LIMITS_M.draughtM}
         onChange={(metres) => (boatProfile.draughtM = metres)}
       />
       <LengthField
         label="Margin"
-        unit={format.units.height}
         metres={marginM}
         limitsM={MARGIN_LIMITS_M}
         onChange={(metres) => (chartChoice.marginM = metres ?? chartChoice.marginM)}

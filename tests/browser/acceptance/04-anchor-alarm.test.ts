@@ -32,7 +32,7 @@ describeBrowser("acceptance", () => {
       await connectTcp(app, boat.port);
       await page.goto("/anchor");
       await app.button("Drop at the boat").click();
-      await page.getByLabel("Radius (m)").fill("30");
+      await page.getByLabel("Radius", { exact: true }).fill("30");
       await app.screenshot("anchor-setting");
       await app.button("Arm the alarm").click();
       await page.getByText("Alarm works only with app open").first().waitFor();

@@ -42,7 +42,7 @@ export function endToEnd(sources: ByteSource[]): ByteSource {
         if (to > from) parts.push(await source.read(from, to - from));
         start += source.size;
       }
-      return joinBytes(parts);
+      return parts.length === 1 ? parts[0] : joinBytes(parts);
     },
   };
 }

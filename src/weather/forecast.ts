@@ -49,6 +49,8 @@ export interface Origin {
 export interface ForecastSampler extends Sampler {
   /** As `read`, but says where the value came from. */
   trace(lat: number, lon: number, timeMs: number, out: Float64Array): Origin | undefined;
+  /** Absent where several series answer. */
+  stepAt?: SeriesSampler["stepAt"];
 }
 
 interface Candidate {
@@ -215,5 +217,6 @@ function bestOf(samplers: SeriesSampler[], origins: Origin[]): ForecastSampler {
 
   const readBest: Sampler["read"] = (lat, lon, timeMs, out) =>
     trace(lat, lon, timeMs, out) !== undefined;
-  return { read: count === 1 ? samplers[0].read : readBest, trace };
+  if (count !== 1) return { read: readBest, trace };
+  return { read: samplers[0].read, trace, stepAt: samplers[0].stepAt };
 }

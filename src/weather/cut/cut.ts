@@ -1,13 +1,13 @@
 import { type Bbox, bboxFromSpan, bboxWidthDeg } from "@/geo/bbox";
 import { directionOf } from "@/geo/position";
 import { type Job, stage } from "@/jobs/job";
-import { bboxOfLattice, cornersOf, degreesAt, type Lattice } from "@/weather/cut/lattice";
+import { bboxOfLattice, cornersOf } from "@/weather/cut/lattice";
 import type { CutPlan, CutStep } from "@/weather/cut/plan";
 import { type CutProduct, PRODUCTS } from "@/weather/cut/products";
+import { type Row, rowReader } from "@/weather/cut/rows";
 import type { CutSource } from "@/weather/cut/source";
 import type { FieldToWrite } from "@/weather/grib/writer";
 import type { NamedQuantity } from "@/weather/quantities";
-import type { Sampler } from "@/weather/sampler";
 
 /**
  * Hands over the plan's fields one at a time, in order of time. Packing them, and counting their
@@ -52,12 +52,11 @@ function* fieldsAt(source: CutSource, quantity: NamedQuantity, step: CutStep) {
 
   const products = PRODUCTS[quantity];
   const planes = products.map(() => new Float32Array(lattice.rows * lattice.columns));
-  const row = rowOf(lattice);
   for (const moment of moments) {
+    const readRow = rowReader(sampler, lattice, moment.timeMs);
     for (let at = 0; at < lattice.rows; at++) {
       const [from, to] = [at * lattice.columns, (at + 1) * lattice.columns];
-      const lat = degreesAt(lattice, lattice.firstRow + at);
-      readRow(sampler, lat, moment.timeMs, row, mask?.subarray(from, to));
+      const row = readRow(at, mask?.subarray(from, to));
       for (let part = 0; part < products.length; part++) {
         addRow(row, products[part], moment.share, planes[part].subarray(from, to));
       }
@@ -86,30 +85,6 @@ function middles(fromMs: number, toMs: number, sourceTimesMs: number[]): Moment[
     timeMs: (edges[at] + endMs) / 2,
     share: (endMs - edges[at]) / (toMs - fromMs),
   }));
-}
-
-/** One row of a lattice as a sampler reads it, with NaN where there is nothing. */
-interface Row {
-  lons: Float64Array;
-  xs: Float64Array;
-  ys: Float64Array;
-}
-
-function rowOf(lattice: Lattice): Row {
-  const [lons, xs, ys] = [0, 1, 2].map(() => new Float64Array(lattice.columns));
-  for (let at = 0; at < lons.length; at++) lons[at] = degreesAt(lattice, lattice.firstColumn + at);
-  return { lons, xs, ys };
-}
-
-const reading = new Float64Array(2);
-
-function readRow(sampler: Sampler, lat: number, timeMs: number, row: Row, mask?: Uint8Array): void {
-  const { lons, xs, ys } = row;
-  for (let at = 0; at < lons.length; at++) {
-    const isPresent = (!mask || mask[at] !== 0) && sampler.read(lat, lons[at], timeMs, reading);
-    xs[at] = isPresent ? reading[0] : NaN;
-    ys[at] = isPresent ? reading[1] : NaN;
-  }
 }
 
 function addRow({ xs, ys }: Row, product: CutProduct, share: number, out: Float32Array): void {

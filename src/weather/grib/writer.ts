@@ -142,7 +142,9 @@ function packedSections({ values, precision, packing }: FieldToWrite): Uint8Arra
 }
 
 function extentOf(values: Float32Array): { count: number; least: number; range: number } {
-  let [count, least, most] = [0, Infinity, -Infinity];
+  let count = 0;
+  let least = Infinity;
+  let most = -Infinity;
   for (let at = 0, length = values.length; at < length; at++) {
     const value = values[at];
     if (value < least) least = value;
@@ -171,7 +173,9 @@ function integersOf(values: Float32Array, count: number, base: number, step: num
 
 export function packIntegers(integers: Int32Array, bits: number): Uint8Array {
   const data = new Uint8Array(Math.ceil((integers.length * bits) / 8));
-  let [word, held, to] = [0, 0, 0];
+  let word = 0;
+  let held = 0;
+  let to = 0;
   for (let at = 0, length = integers.length; at < length; at++) {
     word = (word << bits) | integers[at];
     for (held += bits; held >= 8; held -= 8) data[to++] = word >>> (held - 8);

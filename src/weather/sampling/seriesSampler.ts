@@ -3,6 +3,7 @@ import { MB } from "@/bytes/sizes";
 import type { Bbox } from "@/geo/bbox";
 import type { Job } from "@/jobs/job";
 import type { UsableField } from "@/weather/grib/field";
+import type { Grid } from "@/weather/grib/grids/grid";
 import type { Series, Step } from "@/weather/grib/series";
 import type { Sampler } from "@/weather/sampler";
 import { type Plane, type Reader, readerOf } from "@/weather/sampling/interpolate";
@@ -17,6 +18,17 @@ const MAX_HELD_MB = 256;
 export interface SeriesSampler extends Sampler {
   /** The grid's spacing at a time, or Infinity where the series has nothing. */
   spacingDegAt(timeMs: number): number;
+  /** The values at one of the series' own times, if a read at a point of their grid only scales them. */
+  stepAt(timeMs: number): StepValues | undefined;
+}
+
+/** On a grid whose rows are parallels. A scalar has its values as both `x` and `y`. */
+export interface StepValues {
+  grid: Grid;
+  x: Float32Array;
+  y: Float32Array;
+  scale: number;
+  offset: number;
 }
 
 /** Unpacks the fields that the spans need, keeping only `area` of each where it is given. */
@@ -43,7 +55,16 @@ export function* seriesSampler(series: Series, spans: Span[], area?: Bbox): Job<
       ? meanReader(series, span, reader, areOwn)
       : finished(reader, series.recipe);
   });
-  return overTime(spans, readers);
+  return { ...overTime(spans, readers), stepAt: (timeMs) => stepValues(series, planes, timeMs) };
+}
+
+function stepValues(series: Series, planes: Map<Step, Plane[]>, timeMs: number) {
+  const { scale, offset = 0, result } = series.recipe;
+  const held = Array.from(planes).find(([step]) => step.timeMs === timeMs);
+  if (!held || series.isOverIntervals || result) return undefined;
+  const [{ grid, values }, second = held[1][0]] = held[1];
+  if (second.grid !== grid || grid.surround || grid.yAxisBearing) return undefined;
+  return { grid, x: values, y: second.values, scale, offset };
 }
 
 /** A field for each plane that will be held. A direction alone makes two. */
@@ -68,7 +89,7 @@ function partsOf(fields: UsableField[], area: Bbox | undefined): Parts {
 }
 
 /** Reads come in long runs at one time, so the span of the last time is kept. */
-function overTime(spans: Span[], readers: Reader[]): SeriesSampler {
+function overTime(spans: Span[], readers: Reader[]): Omit<SeriesSampler, "stepAt"> {
   const nothing: Reader = () => false;
   // In an array, since a captured variable that holds a fraction is boxed on each write.
   const cursor = new Float64Array([NaN, 0, Infinity]);

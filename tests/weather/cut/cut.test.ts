@@ -9,6 +9,7 @@ import { SizeGauge, spreadOrder } from "@/weather/cut/gauge";
 import { bboxOfLattice, degreesAt, latticeOver } from "@/weather/cut/lattice";
 import { planCut } from "@/weather/cut/plan";
 import { PRODUCTS } from "@/weather/cut/products";
+import { rowReader } from "@/weather/cut/rows";
 import { cutSourceOf } from "@/weather/cut/source";
 import { indexGrib } from "@/weather/grib/gribIndex";
 import { writeGrib2 } from "@/weather/grib/writer";
@@ -81,6 +82,32 @@ describeCorpus("real forecasts", () => {
     }
     expect([Math.max(...guesses), guesses.at(-1)]).toEqual([total, total]);
     expect(guesses[4] / total).toBeGreaterThan(share);
+  });
+
+  test.each([
+    "route-saildocs-gfs-north-atlantic-4d-waves.grb",
+    "saildocs-gfs-pacific-antimeridian.grb",
+    "gfs-1deg-wind-simple.grib2",
+    "route-gfs-biscay-16d-gust-rain-cloud.grb2",
+  ])("rows copied from the points of %s are those that sampling gives", async (name) => {
+    const { forecast, model } = await open(corpusBytes(`grib/${name}`));
+    const timeMs = Date.parse(model.from);
+    const lattice = latticeOver(model.bbox, model.bbox, model.resolutions.slice(0, 2).at(-1));
+    const mask = Uint8Array.from({ length: lattice.columns }, (_, at) => at % 7);
+    let copies = 0;
+    for (const quantity of model.layers) {
+      const sampler = await runJob(forecast.sampler(quantity, timeMs, timeMs));
+      const read = jest.fn(sampler.read);
+      const copied = rowReader({ ...sampler, read }, lattice, timeMs);
+      const sampled = rowReader({ ...sampler, stepAt: undefined }, lattice, timeMs);
+      const parts = PRODUCTS[quantity].length > 1 ? ["xs", "ys"] : ["xs"];
+      for (const at of [0, 1, lattice.rows >> 1, lattice.rows - 1]) {
+        const [a, b] = [copied(at, mask), sampled(at, mask)];
+        for (const part of parts) expect(a[part].join()).toBe(b[part].join());
+      }
+      if (read.mock.calls.length === 0) copies++;
+    }
+    expect(copies).toBeGreaterThan(0);
   });
 
   test("a file of wind speed with no direction offers nothing", async () => {

@@ -43,7 +43,7 @@ export function* fieldValues(index: GribIndex, field: GribField): Job<Float32Arr
 }
 
 /** Below this many points a field is worth unpacking whole, and so caching, for a smaller part. */
-const LARGE_FIELD = 200_000;
+export const LARGE_FIELD = 200_000;
 
 type Band = NonNullable<GridPart["band"]>;
 

@@ -182,22 +182,26 @@ describeCorpus("real forecasts", () => {
     expect(run.model.params).toContain("wind");
   });
 
-  test("JPEG 2000 is stored as CCSDS with the very same values, and other packings as they are", async () => {
-    const [other, waves] = ["gefs-ensemble-member", "gfswave-atlantic-jpeg2000"].map((name) =>
-      Buffer.from(corpusBytes(`grib/${name}.grib2`)),
-    );
+  test("slow packings are stored as CCSDS with the very same values, and the rest as they are", async () => {
+    const [other, waves, wind] = [
+      "gefs-ensemble-member",
+      "gfswave-atlantic-jpeg2000",
+      "gfs-global-0p25-uv-spatial-diff",
+    ].map((name) => Buffer.from(corpusBytes(`grib/${name}.grib2`)));
     const [a, b, c] = (await indexOf(waves)).fields.map(({ message: { offset, length } }) =>
       waves.subarray(offset, offset + length),
     );
     // Two fields in one message, the second from its section 4.
     const pair = Buffer.concat([b.subarray(0, -4), c.subarray(109)]);
     pair.writeUInt32BE(pair.length, 12);
-    const before = await indexOf(Buffer.concat([other, a, pair, other]));
+    const before = await indexOf(
+      Buffer.concat([other, a, pair, wind.subarray(0, wind.readUInt32BE(12)), other]),
+    );
     await saveRunFile(before, join(folder, "saved"));
     const saved = readFileSync(join(folder, "saved"));
     const after = await indexOf(saved);
     expect(after.warnings).toEqual([]);
-    expect(after.fields.filter(({ packing }) => packing.kind === "2.42")).toHaveLength(3);
+    expect(after.fields.filter(({ packing }) => packing.kind === "2.42")).toHaveLength(4);
     expect([saved.indexOf(other), saved.length - saved.lastIndexOf(other)]).toEqual([
       0,
       other.length,

@@ -1,6 +1,7 @@
+import { proxy, ref } from "valtio/vanilla";
+
 import type { Tables } from "@/files/database";
-import { reportProblem } from "@/files/imports";
-import { libraryTables } from "@/files/library";
+import { removeDiscarded } from "@/files/library";
 
 interface JsonRows {
   tables: Tables;
@@ -15,24 +16,41 @@ interface JsonRows {
   tidy?: () => Promise<void>;
 }
 
-/** Runs `read`. Rows whose JSON is damaged are removed and reported, so that the rest still load. */
+/** By table: the rows that are left out, and stay stored until the sailor removes them. */
+export const damagedRows = proxy<Record<string, { rows: JsonRows; names: (string | null)[] }>>({});
+
+const soundIn = ({ columns }: JsonRows) =>
+  columns.map((column) => `json_valid(${column}) IS NOT 0`).join(" AND ");
+
+/** `read` selects only the rows that meet its condition, so that damaged JSON costs only its row. */
 export async function withoutDamaged<T>(
-  { tables, table, columns, noun, advice = "", tidy }: JsonRows,
-  read: () => Promise<T>,
+  rows: JsonRows,
+  read: (condition: string) => Promise<T>,
 ): Promise<T> {
   try {
-    return await read();
+    return await read("TRUE");
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
   }
-  const sound = columns.map((column) => `json_valid(${column})`).join(" AND ");
-  const removed = await tables.query<{ id?: string; name?: string }>(
-    `DELETE FROM ${table} WHERE NOT (${sound}) RETURNING *`,
+  const found = await rows.tables.query<{ name?: string }>(
+    `SELECT * FROM ${rows.table} WHERE NOT (${soundIn(rows)})`,
   );
-  for (const { id = null, name = "Storage" } of removed) {
-    reportProblem(name, `A saved ${noun} was damaged, and has been removed. ${advice}`.trim());
-    await libraryTables.query("UPDATE kept_files SET entryId = NULL WHERE entryId = ?", [id]);
+  damagedRows[rows.table] = ref({ rows, names: found.map(({ name }) => name ?? null) });
+  return read(soundIn(rows));
+}
+
+/** Also removes the files that only they listed. */
+export async function removeDamagedRows(): Promise<void> {
+  for (const { rows } of Object.values(damagedRows)) {
+    await rows.tables.transaction(async (tx) => {
+      const removed = await tx.query<{ id?: string }>(
+        `DELETE FROM ${rows.table} WHERE NOT (${soundIn(rows)}) RETURNING *`,
+      );
+      for (const { id = null } of removed)
+        await tx.query("UPDATE kept_files SET entryId = NULL WHERE entryId = ?", [id]);
+    });
+    await rows.tidy?.();
+    delete damagedRows[rows.table];
   }
-  await tidy?.();
-  return read();
+  await removeDiscarded();
 }

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 
-import { connectSql } from "@/platform/sql";
+import { connectChecked, DATABASE_DAMAGED, databaseFile, explained } from "@/files/soundness";
 import type { SqlConnection } from "@/platform/types";
 
 export type Transaction = Pick<SqlConnection, "query">;
@@ -17,11 +17,20 @@ const oneAtATime = pLimit(1);
 
 /** There is one connection, so callers take turns, or their statements would join a transaction. */
 function inTurn<T>(work: (sql: SqlConnection) => Promise<T>): Promise<T> {
-  return oneAtATime(async () => work((connection ??= await connect())));
+  return oneAtATime(async () => {
+    try {
+      return await work((connection ??= await connect()));
+    } catch (error) {
+      throw await explained(error, connection);
+    }
+  });
 }
 
 async function connect(): Promise<SqlConnection> {
-  const sql = await connectSql();
+  // One that could not even be opened is not tried again.
+  if (databaseFile.isDamaged) throw new Error(DATABASE_DAMAGED);
+  const sql = await connectChecked();
+  if (databaseFile.isDamaged) return sql;
   await sql.exec(`
     PRAGMA foreign_keys = ON;
     CREATE TABLE IF NOT EXISTS table_versions (feature TEXT PRIMARY KEY, version INTEGER NOT NULL)`);

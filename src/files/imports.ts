@@ -11,6 +11,7 @@ import {
 } from "@/files/library";
 import { commitImport, type ImportResult, readImport } from "@/files/pipeline";
 import type { FileReader } from "@/files/reader";
+import { DATABASE_DAMAGED } from "@/files/soundness";
 import { endTurn } from "@/files/turns";
 import { isClutter, outermost } from "@/files/unwrap";
 import { JobCancelled } from "@/jobs/job";
@@ -90,6 +91,8 @@ export function abandonImport(id: string): void {
 
 /** Shows a failure in the import banner, once however often it happens. */
 export function reportProblem(name: string, message: string): void {
+  // Every feature meets a damaged database, and one banner says it for all.
+  if (message === DATABASE_DAMAGED) name = "Storage";
   const isShown = importQueue.problems.some((old) => old.name === name && old.message === message);
   if (!isShown) importQueue.problems.push({ id: newId(), name, message });
 }

@@ -1,5 +1,6 @@
 /** Knows what every stored file is for, so that a kill at any moment leaves no orphan. */
 import { featureTables, type Transaction } from "@/files/database";
+import { databaseFile } from "@/files/soundness";
 import { fileStore } from "@/platform/files";
 import { log } from "@/platform/log";
 
@@ -52,6 +53,8 @@ export async function discardFile(tx: Transaction, path: string): Promise<void> 
 export async function closeImport(importId: string): Promise<void> {
   const folder = importFolder(importId);
   const kept = await keptPaths(importId);
+  // A damaged list may lack a file that is wanted.
+  if (databaseFile.isDamaged) return;
   if (kept.size === 0) await fileStore.remove(folder);
   for (const name of await fileStore.list(folder)) {
     if (!kept.has(`${folder}/${name}`)) await fileStore.remove(`${folder}/${name}`);
@@ -86,6 +89,7 @@ export async function deleteEntry(
 
 /** A file that cannot be removed now stays listed, for the next start. */
 export async function removeDiscarded(): Promise<void> {
+  if (databaseFile.isDamaged) return;
   const discarded = await libraryTables.query<{ path: string; importId: string }>(
     "SELECT path, importId FROM kept_files WHERE entryId IS NULL",
   );

@@ -15,6 +15,7 @@ import { startIdentity } from "@/charts/s63/identity";
 import { checkClock } from "@/charts/s63/notices";
 import { startProtectedCharts } from "@/charts/s63/start";
 import { reportProblem, startImports } from "@/files/imports";
+import { DATABASE_DAMAGED } from "@/files/soundness";
 import { startInstruments } from "@/instruments/start";
 import { lastView } from "@/map/store";
 import { advanceChartClock } from "@/map/time";
@@ -61,6 +62,8 @@ async function alone(part: Promise<unknown> | (() => unknown)): Promise<void> {
   try {
     await (typeof part === "function" ? part() : part);
   } catch (error) {
+    // A restart would not mend that, and it has a notice of its own.
+    if (messageOf(error) === DATABASE_DAMAGED) return;
     reportProblem("Part of Fairlead did not start", `Restart the app. ${messageOf(error)}`);
   }
 }

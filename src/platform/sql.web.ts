@@ -2,7 +2,7 @@ import type { SqlAnswer, SqlRequest } from "@/platform/sqlWorker";
 import type { SqlConnection, SqlValue } from "@/platform/types";
 
 /** SQLite runs in a worker, the only place where a browser gives it direct access to a file. */
-export async function connectSql(): Promise<SqlConnection> {
+export async function connectSql(isErasing = false): Promise<SqlConnection> {
   const worker = new Worker(`${location.origin}/sql/worker.js`, { type: "module" });
   // The worker answers in the order it was asked.
   const waiting: ((answer: SqlAnswer) => void)[] = [];
@@ -25,7 +25,7 @@ export async function connectSql(): Promise<SqlConnection> {
   }
 
   try {
-    await ask({ sql: "SELECT 1" });
+    await ask({ sql: "PRAGMA foreign_keys", isErasing });
   } catch (error) {
     worker.terminate();
     throw error;

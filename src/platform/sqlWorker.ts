@@ -2,7 +2,7 @@
 import loadSqlite from "@sqlite.org/sqlite-wasm";
 
 import { messageOf } from "@/bytes/errors";
-import { handleAt, namesIn, unlessMissing } from "@/platform/browserStorage";
+import { blobAt, folderAt, handleAt, namesIn, unlessMissing } from "@/platform/browserStorage";
 import { blobDatabases } from "@/platform/sqlBlobs";
 import type { FileRequest } from "@/platform/sqlFileQueue";
 import type { SqlValue } from "@/platform/types";
@@ -10,20 +10,25 @@ import type { SqlValue } from "@/platform/types";
 export interface SqlRequest {
   sql: string;
   values?: SqlValue[];
+  /** On the first request only: erases the database before it is opened. */
+  isErasing?: boolean;
 }
 export type SqlAnswer = { rows: unknown[] } | { error: string };
 
 const POOL_FOLDER = "sql";
+const POOL_FILES = `${POOL_FOLDER}/.opaque`;
+/** The pool starts each file with a header that holds the file's name. */
+const HEADER_BYTES = 4096;
+const NAME = "/fairlead.db";
 /** After a reload, the page before this one takes a moment to let go. */
 const HANDOVER_MS = 15_000;
 const OTHER_TAB = "Fairlead is open in another tab. Close that tab, then reload this one.";
 
 /** The pool starts only once the page before this one has let go of its files. */
 async function awaitPoolFiles(): Promise<void> {
-  const folder = `${POOL_FOLDER}/.opaque`;
   const deadline = Date.now() + HANDOVER_MS;
-  for (const name of await unlessMissing(namesIn(folder), [])) {
-    const handle = (await handleAt(`${folder}/${name}`)) as unknown as {
+  for (const name of await unlessMissing(namesIn(POOL_FILES), [])) {
+    const handle = (await handleAt(`${POOL_FILES}/${name}`)) as unknown as {
       createSyncAccessHandle(): Promise<{ close(): void }>;
     };
     for (;;) {
@@ -34,6 +39,17 @@ async function awaitPoolFiles(): Promise<void> {
       await new Promise((resolve) => setTimeout(resolve, 50));
     }
   }
+}
+
+/** The pool would wipe a file whose header is damaged, and start an empty database. */
+async function checkPoolHeaders(): Promise<void> {
+  let hasData = false;
+  for (const name of await unlessMissing(namesIn(POOL_FILES), [])) {
+    const file = await blobAt(`${POOL_FILES}/${name}`);
+    if ((await file.slice(0, NAME.length + 1).text()) === `${NAME}\0`) return;
+    hasData ||= file.size > HEADER_BYTES;
+  }
+  if (hasData) throw new Error("The stored file is not a database");
 }
 
 // The other OPFS drivers need cross-origin isolation, and warn without it.
@@ -54,16 +70,21 @@ function skipPoolProbe(): void {
   };
 }
 
-async function openPool() {
+async function openPool(isErasing = false) {
   if (!navigator.storage) {
     throw new Error("This browser stores files only for pages on localhost or HTTPS.");
   }
   const [sqlite] = await Promise.all([loaded, awaitPoolFiles()]);
+  if (isErasing) {
+    const root = await folderAt("");
+    await unlessMissing(root.removeEntry(POOL_FOLDER, { recursive: true }), undefined);
+  }
+  await checkPoolHeaders();
   // By default, a pool that fails to start deletes its folder.
   const options = { directory: POOL_FOLDER, preserveOnInitFailure: true };
   skipPoolProbe();
   const pool = await sqlite.installOpfsSAHPoolVfs(options);
-  return new pool.OpfsSAHPoolDb("/fairlead.db");
+  return new pool.OpfsSAHPoolDb(NAME);
 }
 
 let own: ReturnType<typeof openPool> | undefined;
@@ -71,7 +92,7 @@ let others: Promise<ReturnType<typeof blobDatabases>> | undefined;
 
 /** The app's own database, unless the request names a file. */
 async function databaseFor(request: SqlRequest | FileRequest) {
-  if (!("file" in request)) return (own ??= openPool());
+  if (!("file" in request)) return (own ??= openPool(request.isErasing));
   return (await (others ??= loaded.then(blobDatabases)))(request.file);
 }
 

@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { proxy, ref } from "valtio/vanilla";
 
 import { messageOf } from "@/bytes/errors";
-import { withoutDamaged } from "@/files/damaged";
+import { damagedRows, withoutDamaged } from "@/files/damaged";
 import { reportProblem } from "@/files/imports";
 import {
   NO_RECORDS,
@@ -48,10 +48,12 @@ export function loadRouteLibrary(): Promise<void> {
 /** Each change sees the one before. Points that no route needs any more go with it. */
 export function changeRecords(decide: (records: Records) => Partial<Records>): Promise<void> {
   return inTurn(async () => {
-    if (!routeLibrary.loaded) show(await selectRecords());
+    if (!routeLibrary.loaded) show(await withoutDamaged(ROWS, selectRecords));
     const next = { ...stored, ...decide(stored) };
     const inUse = new Set(next.routes.flatMap(({ waypointIds }) => waypointIds));
-    next.routePoints = next.routePoints.filter(({ id }) => inUse.has(id));
+    // A damaged route's points cannot be told from unused ones.
+    if (!damagedRows[ROWS.table])
+      next.routePoints = next.routePoints.filter(({ id }) => inUse.has(id));
     await routeTables.transaction((tx) => saveRecords(tx, withRealLeg(stored), withRealLeg(next)));
     show(next);
   });

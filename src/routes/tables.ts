@@ -35,14 +35,14 @@ export const routeTables = featureTables("routes", [
      origin TEXT NOT NULL)`,
 ]);
 
-export async function selectRecords(): Promise<Records> {
+export async function selectRecords(sound = "TRUE"): Promise<Records> {
   const points = (listed: number) =>
     routeTables.query<Waypoint>(
       "SELECT id, name, lat, lon FROM waypoints WHERE listed = ? ORDER BY rowid",
       [listed],
     );
   const routes = await routeTables.query<Omit<Route, "waypointIds"> & { waypointIds: string }>(
-    "SELECT * FROM routes ORDER BY rowid",
+    `SELECT * FROM routes WHERE ${sound} ORDER BY rowid`,
   );
   return {
     waypoints: await points(1),

@@ -1,9 +1,10 @@
 import { proxy } from "valtio/vanilla";
 
 import { messageOf } from "@/bytes/errors";
-import { withoutDamaged } from "@/files/damaged";
+import { damagedRows, withoutDamaged } from "@/files/damaged";
 import { reportProblem } from "@/files/imports";
 import { closeImport } from "@/files/library";
+import { databaseFile } from "@/files/soundness";
 import { fileStore } from "@/platform/files";
 import { newId } from "@/platform/ids";
 import { log } from "@/platform/log";
@@ -46,7 +47,9 @@ export async function startTransfers(known: readonly TransferKind[]): Promise<vo
       if (!isHalted(transfer)) transfer.state = "queued";
     }
     transferQueue.transfers = transfers;
-    for (const id of await fileStore.list(TRANSFERS_FOLDER)) if (!find(id)) await discardPieces(id);
+    const mayLackSome = databaseFile.isDamaged || damagedRows[ROWS.table];
+    for (const id of await fileStore.list(TRANSFERS_FOLDER))
+      if (!mayLackSome && !find(id)) await discardPieces(id);
   } catch (error) {
     reportProblem("Storage", messageOf(error));
   }

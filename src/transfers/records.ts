@@ -6,9 +6,9 @@ export const transferTables = featureTables("transfers", [
      position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, record TEXT NOT NULL)`,
 ]);
 
-export async function selectTransfers(): Promise<Transfer[]> {
+export async function selectTransfers(sound = "TRUE"): Promise<Transfer[]> {
   const rows = await transferTables.query<{ record: string }>(
-    "SELECT record FROM transfers ORDER BY position",
+    `SELECT record FROM transfers WHERE ${sound} ORDER BY position`,
   );
   return rows.map(({ record }) => JSON.parse(record));
 }

@@ -57,9 +57,9 @@ function toRow(file: GribFile) {
 }
 
 /** The last added comes first. */
-export async function selectGribFiles(): Promise<GribFile[]> {
+export async function selectGribFiles(sound = "TRUE"): Promise<GribFile[]> {
   const rows = await weatherTables.query<ReturnType<typeof toRow> & { position: number }>(
-    "SELECT * FROM grib_files ORDER BY position DESC",
+    `SELECT * FROM grib_files WHERE ${sound} ORDER BY position DESC`,
   );
   return rows.map(({ position, ...row }) => ({
     ...row,

@@ -34,7 +34,60 @@ function breakFigures() {
   };
 }
 
+/** Blanks the header of the stored database, which SQLite's pool would then wipe. Gives its size. */
+async function spoilHeader() {
+  const root = await navigator.storage.getDirectory();
+  const pool = await (await root.getDirectoryHandle("sql")).getDirectoryHandle(".opaque");
+  for await (const handle of pool.values()) {
+    if ((await handle.getFile()).size <= 4096) continue;
+    const writer = await handle.createWritable({ keepExistingData: true });
+    await writer.write(new Uint8Array(1024));
+    await writer.close();
+    return (await handle.getFile()).size;
+  }
+}
+
 describeBrowser("faults", () => {
+  test("a damaged database is named and kept, and the watch carries on, until it is erased", async () => {
+    const boat = await standInBoat();
+    let awayM = 0;
+    const feed = setInterval(() => boat.send(rmc(travel(anchor, 60, awayM))), 1000);
+    try {
+      const app = await openApp();
+      const { page } = app;
+      await connectTcp(app, boat.port);
+      await page.goto("/anchor");
+      await app.button("Drop at the boat").click();
+      await app.button("Arm the alarm").click();
+      await page.getByText("Alarm works only with app open").first().waitFor();
+
+      const notice = app.button(/The database is damaged/);
+      await page.goto("/sql/worker.js");
+      let size;
+      // The page before takes a moment to let go of the file.
+      while (!size) size = await page.evaluate(spoilHeader).catch(() => {});
+      await page.goto("/");
+      await notice.waitFor();
+      expect(await page.evaluate(spoilHeader)).toBe(size);
+      await page.getByRole("img", { name: "Chart", exact: true }).waitFor();
+      await app.screenshot("fault-database");
+      await notice.click();
+      await app.button("Start afresh").click();
+      await app.screenshot("fault-database-sheet");
+      await app.button("Erase saved data").click({ delay: 500 });
+      await page.getByText(/start with an empty database/).waitFor();
+      await page.goto("/weather");
+      const buffer = Buffer.from(await runJob(sampleForecast(Date.now())));
+      await app.importFile({ name: "after.grb2", mimeType: "application/octet-stream", buffer });
+      await app.button(/^after\.grb2/).waitFor();
+      awayM = 80;
+      await page.getByRole("alertdialog", { name: "Anchor dragging" }).waitFor();
+    } finally {
+      clearInterval(feed);
+      await boat.close();
+    }
+  }, 120_000);
+
   test("an armed watch outlasts damaged settings, a second tab, a full disk and screens that throw", async () => {
     const boat = await standInBoat();
     let awayM = 0;

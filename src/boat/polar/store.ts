@@ -44,9 +44,9 @@ const ROWS = {
 export async function loadPolars(): Promise<void> {
   await persisted("polar", polarChoice);
   try {
-    await withoutDamaged(ROWS, async () => {
+    await withoutDamaged(ROWS, async (sound) => {
       const rows = await tables.query<Record<keyof Polar, string>>(
-        "SELECT * FROM polars ORDER BY rowid",
+        `SELECT * FROM polars WHERE ${sound} ORDER BY rowid`,
       );
       polarLibrary.polars = rows.map(({ id, name, twsBins, twaBins, speeds }) =>
         ref<Polar>({

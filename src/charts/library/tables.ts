@@ -19,12 +19,12 @@ export const chartTables = featureTables("charts", [
    CREATE TABLE s63_records (key TEXT PRIMARY KEY, record TEXT NOT NULL)`,
 ]);
 
-export async function selectSets(): Promise<StoredSet[]> {
+export async function selectSets(sound = "TRUE"): Promise<StoredSet[]> {
   const labels = await chartTables.query<SetLabel>("SELECT * FROM chart_sets ORDER BY rowid DESC");
   const sets: StoredSet[] = [];
   for (const label of labels) {
     const rows = await chartTables.query<{ info: string }>(
-      "SELECT info FROM charts WHERE setId = ?",
+      `SELECT info FROM charts WHERE setId = ? AND ${sound}`,
       [label.id],
     );
     const charts = rows.map(({ info }) => JSON.parse(info) as ChartInfo).sort(byName);

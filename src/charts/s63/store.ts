@@ -42,9 +42,9 @@ let records: ReadonlyMap<string, CellRecord> = new Map();
 
 export const cellRecords = () => records;
 
-export async function loadPermits(): Promise<void> {
+export async function loadPermits(sound = "TRUE"): Promise<void> {
   const rows = await chartTables.query<{ key: string; record: string }>(
-    "SELECT * FROM s63_records",
+    `SELECT * FROM s63_records WHERE ${sound}`,
   );
   records = new Map(rows.map(({ key, record }) => [key, JSON.parse(record) as CellRecord]));
 }

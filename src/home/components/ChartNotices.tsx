@@ -5,6 +5,7 @@ import { AnchorNotices } from "@/anchor/components/AnchorNotices";
 import { QuiltNotices } from "@/charts/components/QuiltNotices";
 import { SafetyDepthNotice } from "@/charts/components/SafetyDepthNotice";
 import { ProtectionNotices } from "@/charts/s63/components/ProtectionNotices";
+import { DamageNotice } from "@/files/components/DamageSheet";
 import { ChartImportBanner } from "@/files/components/ImportBanner";
 import { openSheet } from "@/home/components/openSheet";
 import { mapView } from "@/map/store";
@@ -31,6 +32,7 @@ export function ChartNotices() {
       ))}
       <GuardedFaults />
       <StorageNotice onPress={() => openSheet("/settings")} />
+      <DamageNotice onPress={() => openSheet("/damage")} />
       <QuiltNotices onOpen={() => openSheet("/charts/here")} />
       <ProtectionNotices onOpen={openSheet} />
       <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />

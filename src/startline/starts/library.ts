@@ -22,8 +22,10 @@ const ROWS = { tables, table: "starts", columns: ["record"], noun: "start" };
 
 export async function loadStarts(): Promise<void> {
   try {
-    await withoutDamaged(ROWS, async () => {
-      const rows = await tables.query<{ record: string }>("SELECT record FROM starts");
+    await withoutDamaged(ROWS, async (sound) => {
+      const rows = await tables.query<{ record: string }>(
+        `SELECT record FROM starts WHERE ${sound}`,
+      );
       list(rows.map(({ record }) => JSON.parse(record)));
     });
   } finally {

@@ -34,9 +34,9 @@ const ROWS = {
 /** Never rejects: a failure shows in the import banner. */
 export async function loadDownloadRequests(): Promise<void> {
   try {
-    await withoutDamaged(ROWS, async () => {
+    await withoutDamaged(ROWS, async (sound) => {
       const rows = await orderTables.query<{ fileId: string; record: string }>(
-        "SELECT * FROM forecast_orders",
+        `SELECT * FROM forecast_orders WHERE ${sound}`,
       );
       for (const { fileId, record } of rows) pastOrders[fileId] = JSON.parse(record);
     });

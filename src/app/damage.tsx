@@ -1,0 +1,1 @@
+export { DamageSheet as default } from "@/files/components/DamageSheet";

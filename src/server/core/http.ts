@@ -9,6 +9,8 @@ import { InputError } from "@/bytes/errors";
 import { Refusal } from "@/server/core/refusal";
 
 const BODY_LIMIT_KB = 64;
+/** PostgreSQL's codes for a damaged table, a damaged index and a missing file. */
+const DAMAGE_CODES = ["XX001", "XX002", "58P01"];
 
 /** What every route shares: the log, the body limit, headers, and one form of error. */
 export function createApp(log: Logger): OpenAPIHono {
@@ -35,9 +37,11 @@ export function createApp(log: Logger): OpenAPIHono {
     }
     if (error instanceof InputError) return c.json({ error: error.message }, 400);
     if (error instanceof HTTPException) return c.json({ error: error.message }, error.status);
-    // The embedded database is in another process's hands, and the message says what to do.
+    // The embedded database is damaged or in another process's hands, and the message says what to do.
     if (error.cause instanceof InputError) return c.json({ error: error.cause.message }, 503);
     log.error({ err: error, route: routePath(c) }, "request failed");
+    if (DAMAGE_CODES.includes((error.cause as { code?: string } | undefined)?.code ?? ""))
+      return c.json({ error: "The server's database is damaged. Tell whoever runs it." }, 503);
     return c.json({ error: "The server failed. Try again later." }, 500);
   });
   return app;

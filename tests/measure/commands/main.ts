@@ -13,7 +13,10 @@ import { inputMaker } from "@tests/measure/commands/inputs";
 import { corpusRoot, root } from "../../../bench/harness/nodeHost";
 import { bin } from "../../../package.json";
 
-const TELL_PEAK = `process.on("exit", () => require("node:fs").writeSync(3, String(process.resourceUsage().maxRSS)));`;
+// Linux's own figure, since `maxRSS` starts from the parent's.
+const TELL_PEAK = `
+const { readFileSync, writeSync } = require("node:fs");
+process.on("exit", () => writeSync(3, /VmHWM:\\s*(\\d+)/.exec(readFileSync("/proc/self/status"))[1]));`;
 
 const folder = mkdtempSync(path.join(tmpdir(), "fairlead-commands-"));
 const preload = path.join(folder, "peak.cjs");

@@ -6,6 +6,7 @@ import { type GeoPoint, wrap180 } from "@/geo/position";
 
 /** A side of the picture may be a curve on the chart. */
 const STEPS = 32;
+const LONGEST_EDGE_DEG = 179;
 
 /** Where the whole picture lies, margins included. */
 export function sheetOf(image: RasterImage): { bbox: Bbox; coverage: number[][] } {
@@ -41,12 +42,31 @@ function outlineOf(places: readonly GeoPoint[]) {
   return { bbox, coverage: isAllRound ? [] : [ring] };
 }
 
+/** An outline's edges go the short way round, so a side of 180° or more is cut in three. */
+function withShortEdges(
+  { toPixel, toPlace }: RasterImage,
+  border: readonly GeoPoint[],
+): GeoPoint[] {
+  return border.flatMap((from, i) => {
+    const to = border[(i + 1) % border.length];
+    const [a, b] = [from, to].map(({ lat, lon }) => toPixel(lat, lon));
+    const [first, second] = [1 / 3, 2 / 3].map((share) =>
+      toPlace(a.x + share * (b.x - a.x), a.y + share * (b.y - a.y)),
+    );
+    const steps = [first.lon - from.lon, second.lon - first.lon, to.lon - second.lon];
+    const spanDeg = steps.reduce((sum, step) => sum + wrap180(step), 0);
+    return Math.abs(spanDeg) > LONGEST_EDGE_DEG ? [from, first, second] : [from];
+  });
+}
+
 /** The quilt clips a chart to its `coverage`, or to its `sheet` while margins show. */
 export function rasterOutline(
   image: RasterImage,
 ): Pick<ChartInfo, "bbox" | "coverage" | "sheet" | "isRaster"> {
   const sheet = sheetOf(image);
   const outline =
-    image.border && image.border.length >= 3 ? { ...outlineOf(image.border), sheet } : sheet;
+    image.border && image.border.length >= 3
+      ? { ...outlineOf(withShortEdges(image, image.border)), sheet }
+      : sheet;
   return { ...outline, isRaster: true };
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import { InputError } from "@/bytes/errors";
+import { chartsCovering } from "@/charts/quilt/order";
 import { runJob } from "@/jobs/runner";
 import { writeKap } from "@tests/support/kapWriter";
 
@@ -84,9 +85,14 @@ describe("the place", () => {
     [-100, 120, 10],
     [100, -40, -150],
     [-180, 180, 0],
+    [-90, 90, 0],
+    [90, -90, 180],
   ])("a chart from %d to %d has %d in its middle", async (west, east, middle) => {
     const image = await expectPixel({ bbox: [-10, west, 10, east] }, 0, middle, 32, 24);
     expect(image.warnings).toEqual([]);
+    const chart = await chartOf(writeKap({ bbox: [-10, west, 10, east] }));
+    const covers = (lon) => chartsCovering([chart], { lat: 0, lon }, false).length > 0;
+    expect([covers(middle), covers(middle + 179)]).toEqual([true, east - west === 360]);
   });
 
   test("a wrong point is outvoted among many, and reported among few", async () => {

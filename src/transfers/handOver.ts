@@ -24,8 +24,8 @@ export async function importTransfer(
     const dispatch = await runJob(readImport(ticket, [reader], [{ name, source }]), { signal });
     if (dispatch.problems.length > 0) throw new InputError(dispatch.problems[0].message);
     const [first] = dispatch.entries;
-    const { save, publish } = first.outcome;
-    first.outcome = { save: (tx) => save(tx).then(() => deleteTransferRow(tx, id)), publish };
+    const { save } = first.outcome;
+    first.outcome.save = (tx) => save(tx).then(() => deleteTransferRow(tx, id));
     await commitImport(ticket, dispatch);
   } finally {
     endTurn(id);

@@ -118,6 +118,9 @@ test("a selection is sized first, and each becomes a credited set of its own", a
   void store.downloadHarbours([A]);
   expect(await download(A, B)).toEqual([]);
   expect(ranges).toHaveLength(2);
+  // Or the files of a harbour whose record is lost would never be freed.
+  const keepers = await harbourTables.query("SELECT DISTINCT entryId FROM kept_files");
+  expect(keepers).toEqual([{ entryId: "charts" }]);
   expect(harbourState("a")).toMatchObject({
     status: "aboard",
     set: { kind: "harbour", name: A.name, status: "ready" },

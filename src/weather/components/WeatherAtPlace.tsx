@@ -30,15 +30,22 @@ export function WeatherAtPlace({ at, only }: Props) {
   const active = useActiveForecast();
   const forecast = only ?? active;
   const { timeMs } = useSnapshot(chartTime);
+  const { lat, lon } = at;
   const { value, error } = useJob(
-    useCallback(() => readPoint(forecast, at, timeMs), [forecast, at, timeMs]),
+    useCallback(
+      function* () {
+        return { lat, lon, timeMs, reading: yield* readPoint(forecast, { lat, lon }, timeMs) };
+      },
+      [forecast, lat, lon, timeMs],
+    ),
   );
   if (forecast.files.length === 0) return null;
   if (error) return <Banner tone="danger" message={error} />;
-  if (!value) return null;
+  // The last answer stays while the next is read: under its own time, and never for another place.
+  if (value?.lat !== lat || value.lon !== lon) return null;
 
-  const { wind, origins } = value;
-  const rows = readingRows(value, format);
+  const { wind, origins } = value.reading;
+  const rows = readingRows(value.reading, format);
   const source = origins.wind ? describeOrigin(origins.wind, format) : rows[0]?.source;
   const open = (view: string) => {
     const params = { at: toLinkParam(at), view, ...(only && { file: only.files[0].id }) };
@@ -46,7 +53,7 @@ export function WeatherAtPlace({ at, only }: Props) {
   };
   return (
     <>
-      <Section footer={source && `${format.dateTime(timeMs)} · ${source}`}>
+      <Section footer={source && `${format.dateTime(value.timeMs)} · ${source}`}>
         {wind && (
           <View style={styles.figures}>
             <Stat label="Wind" value={format.windSpeed(wind.speedKn)} />

@@ -1,7 +1,7 @@
 import { proxy } from "valtio/vanilla";
 import { subscribeKey } from "valtio/vanilla/utils";
 import { account, adoptUser, signIn, signInLocally } from "@/account/store";
-import { getMe } from "@/api/account";
+import { getMe, type User } from "@/api/account";
 import { callApi, checkLinkTakes } from "@/api/client";
 import { getStores, verifyReceipt } from "@/api/entitlements";
 import { ApiError } from "@/api/errors";
@@ -109,8 +109,13 @@ function notSoldHere(): string {
 async function stillLocked(stores: string[]): Promise<boolean> {
   if (!account.user) await (stores.includes("local") ? signInLocally() : signIn());
   if (!account.user) return false;
-  adoptUser(await callApi(getMe, {}));
-  return !account.fullUnlocked;
+  adoptIfSignedIn(await callApi(getMe, {}));
+  return !!account.user && !account.fullUnlocked;
+}
+
+/** A slow answer may be about an account that has signed out meanwhile. */
+function adoptIfSignedIn(user: User): void {
+  if (user.id === account.user?.id) adoptUser(user);
 }
 
 async function redeemAll(purchases: PaidPurchase[]): Promise<void> {
@@ -130,7 +135,7 @@ function retryLater(paid: PaidPurchase): void {
 async function redeem(paid: PaidPurchase): Promise<void> {
   owed = undefined;
   try {
-    adoptUser(await callApi(verifyReceipt, { body: paid.receipt }));
+    adoptIfSignedIn(await callApi(verifyReceipt, { body: paid.receipt }));
   } catch (error) {
     if (isFinal(error)) return warn(error);
     tell(UNCONFIRMED);

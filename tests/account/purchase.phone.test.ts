@@ -52,6 +52,7 @@ jest.mock("@/api/client", () => ({
   },
   async callApi({ path }, { body }) {
     const { ApiError } = require("@/api/errors");
+    mockServer.whileAnswering?.(path);
     const fault = mockServer.faults[path];
     if (fault) throw Object.assign(Object.create(ApiError.prototype), fault);
     if (path === "/entitlements/stores") return { stores: mockServer.stores };
@@ -120,6 +121,17 @@ test.each(["a restart", "a minute"])("an unverified purchase is retried after %s
   await settle();
   expect(mockServer.receipts).toEqual([RECEIPT]);
 });
+
+test.each(["/me", "/entitlements/verify"])(
+  "a late answer to %s undoes no sign-out",
+  async (path) => {
+    const app = launch();
+    mockServer.whileAnswering = (asked) => asked === path && (app.account.user = null);
+    await app.buyFullTier();
+    expect(app.account).toEqual({ user: null, fullUnlocked: false });
+    expect(mockStore.requests).toHaveLength(path === "/me" ? 0 : 1);
+  },
+);
 
 test("a refused receipt changes nothing and says why", async () => {
   mockServer.faults["/entitlements/verify"] = { kind: "refused", status: 409, message: "Taken." };

@@ -1,7 +1,6 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { subscribe } from "valtio/vanilla";
 
-import type { GeoPoint } from "@/geo/position";
 import { chartText } from "@/map/chartText";
 import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
@@ -9,6 +8,7 @@ import { arcsOnScreen, drawScreenLines } from "@/map/polyline";
 import { routeLibrary } from "@/routes/library";
 import { routeDisplay, routeFocus, shownRoutes, shownWaypoints } from "@/routes/onChart";
 import { pointsOf } from "@/routes/store";
+import type { Waypoint } from "@/routes/tables";
 import { PALETTES } from "@/ui/palettes";
 
 const MARK_RADIUS = 5;
@@ -26,17 +26,19 @@ export const routesLayer: MapLayer = {
   draw(canvas, scene) {
     const { graphics } = scene;
     const { accent, card, danger } = PALETTES[scene.theme];
-    const stroke = (points: readonly GeoPoint[], color: string, width: number) => {
+    const stroke = (tracks: Waypoint[][], color: string, width: number) => {
       const paints = [graphics.stroke(card, width + 3), graphics.stroke(color, width)];
-      if (points.length > 1)
-        drawScreenLines(canvas, scene, [arcsOnScreen(scene.projection, points)], ...paints);
+      const lines = tracks.map((points) => arcsOnScreen(scene.projection, points));
+      if (lines.length > 0) drawScreenLines(canvas, scene, lines, ...paints);
     };
-    for (const route of shownRoutes()) {
-      const { id, activeLeg } = route;
-      const points = pointsOf(route);
-      stroke(points, accent, id === routeFocus.routeId ? 3.5 : 2);
-      if (activeLeg != null) stroke(points.slice(activeLeg, activeLeg + 2), danger, 4);
-    }
+    const routes = shownRoutes();
+    const activeLegs = routes.flatMap((route) =>
+      route.activeLeg == null ? [] : [pointsOf(route).slice(route.activeLeg, route.activeLeg + 2)],
+    );
+    // As one path, since Skia's cost goes by the path.
+    stroke(routes.filter(({ id }) => id !== routeFocus.routeId).map(pointsOf), accent, 2);
+    stroke(routes.filter(({ id }) => id === routeFocus.routeId).map(pointsOf), accent, 3.5);
+    stroke(activeLegs, danger, 4);
     drawWaypoints(canvas, scene);
   },
 };

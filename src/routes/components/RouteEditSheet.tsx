@@ -7,7 +7,6 @@ import { attempt } from "@/routes/components/attempt";
 import { routeLink } from "@/routes/components/links";
 import { halfway } from "@/routes/components/RoutePins";
 import { routeSummary } from "@/routes/components/routeSummary";
-import { usePages } from "@/routes/hooks/usePages";
 import { useLibrary, useRouteFocus } from "@/routes/hooks/useRouteFocus";
 import { routeLibrary } from "@/routes/library";
 import { routeFocus, waypointNear } from "@/routes/onChart";
@@ -20,6 +19,7 @@ import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
+import { usePages } from "@/ui/usePages";
 
 /** A route is made at its first point, so that a change of mind leaves no empty one behind. */
 async function append(at: GeoPoint): Promise<void> {

@@ -13,7 +13,6 @@ import { NameField } from "@/routes/components/NameField";
 import { routeSummary } from "@/routes/components/routeSummary";
 import { followRoute, stopFollowing } from "@/routes/following";
 import { shareGpx } from "@/routes/gpx/share";
-import { usePages } from "@/routes/hooks/usePages";
 import { useRouteFocus } from "@/routes/hooks/useRouteFocus";
 import { legsOf } from "@/routes/legs";
 import { trackOf } from "@/routes/onChart";
@@ -29,6 +28,7 @@ import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
 import { Table } from "@/ui/Table";
 import { Text } from "@/ui/Text";
+import { usePages } from "@/ui/usePages";
 
 interface Props {
   /** Offers the weather along the route. It is handed in, since routes may not import weather. */

@@ -13,16 +13,19 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
+import { usePages } from "@/ui/usePages";
 
 export function RoutesSheet() {
   const format = useFormat();
   const { routes, loaded } = useLibrary();
+  const { first, end, pager } = usePages(routes.length, "Routes");
   return (
     <Sheet
       title="Routes"
       footer={<Button title="New route" icon="add" onPress={() => router.push("/routes/edit")} />}
     >
       <ImportBanner />
+      {pager}
       {routes.length === 0 ? (
         loaded && (
           <EmptyState
@@ -33,7 +36,7 @@ export function RoutesSheet() {
         )
       ) : (
         <Section>
-          {routes.map((route) => (
+          {routes.slice(first, end).map((route) => (
             <Row
               key={route.id}
               title={route.name}

@@ -8,15 +8,18 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Sheet } from "@/ui/Sheet";
+import { usePages } from "@/ui/usePages";
 
 export function StartsSheet() {
   const { starts, loaded } = useSnapshot(startLibrary);
   const format = useFormat();
+  const { first, end, pager } = usePages(starts.length, "Starts");
   return (
     <Sheet title="Saved starts" parent="/startline" detent="full">
+      {pager}
       {starts.length > 0 ? (
         <Section>
-          {starts.map((start) => (
+          {starts.slice(first, end).map((start) => (
             <Row
               key={start.id}
               icon={wasOver(start.result) ? "warning" : "flag"}

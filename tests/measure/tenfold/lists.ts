@@ -16,17 +16,6 @@ export const LIST_SCENES = {
     await trial.timeList(name, () => trial.go("/waypoints"), /^Mark \d/);
   },
 
-  async routes(trial) {
-    const [name, at] = ["30 routes", { lat: 10, lon: -130 }];
-    const routes = scattered(30 * trial.times, at, 2).map((centre, i) => ({
-      name: `Trip ${i}`,
-      points: pointsOf(blob(centre, 0.3, 15), `Turn ${i}`),
-    }));
-    await trial.timeImport(name, "/routes", gpxOf({ routes }), /Trip \d/);
-    await trial.timeView(name, at, 7);
-    await trial.timeList(name, () => trial.go("/routes"), /^Trip \d/);
-  },
-
   async longRoute(trial) {
     const [name, count] = ["A route of 100 legs", 100 * trial.times];
     const places = Array.from({ length: count + 1 }, (_, i) => [
@@ -41,6 +30,17 @@ export const LIST_SCENES = {
     );
     await trial.timeList(name, () => trial.tap(/^Long way/), /^1\. Bend/);
     await trial.time(`${name}: edit`, () => trial.tap("Edit points"));
+  },
+
+  async routes(trial) {
+    const [name, at] = ["30 routes", { lat: 10, lon: -130 }];
+    const routes = scattered(30 * trial.times, at, 2).map((centre, i) => ({
+      name: `Trip ${i}`,
+      points: pointsOf(blob(centre, 0.3, 15), `Turn ${i}`),
+    }));
+    await trial.timeImport(name, "/routes", gpxOf({ routes }), /Trip \d/);
+    await trial.timeView(name, at, 7);
+    await trial.timeList(name, () => trial.go("/routes"), /^Trip \d/);
   },
 
   polar(trial) {

@@ -102,5 +102,6 @@ export async function openTrial(times: number) {
       });
     },
   };
+  await trial.rest();
   return trial;
 }

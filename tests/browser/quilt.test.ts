@@ -10,8 +10,8 @@ describeCorpus("the quilt", () => {
       const broken = { name: "US5BROKE.000", mimeType: "", buffer: Buffer.from("not a cell") };
       await app.importFile(broken);
       await page.getByText(/^Error: /).waitFor();
-      // The one banner is the chart's, behind the sheet.
-      expect(await button("Dismiss").count()).toBe(1);
+      // The library's entry tells it, so there is no banner.
+      expect(await button("Dismiss").count()).toBe(0);
       await app.importFile(corpusPath("s57/boston/US5BOSCD"), button("Import a folder"));
       await page.getByText(/S-57 · Ready/).waitFor();
       await app.screenshot("quilt-1-library");

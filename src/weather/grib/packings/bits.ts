@@ -55,10 +55,16 @@ export function readScaled(
     let position = (i * bits) | 0;
     // A pair that starts on an even number fits one load up to 14 bits each.
     if (bits <= 14 && i % 2 === 0) {
-      for (; i < to - 1; i += 2, position = (position + 2 * bits) | 0) {
-        const word = view.getInt32(position >>> 3) << (position & 7);
-        out[i] = base + ((word >> shift) & mask) * step;
-        out[i + 1] = base + ((word >> (shift - bits)) & mask) * step;
+      const secondShift = shift - bits;
+      const pairBits = 2 * bits;
+      for (; i < to - 3; i += 4, position = (position + 2 * pairBits) | 0) {
+        const next = (position + pairBits) | 0;
+        const front = view.getInt32(position >>> 3) << (position & 7);
+        const back = view.getInt32(next >>> 3) << (next & 7);
+        out[i] = base + ((front >> shift) & mask) * step;
+        out[i + 1] = base + ((front >> secondShift) & mask) * step;
+        out[i + 2] = base + ((back >> shift) & mask) * step;
+        out[i + 3] = base + ((back >> secondShift) & mask) * step;
       }
     }
     for (; i < to; i++, position = (position + bits) | 0) {

@@ -74,14 +74,18 @@ function addDifferences(
 ): void {
   const spare = 32 - bits;
   let last = samples[0];
-  out[0] = base + (last >>> 0) * step;
+  let value = base + (last >>> 0) * step;
+  out[0] = value;
   for (let i = 1, length = out.length; i < length; i++) {
     const code = samples[i];
-    const nearerEnd = (((last << spare) >> 31) >>> spare) | 0;
-    const half = code >>> 1;
-    const isOdd = code & 1;
-    last =
-      half <= (nearerEnd ^ last) - isOdd ? (last + (half ^ (0 - isOdd))) | 0 : nearerEnd ^ code;
-    out[i] = base + (last >>> 0) * step;
+    if (code !== 0) {
+      const nearerEnd = (((last << spare) >> 31) >>> spare) | 0;
+      const half = code >>> 1;
+      const isOdd = code & 1;
+      last =
+        half <= (nearerEnd ^ last) - isOdd ? (last + (half ^ (0 - isOdd))) | 0 : nearerEnd ^ code;
+      value = base + (last >>> 0) * step;
+    }
+    out[i] = value;
   }
 }

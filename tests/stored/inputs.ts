@@ -2,18 +2,19 @@
 import { readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
-import { zipSync } from "fflate";
+import { gzipSync, zipSync } from "fflate";
 
 import { joinBytes } from "@/bytes/source";
-import { writeCell } from "@/charts/s57/write";
+import { attributeField, featureId, s57File, writeCell } from "@/charts/s57/write";
 import { writeGpx } from "@/routes/gpx/write";
 import { outside, text } from "@tests/support/archives";
 import { gridOf, message } from "@tests/support/grib";
-import { harmonicsText } from "@tests/support/harmonics";
+import { HARBOUR, harmonicsText } from "@tests/support/harmonics";
 import { writeKap } from "@tests/support/kapWriter";
 import { writeMbtiles, TILES_TABLE } from "@tests/support/mbtiles";
 import { palettePng, writeGeoTiff } from "@tests/support/pictureFiles";
 import { permitFile, permitLine, protectedSet } from "@tests/support/s63";
+import { outline, vectorTile } from "@tests/support/vectorTile";
 
 /** Four days of 3 m/s eastward and 4 m/s northward, times `strength`. */
 export function wind(runTimeMs, strength) {
@@ -32,21 +33,33 @@ export function wind(runTimeMs, strength) {
 }
 
 /** One depth area, centred on 50.005°N and 0.01° east of `west`. */
-export function cell(name, west, depthM) {
+export function cell(name, west, depthM, more = {}) {
   const east = west + 0.02;
   // prettier-ignore
   const rings = [[[west, 50], [west, 50.01], [east, 50.01], [east, 50]]];
   const features = [
     { class: "M_COVR", attributes: { CATCOV: 1 }, rings },
-    { class: "DEPARE", attributes: { DRVAL1: depthM, DRVAL2: 30 }, rings },
+    { class: "DEPARE", attributes: { DRVAL1: depthM, DRVAL2: 30, ...more }, rings },
   ];
   return writeCell(features, { name, edition: 1 });
 }
 
-function mbtiles() {
+/** Gives the depth area of a `cell` a new least depth. */
+const update = (name, depthM) =>
+  s57File([[featureId(2, "DEPARE", 3, 2, 3), attributeField("ATTF", { DRVAL1: depthM })]], {
+    name,
+    update: 1,
+  });
+
+const BLUE_TILE = palettePng(Buffer.from("2060a0", "hex"), Buffer.alloc(257 * 256));
+// prettier-ignore
+const DEPTH_TILE = gzipSync(vectorTile(
+  [["DEPARE", outline(3, [[0, 0], [256, 0], [256, 256], [0, 256]]), { DRVAL1: 3, DRVAL2: 6 }]], 256));
+
+function mbtiles(column, tile, metadata) {
   const file = writeMbtiles({
-    tiles: [[14, 8100, 10827, palettePng(Buffer.from("2060a0", "hex"), Buffer.alloc(257 * 256))]],
-    metadata: { name: "Tiled bay", format: "png" },
+    tiles: [[14, column, 10827, tile]],
+    metadata,
     schema: `PRAGMA page_size = 512; ${TILES_TABLE}`,
   });
   const bytes = readFileSync(file);
@@ -63,20 +76,34 @@ const geotiff = () =>
     strips: [Buffer.alloc(256, 128)],
   });
 
-/** Three soundings in a row. The middle one is 8.5 m. */
+const MERCATOR_PRJ = `PROJCS["World_Mercator",GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137,298.257223563]],
+PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]],PROJECTION["Mercator"],PARAMETER["Central_Meridian",0],UNIT["Meter",1]]`;
+
+/** Three soundings in a row, in metres of Mercator. The middle one is 8.5 m, at 50°N 4°W, and named in Greek. */
 function shapefile() {
-  const file = Buffer.alloc(208);
-  file.writeInt32BE(9994, 0);
-  file.writeInt32BE(file.length / 2, 24);
-  file.writeInt32LE(11, 32);
+  const [file, index] = [208, 124].map((length) => {
+    const bytes = Buffer.alloc(length);
+    bytes.writeInt32BE(9994, 0);
+    bytes.writeInt32BE(length / 2, 24);
+    bytes.writeInt32LE(11, 32);
+    return bytes;
+  });
   [5, 8.5, 12].forEach((depthM, i) => {
     file.writeInt32BE(14, 104 + 36 * i);
     file.writeInt32LE(11, 108 + 36 * i);
-    [-4 + i / 100, 50 + i / 100, depthM].forEach((value, k) =>
+    index.writeInt32BE(50 + 18 * i, 100 + 8 * i);
+    index.writeInt32BE(14, 104 + 8 * i);
+    [-445278 + 1000 * (i - 1), 6413525 + 1000 * (i - 1), depthM].forEach((value, k) =>
       file.writeDoubleLE(value, 112 + 36 * i + 8 * k),
     );
   });
-  return file;
+  // One text field of one letter, in three rows.
+  const table = Buffer.alloc(71);
+  table.write("030000000300000041000200", "hex");
+  table.write("NAME\0\0\0\0\0\0\0C\0\0\0\0\x01", 32, "latin1");
+  table.write("\r \xe1 \xe2 \xe3", 64, "latin1");
+  const parts = { shp: file, shx: index, dbf: table, prj: text(MERCATOR_PRJ), cpg: text("1253") };
+  return Object.entries(parts).map(([extension, bytes]) => outside(`SOUNDG.${extension}`, bytes));
 }
 
 export const gpx = (name, lat) =>
@@ -100,11 +127,34 @@ export const imports = (runTimeMs) => [
   [outside("marks.gpx", gpx("Île d'Er", 49.5))],
   [outside("Own boat.pol", text(POLAR))],
   [outside("HARMONIC", text(harmonicsText())), outside("HARMONIC.IDX", text(STATION_INDEX))],
-  [outside("XX5PLAIN.000", cell("XX5PLAIN", -6, 7))],
+  [outside("harmonics.txt", text(harmonicsText([{ ...HARBOUR, name: "Alone", mean: 4 }])))],
+  [
+    outside("XX5PLAIN.000", cell("XX5PLAIN", -6, 7, { TXTDSC: "XX5NOTE1.TXT" })),
+    outside("XX5NOTE1.TXT", text("Silting")),
+  ],
+  [outside("XX5PLAIN.001", update("XX5PLAIN", 6))],
+  [
+    outside(
+      "cut short.kap",
+      writeKap({ width: 64, height: 64, runs: () => [[4, 64]] }).subarray(0, 60),
+    ),
+  ],
   [outside("PERMIT.TXT", permitFile([permitLine("XX5SEALD")]))],
-  [outside("set.zip", zipSync(protectedSet({ "XX5SEALD.000": cell("XX5SEALD", -7, 11) })))],
+  [
+    outside(
+      "set.zip",
+      zipSync(
+        protectedSet({
+          "XX5SEALD.000": cell("XX5SEALD", -7, 11),
+          "XX5SEALD.001": update("XX5SEALD", 10),
+          "XX5NOKEY.000": cell("XX5NOKEY", -7.5, 9),
+        }),
+      ),
+    ),
+  ],
   [outside("harbour.kap", writeKap({ width: 4096, height: 2048, runs: () => [[4, 4096]] }))],
-  [outside("bay.mbtiles", mbtiles())],
+  [outside("bay.mbtiles", mbtiles(8100, BLUE_TILE, { name: "Tiled bay", format: "png" }))],
+  [outside("sound.mbtiles", mbtiles(8110, DEPTH_TILE, { name: "Vector sound", format: "pbf" }))],
   [outside("survey.tif", geotiff())],
-  [outside("SOUNDG.shp", shapefile())],
+  shapefile(),
 ];

@@ -17,6 +17,7 @@ import { beginRun, commitRun } from "@/server/forecasts/store";
 import { DAY_MS } from "@/units/measures";
 import { cell, gpx, wind } from "@tests/stored/inputs";
 import { readings } from "@tests/stored/readings";
+import { remoteChart } from "@tests/stored/remoteSource";
 import * as sail from "@tests/stored/sail";
 import * as storage from "@tests/stored/storage";
 import { HARBOUR, harmonicsText } from "@tests/support/harmonics";
@@ -77,6 +78,7 @@ async function make(server) {
   const runTimeMs = Math.floor(Date.now() / DAY_MS) * DAY_MS;
   const readAtMs = runTimeMs + DAY_MS;
   put(server, "charts/XX5HARBR.000", cell("XX5HARBR", -8, 4));
+  put(server, "charts/XX5LATER.000", cell("XX5LATER", -8.5, 5));
   put(server, "tides/harmonics.txt", harmonicsText([{ ...HARBOUR, name: "Served", mean: 3 }]));
   const draft = await beginRun(path.join(server, "data/forecasts"), "test");
   put(draft.folder, "all.grb2", wind(runTimeMs, 1));
@@ -96,7 +98,7 @@ async function make(server) {
   await storage.until("an overview", () =>
     existsSync(storagePath(`overviews/${kap.id}/day-4-0-0`)),
   );
-  await sail.loseTheLinkHalfWay();
+  await sail.loseTheLinkHalfWay(runTimeMs);
   await sail.anchor();
   const expected = await readings(readAtMs);
   // The app dies with a file copied in and not yet read.
@@ -117,7 +119,11 @@ async function make(server) {
   put(out, "device.sql", await dumpDevice());
   put(out, "server.sql", await dumpServer(query));
   await backend.close();
-  const options = { recursive: true, filter: (file) => !/(fairlead\.db|database)$/.test(file) };
+  await remoteChart(server, { isReachable: true });
+  const options = {
+    recursive: true,
+    filter: (file) => !/(fairlead\.db|database|fetched)$/.test(file),
+  };
   cpSync(storagePath(""), path.join(out, "device"), options);
   cpSync(server, path.join(out, "server"), options);
 }

@@ -9,10 +9,11 @@ import { boatProfile } from "@/boat/store";
 import { harboursAboard } from "@/charts/harbour/aboard";
 import { catalogueEntries } from "@/charts/harbour/catalogue";
 import { previewOf } from "@/charts/harbour/previews";
-import { allCharts, chartLibrary, openChartFile } from "@/charts/library/store";
+import { allCharts, chartLibrary, chartsOf, openChartFile } from "@/charts/library/store";
+import { readAttachment } from "@/charts/pick/attachments";
 import { chartsLayer } from "@/charts/quilt/layer";
 import { openChart } from "@/charts/quilt/open";
-import { deviceHwId, identityHistory } from "@/charts/s63/identity";
+import { deviceHwId, identity, identityHistory } from "@/charts/s63/identity";
 import { adminKey, permitStore } from "@/charts/s63/store";
 import { chartChoice, chartStyle } from "@/charts/style";
 import { instrumentLayout } from "@/instruments/layout";
@@ -64,10 +65,10 @@ export const choices = {
 };
 
 /** A raster's colour at its centre, or a vector chart's features there. */
-async function contentOf(chart) {
+export async function chartContent(chart) {
   const [south, west, north, east] = chart.bbox;
   const at = { lat: (south + north) / 2, lon: (west + east) / 2 };
-  if (["kap", "mbtiles", "geotiff"].includes(chart.format)) {
+  if (chart.isRaster) {
     const layer = chartsLayer({
       charts: () => [chart],
       revision: () => 0,
@@ -89,6 +90,12 @@ async function contentOf(chart) {
   return (await runJob(opened.pick(query))).map((found) => only(found, "class", "attributes"));
 }
 
+const notesOf = (chart) =>
+  each(
+    chart.files.filter(({ name }) => name.endsWith(".TXT")),
+    ({ name }) => runJob(readAttachment(chart, name, openChartFile, undefined)),
+  );
+
 export async function weatherOf(file, timeMs) {
   if (file.status !== "ready") return file;
   const forecast = await runJob(openForecast([file.id]));
@@ -106,12 +113,30 @@ export async function readings(timeMs) {
     anchor: only(anchorWatch, "id", "anchor", "radiusM", "state", "armedAtMs"),
     anchorSwing: swingTrack(),
     s63Identity: await deviceHwId(),
+    userPermit: identity.userPermit,
     iridiumGo: unitSecret,
     permits: permitStore.permits,
+    unreadCharts: chartLibrary.sets
+      .flatMap(({ id }) => chartsOf(id))
+      .filter(({ status }) => status === "error")
+      .map(({ name }) => name),
     chartSets: chartLibrary.sets.map((set) => only(set, "id", "kind", "name", "visible", "status")),
     chartFiles: await each(allCharts(), async (chart) => ({
-      ...only(chart, "id", "format", "name", "bbox", "scale", "edition", "date", "coverage"),
-      content: await contentOf(chart),
+      ...only(
+        chart,
+        "id",
+        "format",
+        "name",
+        "bbox",
+        "scale",
+        "edition",
+        "updateNumber",
+        "date",
+        "coverage",
+      ),
+      files: chart.files.map(({ name }) => name),
+      notes: await notesOf(chart),
+      content: await chartContent(chart),
     })),
     harbourCatalogue: catalogueEntries(),
     harbours: await each(harboursAboard(), async ({ entry }) => ({

@@ -36,6 +36,8 @@ describe.each(releases)("what %s stored", (release) => {
     // prettier-ignore
     app = Object.assign({}, ...[
       "@tests/stored/opened", "@tests/stored/readings", "@tests/stored/storage", "@/account/store",
+      "@tests/stored/remoteSource", "@/charts/library/store", "@/files/damaged", "@/files/soundness",
+      "@tests/support/archives", "@tests/support/s63",
       "@/anchor/faults", "@/api/client", "@/api/forecasts", "@/api/harbours", "@/api/simulation",
       "@/charts/formats", "@/files/database", "@/files/imports", "@/files/library",
       "@/platform/keyValue", "@/server/accounts/codes", "@/server/entitlements/purchases",
@@ -72,30 +74,61 @@ describe.each(releases)("what %s stored", (release) => {
     for (const [name, list] of Object.entries<any[]>({ waypoints, routePoints, routes }))
       expect(found[name].slice(0, list.length)).toMatchObject(list);
     expect([app.importQueue.problems, app.storageFaults, app.watchFaults]).toEqual([[], {}, {}]);
+    expect([app.databaseFile.isDamaged, app.damagedRows]).toEqual([false, {}]);
   });
 
   test("charts, weather and tides give the values that went into their files", () => {
     const chart = (name) => found.chartFiles.find((each) => each.name.includes(name));
     const depthOf = (name) => chart(name).content.find((each) => each.class === "DEPARE");
-    const depths = ["XX5PLAIN", "XX5SEALD", "XX5HARBR"].map((name) => depthOf(name).attributes);
-    expect(depths).toMatchObject([{ DRVAL1: 7 }, { DRVAL1: 11 }, { DRVAL1: 4 }]);
-    const contentOf = (format) => found.chartFiles.find((each) => each.format === format).content;
-    expect(["kap", "mbtiles", "geotiff"].map(contentOf)).toEqual(["#F0DCA0", "#2060A0", "#808080"]);
+    // The first two as their updates left them.
+    const depths = ["XX5PLAIN", "XX5SEALD", "XX5HARBR", "sound"].map(
+      (name) => depthOf(name).attributes,
+    );
+    expect(depths).toMatchObject([6, 10, 4, 3].map((DRVAL1) => ({ DRVAL1 })));
+    expect(chart("XX5PLAIN").notes).toMatchObject([{ text: "Silting" }]);
+    expect(chart("SOUNDG").content).toMatchObject([{ attributes: { NAME: "β", Z: 8.5 } }]);
+    expect(chart("SOUNDG").bbox).toEqual(
+      [49.994, -4.009, 50.006, -3.991].map((deg) => expect.closeTo(deg, 3)),
+    );
+    expect(found.userPermit).toBe("E7506777EF24D968386BFC113031");
+    expect(["harbour", "bay", "survey"].map((name) => chart(name).content)).toEqual([
+      "#F0DCA0",
+      "#2060A0",
+      "#808080",
+    ]);
     const winds = found.weatherFiles.flatMap(({ wind }) => wind?.speedKn ?? []);
     expect(winds).toEqual([9.71922, 9.71922, 19.43844]);
     const tideAt = (name) => found.tideStations.find((each) => each.name === name).value;
-    expect(["Test Harbour", "Served"].map(tideAt)).toEqual([3.5, 4.5]);
+    expect(["Test Harbour", "Served", "Alone"].map(tideAt)).toEqual([3.5, 4.5, 5.5]);
     expect(found.anchor).toMatchObject({ state: "armed", radiusM: 45 });
   });
 
-  test("the interrupted import and download are finished", async () => {
+  test("a protected cell that was waiting for its permit opens when that comes", async () => {
+    expect(found.unreadCharts).toEqual(["XX5NOKEY", "cut short.kap"]);
+    await app.importFiles([
+      app.outside("PERMIT.TXT", app.permitFile([app.permitLine("XX5NOKEY")])),
+    ]);
+    const content = await app.chartContent(app.allCharts().find(({ name }) => name === "XX5NOKEY"));
+    expect(content.find((each) => each.class === "DEPARE").attributes).toMatchObject({ DRVAL1: 9 });
+  });
+
+  test("the interrupted import and downloads are finished", async () => {
     expect(found.waypoints.at(-1)).toMatchObject({ name: "Late", lat: 48.25, lon: -5.25 });
-    const [{ id, receivedBytes, promised }] = found.transfers;
+    const [{ receivedBytes, promised }] = found.transfers;
     expect(receivedBytes).toBe(700);
-    await app.resumeTransfer(id);
-    await app.until("the download", () => app.transferQueue.transfers.every(app.isHalted));
+    for (const { id } of found.transfers) {
+      await app.resumeTransfer(id);
+      await app.until("a download", () => app.transferQueue.transfers.every(app.isHalted));
+    }
     expect(app.transferQueue.transfers).toEqual([]);
-    expect(await app.weatherOf(app.weatherLibrary.files[0], facts.readAtMs)).toMatchObject({
+    const [corridor, area] = app.weatherLibrary.files;
+    expect(corridor).toMatchObject({
+      isGreatCircle: true,
+      status: "ready",
+      name: expect.stringContaining("Next passage"),
+    });
+    expect(app.allCharts().map(({ name }) => name)).toContain("XX5LATER");
+    expect(await app.weatherOf(area, facts.readAtMs)).toMatchObject({
       sizeBytes: promised.sizeBytes,
       wind: { speedKn: expect.closeTo(9.72, 2) },
     });
@@ -125,6 +158,15 @@ describe.each(releases)("what %s stored", (release) => {
     expect(models.find(isRun)).toMatchObject(expected.models.models.find(isRun));
     const packed = await app.callApi(app.getHarbourCatalogue, { query: {} });
     expect(app.unpackCatalogue(packed)).toMatchObject(expected.harbourCatalogue);
+  });
+
+  test("a remote chart source that is down is served from what was kept of it", async () => {
+    expect(
+      await app.remoteChart(app.fixtureOf(`${release}/server`), { isReachable: false }),
+    ).toMatchObject({
+      title: "Far port",
+      bbox: [50, -9, 50.01, -8.98],
+    });
   });
 
   test("none of its migrations was edited, and its embedded database needs no conversion", async () => {

@@ -13,6 +13,7 @@ import { catalogueEntries, checkEditions } from "@/charts/harbour/catalogue";
 import { downloadHarbours } from "@/charts/harbour/store";
 import { allCharts, chartLibrary, setChartSetVisible } from "@/charts/library/store";
 import { ensureIdentity } from "@/charts/s63/identity";
+import { userPermit } from "@/charts/s63/scheme/userPermit";
 import { importAdminKey } from "@/charts/s63/store";
 import { importFiles } from "@/files/imports";
 import { cameraAt } from "@/map/camera";
@@ -39,7 +40,7 @@ import { imports } from "@tests/stored/inputs";
 import { choices } from "@tests/stored/readings";
 import { until } from "@tests/stored/storage";
 import { standInBoat } from "@tests/support/nmea";
-import { testAdminKeyFile } from "@tests/support/s63";
+import { TEST_HW_ID, testAdminKeyFile } from "@tests/support/s63";
 
 const VIA = [
   { lat: 46, lon: -9.2 },
@@ -53,6 +54,13 @@ const AREA = {
   params: ["wind"],
 };
 
+function askForCorridor(name, departureMs, days) {
+  const corridor = { via: VIA, halfWidthNm: 60, departureMs, speedRangeKn: [1, 7] };
+  return downloadCorridor(name, { corridor, models: ["test"], params: ["wind"], days }, 1);
+}
+
+const harbourNamed = (wanted) => catalogueEntries().filter(({ name }) => name === wanted);
+
 export async function buyAndSignIn({ db }) {
   await signInLocally();
   await claimPurchase(db, account.user.id, "play", "test-purchase");
@@ -61,7 +69,12 @@ export async function buyAndSignIn({ db }) {
   await issueCode(db, "test-interaction", "crew@fairlead.test");
   const grants = oauthStore(db, "Grant", () => new Error("Used"));
   await grants.upsert("test-grant", { accountId: account.user.id }, 3600);
+  // A local server gives no user permit, so one reply stands in for production's.
+  const { fetch } = backendLink;
+  const identity = { hwId: TEST_HW_ID, userPermit: userPermit(TEST_HW_ID, "98765", "01") };
+  backendLink.fetch = async () => Response.json({ identity });
   await ensureIdentity();
+  backendLink.fetch = fetch;
   importAdminKey(testAdminKeyFile());
 }
 
@@ -69,18 +82,17 @@ export async function importAndDownload(runTimeMs) {
   for (const files of imports(runTimeMs)) {
     const { problems } = await importFiles(files);
     const problem = problems.find(
-      ({ name, message }) => !/^cut short|SSE 26|without its .dbf/.test(name + message),
+      ({ name, message }) => !/^cut short|SSE 26|XX5NOKEY/.test(name + message),
     );
     if (problem) throw new Error(`${problem.name}: ${problem.message}`);
   }
   await setChartSetVisible(chartLibrary.sets[0].id, false);
   await downloadForecast({ name: "Area", request: AREA });
   await until("the forecast", () => transferQueue.transfers.length === 0);
-  const corridor = { via: VIA, halfWidthNm: 60, departureMs: runTimeMs, speedRangeKn: [1, 7] };
-  await downloadCorridor("Passage", { corridor, models: ["test"], params: ["wind"], days: 3 }, 1);
+  await askForCorridor("Passage", runTimeMs, 3);
   await until("the corridor", () => transferQueue.transfers.length === 0);
   await checkEditions();
-  await downloadHarbours(catalogueEntries());
+  await downloadHarbours(harbourNamed("XX5HARBR"));
   await until("the harbour", () => allCharts().some(({ harbour }) => harbour));
   const { stations } = await callApi(findTideStations, { query: { lat: 50.7, lon: -1.3 } });
   await saveStation(stations[0].id);
@@ -144,16 +156,19 @@ export async function choose() {
   disconnectSource();
 }
 
-export async function loseTheLinkHalfWay() {
+/** Leaves a paused download of each kind. */
+export async function loseTheLinkHalfWay(runTimeMs) {
   const { fetch } = backendLink;
   backendLink.fetch = async (...args) => {
     backendLink.fetch = () => Promise.reject(new TypeError("No network"));
     const whole = await fetch(...args);
     return new Response((await whole.arrayBuffer()).slice(0, 700), whole);
   };
-  const id = await downloadForecast({ name: "Half way", request: { ...AREA, days: 3 } });
+  await downloadForecast({ name: "Half way", request: { ...AREA, days: 3 } });
   await until("the link to drop", () => transferQueue.transfers[0].state === "waiting");
-  await pauseTransfer(id);
+  await askForCorridor("Next passage", runTimeMs, 2);
+  await downloadHarbours(harbourNamed("XX5LATER"));
+  for (const { id } of transferQueue.transfers) await pauseTransfer(id);
   backendLink.fetch = fetch;
 }
 

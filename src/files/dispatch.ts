@@ -1,9 +1,10 @@
 import { InputError, messageOf } from "@/bytes/errors";
+import { baseName } from "@/bytes/names";
 import { type ByteStream, streamOf } from "@/files/archive/stream";
 import type { FileReader, NewEntry, Outcome } from "@/files/reader";
 import { describeStranger } from "@/files/strangers";
 import { takeTurn } from "@/files/turns";
-import { type Delivery, type FoundFile, outermost, unwrap } from "@/files/unwrap";
+import { type Delivery, type FoundFile, joinNotes, outermost, unwrap } from "@/files/unwrap";
 import type { StoredFile, Workspace } from "@/files/workspace";
 import { type Job, JobCancelled, stage } from "@/jobs/job";
 import { visitAll, without } from "@/jobs/lists";
@@ -88,8 +89,24 @@ export class Dispatch {
       } catch (error) {
         const cause = causeOf(error);
         const stranger = set.length === 1 ? describeStranger(set[0].head) : undefined;
-        this.refuse(set[0].delivery, stranger ?? cause, reader);
+        const [{ name, delivery }] = set;
+        // A note says which file of an archive it was, and once if its damage was noted already.
+        if (!reader.tellsNotes && name.startsWith(`${delivery.name}/`)) {
+          delivery.notes.add(`${baseName(name)}: ${stranger ?? cause}`);
+        } else this.refuse(delivery, stranger ?? cause, reader);
       }
+    }
+    yield* this.tellNotes(sets);
+  }
+
+  /** What an archive lost must not go unsaid because the rest of it was read. */
+  private *tellNotes(sets: readonly { reader: FileReader; set: FoundFile[] }[]): Job<void> {
+    const untold = new Set<Delivery>();
+    for (const { reader, set } of sets) {
+      if (!reader.tellsNotes) yield* visitAll(set, ({ delivery }) => untold.add(delivery));
+    }
+    for (const { name, notes } of untold) {
+      if (notes.size > 0) this.problems.push({ id: newId(), name, message: joinNotes([...notes]) });
     }
   }
 

@@ -16,6 +16,8 @@ export interface FileReader {
   tables: Tables;
   /** Its entries change earlier ones, so each of its imports waits until the last is saved. */
   buildsOnStored?: boolean;
+  /** It passes on the notes of a damaged archive itself. For other readers the import does. */
+  tellsNotes?: boolean;
   /**
    * Sees every file of an import that no earlier reader took, and returns its own, in sets that
    * each become one entry. Files picked together arrive together, loose or from archives.

@@ -24,6 +24,7 @@ import { visitAll } from "@/jobs/lists";
 export const HEAD_BYTES = 1024;
 /** Still tells a cell from its signature, and keeps a world-wide set within memory. */
 const SHORT_HEAD_BYTES = 64;
+const MOST_NOTES = 3;
 const MAIL_CUT_OFF_NOTE = "The e-mail is cut off. Only the part that arrived was read.";
 const CUT_OFF_NOTE = "The archive is cut off. Only the part that arrived was read.";
 
@@ -169,6 +170,12 @@ export function* unwrap(
 
   yield* visit(delivery.name, file, 0);
   return found;
+}
+
+/** The first few, and how many more there are. */
+export function joinNotes(notes: readonly string[]): string {
+  const more = notes.length > MOST_NOTES ? [`And ${notes.length - MOST_NOTES} more.`] : [];
+  return [...notes.slice(0, MOST_NOTES), ...more].join(" ");
 }
 
 /** Lets one bad file of an archive fail alone. Any other kind of fault is thrown on. */

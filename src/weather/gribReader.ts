@@ -1,6 +1,6 @@
 import { InputError } from "@/bytes/errors";
 import type { FileReader, NewEntry, Outcome } from "@/files/reader";
-import { type FoundFile, noteFault } from "@/files/unwrap";
+import { type FoundFile, joinNotes, noteFault } from "@/files/unwrap";
 import type { StoredFile } from "@/files/workspace";
 import { type Job, stage } from "@/jobs/job";
 import { filtered, grouped } from "@/jobs/lists";
@@ -9,8 +9,6 @@ import { indexGrib, looksLikeGrib } from "@/weather/grib/gribIndex";
 import { checkFileSize } from "@/weather/grib/limits";
 import { summariseGrib } from "@/weather/grib/summary";
 import { type GribFile, insertGribFile, weatherTables } from "@/weather/gribFiles";
-
-const MOST_NOTES = 3;
 
 export const isNamedLikeGrib = (name: string) =>
   /\.(grib|grb|gb)[12]?(\.(gz|bz2|zip))*$/i.test(name);
@@ -30,6 +28,7 @@ export function createGribReader(onEntry: (file: GribFile, index?: GribIndex) =>
   return {
     kind: "weather",
     tables: weatherTables,
+    tellsNotes: true,
     isNamedLike: isNamedLikeGrib,
     checkSize: checkGribSize,
 
@@ -57,7 +56,7 @@ export function createGribReader(onEntry: (file: GribFile, index?: GribIndex) =>
         path: entry.keep(stored),
         sizeBytes: stored.source.size,
         status: "ready",
-        message: joinNotes([...notes, ...summary.warnings]),
+        message: joinNotes([...notes, ...summary.warnings]) || null,
       };
       return outcome(file, index);
     },
@@ -83,7 +82,7 @@ function* readAsOne(
       noteFault(file, error);
     }
   }
-  if (good.length === 0) throw new InputError(joinNotes([...set[0].delivery.notes]) ?? "");
+  if (good.length === 0) throw new InputError(joinNotes([...set[0].delivery.notes]));
   const stored = yield* stage(0.7, 0.85, entry.join(good));
   return { stored, index: yield* stage(0.85, 1, indexGrib(stored.source)) };
 }
@@ -91,11 +90,6 @@ function* readAsOne(
 function* extractAndIndex(file: FoundFile): Job<{ stored: StoredFile; index: GribIndex }> {
   const stored = yield* stage(0, 0.6, file.extract());
   return { stored, index: yield* stage(0.6, 1, indexGrib(stored.source)) };
-}
-
-function joinNotes(notes: readonly string[]): string | null {
-  const more = notes.length > MOST_NOTES ? [`And ${notes.length - MOST_NOTES} more.`] : [];
-  return [...notes.slice(0, MOST_NOTES), ...more].join(" ") || null;
 }
 
 function blankFile(id: string, name: string): GribFile {

@@ -6,9 +6,11 @@ import { gzipSync } from "node:zlib";
 import fc from "fast-check";
 import { zipSync } from "fflate";
 
+import { polarReader } from "@/boat/polar/store";
 import { joinBytes } from "@/bytes/source";
 import { openGrib } from "@/cli/gribFile";
 import { importFiles, startImports } from "@/files/imports";
+import { gpxReader } from "@/routes/gpx/reader";
 import { createGribReader } from "@/weather/gribReader";
 import { noise, outside, text, unpack } from "@tests/support/archives";
 import { message } from "@tests/support/grib";
@@ -43,7 +45,7 @@ const hugeGrid = patched(A, (bytes) => {
 
 const folder = mkdtempSync(path.join(tmpdir(), "fairlead-test-"));
 let entry;
-beforeAll(() => startImports([createGribReader((file) => (entry = file))]));
+beforeAll(() => startImports([createGribReader((file) => (entry = file)), gpxReader, polarReader]));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 async function inApp(bytes) {
@@ -129,3 +131,21 @@ test("base64 of any length and width gives back its bytes", () =>
     }),
     { seed: 4, numRuns: 30 },
   ));
+
+describe.each([
+  ["gpx", '<gpx><wpt lat="50" lon="-4"/></gpx>'],
+  ["pol", "TWA\\TWS\t6\t12\n45\t4\t6\n90\t5\t7\n150\t3\t6\n"],
+])("a zip of two .%s files", (ending, content) => {
+  const files = { [`a.${ending}`]: text(content), [`b.${ending}`]: text(content) };
+  const zip = Buffer.from(zipSync(files, { level: 0 }));
+  const inSecond = zip.lastIndexOf(content) + 20;
+
+  test.each([
+    ["one is damaged", patched(zip, (bytes) => (bytes[inSecond] ^= 1)), `b.${ending}`],
+    ["it is cut off", zip.subarray(0, zip.indexOf("PK\x03\x04", 4) + 10), "cut off"],
+  ])("says so when %s", async (_, bytes, words) => {
+    const { entries, problems } = await importFiles([outside("two.zip", bytes)]);
+    expect(entries).toHaveLength(1);
+    expect(problems.map(({ message }) => message)).toEqual([expect.stringContaining(words)]);
+  });
+});

@@ -8,6 +8,7 @@ import { faultsOf, pathsOf, type SetChange, type StoredSet } from "@/charts/libr
 import { CHART_KEEPER, chartTables, saveChanges } from "@/charts/library/tables";
 import { asOf } from "@/charts/s63/expiry";
 import type { FileReader, Outcome } from "@/files/reader";
+import { joinNotes } from "@/files/unwrap";
 import type { StoredFile } from "@/files/workspace";
 import { awaited } from "@/jobs/job";
 import { filtered, grouped } from "@/jobs/lists";
@@ -34,6 +35,7 @@ export function createChartReader(
     kind: "charts",
     tables: chartTables,
     buildsOnStored: true,
+    tellsNotes: true,
     isNamedLike: (name) => Object.values(CHART_IMPORTERS).some((each) => each.isNamedLike(name)),
 
     // All are read together, since a cell's updates may come in another archive.
@@ -64,7 +66,7 @@ export function createChartReader(
       const arrivals = yield* describeCharts(files, shelf);
       const noted = yield* filtered(files, ({ delivery }) => delivery.notes.size > 0);
       for (const { name, notes } of (yield* grouped(noted, ({ delivery }) => delivery)).keys()) {
-        shelf.tell(name, [...notes].slice(0, 3).join(" "));
+        shelf.tell(name, joinNotes([...notes]));
       }
       if (arrivals.length + problems.length + extras.length === 0) {
         throw new InputError("There is no chart here of a kind that Fairlead reads.");

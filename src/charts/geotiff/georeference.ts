@@ -123,12 +123,21 @@ function bestFit(ties: TiePoint[], crs: Crs) {
   return onMercator.missPx < plain.missPx - 0.5 ? onMercator : plain;
 }
 
+/** The short way round the earth, unless that mirrors or bends a picture over 180° wide. */
 function fit(ties: TiePoint[], crs: Crs) {
   const lap = lapOf(crs);
-  const plane = ties.map(({ x, y }) => ({ x: nearestCopy(x, ties[0].x, lap), y }));
+  const leftmost = ties.reduce((a, b) => (b.column < a.column ? b : a));
+  const [short, wide] = [ties[0].x, leftmost.x + 0.49 * lap].map((x) => fitNear(ties, x, lap));
+  if (!short) throw new InputError("Its tie points lie on one line, so it cannot be placed.");
+  const faultOf = ({ missPx, isMirrored }: typeof short) => missPx + Number(isMirrored);
+  return { crs, ...(wide && faultOf(wide) < faultOf(short) - 0.5 ? wide : short) };
+}
+
+function fitNear(ties: TiePoint[], nearX: number, lap: number) {
+  const plane = ties.map(({ x, y }) => ({ x: nearestCopy(x, nearX, lap), y }));
   const pixels = ties.map(({ column, row }) => ({ x: column, y: row }));
   const fitted = fitAffine(plane, pixels, false);
-  if (!fitted) throw new InputError("Its tie points lie on one line, so it cannot be placed.");
+  if (!fitted) return undefined;
   const [origin, right, below] = [fitted.toPlane(0, 0), fitted.toPlane(1, 0), fitted.toPlane(0, 1)];
   const along = (key: "x" | "y") =>
     [origin[key], right[key] - origin[key], below[key] - origin[key]] as const;
@@ -139,7 +148,7 @@ function fit(ties: TiePoint[], crs: Crs) {
       (worst, { x, y }, i) => Math.max(worst, Math.hypot(x - pixels[i].x, y - pixels[i].y)),
       0,
     );
-  return { crs, affine, missPx };
+  return { affine, missPx, isMirrored: fitted.isMirrored };
 }
 
 const nearestCopy = (x: number, near: number, lap: number) =>

@@ -115,6 +115,20 @@ test("finds that a scan tied in degrees across 180 is a Mercator", async () => {
   });
 });
 
+test.each([
+  [-100, 120, 10],
+  [100, -40, -150],
+])("a scan tied from %d to %d has %d in its middle", async (west, east, middle) => {
+  const corners = [
+    `0 0 ${west} 40`,
+    `200 0 ${east} 40`,
+    `0 100 ${west} -40`,
+    `200 100 ${east} -40`,
+  ];
+  const image = await tied("EPSG:4326", corners);
+  expect(image.toPlace(100, 50).lon).toBeCloseTo(middle);
+});
+
 test("never guesses a coordinate system in silence", async () => {
   const placed = (system) => {
     gdal(`gdal_translate ${NEAR} blank.tif out.tif`, system ? ["-a_srs", system] : []);

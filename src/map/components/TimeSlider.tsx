@@ -9,7 +9,6 @@ import { useFormat } from "@/settings/hooks/useFormat";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
 import { TOUCH_SIZE } from "@/ui/theme";
-import { DAY_MS } from "@/units/measures";
 
 const PLAY_FRAME_MS = 140;
 
@@ -31,11 +30,8 @@ export function TimeSlider({ times, compact }: { times: Timeline; compact: boole
   };
   const step = (direction: 1 | -1) => stopAt(stepAlong(times, chartTime.timeMs, direction));
 
-  const midnights: number[] = [];
-  const last = times[times.length - 1];
-  for (let day = Math.floor(times[0] / DAY_MS) + 1; day * DAY_MS < last; day++) {
-    midnights.push(fractionAlong(times, day * DAY_MS));
-  }
+  const [, ...laterDays] = format.days(times[0], times[times.length - 1]);
+  const midnights = laterDays.map(({ from }) => fractionAlong(times, from));
 
   return (
     <View>

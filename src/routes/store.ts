@@ -100,13 +100,13 @@ export function insertPoint(routeId: string, index: number, point: NewPoint): Pr
   });
 }
 
-/** The boat steers for the same point as before, or for the next if that one goes. */
+/** The boat steers for the same point as before, or the next if that one goes, while a leg leads there. */
 export function removePoint(routeId: string, index: number): Promise<void> {
   return changeRoute(routeId, ({ waypointIds: ids, activeLeg }) => {
     const waypointIds = ids.filter((_, i) => i !== index);
     if (activeLeg === null) return { waypointIds };
-    const leg = Math.max(0, index <= activeLeg ? activeLeg - 1 : activeLeg);
-    return { waypointIds, activeLeg: leg < waypointIds.length - 1 ? leg : null };
+    const leg = index <= activeLeg ? activeLeg - 1 : activeLeg;
+    return { waypointIds, activeLeg: leg >= 0 && leg < waypointIds.length - 1 ? leg : null };
   });
 }
 

@@ -96,6 +96,24 @@ test("a sailor who goes back for a missed mark keeps that leg until it is rounde
   stop();
 });
 
+test.each([
+  [1, 0, "C"],
+  [1, 1, "C"],
+  [1, 2, "D"],
+  [2, 3, null],
+  [0, 1, "C"],
+  [0, 0, null],
+])("on leg %i, removing point %i leaves the boat steering for %s", async (leg, index, goal) => {
+  const points = [..."ABCD"].map((name, i) => ({ name, ...at(10, i) }));
+  const { id } = await store.createRoute("Edited", points);
+  await followRoute(id, leg);
+  await store.removePoint(id, index);
+  const route = routeLibrary.routes.find((one) => one.id === id);
+  const to = route.activeLeg === null ? null : store.pointsOf(route)[route.activeLeg + 1].name;
+  await store.discardRoute(id);
+  expect(to).toBe(goal);
+});
+
 test("a GPX file is imported whole or not at all", async () => {
   await startImports([gpxReader]);
   const give = (lat) => {

@@ -34,7 +34,7 @@ async function offerOf(key: string, id: string, bytes: () => Promise<ByteSource>
   return { key, model: source.model, open: async () => source };
 }
 
-export function storeShelf(store: string): Shelf {
+function storeShelf(store: string): Shelf {
   return {
     modelIds: () => storedModelIds(store),
     async find(id, runTimeMs) {

@@ -117,15 +117,16 @@ function endPractice(): void {
 }
 
 /** The system keeps the task and the notifications of an app that died in practice or while disarming. */
-async function clearLeftovers(): Promise<void> {
-  await Promise.all([vigil.end().catch(log.warn), siren.hush().catch(log.warn)]);
+function clearLeftovers(): void {
+  if (watchFaults.reading) return;
+  signalled = Promise.all([signalled, vigil.end().catch(log.warn), siren.hush().catch(log.warn)]);
 }
 
 async function restore(): Promise<void> {
   onSimulated((on) => on || endPractice());
   await attempt("reading", async () => (saved = watch = await loadWatch(Date.now())));
   dispatch({ kind: "tick" });
-  if (watch.state === "off") return watchFaults.reading ? undefined : clearLeftovers();
+  if (watch.state === "off") return clearLeftovers();
   listen();
   void keepAlive(() => vigil.resume());
   await attempt("track", loadSwing);

@@ -17,6 +17,8 @@ interface Track {
   values: number[];
   /** The bearing that the air or water goes to. Only for vectors. */
   towardsDeg?: number[];
+  /** The file that gave each value. */
+  fileIds: (string | undefined)[];
 }
 
 /** The weather at one place through time. */
@@ -77,7 +79,7 @@ function* readTrack(
   const area = areaAround({ lat, lon });
   const steps = new Set(forecast.validTimes(quantity));
   const hasDirection = isVector(quantity);
-  const track: Track = { values: [], towardsDeg: hasDirection ? [] : undefined };
+  const track: Track = { values: [], fileIds: [], towardsDeg: hasDirection ? [] : undefined };
   const out = new Float64Array(2);
   for (let from = 0, to = 0; from < times.length; from = to) {
     for (let held = 0; to < times.length && held < STEPS_AT_ONCE; to++) {
@@ -89,6 +91,7 @@ function* readTrack(
       const origin = sampler.trace(lat, lon, timeMs, out);
       const value = !origin ? NaN : hasDirection ? Math.hypot(out[0], out[1]) : out[0];
       track.values.push(value);
+      track.fileIds.push(origin?.id);
       track.towardsDeg?.push(value > 0 ? directionOf(out[0], out[1]) : NaN);
       const isSame = (known: Origin) =>
         known.id === origin?.id && known.runTimeMs === origin.runTimeMs;
@@ -102,9 +105,10 @@ function* readTrack(
 function trimmed(series: PointSeries): PointSeries {
   const tracks = Object.values(series.tracks).flatMap((track) => track ?? []);
   const known = series.times.map((_, i) => tracks.some(({ values }) => Number.isFinite(values[i])));
-  const cut = (all: number[]) => all.slice(known.indexOf(true), known.lastIndexOf(true) + 1);
+  const cut = <T>(all: T[]) => all.slice(known.indexOf(true), known.lastIndexOf(true) + 1);
   for (const track of tracks) {
     track.values = cut(track.values);
+    track.fileIds = cut(track.fileIds);
     track.towardsDeg &&= cut(track.towardsDeg);
   }
   return { ...series, times: cut(series.times) };

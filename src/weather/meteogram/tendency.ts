@@ -3,11 +3,21 @@ import type { PointSeries } from "@/weather/meteogram/series";
 
 const TENDENCY_MS = 3 * HOUR_MS;
 
-/** The change of pressure in hPa over the 3 hours up to each time. NaN if either end is unknown. */
+/**
+ * The change of pressure in hPa over the 3 hours up to each time. NaN if either end is unknown, or
+ * if one forecast takes over from another, since their disagreement is no change in the weather.
+ */
 export function pressureTendencies({ times, tracks }: PointSeries): number[] {
-  const values = tracks.pressure?.values ?? [];
-  const byTime = new Map(times.map((timeMs, i) => [timeMs, values[i]]));
-  return times.map((timeMs, i) => values[i] - (byTime.get(timeMs - TENDENCY_MS) ?? NaN));
+  const { values = [], fileIds = [] } = tracks.pressure ?? {};
+  const byTime = new Map(times.map((timeMs, i) => [timeMs, i]));
+  // Some centres publish a file for each step, and those are one forecast.
+  const isOneStep = (i: number) => fileIds[i] !== fileIds[i - 1] && fileIds[i] !== fileIds[i + 1];
+  return times.map((timeMs, i) => {
+    const before = byTime.get(timeMs - TENDENCY_MS);
+    if (before === undefined) return NaN;
+    const isOneForecast = fileIds[i] === fileIds[before] || (isOneStep(i) && isOneStep(before));
+    return isOneForecast ? values[i] - values[before] : NaN;
+  });
 }
 
 export type Trend = "rising" | "falling" | "fallingFast" | "steady";

@@ -15,7 +15,8 @@ test("every hour is read, across the batches of a long file", async () => {
   const { times, tracks } = await seriesOf(waves(...Array.from({ length: 20 }, (_, i) => 3 * i)));
   const hours = Array.from({ length: 58 }, (_, hour) => hour);
   expect(times).toEqual(hours.map((hour) => RUN + hour * HOUR));
-  expect(tracks).toEqual({ waves: { values: hours.map((hour) => expect.closeTo(hour)) } });
+  const values = hours.map((hour) => expect.closeTo(hour));
+  expect(tracks).toEqual({ waves: { values, fileIds: hours.map(() => "0") } });
 });
 
 test("a gap stays a gap, and a place outside has nothing", async () => {
@@ -53,9 +54,25 @@ test("wind is named by where it comes from, also on 180°", async () => {
   });
 });
 
+const pressure = (hpa, hour) =>
+  message(hpa * 100, { hour, code: [0, 3, 1], levelType: 101, precision: 1 });
+
+test("two forecasts that disagree make no tendency, but one in a file a step does", async () => {
+  const changesOf = async (...files) => {
+    const series = await runJob(
+      readSeries(await forecastOf(...files), { lat: 45, lon: -5 }, PLOTTED),
+    );
+    return pressureBars(series).map(({ changeHpa }) => Math.round(changeHpa * 10) / 10);
+  };
+  const [first, second] = [
+    [pressure(1010, 0), pressure(1009, 3)],
+    [pressure(1002, 6), pressure(1001, 9)],
+  ];
+  expect(await changesOf(first, second)).toEqual([NaN, -1, NaN, -1]);
+  expect(await changesOf(...first.map((step) => [step]))).toEqual([NaN, -1]);
+});
+
 test("the tendency is over 3 hours, whatever the file's step", async () => {
-  const pressure = (hpa, hour) =>
-    message(hpa * 100, { hour, code: [0, 3, 1], levelType: 101, precision: 1 });
   const bars = pressureBars(await seriesOf([pressure(1010, 0), pressure(1002, 6)]));
   expect(bars.map((bar) => bar.hpa)).toEqual([1010, 1006, 1002].map((hpa) => expect.closeTo(hpa)));
   expect(bars.map((bar) => describeTendency(bar.changeHpa))).toEqual([

@@ -1,5 +1,8 @@
+import { useSnapshot } from "valtio";
+
 import type { ForecastModel, ForecastParam, ForecastRequest } from "@/api/forecasts";
 import { useFormat } from "@/settings/hooks/useFormat";
+import { satelliteLink } from "@/transfers/satellite/store";
 import { ChoiceRow } from "@/ui/ChoiceRow";
 import { Section } from "@/ui/Section";
 import { SwitchRow } from "@/ui/SwitchRow";
@@ -19,12 +22,14 @@ export const labelled = (values: readonly number[], unit: string) =>
 export function ForecastOptions({ models, model, request }: Props) {
   const format = useFormat();
   const runMs = Date.parse(model.run);
+  // On the satellite link the list is a stored one, so the server's run is not known.
+  const run = useSnapshot(satelliteLink).on
+    ? "You get the server's newest run"
+    : `Run ${format.fullTime(runMs)} · ${format.age(runMs)}`;
   const days = Array.from({ length: Math.max(1, model.days) }, (_, i) => i + 1);
   return (
     <>
-      <Section
-        footer={`Run ${format.fullTime(runMs)} · ${format.age(runMs)}. Days count from the run.`}
-      >
+      <Section footer={`${run}. Days count from the run.`}>
         <ChoiceRow
           title="Model"
           options={models.map(({ id, name }) => ({ value: id, label: name }))}

@@ -38,24 +38,31 @@ async function run(args: string[], cwd: string) {
   return { ms: performance.now() - startMs, peakMb: Number(peakKb) / 1024 };
 }
 
-async function measure(times: number, prefix: string) {
+/** Gives a function that runs the nth case, or gives nothing if its input cannot be made. */
+function runnerAt(times: number, cases) {
   const cwd = path.join(folder, `${times}`);
   const make = inputMaker(cwd, times);
   symlinkSync(corpusRoot, path.join(cwd, "corpus"), "junction");
-  const figures = {};
-  for (const [name, command] of casesAt(times, listener.address().port)) {
-    if (!name.startsWith(prefix)) continue;
-    const args = command.split(" ");
-    if (args.every((word) => make(word.split("=").pop()))) figures[name] = await run(args, cwd);
-  }
-  return figures;
+  return (n: number) => {
+    const args = cases[n][1].split(" ");
+    return args.every((word) => make(word.split("=").pop())) && run(args, cwd);
+  };
 }
 
 async function main(prefix = "") {
   writeFileSync(preload, TELL_PEAK);
   await once(listener.bind(0, "127.0.0.1"), "listening");
-  const [usual, tenfold] = [await measure(1, prefix), await measure(10, prefix)];
-  console.log(JSON.stringify({ usual, tenfold }));
+  const { port } = listener.address();
+  const [usual, tenfold] = [1, 10].map((times) => runnerAt(times, casesAt(times, port)));
+  const figures = {};
+  for (const [n, [name]] of casesAt(1, port).entries()) {
+    if (!name.startsWith(prefix)) continue;
+    // Back to back, so that a change in the machine's speed falls on both.
+    const both = [await usual(n), await tenfold(n)];
+    if (both.every(Boolean)) figures[name] = both;
+    else console.error(`${name}: a program that makes its input is missing.`);
+  }
+  console.log(JSON.stringify(figures));
 }
 
 void main(process.argv[2]).finally(() => rmSync(folder, { recursive: true }));

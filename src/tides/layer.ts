@@ -1,5 +1,5 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
-import { subscribe } from "valtio/vanilla";
+import { proxy, subscribe } from "valtio/vanilla";
 
 import { isAllowed } from "@/account/gate";
 import { account } from "@/account/store";
@@ -29,6 +29,7 @@ const LABEL = {
 } as const;
 
 let marks: { station: Station; value: number }[] = [];
+export const tideMarks = proxy({ onChart: false });
 
 function stationsInView(projection: Projection): Station[] {
   if (!tideDisplay.shown || !isAllowed("tides") || projection.camera.zoom < LEAST_ZOOM) return [];
@@ -64,6 +65,7 @@ export const tidesLayer: MapLayer = {
       yield;
     }
     marks = next;
+    tideMarks.onChart = next.length > 0;
   },
   draw(canvas, scene) {
     const { graphics, projection, theme } = scene;

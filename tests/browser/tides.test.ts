@@ -14,6 +14,9 @@ describeBrowser("tides", () => {
 
     await viewChart(app, HARBOUR, 10);
     // There is no weather, so this slider is the tides' own.
+    for (let i = 0; i < 3; i++) await app.button("Earlier").click();
+    await app.button("Past tides: tap for now").click();
+    await app.button("Past tides: tap for now").waitFor({ state: "hidden" });
     await app.button("Later").click();
     await tapChart(app, HARBOUR);
     await page.getByText("Europe/London").waitFor();

@@ -13,6 +13,7 @@ import { NoPositionNotice } from "@/position/components/NoPositionNotice";
 import { StorageNotice } from "@/settings/components/StorageBanner";
 import { SimulationNotice } from "@/simulation/components/SimulationNotice";
 import { TimerNotice } from "@/startline/components/TimerNotice";
+import { PastTidesNotice } from "@/tides/components/PastTidesNotice";
 import { SatelliteNotice } from "@/transfers/satellite/components/SatelliteNotice";
 import { Guarded, GuardedFaults } from "@/ui/Guarded";
 import { Notice } from "@/ui/Notice";
@@ -38,6 +39,7 @@ export function ChartNotices() {
       <SafetyDepthNotice onAsk={() => openSheet("/charts/safety")} />
       <SatelliteNotice onPress={() => openSheet("/satellite")} />
       <WeatherNotices />
+      <PastTidesNotice />
       <ChartImportBanner />
     </Guarded>
   );

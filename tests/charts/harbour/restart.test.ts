@@ -12,7 +12,7 @@ import { downloadHarbours, harbourQueue } from "@/charts/harbour/store";
 import { loadChartLibrary, visibleCharts } from "@/charts/library/store";
 import { backendLink } from "@/platform/backend";
 import { storagePath } from "@/platform/nodeStorage";
-import { startTransfers } from "@/transfers/queue";
+import { cancelTransfer, startTransfers } from "@/transfers/queue";
 import { harbourSource } from "@tests/support/harbourSource";
 import { findHarbours, harbourState } from "@tests/support/harbourState";
 import { localHeaders, serve } from "@tests/support/serve";
@@ -23,7 +23,9 @@ const TILE = Buffer.concat([readFileSync("assets/favicon.png"), randomBytes(2 **
 const bounds = { south: 0.001, west: 0.001, north: 0.021, east: 0.027 };
 
 async function until(isSo) {
-  while (!isSo()) await sleep(10);
+  for (const endMs = Date.now() + 60_000; !isSo(); await sleep(10)) {
+    if (Date.now() > endMs) throw new Error(`It never came about that ${isSo}`);
+  }
 }
 
 test("a download outlives a server that is killed as it packs, and again as it sends", async () => {
@@ -111,6 +113,7 @@ test("a download outlives a server that is killed as it packs, and again as it s
     expect([...tiles.values()].map((tile) => tile.equals(TILE))).toEqual(Array(20).fill(true));
     expect(cached()).toEqual(["*", "*/*.chart", "*/copy.json"]);
   } finally {
+    for (const { id } of harbourQueue()) await cancelTransfer(id);
     await Promise.all([server.stop(), source.close()]);
     rmSync(dataDir, { recursive: true });
   }

@@ -159,27 +159,28 @@ test("a damaged record or file is named, and costs only itself", async () => {
 
 describe("a damaged database file", () => {
   const PAGE = 4096;
-  let device, sound, routesAt;
+  let device, sound, tables;
   const fileOf = (folder) => path.join(folder, "fairlead.db");
+  function withBlank(table) {
+    const { rootpage } = tables.find(({ name }) => name === table);
+    return Buffer.from(sound).fill(0, (rootpage - 1) * PAGE, rootpage * PAGE);
+  }
   beforeAll(async () => {
     const app = await start();
     await app.importFiles([outside("XX5PLAIN.000", cell("XX5PLAIN", -6, 7))]);
     await app.createRoute("Out", LINE);
-    const [{ rootpage }] = await app.sql.query("SELECT * FROM sqlite_master WHERE name = 'routes'");
+    tables = await app.sql.query("SELECT * FROM sqlite_master");
     // Pages at the end, for a cut to take.
     await app.sql.exec("CREATE TABLE last AS SELECT zeroblob(20000)");
-    [device, sound, routesAt] = [
-      app.device,
-      readFileSync(fileOf(app.device)),
-      (rootpage - 1) * PAGE,
-    ];
+    [device, sound] = [app.device, readFileSync(fileOf(app.device))];
   });
 
   test.each([
     ["cut to nothing", () => Buffer.alloc(0), [0, 0]],
     ["overwritten", () => noise(sound.length), [0, 0]],
     ["cut short", () => sound.subarray(0, -PAGE - 100), [1, 1]],
-    ["with a bad page", () => Buffer.from(sound).fill(0, routesAt, routesAt + PAGE), [1, 0]],
+    ["with a bad page of routes", () => withBlank("routes"), [1, 0]],
+    ["with a bad page of permits", () => withBlank("s63_records"), [1, 1]],
   ])("%s gives what it can, and is erased only when asked", async (_, damage, counts) => {
     const copy = killed(device);
     const bytes = Buffer.from(damage());

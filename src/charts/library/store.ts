@@ -26,6 +26,7 @@ import { loadPermits } from "@/charts/s63/store";
 import { CHART_KINDS } from "@/charts/summary";
 import { withoutDamaged } from "@/files/damaged";
 import { reportProblem } from "@/files/imports";
+import { databaseFile } from "@/files/soundness";
 import { libraryTables, removeDiscarded } from "@/files/library";
 import { endTurn, takeTurn } from "@/files/turns";
 import { type Job } from "@/jobs/job";
@@ -88,7 +89,10 @@ const PERMITS = {
 };
 
 async function readLibrary(): Promise<void> {
-  await withoutDamaged(PERMITS, loadPermits);
+  await withoutDamaged(PERMITS, loadPermits).catch((error) => {
+    // The charts that need no permit must still draw.
+    if (!databaseFile.isDamaged) throw error;
+  });
   show(await withoutDamaged(CHARTS, selectSets));
   chartLibrary.loaded = true;
 }

@@ -122,7 +122,7 @@ async function make(server) {
   await remoteChart(server, { isReachable: true });
   const options = {
     recursive: true,
-    filter: (file) => !/(fairlead\.db|database|fetched)$/.test(file),
+    filter: (file) => !/(fairlead\.db|database|fetched|\bsql-\w+)$/.test(file),
   };
   cpSync(storagePath(""), path.join(out, "device"), options);
   cpSync(server, path.join(out, "server"), options);

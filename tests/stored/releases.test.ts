@@ -1,5 +1,5 @@
 // What any release stored opens whole in this one. See docs/developing/stored-data.md.
-import { readdirSync, readFileSync } from "node:fs";
+import { lstatSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { sql } from "drizzle-orm";
@@ -178,6 +178,7 @@ describe.each(releases)("what %s stored", (release) => {
   test("holds no absolute path, since a phone moves an app's folder at each update", () => {
     const root = app.fixtureOf(release);
     for (const name of readdirSync(root, { recursive: true }) as string[]) {
+      expect([name, lstatSync(path.join(root, name)).isSymbolicLink()]).toEqual([name, false]);
       if (!/\.(json|sql)$/.test(name)) continue;
       const words = readFileSync(path.join(root, name), "utf8");
       expect([name, /["'](file:|\/\w+\/|[A-Z]:\\)/.exec(words)?.[0]]).toEqual([name, undefined]);

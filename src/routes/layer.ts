@@ -5,6 +5,7 @@ import { chartText } from "@/map/chartText";
 import { boxAround, CollisionGrid, Labels } from "@/map/labels";
 import type { MapLayer, Scene } from "@/map/layer";
 import { arcsOnScreen, drawScreenLines } from "@/map/polyline";
+import { SpriteSheet } from "@/map/sprites";
 import { routeLibrary } from "@/routes/library";
 import { routeDisplay, routeFocus, shownRoutes, shownWaypoints } from "@/routes/onChart";
 import { pointsOf } from "@/routes/store";
@@ -15,6 +16,12 @@ const MARK_RADIUS = 5;
 const POINT_GAP = 44;
 const LABEL_REACH = 160;
 const LABEL = { size: 12, sides: ["right", "left", "above", "below"], gap: 18 } as const;
+
+const ring = new SpriteSheet(1, 16, (canvas, _, { graphics, theme }) => {
+  const { accent, card } = PALETTES[theme];
+  canvas.drawCircle(0, 0, MARK_RADIUS, graphics.fill(card));
+  canvas.drawCircle(0, 0, MARK_RADIUS, graphics.stroke(accent, 2.5));
+});
 
 export const routesLayer: MapLayer = {
   title: "Waypoints and routes",
@@ -43,8 +50,9 @@ export const routesLayer: MapLayer = {
   },
 };
 
-function drawWaypoints(canvas: SkCanvas, { graphics, projection, theme }: Scene): void {
-  const { accent, card, text } = PALETTES[theme];
+function drawWaypoints(canvas: SkCanvas, scene: Scene): void {
+  const { graphics, projection, theme } = scene;
+  const { card, text } = PALETTES[theme];
   const { width, height } = projection.size;
   const labels = new Labels(canvas, graphics);
   const listed = new Set(routeLibrary.waypoints);
@@ -58,11 +66,12 @@ function drawWaypoints(canvas: SkCanvas, { graphics, projection, theme }: Scene)
     .filter(({ x, y }) => Math.max(-x, -y, x - width, y - height) < LABEL_REACH)
     // A dense route would hide its own line, so its points wait for a closer zoom.
     .filter((mark) => spacing.claim(boxAround(mark, POINT_GAP)) || mark.isListed);
-  for (const mark of marks) {
-    canvas.drawCircle(mark.x, mark.y, MARK_RADIUS, graphics.fill(card));
-    canvas.drawCircle(mark.x, mark.y, MARK_RADIUS, graphics.stroke(accent, 2.5));
-    labels.grid.reserve(boxAround(mark, 2 * MARK_RADIUS));
-  }
+  ring.draw(
+    canvas,
+    scene,
+    marks.map(({ x, y }) => ({ sprite: 0, x, y, turnDeg: 0 })),
+  );
+  for (const mark of marks) labels.grid.reserve(boxAround(mark, 2 * MARK_RADIUS));
   const style = { ...LABEL, color: text, halo: card };
   const clear = { ...style, clearOf: chartText.gridsOf(projection) };
   const tides = chartText.gridOf(projection, "tides");

@@ -129,8 +129,14 @@ export function* drawListOf(
   marks.sort(
     ({ mark: a }, { mark: b }) => a.priority - b.priority || a.feature.index - b.feature.index,
   );
-  const { zoom } = projection.camera;
-  const soundings = view.style.soundings ? yield* shownSoundings(cell, plan, zoom, view) : [];
+  const { camera } = projection;
+  const all = view.style.soundings ? yield* shownSoundings(cell, plan, camera.zoom, view) : [];
+  const soundings = all.filter(
+    ({ x, y }) =>
+      y > top - margin &&
+      y < bottom + margin &&
+      Math.abs(x - camera.x - Math.round(x - camera.x)) < (right - left) / 2 + margin,
+  );
   return { marks, soundings, safetyDepthM: view.style.safetyDepthM };
 }
 

@@ -1,12 +1,24 @@
 import type { ByteSource } from "@/bytes/source";
 import type { OutsideFile } from "@/platform/types";
 
+/** A read is a trip to another process, which costs as much for a zip's 30-byte header as for this. */
+const READ_AHEAD_BYTES = 64 * 1024;
+/** One for all files, since a folder may have thousands open. */
+let kept: { blob: Blob; at: number; bytes: Uint8Array } | undefined;
+
 export function blobSource(blob: Blob): ByteSource {
+  const bytesAt = async (offset: number, length: number) =>
+    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
   return {
     size: blob.size,
     origin: blob,
-    read: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    async read(offset, length) {
+      if (length >= READ_AHEAD_BYTES) return bytesAt(offset, length);
+      if (kept?.blob !== blob || offset < kept.at || offset + length > kept.at + READ_AHEAD_BYTES) {
+        kept = { blob, at: offset, bytes: await bytesAt(offset, READ_AHEAD_BYTES) };
+      }
+      return kept.bytes.slice(offset - kept.at, offset - kept.at + length);
+    },
   };
 }
 

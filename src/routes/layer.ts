@@ -15,6 +15,8 @@ import { PALETTES } from "@/ui/palettes";
 const MARK_RADIUS = 5;
 const POINT_GAP = 44;
 const LABEL_REACH = 160;
+/** Past this many in view, only a mark with room round it is tried for a name. */
+const MOST_CROWDED = 500;
 const LABEL = { size: 12, sides: ["right", "left", "above", "below"], gap: 18 } as const;
 
 const ring = new SpriteSheet(1, 16, (canvas, _, { graphics, theme }) => {
@@ -64,8 +66,9 @@ function drawWaypoints(canvas: SkCanvas, scene: Scene): void {
       ...projection.toScreen(waypoint),
     }))
     .filter(({ x, y }) => Math.max(-x, -y, x - width, y - height) < LABEL_REACH)
+    .map((mark) => Object.assign(mark, { isApart: spacing.claim(boxAround(mark, POINT_GAP)) }))
     // A dense route would hide its own line, so its points wait for a closer zoom.
-    .filter((mark) => spacing.claim(boxAround(mark, POINT_GAP)) || mark.isListed);
+    .filter(({ isApart, isListed }) => isApart || isListed);
   ring.draw(
     canvas,
     scene,
@@ -78,7 +81,7 @@ function drawWaypoints(canvas: SkCanvas, scene: Scene): void {
   // A name may cover the chart's text if it must, but a tide reading only as the last resort.
   const overChart = { ...style, clearOf: tides && [tides] };
   const choices = [clear, overChart, { ...overChart, gap: 30 }, style];
-  for (const mark of marks) {
+  for (const mark of marks.filter(({ isApart }, i) => isApart || i < MOST_CROWDED)) {
     // A bare number is not worth covering the chart for, and the editor's pins show it already.
     const isNumbered = !mark.isListed && /^Point \d+$/.test(mark.name);
     if (isNumbered && routeFocus.editing) continue;

@@ -28,7 +28,7 @@ function forecast(grid, steps: number, stepHours: number) {
 export const WEATHER_SCENES = {
   /** The larger file has a finer grid, and the larger routing a longer passage. */
   async grib(trial) {
-    const name = "GRIB, 1.5 MB";
+    const name = "GRIB, 1.3 MB";
     const side = Math.round(80 * Math.sqrt(trial.times));
     const grid = { ...gridOf(-40, -30, -20, -10, 1), columns: side, rows: side };
     await trial.timeImport(

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { GENERIC_POLARS } from "@/boat/polar/generic";
-import { json } from "../builtServer";
-import { madeUpStep, storeRun } from "../forecastRuns";
+import { json } from "../../../bench/large/builtServer";
+import { madeUpStep, storeRun } from "../../../bench/large/forecastRuns";
 import { listOf, type Subject, withTimer } from "./timer";
 
 export const voyages: Subject = async (scale, store) => {

@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 
-import { type Call, msOf, type Started, withServer } from "../builtServer";
+import { type Call, msOf, type Started, withServer } from "../../../bench/large/builtServer";
 
-export interface Timing {
+interface Timing {
   ms: number;
   /** The longest that another caller waited for /me meanwhile. */
   meMs: number;

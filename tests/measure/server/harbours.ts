@@ -6,10 +6,10 @@ import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { catalogueXml, chartXml, outlineXml } from "../../../tests/support/harbourCatalogue";
-import { writeKap } from "../../../tests/support/kapWriter";
-import { writeList } from "../../../tests/support/tileService";
-import { json } from "../builtServer";
+import { catalogueXml, chartXml, outlineXml } from "@tests/support/harbourCatalogue";
+import { writeKap } from "@tests/support/kapWriter";
+import { writeList } from "@tests/support/tileService";
+import { json } from "../../../bench/large/builtServer";
 import { listOf, placeOf, type Subject, withTimer } from "./timer";
 
 const nameOf = (at: number) =>

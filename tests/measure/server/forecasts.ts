@@ -1,5 +1,11 @@
 import type { StoredRun } from "@/server/forecasts/store";
-import { corridorOrder, madeUpStep, storeAgain, storeRun, WORLD } from "../forecastRuns";
+import {
+  corridorOrder,
+  madeUpStep,
+  storeAgain,
+  storeRun,
+  WORLD,
+} from "../../../bench/large/forecastRuns";
 import { listOf, type Subject, withTimer } from "./timer";
 
 const OCEAN = [-20, -110, 55, -10];

@@ -4,8 +4,8 @@ import { join } from "node:path";
 import { sql } from "drizzle-orm";
 
 import { openBackend } from "@/server/backend";
-import { harmonicsText } from "../../../tests/support/harmonics";
-import { json } from "../builtServer";
+import { harmonicsText } from "@tests/support/harmonics";
+import { json } from "../../../bench/large/builtServer";
 import { listOf, placeOf, type Subject, withTimer } from "./timer";
 
 /** Other people's accounts, each with two devices and a purchase. */

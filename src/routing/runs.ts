@@ -1,8 +1,11 @@
 import { proxy } from "valtio/vanilla";
 
 import { featureTables } from "@/files/database";
+import type { Job } from "@/jobs/job";
+import { runJob } from "@/jobs/runner";
 import type { SqlValue } from "@/platform/types";
 import type { RoutingAnswer, RoutingOrder } from "@/routing/answer";
+import type { Isochrone } from "@/routing/engine/types";
 
 const MOST_RUNS = 10;
 /** Isochrones are kept to about a metre, which halves their text. */
@@ -77,19 +80,28 @@ export function recordStart(id: string, order: RoutingOrder): Promise<void> {
   );
 }
 
-export function recordAnswer(id: string, { isochrones, ...answer }: RoutingAnswer): Promise<void> {
-  const fronts = isochrones.map(({ timeMs, lines }) => ({
-    timeMs,
-    lines: lines.map((line) =>
-      Array.from(line, (deg) => Math.round(deg * DEGREE_PARTS) / DEGREE_PARTS),
-    ),
-  }));
+/** One at a time, since an ocean's hold tens of thousands of numbers. */
+function* isochronesJson(isochrones: readonly Isochrone[]): Job<string> {
+  const rounded = (deg: number) => Math.round(deg * DEGREE_PARTS) / DEGREE_PARTS;
+  const fronts: string[] = [];
+  for (const { timeMs, lines } of isochrones) {
+    fronts.push(JSON.stringify({ timeMs, lines: lines.map((line) => Array.from(line, rounded)) }));
+    yield;
+  }
+  return `[${fronts.join(",")}]`;
+}
+
+export async function recordAnswer(
+  id: string,
+  { isochrones, ...answer }: RoutingAnswer,
+): Promise<void> {
+  const fronts = await runJob(isochronesJson(isochrones));
   const { state, etaMs, reason, isSample } = answer;
   return change(
     `UPDATE routing_runs
      SET state = ?, eta = ?, reason = ?, hasRoute = 1, isSample = ?, answer = ?, isochrones = ?
      WHERE id = ?`,
-    [state, etaMs, reason, Number(isSample), JSON.stringify(answer), JSON.stringify(fronts), id],
+    [state, etaMs, reason, Number(isSample), JSON.stringify(answer), fronts, id],
   );
 }
 

@@ -8,8 +8,8 @@ import { Table } from "@/ui/Table";
 
 type Points = readonly SailedPoint[];
 
-/** A screenful comes with the sheet. React builds the other hundreds of cells in slices. */
-const FIRST_ROWS = 10;
+/** As many as show when the sheet opens. React builds the other hundreds of cells in slices. */
+const FIRST_ROWS = 2;
 
 export const EtaTable = memo(function EtaTable({ points }: { points: Points }) {
   const format = useFormat();

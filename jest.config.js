@@ -60,6 +60,8 @@ function onPhone(platform) {
 
 module.exports = {
   testTimeout: 300_000,
+  // A worker that has held several databases and Skia is slow to end.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...onNode,

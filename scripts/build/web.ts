@@ -74,8 +74,12 @@ function sourcesOf(map: SourceMap): string[] {
 /** Only an exported app gets one: under the development server it would serve stale code. */
 function addServiceWorker(folder: string, id: string): void {
   const page = path.join(folder, "index.html");
-  // Late, so that filling the cache does not compete with the first picture.
-  const register = `<script>addEventListener("load", () => setTimeout(() => navigator.serviceWorker?.register("/${WORKER}"), 2000));</script>`;
+  // Late, so that filling the cache does not compete with the first picture. A link that drops
+  // meanwhile would leave no offline copy, so its return tries again.
+  const register = `<script>
+    for (const event of ["load", "online"]) addEventListener(event, () => setTimeout(
+      () => navigator.serviceWorker?.register("/${WORKER}").catch(console.warn), 2000));
+  </script>`;
   fs.writeFileSync(page, fs.readFileSync(page, "utf8").replace("</body>", `${register}</body>`));
 
   const paths = filesUnder(folder).map((name) => encodeURI(`/${name}`));

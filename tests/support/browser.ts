@@ -74,7 +74,8 @@ export async function openApp({
   }
   const [page] = context.pages();
   const errors: string[] = [];
-  context.on("weberror", (event) => errors.push(event.error().stack ?? event.error().message));
+  // A DOMException has an empty stack.
+  context.on("weberror", (event) => errors.push(event.error().stack || String(event.error())));
 
   const app = {
     page,

@@ -14,6 +14,7 @@ describeBrowser("acceptance", () => {
     await offline.waitFor({ state: "hidden" });
 
     await page.mouse.click(150, 260);
+    await app.button("Clear the start point").waitFor();
     await app.screenshot("simulation-setup");
     await app.button("Start sailing").click();
     await page.getByText("Simulation ×10: not your real position").waitFor();

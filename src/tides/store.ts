@@ -18,7 +18,7 @@ import { persisted } from "@/settings/persisted";
 import { predictorOf } from "@/tides/engine/predictor";
 import type { TidePredictor } from "@/tides/engine/station";
 import { harmonicSets, isNamedLikeHarmonics } from "@/tides/fileSets";
-import { readHarmonics, startsLikeHarmonics } from "@/tides/formats/harmonics";
+import { garbledNote, readHarmonics, startsLikeHarmonics } from "@/tides/formats/harmonics";
 import { lastTimeOf, tablePredictor } from "@/tides/prediction";
 
 const tables = featureTables("tides", [
@@ -163,6 +163,7 @@ export const tideReader: FileReader = {
     const parts = stored.map((file) => file.source);
     const source = yield* harmonicSource({ id: entry.id, kind: "harmonic", name }, parts);
     const [path, indexPath] = stored.map((file) => entry.keep(file));
+    const message = garbledNote(set[0].head, source.stations);
     return {
       save: (tx) =>
         tx.query(
@@ -170,6 +171,7 @@ export const tideReader: FileReader = {
           [entry.id, name, path, indexPath ?? null],
         ),
       publish: () => publish(source),
+      problems: message ? [{ name, message, tone: "warning" }] : [],
     };
   },
 };

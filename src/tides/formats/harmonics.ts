@@ -41,6 +41,15 @@ export function startsLikeHarmonics(head: Uint8Array): boolean {
   return /^(#.*[\r\n]+)*#.*(xtide|harmonics? (file|data)|number of constituents)/i.test(text);
 }
 
+/** What to tell of text whose names show that it is in the other encoding. A .tcd has only one. */
+export function garbledNote(head: Uint8Array, stations: readonly { name: string }[]) {
+  const isGarbled = stations.some(({ name }) => /\ufffd|Ã[\xa0-\xbf]/.test(name));
+  return isGarbled && harmonicFormat(head) !== "tcd"
+    ? "Some letters in its stations' names are lost, since it is not in its format's encoding. " +
+        "Save it as UTF-8 with a byte order mark to keep them."
+    : undefined;
+}
+
 /** Reads one set of stations: a .tcd, a harmonics.txt, or HARMONIC with its index in any order. */
 export function* readHarmonics(
   files: readonly { name: string; source: ByteSource }[],

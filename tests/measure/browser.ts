@@ -30,6 +30,18 @@ async function framesWhileStill(app) {
   return frames;
 }
 
+/** To the chart's last idle moment, since the base chart can be done before the library has opened. */
+async function loadMs(app): Promise<number> {
+  await app.page.addInitScript(`new MutationObserver((changes) => {
+    if (changes.some(({ target }) => target.matches('[aria-label="Chart"][aria-busy="false"]')))
+      globalThis.drawnMs = performance.now();
+  }).observe(document, { subtree: true, attributeFilter: ["aria-busy"] })`);
+  await app.page.reload();
+  await app.page.getByText(/^Safety depth/).waitFor();
+  await chartSettled(app);
+  return app.page.evaluate(() => globalThis.drawnMs);
+}
+
 async function measure() {
   const app = await openApp({ tier: "full" });
   const { page } = app;
@@ -64,9 +76,7 @@ async function measure() {
   const chartPanFrameMs = (await scriptMsOf(pan)) / PAN_FRAMES;
   await chartSettled(app);
 
-  await page.reload({ waitUntil: "commit" });
-  await page.locator('[aria-label="Chart"][aria-busy="false"]').waitFor({ state: "attached" });
-  const usableMs = await page.evaluate(() => performance.now());
+  const usableMs = await loadMs(app);
 
   const stillFrames = await framesWhileStill(app);
 

@@ -1,5 +1,6 @@
 /** Knows what every stored file is for, so that a kill at any moment leaves no orphan. */
 import { featureTables, type Transaction } from "@/files/database";
+import { LIBRARY_FOLDER } from "@/files/folders";
 import { databaseFile } from "@/files/soundness";
 import { fileStore } from "@/platform/files";
 import { log } from "@/platform/log";
@@ -23,7 +24,7 @@ export interface ImportTicket {
   state: "copying" | "reading" | "resumed" | "done";
 }
 
-export const importFolder = (importId: string) => `library/${importId}`;
+export const importFolder = (importId: string) => `${LIBRARY_FOLDER}/${importId}`;
 
 export async function saveImport(tx: Transaction, record: ImportTicket): Promise<void> {
   const { id, kind, names, state } = record;

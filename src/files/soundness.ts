@@ -2,6 +2,7 @@
 import { proxy } from "valtio/vanilla";
 
 import { messageOf } from "@/bytes/errors";
+import { LIBRARY_FOLDER, TRANSFERS_FOLDER } from "@/files/folders";
 import { fileStore } from "@/platform/files";
 import { connectSql } from "@/platform/sql";
 import type { SqlConnection } from "@/platform/types";
@@ -11,8 +12,6 @@ export const DATABASE_DAMAGED =
 /** SQLite's words for it, and those of the browser's worker. */
 const DAMAGE = /image is malformed|malformed database|not a database|unsupported file format/;
 const ERASE_FOLDER = "erase";
-/** The folders whose files mean nothing without the database's records. */
-const LISTED_FOLDERS = ["library", "transfers"];
 
 export const databaseFile = proxy({ isDamaged: false, willBeErased: false });
 
@@ -27,7 +26,8 @@ export async function connectChecked(): Promise<SqlConnection> {
   const isErasing = (await fileStore.list(ERASE_FOLDER)).length > 0;
   const sql = await connectSql(isErasing);
   if (isErasing) {
-    for (const folder of [...LISTED_FOLDERS, ERASE_FOLDER]) await fileStore.remove(folder);
+    for (const folder of [LIBRARY_FOLDER, TRANSFERS_FOLDER, ERASE_FOLDER])
+      await fileStore.remove(folder);
   }
   if (!(await isSound(sql))) await protect(sql);
   return sql;
@@ -39,7 +39,7 @@ async function isSound(sql: SqlConnection): Promise<boolean> {
     if (found.quick_check !== "ok") return false;
     // SQLite takes a file that was cut to nothing, or lost, for a new one.
     const isEmpty = (await sql.query("SELECT 1 FROM sqlite_master LIMIT 1")).length === 0;
-    return !isEmpty || (await fileStore.list(LISTED_FOLDERS[0])).length === 0;
+    return !isEmpty || (await fileStore.list(LIBRARY_FOLDER)).length === 0;
   } catch (error) {
     if (DAMAGE.test(messageOf(error))) return false;
     throw error;

@@ -1,6 +1,7 @@
 import { InputError } from "@/bytes/errors";
+import { TRANSFERS_FOLDER } from "@/files/folders";
 import { checksumOf } from "@/platform/checksum";
-import { openPieces, TRANSFERS_FOLDER } from "@/transfers/pieces";
+import { openPieces } from "@/transfers/pieces";
 import { LinkLost, receive, startAfresh } from "@/transfers/receive";
 import type { Transfer, TransferKind } from "@/transfers/types";
 

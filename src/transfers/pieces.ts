@@ -4,9 +4,8 @@
  */
 import { InputError, messageOf } from "@/bytes/errors";
 import { type ByteSource, joinBytes } from "@/bytes/source";
+import { TRANSFERS_FOLDER } from "@/files/folders";
 import { fileStore } from "@/platform/files";
-
-export const TRANSFERS_FOLDER = "transfers";
 
 export const discardPieces = (id: string) => fileStore.remove(`${TRANSFERS_FOLDER}/${id}`);
 

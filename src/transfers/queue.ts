@@ -2,6 +2,7 @@ import { proxy } from "valtio/vanilla";
 
 import { messageOf } from "@/bytes/errors";
 import { damagedRows, withoutDamaged } from "@/files/damaged";
+import { TRANSFERS_FOLDER } from "@/files/folders";
 import { reportProblem } from "@/files/imports";
 import { closeImport } from "@/files/library";
 import { databaseFile } from "@/files/soundness";
@@ -9,7 +10,7 @@ import { fileStore } from "@/platform/files";
 import { newId } from "@/platform/ids";
 import { log } from "@/platform/log";
 import { carry } from "@/transfers/carry";
-import { discardPieces, openPieces, TRANSFERS_FOLDER } from "@/transfers/pieces";
+import { discardPieces, openPieces } from "@/transfers/pieces";
 import {
   deleteTransferRow,
   insertTransfer,
